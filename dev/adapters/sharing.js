@@ -1,0 +1,16 @@
+import { captureRef } from 'react-native-view-shot';
+
+export async function shareImage(viewRef, { fileName }) {
+  downloadFile(await captureRef(viewRef, { format: 'png', result: 'data-uri' }), fileName);
+}
+
+export async function shareText(text) {
+  downloadFile(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, 'shared-text.txt');
+}
+
+function downloadFile(dataUrl, fileName) {
+  const link = document.createElement('a');
+  link.href = dataUrl;
+  link.download = fileName;
+  link.click();
+}

@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+
+import './polyfills/barcodeDetector';
+import './polyfills/textInputState';
+import './preview.css';
+
+import { registerApp } from '../registerApp';
+import { previewAdapters } from './adapters/previewAdapters';
+
+registerApp(previewAdapters);

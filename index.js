@@ -1,0 +1,4 @@
+import { deviceAdapters } from './lib/device/deviceAdapters';
+import { registerApp } from './registerApp';
+
+registerApp(deviceAdapters);
