@@ -1,0 +1,21 @@
+import { createAuthApi } from './auth';
+import { createGuestsApi } from './guests';
+import { createHttpClient } from './httpClient';
+import { createManifestsApi } from './manifests';
+import { createStaffApi } from './staff';
+import { createSyncApi } from './sync';
+import { createToursApi } from './tours';
+
+/** Creates the API client of one session or, without `token`, the client for signing in. */
+export function createApiClient(options) {
+  const { sendRequest, abortRequests } = createHttpClient(options);
+  return {
+    ...createAuthApi(sendRequest),
+    ...createGuestsApi(sendRequest),
+    ...createManifestsApi(sendRequest),
+    ...createStaffApi(sendRequest),
+    ...createSyncApi(sendRequest),
+    ...createToursApi(sendRequest),
+    abortRequests,
+  };
+}

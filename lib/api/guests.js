@@ -1,0 +1,13 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createGuestsApi(sendRequest) {
+  return {
+    /** @type {(data: Schemas['GuestCreate']) => Promise<Schemas['Guest']>} */
+    createGuest: (data) => sendRequest('POST', '/guests', { data }),
+
+    /** @type {(guestId: string, data: Schemas['GuestUpdate']) => Promise<Schemas['Guest']>} */
+    updateGuest: (guestId, data) => sendRequest('PATCH', `/guests/${guestId}`, { data }),
+
+    deleteGuest: (guestId) => sendRequest('DELETE', `/guests/${guestId}`),
+  };
+}

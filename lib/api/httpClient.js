@@ -1,0 +1,52 @@
+import { create as createAxiosInstance } from 'axios';
+
+import { AppError } from '../domain/errors';
+
+const READ_TIMEOUT_MS = 10_000;
+const WRITE_TIMEOUT_MS = 15_000;
+const SESSION_END_CODES = ['session_expired', 'account_disabled'];
+
+/** A captive portal or a proxy answers with its own page, under any status code. */
+function isApiResponse({ status, data }) {
+  if (status === 204) return true;
+  if (typeof data !== 'object' || data === null) return false;
+  return status < 300 || typeof data.code === 'string';
+}
+
+/** Every request resolves to the response body or rejects with an AppError. */
+export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityChange }) {
+  const abortController = new AbortController();
+  const axiosInstance = createAxiosInstance({
+    baseURL: apiUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    signal: abortController.signal,
+    validateStatus: null,
+  });
+
+  function createNetworkError(message, cause) {
+    onReachabilityChange?.(false);
+    return new AppError('network_unavailable', message, { cause });
+  }
+
+  /** `isExpectedBody` guards responses that are written to device storage against foreign JSON. */
+  async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
+    const timeout = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+    const response = await axiosInstance.request({ method, url, data, params, timeout }).catch((cause) => {
+      throw createNetworkError(`${method} ${url} failed: ${cause.message}`, cause);
+    });
+
+    const isSuccess = response.status < 300;
+    if (!isApiResponse(response) || (isSuccess && !isExpectedBody(response.data))) {
+      throw createNetworkError(`${method} ${url} returned status ${response.status} with an unexpected body`);
+    }
+
+    onReachabilityChange?.(response.status < 500);
+    if (isSuccess) return response.data;
+
+    const { code, message, field } = response.data;
+    if (SESSION_END_CODES.includes(code)) onSessionEnd?.(code);
+    throw new AppError(code, message, { field });
+  }
+
+  return { sendRequest, abortRequests: () => abortController.abort() };
+}

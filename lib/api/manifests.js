@@ -1,0 +1,14 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createManifestsApi(sendRequest) {
+  return {
+    /** @type {(tourId: string, data: Schemas['CloseRequest']) => Promise<Schemas['Manifest']>} */
+    closeTour: (tourId, data) => sendRequest('POST', `/tours/${tourId}/close`, { data }),
+
+    /** @type {(tourId: string) => Promise<Schemas['Tour']>} */
+    reopenTour: (tourId) => sendRequest('POST', `/tours/${tourId}/reopen`),
+
+    /** @type {(manifestId: string, data: Schemas['OverrideNoteCreate']) => Promise<Schemas['OverrideNote']>} */
+    createOverrideNote: (manifestId, data) => sendRequest('POST', `/manifests/${manifestId}/notes`, { data }),
+  };
+}

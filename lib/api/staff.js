@@ -1,0 +1,17 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+export function createStaffApi(sendRequest) {
+  return {
+    /** @type {() => Promise<Schemas['StaffAccount'][]>} */
+    listStaffUsers: () => sendRequest('GET', '/staff'),
+
+    /** @type {(data: Schemas['StaffCreate']) => Promise<Schemas['StaffAccount']>} */
+    inviteStaffUser: (data) => sendRequest('POST', '/staff', { data }),
+
+    /** @type {(userId: string, data: Schemas['StaffUpdate']) => Promise<Schemas['StaffAccount']>} */
+    updateStaffUser: (userId, data) => sendRequest('PATCH', `/staff/${userId}`, { data }),
+
+    /** @type {(userId: string) => Promise<Schemas['StaffAccount']>} */
+    createInvitation: (userId) => sendRequest('POST', `/staff/${userId}/invitation`),
+  };
+}

@@ -1,0 +1,22 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Schemas['SyncAction']} */
+function omitDeviceFields({ client_event_id, kind, created_at, payload }) {
+  return { client_event_id, kind, created_at, payload };
+}
+
+export function createSyncApi(sendRequest) {
+  return {
+    /** @type {(pendingActions: object[]) => Promise<Schemas['SyncResponse']>} */
+    syncActions: (pendingActions) =>
+      sendRequest('POST', '/sync', {
+        data: { sent_at: new Date().toISOString(), actions: pendingActions.map(omitDeviceFields) },
+        isExpectedBody: (body) => body.results?.length === pendingActions.length,
+      }),
+
+    /** @type {() => Promise<Schemas['ConflictNotice'][]>} */
+    listConflictNotices: () => sendRequest('GET', '/conflict-notices', { isExpectedBody: Array.isArray }),
+
+    deleteConflictNotice: (noticeId) => sendRequest('DELETE', `/conflict-notices/${noticeId}`),
+  };
+}

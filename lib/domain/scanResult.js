@@ -1,0 +1,20 @@
+import { buildGuestHistory } from './pendingActions';
+import { parseQrPayload } from './qrPayload';
+
+/**
+ * Decides a scan from cached data alone. Only the kind `valid` checks the guest in.
+ * `findTour(tourId)` returns a cached tour or null; `actorName` is the signed-in user's display name.
+ */
+export function resolveScan(payload, { tourView, findTour, actorName }) {
+  const code = parseQrPayload(payload);
+  if (!code) return { kind: 'unrecognized' };
+  if (code.tourId !== tourView.tour.id) return { kind: 'other_tour', tour: findTour(code.tourId) };
+
+  const guest = tourView.guests.find((candidate) => candidate.qr_token === code.qrToken);
+  if (!guest) return { kind: 'unknown_guest' };
+  if (guest.status === 'rejected') return { kind: 'rejected', guest };
+  if (guest.status !== 'checked_in') return { kind: 'valid', guest };
+
+  const [latestEvent] = buildGuestHistory(tourView, guest.id, actorName);
+  return { kind: 'duplicate', guest, actorName: latestEvent?.actor_name ?? null };
+}

@@ -1,0 +1,72 @@
+import { applyPendingActions } from './pendingActions';
+import { sortGuestsByName } from './search';
+import { calculateTotals } from './totals';
+
+/** A tour record is the tour cache entry of one tour: its rows and the delta cursor. */
+export function createTourRecord(tour, refreshedAt) {
+  return {
+    tour,
+    guests: [],
+    deletedGuestIds: [],
+    events: [],
+    manifest: null,
+    notes: [],
+    cursor: 0,
+    refreshedAt,
+  };
+}
+
+function selectNewerRow(cachedRow, incomingRow) {
+  if (!cachedRow) return incomingRow;
+  return incomingRow && incomingRow.version > cachedRow.version ? incomingRow : cachedRow;
+}
+
+export function mergeRowsById(cachedRows, incomingRows) {
+  if (incomingRows.length === 0) return cachedRows;
+
+  const rowsById = new Map(cachedRows.map((row) => [row.id, row]));
+  for (const row of incomingRows) rowsById.set(row.id, selectNewerRow(rowsById.get(row.id), row));
+  return [...rowsById.values()];
+}
+
+function mergeGuests(record, incomingGuests, incomingDeletedIds) {
+  const newerGuests = incomingGuests.filter((guest) => guest.version > record.cursor);
+  if (newerGuests.length === 0 && incomingDeletedIds.length === 0) return record;
+
+  // A deletion is permanent. Its id is kept, so that a late response cannot restore the guest.
+  const deletedIds = new Set([
+    ...record.deletedGuestIds,
+    ...incomingDeletedIds,
+    ...newerGuests.filter((guest) => guest.deleted_at).map((guest) => guest.id),
+  ]);
+  const guests = mergeRowsById(record.guests, newerGuests).filter((guest) => !deletedIds.has(guest.id));
+  return { ...record, guests: sortGuestsByName(guests), deletedGuestIds: [...deletedIds] };
+}
+
+/** Merges rows from any response. The cursor stays, because earlier versions may still be missing. */
+export function mergeRows(record, rows) {
+  const { tour, guests = [], deleted_guest_ids = [], events = [], manifest = null, notes = [] } = rows;
+  return {
+    ...mergeGuests(record, guests, deleted_guest_ids),
+    tour: selectNewerRow(record.tour, tour),
+    events: mergeRowsById(record.events, events),
+    manifest: selectNewerRow(record.manifest, manifest),
+    notes: mergeRowsById(record.notes, notes),
+  };
+}
+
+export function mergeDelta(record, delta, refreshedAt) {
+  return {
+    ...mergeRows(record, delta),
+    // The delta wins a version tie, because the cached tour may have been derived from a close response.
+    tour: selectNewerRow(delta.tour, record.tour),
+    cursor: Math.max(record.cursor, delta.tour.version),
+    refreshedAt,
+  };
+}
+
+/** A tour view is what screens show: the tour record with that tour's pending actions applied. */
+export function buildTourView(record, pendingActions) {
+  const guests = applyPendingActions(record.guests, pendingActions);
+  return { ...record, guests, totals: calculateTotals(guests), pendingActions };
+}

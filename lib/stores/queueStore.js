@@ -1,0 +1,112 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { buildConflictAlert, isConflictAlert } from '../domain/alerts';
+import { AppError } from '../domain/errors';
+import { getQueueKey } from '../storage/recordKeys';
+
+/** One user's pending actions and alerts. Every change reaches storage before it reaches the state. */
+export function createQueueStore(storage, userId) {
+  const queueKey = getQueueKey(userId);
+  const store = createStore(() => ({ actions: [], alerts: [], dismissedNoticeIds: [] }));
+  const mutex = new Mutex();
+  let isLoaded = false;
+  let isClosed = false;
+
+  async function readQueue() {
+    try {
+      store.setState((await storage.readRecord(queueKey)) ?? {});
+    } catch (error) {
+      if (error.code !== 'record_corrupt') throw error;
+      await storage.archiveRecord(queueKey);
+      storage.reportError(new AppError('queue_corrupt', error.message, { cause: error }));
+    }
+    isLoaded = true;
+  }
+
+  function updateQueue(getChanges) {
+    return mutex.runExclusive(async () => {
+      if (isClosed) throw new AppError('session_expired', `queue of user_id=${userId} is closed`);
+      // After a failed read the stored queue is unknown, and a write would replace it.
+      if (!isLoaded) await readQueue();
+
+      const queue = store.getState();
+      const changes = getChanges(queue);
+      if (Object.keys(changes).every((key) => shallow(changes[key], queue[key]))) return;
+
+      await storage.writeRecord(queueKey, { ...queue, ...changes });
+      store.setState(changes);
+    });
+  }
+
+  function loadQueue() {
+    return updateQueue(() => ({})).catch(storage.reportError);
+  }
+
+  /** `buildAction(pendingActions)` runs under the queue's lock and may return null to enqueue nothing. */
+  async function enqueueAction(buildAction) {
+    let action = null;
+    await updateQueue(({ actions }) => {
+      action = buildAction(actions);
+      return action ? { actions: [...actions, action] } : {};
+    });
+    return action;
+  }
+
+  function updateActions(clientEventIds, updateAction) {
+    return updateQueue(({ actions }) => ({
+      actions: actions.map((action) =>
+        clientEventIds.includes(action.client_event_id) ? updateAction(action) : action,
+      ),
+    }));
+  }
+
+  /** One write removes the actions and adds their alerts, so a rejection is never lost in between. */
+  function dequeueActions(clientEventIds, newAlerts) {
+    return updateQueue(({ actions, alerts }) => ({
+      actions: actions.filter((action) => !clientEventIds.includes(action.client_event_id)),
+      ...(newAlerts.length > 0 && { alerts: [...alerts, ...newAlerts] }),
+    }));
+  }
+
+  function storeConflictNotices(notices) {
+    return updateQueue(({ alerts, dismissedNoticeIds }) => {
+      const knownIds = new Set([...alerts.map((alert) => alert.id), ...dismissedNoticeIds]);
+      return {
+        alerts: [...alerts, ...notices.filter((notice) => !knownIds.has(notice.id)).map(buildConflictAlert)],
+        dismissedNoticeIds: dismissedNoticeIds.filter((id) => notices.some((notice) => notice.id === id)),
+      };
+    });
+  }
+
+  /** A dismissed conflict notice is remembered until the server has deleted it. */
+  function removeAlerts(alertIds) {
+    return updateQueue(({ alerts, dismissedNoticeIds }) => {
+      const removedAlerts = alerts.filter((alert) => alertIds.includes(alert.id));
+      const noticeIds = removedAlerts.filter(isConflictAlert).map((alert) => alert.id);
+      return {
+        alerts: alerts.filter((alert) => !removedAlerts.includes(alert)),
+        dismissedNoticeIds: [...dismissedNoticeIds, ...noticeIds],
+      };
+    });
+  }
+
+  /** Completes the writes already requested and refuses later ones. */
+  function closeStore() {
+    return mutex.runExclusive(() => {
+      isClosed = true;
+    });
+  }
+
+  return {
+    ...store,
+    loadQueue,
+    enqueueAction,
+    updateActions,
+    dequeueActions,
+    storeConflictNotices,
+    removeAlerts,
+    closeStore,
+  };
+}

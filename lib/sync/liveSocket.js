@@ -1,0 +1,55 @@
+import { calculateRetryDelayMs } from '../domain/retryDelay';
+
+// The server sends a heartbeat every 20 s. A socket that loses its signal gets no close event.
+const IDLE_TIMEOUT_MS = 45_000;
+
+/** A WebSocket that reconnects with backoff. `onDisconnect` reports the loss of a subscribed socket. */
+export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
+  const socketUrl = `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
+  let socket = null;
+  let timer = null;
+  let attemptCount = 0;
+  let isSubscribed = false;
+
+  function closeSocket() {
+    clearTimeout(timer);
+    isSubscribed = false;
+    if (!socket) return;
+    socket.onopen = null;
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+    socket = null;
+  }
+
+  function handleClose() {
+    const wasSubscribed = isSubscribed;
+    closeSocket();
+    timer = setTimeout(openSocket, calculateRetryDelayMs(attemptCount));
+    attemptCount += 1;
+    if (wasSubscribed) onDisconnect();
+  }
+
+  function restartIdleTimer() {
+    clearTimeout(timer);
+    timer = setTimeout(handleClose, IDLE_TIMEOUT_MS);
+  }
+
+  function handleMessage({ data }) {
+    isSubscribed = true;
+    attemptCount = 0;
+    restartIdleTimer();
+    onMessage(JSON.parse(data));
+  }
+
+  function openSocket() {
+    closeSocket();
+    socket = new WebSocket(socketUrl);
+    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onmessage = handleMessage;
+    socket.onclose = handleClose;
+    restartIdleTimer();
+  }
+
+  return { openSocket, closeSocket, isConnected: () => isSubscribed };
+}

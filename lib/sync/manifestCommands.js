@@ -1,0 +1,44 @@
+import { AppError } from '../domain/errors';
+
+/** Closing, reopening and override notes. They need the network, and change nothing locally when they fail. */
+export function createManifestCommands({
+  api,
+  tourStore,
+  queueStore,
+  flushAllActions,
+  getPosition,
+  runTourCommand,
+}) {
+  /** `noShowGuestIds` are the booked guests that the user was shown. */
+  async function closeTour(tourId, noShowGuestIds) {
+    const { tour } = tourStore.getRecord(tourId);
+    const [position] = await Promise.all([getPosition(), flushAllActions()]);
+    if (queueStore.getState().actions.some((action) => action.payload.tour_id === tourId)) {
+      throw new AppError('actions_pending', `tour_id=${tourId} has pending actions`);
+    }
+
+    await runTourCommand(tourId, async () => {
+      const manifest = await api.closeTour(tourId, { no_show_guest_ids: noShowGuestIds, ...position });
+      const { closed_at, closed_by, version } = manifest;
+      return { manifest, tour: { ...tour, status: 'closed', closed_at, closed_by, version } };
+    });
+  }
+
+  async function reopenTour(tourId) {
+    try {
+      await runTourCommand(tourId, async () => ({ tour: await api.reopenTour(tourId) }));
+    } catch (error) {
+      // tour_not_closed means that an earlier attempt or another supervisor has already reopened it.
+      if (error.code !== 'tour_not_closed') throw error;
+    }
+  }
+
+  async function createOverrideNote(manifest, note) {
+    const position = note.new_status ? await getPosition() : null;
+    await runTourCommand(manifest.tour_id, async () => ({
+      notes: [await api.createOverrideNote(manifest.id, { ...note, ...position })],
+    }));
+  }
+
+  return { closeTour, reopenTour, createOverrideNote };
+}

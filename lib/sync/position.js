@@ -1,0 +1,28 @@
+import * as Location from 'expo-location';
+
+const POSITION_TIMEOUT_MS = 3000;
+const MAX_POSITION_AGE_MS = 30_000;
+
+async function requestPosition() {
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (!permission.granted) return null;
+
+  // A satellite fix without a network can outlast the timeout. It then serves the next status change.
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog: false,
+    }));
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** Resolves to `{ lat, lng }`, or to null when the position is denied, unavailable or timed out. */
+export function getOptionalPosition() {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    requestPosition()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}

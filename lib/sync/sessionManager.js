@@ -1,0 +1,95 @@
+import { Mutex } from 'async-mutex';
+import { createStore } from 'zustand/vanilla';
+
+import { createApiClient } from '../api/client';
+import { AppError, assertAppError } from '../domain/errors';
+import { ACCOUNT_KEY, SESSION_KEY_PREFIX } from '../storage/recordKeys';
+import { getOptionalPosition } from './position';
+import { openSession } from './session';
+
+/** Starts, restores and ends sessions. Only a server response or sign-out ends one. */
+export function createSessionManager({ apiUrl, tokenStore, storage, preferencesStore }) {
+  // `session` outlives the status 'signed_in', because screens and sheets render while they animate out.
+  const sessionStore = createStore(() => ({ status: 'loading', session: null, endReason: null }));
+  const publicApi = createApiClient({ apiUrl });
+  const mutex = new Mutex();
+  let currentToken = null;
+
+  function reportTokenStoreError(cause) {
+    storage.reportError(
+      new AppError('token_store_failed', `token store failed: ${cause.message}`, { cause }),
+    );
+  }
+
+  async function getPosition() {
+    return preferencesStore.getState().isLocationEnabled ? getOptionalPosition() : null;
+  }
+
+  async function startSession(token, account) {
+    const { deviceId } = preferencesStore.getState();
+    const onSessionEnd = (endReason) => endSession(token, endReason);
+    const session = await openSession({
+      apiUrl,
+      token,
+      account,
+      deviceId,
+      storage,
+      getPosition,
+      onSessionEnd,
+    });
+    currentToken = token;
+    sessionStore.setState({ status: 'signed_in', session, endReason: null });
+  }
+
+  /** Queues are stored outside the session's records and stay. */
+  async function deleteSessionData() {
+    await tokenStore.deleteToken().catch(reportTokenStoreError);
+    await Promise.all((await storage.listKeys(SESSION_KEY_PREFIX)).map(storage.removeOptionalRecord));
+  }
+
+  function endSession(token, endReason) {
+    return mutex.runExclusive(async () => {
+      if (token !== currentToken) return;
+      currentToken = null;
+      await sessionStore.getState().session.closeSession();
+      await deleteSessionData();
+      sessionStore.setState({ status: 'signed_out', endReason });
+    });
+  }
+
+  /** Needs no network, so a cold start offline opens into the cached lists. */
+  async function restoreSession() {
+    const [token, account] = await Promise.all([
+      tokenStore.readToken().catch(reportTokenStoreError),
+      storage.readOptionalRecord(ACCOUNT_KEY),
+      preferencesStore.loadPreferences(),
+    ]);
+    if (token && account) await startSession(token, account);
+    else sessionStore.setState({ status: 'signed_out' });
+  }
+
+  /** `sendCredentials` is one of the sign-in functions of `publicApi`. */
+  async function signIn(sendCredentials, credentials) {
+    const { deviceId } = preferencesStore.getState();
+    const { token, user, partner } = await sendCredentials({ ...credentials, device_id: deviceId });
+
+    await mutex.runExclusive(async () => {
+      if (currentToken) return;
+      // In this order, a crash cannot leave one user's token beside another user's account.
+      await deleteSessionData();
+      await tokenStore
+        .writeToken(token)
+        .then(() => storage.writeOptionalRecord(ACCOUNT_KEY, { user, partner }), reportTokenStoreError);
+      await preferencesStore.updatePreferences({ partnerCode: partner.code });
+      await startSession(token, { user, partner });
+    });
+  }
+
+  /** Works offline: the server's session then lasts until it expires, and its token is gone from the device. */
+  async function signOut() {
+    createApiClient({ apiUrl, token: currentToken }).signOut().catch(assertAppError);
+    await endSession(currentToken, null);
+  }
+
+  return { sessionStore, publicApi, restoreSession, signIn, signOut };
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'expo-crypto';
+
+import { AppError } from '../domain/errors';
+import { applyPendingActions, buildPendingAction } from '../domain/pendingActions';
+import { isTransitionAllowed } from '../domain/transitions';
+
+/** Turns scans and manual changes into pending actions. */
+export function createStatusChanges({ queueStore, tourStore, queueSender, getPosition, runInBackground }) {
+  const positionTasks = new Set();
+
+  function getChangeableGuest({ tourId, guestId }, pendingActions) {
+    const record = tourStore.getRecord(tourId);
+    const cachedGuest = record?.guests.find((guest) => guest.id === guestId);
+    if (!cachedGuest) throw new AppError('not_found', `guest_id=${guestId} is not in the tour cache`);
+    if (record.tour.status === 'closed') throw new AppError('tour_closed', `tour_id=${tourId} is closed`);
+    return applyPendingActions([cachedGuest], pendingActions)[0];
+  }
+
+  function buildAction(clientEventId, change, pendingActions) {
+    const guest = getChangeableGuest(change, pendingActions);
+    if (guest.status === change.toStatus) return null;
+    if (!isTransitionAllowed(guest.status, change.toStatus)) {
+      throw new AppError('invalid_transition', `status ${guest.status} cannot change to ${change.toStatus}`);
+    }
+    const createdAt = new Date().toISOString();
+    return buildPendingAction({ clientEventId, createdAt, guest, change, pendingActions });
+  }
+
+  async function attachPosition(clientEventId) {
+    const position = await getPosition();
+    if (!position) return;
+    await queueStore.updateActions([clientEventId], (action) => ({
+      ...action,
+      payload: { ...action.payload, ...position },
+    }));
+  }
+
+  /**
+   * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason? }`, and sends it later.
+   * Resolves to the stored action, or to null when the guest already has `toStatus`, as after a double tap.
+   */
+  async function changeGuestStatus(change) {
+    const clientEventId = randomUUID();
+    const releaseAction = queueSender.deferAction(clientEventId);
+    const enqueueResult = queueStore.enqueueAction((actions) => buildAction(clientEventId, change, actions));
+
+    const positionTask = runInBackground(
+      enqueueResult.then((action) => action && attachPosition(clientEventId)),
+    ).finally(() => {
+      positionTasks.delete(positionTask);
+      releaseAction();
+    });
+    positionTasks.add(positionTask);
+
+    return enqueueResult;
+  }
+
+  /** Like flushQueue, but includes the actions that are still waiting for a position. */
+  async function flushAllActions() {
+    await Promise.all(positionTasks);
+    await queueSender.flushQueue();
+  }
+
+  return { changeGuestStatus, flushAllActions };
+}

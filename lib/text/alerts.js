@@ -1,0 +1,58 @@
+import { formatTime } from './dates';
+import { STATUS_TEXT } from './statuses';
+
+function describeWinningEvent({ guest_name, winning_event: event }, timeZone) {
+  if (!event) return `${guest_name}’s status was changed on another phone`;
+  const { pastTense } = STATUS_TEXT[event.to_status];
+  return `${guest_name} was ${pastTense} by ${event.actor_name} at ${formatTime(event.at, timeZone)}`;
+}
+
+/** `closedByName` is null when the tour's manifest is not cached. */
+export function describeAlert(alert, { timeZone, closedByName }) {
+  const { changeNoun } = STATUS_TEXT[alert.to_status];
+  const change = `${formatTime(alert.created_at, timeZone)} ${changeNoun}`;
+  const title = `A ${changeNoun} wasn’t saved`;
+
+  switch (alert.reason) {
+    case 'duplicate_check_in':
+      return {
+        title: 'Checked in twice',
+        message: `${describeWinningEvent(alert, timeZone)}, before your ${change} synced. Check that only one party boarded.`,
+      };
+    case 'overwritten':
+      return {
+        title: `Your ${changeNoun} was replaced`,
+        message: `${describeWinningEvent(alert, timeZone)}.`,
+      };
+    case 'guest_rejected':
+    case 'invalid_transition':
+      return { title, message: `${describeWinningEvent(alert, timeZone)}, so your ${change} didn’t apply.` };
+    case 'tour_closed':
+      return {
+        title,
+        message: `${closedByName ?? 'Someone'} closed the manifest before ${alert.guest_name}’s ${change} could sync.`,
+      };
+    case 'guest_not_found':
+      return {
+        title,
+        message: `${alert.guest_name}’s booking was deleted before your ${change} could sync.`,
+      };
+    case 'invalid_qr_token':
+      return {
+        title,
+        message: `The code scanned for ${alert.guest_name} isn’t valid. Check them in by hand.`,
+      };
+    default:
+      return {
+        title,
+        message: `The server didn’t accept ${alert.guest_name}’s ${change}. Set the status again.`,
+      };
+  }
+}
+
+/** The prefilled text of an override note for a change that reached the server after the close. */
+export function describeLateChange(alert, timeZone) {
+  const { historyTitle } = STATUS_TEXT[alert.to_status];
+  const reason = alert.reject_reason ? ` (${alert.reject_reason})` : '';
+  return `${historyTitle} at ${formatTime(alert.created_at, timeZone)}${reason}. The manifest was closed before this could sync.`;
+}

@@ -1,0 +1,23 @@
+import { calculateProgressPercent } from '../domain/totals';
+
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPeople(count) {
+  return formatCount(count, 'person', 'people');
+}
+
+export function formatProgress(totals) {
+  return `${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)} · ${calculateProgressPercent(totals)}%`;
+}
+
+export function describeSeatShortage(freeSeatCount) {
+  if (freeSeatCount <= 0) return 'This tour is full. Raise its capacity to add more people.';
+  return `Only ${formatCount(freeSeatCount, 'seat is', 'seats are')} left on this tour.`;
+}
+
+export function describeCapacityMinimum(bookedPeopleCount) {
+  const subject = formatCount(bookedPeopleCount, 'person is', 'people are');
+  return `${subject} already booked. Enter ${bookedPeopleCount} or more.`;
+}

@@ -1,0 +1,42 @@
+const ERROR_TEXT_BY_CODE = {
+  // Server codes
+  account_disabled: 'Access revoked – contact your partner',
+  capacity_exceeded: 'There aren’t enough seats on this tour.',
+  duplicate_booking_ref: 'Another guest on this tour has this reference. Change it, or leave it blank.',
+  duplicate_username: 'Someone already has this username. Choose another.',
+  email_missing: 'Add an email address first.',
+  guest_list_changed: 'The guest list has changed. Check it again, then confirm.',
+  invalid_credentials: 'Invalid credentials',
+  invalid_input: 'The server didn’t accept this. Check what you entered.',
+  invalid_passkey: 'That passkey couldn’t be verified. Try again.',
+  last_supervisor: 'Your team needs one active supervisor. Make someone else a supervisor first.',
+  nonexistent_time: 'The clocks skip this time on that date. Choose another.',
+  not_found: 'This has been deleted on another phone.',
+  payload_too_large: 'That is too much to send at once.',
+  permission_denied: 'Only a supervisor can do this.',
+  service_unavailable: 'The server is having trouble. Try again in a moment.',
+  session_expired: 'Your session has ended. Sign in again, and any unsent check-ins will sync.',
+  status_unchanged: 'The guest already has this status. Choose another, or No change.',
+  too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
+  tour_closed: 'The manifest has been closed, so this tour can’t be changed.',
+  tour_has_checked_in_guests: 'This tour can’t be deleted, because a guest is checked in.',
+  tour_not_closed: 'This tour has been reopened, so statuses can be changed directly.',
+  wrong_password: 'That isn’t your current password.',
+
+  // Device codes
+  actions_pending: 'Your latest changes haven’t reached the server. Check your signal, then try again.',
+  invalid_transition: 'This guest’s status has just changed. Check it, then try again.',
+  link_unsupported: 'This device can’t make calls or send texts.',
+  network_unavailable: 'Can’t reach the server. Check your signal, then try again.',
+  passkey_exists: 'This phone already has a passkey for your account.',
+  passkey_failed: 'This phone couldn’t use a passkey. Check that it has a screen lock, or use your password.',
+  queue_corrupt: 'Unsent changes on this phone were damaged and can’t be sent. Check your latest check-ins.',
+  record_corrupt: 'Some saved data was damaged and will be downloaded again. Your unsent changes are safe.',
+  storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',
+  storage_write_failed: 'This phone’s storage is full. Free up some space so that changes can be saved.',
+  token_store_failed: 'This phone’s secure storage isn’t available. You may need to sign in again.',
+};
+
+export function describeErrorCode(code) {
+  return ERROR_TEXT_BY_CODE[code] ?? 'Something went wrong. Try again.';
+}

@@ -1,0 +1,39 @@
+import { formatDeparture, formatTime } from './dates';
+import { joinDetails } from './details';
+import { describeErrorCode } from './errors';
+
+/** Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound. */
+export function describeScanResult({ kind, guest, tour, actorName, errorCode }, clock) {
+  switch (kind) {
+    case 'valid':
+      return {
+        severity: 'success',
+        title: guest.full_name,
+        detail: `Checked in · Party of ${guest.party_size}`,
+      };
+    case 'duplicate':
+      return {
+        severity: 'warning',
+        title: `Already checked in at ${formatTime(guest.checked_in_at, clock.timeZone)}`,
+        detail: joinDetails(guest.full_name, actorName && `by ${actorName}`),
+      };
+    case 'rejected':
+      return {
+        severity: 'error',
+        title: 'Guest is rejected',
+        detail: joinDetails(guest.full_name, guest.reject_reason),
+      };
+    case 'other_tour':
+      return {
+        severity: 'error',
+        title: 'Not on this tour',
+        detail: `This pass is for ${tour ? joinDetails(tour.name, formatDeparture(tour, clock)) : 'a different tour'}`,
+      };
+    case 'unknown_guest':
+      return { severity: 'error', title: 'Booking not found', detail: 'This pass isn’t on the guest list' };
+    case 'save_failed':
+      return { severity: 'error', title: 'Not checked in', detail: describeErrorCode(errorCode) };
+    default:
+      return { severity: 'error', title: 'Unrecognized code', detail: 'This isn’t a Tour Check pass' };
+  }
+}

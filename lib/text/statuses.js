@@ -1,0 +1,49 @@
+export const STATUS_TEXT = {
+  booked: {
+    label: 'Booked',
+    buttonLabel: 'Back to booked',
+    historyTitle: 'Set back to booked',
+    changeNoun: 'change to booked',
+    pastTense: 'set back to booked',
+  },
+  checked_in: {
+    label: 'Checked-in',
+    buttonLabel: 'Checked-in',
+    historyTitle: 'Checked in',
+    changeNoun: 'check-in',
+    pastTense: 'checked in',
+  },
+  no_show: {
+    label: 'No-show',
+    buttonLabel: 'No-show',
+    historyTitle: 'Marked as no-show',
+    changeNoun: 'no-show',
+    pastTense: 'marked as no-show',
+  },
+  rejected: {
+    label: 'Rejected',
+    buttonLabel: 'Rejected',
+    historyTitle: 'Rejected',
+    changeNoun: 'rejection',
+    pastTense: 'rejected',
+  },
+};
+
+/** Shown above the status buttons, by the guest's current status. It explains the disabled button. */
+export const TRANSITION_HINTS = {
+  booked: 'Choose a status for this guest.',
+  checked_in: 'To mark a no-show, set this guest back to booked first.',
+  no_show: 'To reject, set this guest back to booked first.',
+  rejected: 'To mark a no-show, set this guest back to booked first.',
+};
+
+const METHOD_PREFIXES = {
+  scan: 'Scanned by',
+  manual: 'By hand ·',
+  close: 'Manifest closed by',
+  override: 'Override note ·',
+};
+
+export function describeEventSource(event) {
+  return `${METHOD_PREFIXES[event.method]} ${event.actor_name}`;
+}
