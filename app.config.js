@@ -1,0 +1,83 @@
+const { version } = require('./package.json');
+
+const BRAND_COLOR = '#C4471F';
+const LIGHT_BACKGROUND_COLOR = '#F8F5F1';
+const DARK_BACKGROUND_COLOR = '#130D0B';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const passkeyDomain = process.env.PASSKEY_DOMAIN;
+const applicationId = process.env.APPLICATION_ID ?? 'com.tourcheck.scanner';
+
+// The Expo CLI sets NODE_ENV to production whenever it builds a release bundle.
+if (process.env.NODE_ENV === 'production' && !apiUrl?.startsWith('https://')) {
+  throw new Error(`A release build requires an https:// URL in EXPO_PUBLIC_API_URL, received ${apiUrl}`);
+}
+
+module.exports = {
+  name: 'Tour Check',
+  slug: 'tour-check-scanner',
+  scheme: 'tourcheck',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  primaryColor: BRAND_COLOR,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: applicationId,
+    associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: applicationId,
+    // The tour cache holds guest names and phone numbers, and the device id must not move to another phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-mark.png',
+        imageWidth: 112,
+        backgroundColor: LIGHT_BACKGROUND_COLOR,
+        dark: { image: './assets/splash-mark.png', backgroundColor: DARK_BACKGROUND_COLOR },
+      },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Tour Check uses the camera to scan the QR codes on guest passes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'With location stamps on, Tour Check saves where you changed each guest’s status.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    // A fully boarded tour of 1,000 bookings takes about 1 MB, and tours stay cached for 7 days.
+    ['./plugins/withAsyncStorageSize', { sizeMb: 100 }],
+  ],
+};
