@@ -2,6 +2,6 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-config.resolver.blockList.push(/[\\/]\.venv[\\/]/);
+config.resolver.blockList.push(/(^|[\\/])(\.venv|test-results)([\\/]|$)/);
 
 module.exports = config;
