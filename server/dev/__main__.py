@@ -1,0 +1,34 @@
+"""Development entry point: prepares the database and serves the API."""
+
+import asyncio
+from argparse import ArgumentParser
+
+import uvicorn
+
+from dev.app import create_dev_app
+from dev.database import create_and_lock_database, get_database_url
+from dev.migrate import migrate_database
+from dev.sample_data.accounts import format_test_logins
+from dev.sample_data.seed import seed_database
+from tourcheck.clock import get_current_time
+
+
+def main() -> None:
+    parser = ArgumentParser(prog="python -m dev", description=__doc__)
+    parser.add_argument("--host", default="127.0.0.1")
+    parser.add_argument("--port", type=int, default=8000)
+    parser.add_argument("--no-sample-data", action="store_true")
+    arguments = parser.parse_args()
+
+    database_url = get_database_url()
+    with create_and_lock_database(database_url):
+        migrate_database(database_url)
+        if not arguments.no_sample_data:
+            asyncio.run(seed_database(database_url, get_current_time()))
+            print(format_test_logins(), flush=True)
+    uvicorn.run(
+        create_dev_app(database_url), host=arguments.host, port=arguments.port, access_log=False
+    )
+
+
+main()

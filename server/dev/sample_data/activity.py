@@ -1,0 +1,73 @@
+"""Past check-ins, closes and override notes, written through the server's own rules."""
+
+from datetime import datetime, timedelta
+from random import Random
+from uuid import uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tourcheck.auth.models import StaffSession
+from tourcheck.fields import Position
+from tourcheck.guests.models import EventMethod, GuestStatus
+from tourcheck.guests.service import list_guests
+from tourcheck.guests.status import StatusChange, change_guest_status
+from tourcheck.manifests.closing import close_tour
+from tourcheck.manifests.notes import create_override_note
+from tourcheck.manifests.schemas import CloseRequest, OverrideNoteCreate
+from tourcheck.tours.models import Tour
+
+BOARDING_DURATION = timedelta(minutes=25)
+CLOSE_DELAY = timedelta(minutes=3)
+NOTE_DELAY = timedelta(minutes=20)
+# The guests at all remaining indexes check in.
+STATUS_BY_BOARDING_INDEX = {8: GuestStatus.NO_SHOW, 11: GuestStatus.REJECTED}
+
+
+async def board_guests(
+    db_session: AsyncSession,
+    tour: Tour,
+    sessions: list[StaffSession],
+    boarded_fraction: float,
+    end_time: datetime,
+) -> None:
+    random = Random(tour.id.int)
+    guests = await list_guests(db_session, tour)
+    arrived_guests = random.sample(guests, int(len(guests) * boarded_fraction))
+    for index, guest in enumerate(arrived_guests):
+        to_status = STATUS_BY_BOARDING_INDEX.get(index, GuestStatus.CHECKED_IN)
+        is_scan = to_status is GuestStatus.CHECKED_IN and random.random() < 0.75
+        event_time = end_time - BOARDING_DURATION * (1 - index / len(arrived_guests))
+        change = StatusChange(
+            to_status=to_status,
+            method=EventMethod.SCAN if is_scan else EventMethod.MANUAL,
+            session=random.choice(sessions),
+            at=event_time,
+            received_at=event_time,
+            position=Position(),
+            reject_reason="Ticket is for another date",
+        )
+        change_guest_status(db_session, tour, guest, change)
+
+
+async def close_sample_tour(
+    db_session: AsyncSession, tour: Tour, session: StaffSession, has_notes: bool
+) -> None:
+    guests = await list_guests(db_session, tour)
+    booked_ids = [guest.id for guest in guests if guest.status is GuestStatus.BOOKED]
+    request = CloseRequest(no_show_guest_ids=booked_ids)
+    closed_at = tour.departure_at + CLOSE_DELAY
+    manifest = await close_tour(db_session, session, tour.id, request, closed_at)
+    if not has_notes:
+        return
+
+    general_note = OverrideNoteCreate(id=uuid4(), text="Called every missing guest before leaving.")
+    guest_note = OverrideNoteCreate(
+        id=uuid4(),
+        text="Train was delayed. Joined the group at the first stop.",
+        guest_id=booked_ids[0],
+        new_status=GuestStatus.CHECKED_IN,
+    )
+    await create_override_note(db_session, session, manifest.id, general_note, closed_at)
+    await create_override_note(
+        db_session, session, manifest.id, guest_note, tour.departure_at + NOTE_DELAY
+    )

@@ -1,0 +1,3 @@
+from tourcheck.cli import main
+
+main()

@@ -1,0 +1,77 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from tourcheck.api.body_limit import BodyLimitMiddleware
+from tourcheck.api.dependencies import ProcessResources
+from tourcheck.api.errors import declare_errors, register_error_handlers
+from tourcheck.api.health import router as health_router
+from tourcheck.auth.hashing import MAX_CONCURRENT_HASHES
+from tourcheck.auth.router import router as auth_router
+from tourcheck.config import ApiSettings
+from tourcheck.conflicts.router import router as conflicts_router
+from tourcheck.database import open_database
+from tourcheck.deltas.router import router as deltas_router
+from tourcheck.guests.router import router as guests_router
+from tourcheck.invitations.service import InvitationSender
+from tourcheck.manifests.router import router as manifests_router
+from tourcheck.passkeys.association_router import router as association_router
+from tourcheck.passkeys.router import router as passkeys_router
+from tourcheck.realtime.listener import open_hub
+from tourcheck.realtime.router import router as realtime_router
+from tourcheck.staff.router import router as staff_router
+from tourcheck.sync.router import router as sync_router
+from tourcheck.tours.router import router as tours_router
+
+ROUTERS = [
+    auth_router,
+    passkeys_router,
+    association_router,
+    tours_router,
+    deltas_router,
+    guests_router,
+    sync_router,
+    conflicts_router,
+    manifests_router,
+    staff_router,
+    realtime_router,
+    health_router,
+]
+
+
+def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> FastAPI:
+    @asynccontextmanager
+    async def open_resources(_: FastAPI) -> AsyncIterator[dict[str, ProcessResources]]:
+        async with (
+            open_database(settings.database_url) as db_session_factory,
+            open_hub(settings.database_url) as hub,
+        ):
+            resources = ProcessResources(
+                settings=settings,
+                db_session_factory=db_session_factory,
+                send_invitation=send_invitation,
+                hub=hub,
+                hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
+            )
+            yield {"resources": resources}
+
+    app = FastAPI(
+        title="Tour Check Scanner API",
+        version="1.0.0",
+        lifespan=open_resources,
+        responses=declare_errors(413, 422, 503),
+        generate_unique_id_function=lambda route: route.name,
+        # The documentation pages load scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+        redirect_slashes=False,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=5)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,55 @@
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from tourcheck.api.dependencies import DbSession, Resources
+from tourcheck.auth.models import StaffSession
+from tourcheck.auth.sessions import authenticate_token
+from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.staff.models import StaffRole, StaffUser
+
+Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
+
+
+async def get_current_session(
+    db_session: DbSession, resources: Resources, bearer: Bearer
+) -> StaffSession:
+    if bearer is None:
+        raise DomainError(ErrorCode.SESSION_EXPIRED, "Authorization header has no Bearer token")
+    return await authenticate_token(db_session, resources.settings.jwt_secret, bearer.credentials)
+
+
+CurrentSession = Annotated[StaffSession, Depends(get_current_session)]
+
+
+async def get_current_user(session: CurrentSession) -> StaffUser:
+    return session.user
+
+
+CurrentUser = Annotated[StaffUser, Depends(get_current_user)]
+
+
+async def require_supervisor(user: CurrentUser) -> StaffUser:
+    if user.role is not StaffRole.SUPERVISOR:
+        raise DomainError(
+            ErrorCode.PERMISSION_DENIED,
+            f"user_id={user.id} has role={user.role}, expected supervisor",
+        )
+    return user
+
+
+Supervisor = Annotated[StaffUser, Depends(require_supervisor)]
+
+
+async def limit_concurrent_hashing(resources: Resources) -> AsyncIterator[None]:
+    """Queue requests that run Argon2 before they take a database connection.
+
+    A burst of sign-ins then exhausts neither the memory nor the pool that check-ins need.
+    """
+    async with resources.hashing_semaphore:
+        yield
+
+
+HashingLimit = Depends(limit_concurrent_hashing, scope="function")

@@ -1,0 +1,26 @@
+"""Argon2id hashing of passwords and invitation codes, off the event loop."""
+
+import asyncio
+import unicodedata
+
+from passlib.context import CryptContext
+
+MAX_CONCURRENT_HASHES = 2
+
+crypt_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=2, argon2__parallelism=1
+)
+
+
+def normalize_secret(secret: str) -> str:
+    """Keyboards differ in whether they type an accented letter as one code point or two."""
+    return unicodedata.normalize("NFC", secret)
+
+
+async def hash_secret(secret: str) -> str:
+    return await asyncio.to_thread(crypt_context.hash, normalize_secret(secret))
+
+
+async def verify_secret(secret: str, secret_hash: str | None) -> bool:
+    """For secret_hash=None, passlib spends the time of one verification and returns False."""
+    return await asyncio.to_thread(crypt_context.verify, normalize_secret(secret), secret_hash)

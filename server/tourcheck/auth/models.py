@@ -1,0 +1,28 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tourcheck.database import Base
+from tourcheck.staff.models import StaffUser
+
+
+class StaffSession(Base):
+    __tablename__ = "sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
+    device_id: Mapped[UUID]
+    expires_at: Mapped[datetime]
+
+    user: Mapped[StaffUser] = relationship(lazy="raise")
+
+
+class SignInFailure(Base):
+    __tablename__ = "sign_in_failures"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    # A hash of the typed partner code and username, which need not name an existing account.
+    account_key: Mapped[int] = mapped_column(BigInteger, index=True)
+    failed_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,0 +1,47 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import BaseModel, BeforeValidator, Field
+
+from tourcheck.fields import ResponseModel, require_text
+from tourcheck.invitations.codes import normalize_invitation_code
+from tourcheck.partners.schemas import Partner, PartnerCodeLookup
+from tourcheck.staff.schemas import NewPassword, StaffUser, UsernameLookup
+
+# A typed secret has no minimum length: a short one is a wrong credential, not invalid input.
+TypedPassword = Annotated[str, Field(max_length=128), BeforeValidator(require_text)]
+TypedCode = Annotated[str, Field(max_length=128), BeforeValidator(normalize_invitation_code)]
+
+
+class AccountLookup(BaseModel):
+    partner_code: PartnerCodeLookup
+    username: UsernameLookup
+
+
+class LoginRequest(AccountLookup):
+    password: TypedPassword
+    device_id: UUID
+
+
+class ActivateRequest(AccountLookup):
+    invitation_code: TypedCode
+    password: NewPassword
+    device_id: UUID
+
+
+class PasswordReset(AccountLookup):
+    password: NewPassword
+
+
+class PasswordChange(BaseModel):
+    current_password: TypedPassword
+    new_password: NewPassword
+
+
+class Account(ResponseModel):
+    user: StaffUser
+    partner: Partner
+
+
+class SignInResponse(Account):
+    token: str

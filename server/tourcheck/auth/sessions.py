@@ -1,0 +1,84 @@
+"""Session rows, and the JWTs that name them."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import ColumnElement, delete, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from tourcheck.auth.models import StaffSession
+from tourcheck.auth.schemas import SignInResponse
+from tourcheck.clock import get_current_time
+from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.realtime.publisher import publish_session_change
+from tourcheck.staff.models import StaffUser
+
+SESSION_LIFETIME = timedelta(days=14)
+JWT_ALGORITHM = "HS256"
+
+
+def require_active_user(user: StaffUser) -> None:
+    if not user.active:
+        raise DomainError(ErrorCode.ACCOUNT_DISABLED, f"user_id={user.id} is disabled")
+
+
+async def start_session(
+    db_session: AsyncSession, jwt_secret: SecretStr, user: StaffUser, device_id: UUID
+) -> SignInResponse:
+    """Sign in a user whose credential has been verified."""
+    require_active_user(user)
+    now = get_current_time()
+    await db_session.execute(
+        delete(StaffSession).where(StaffSession.user_id == user.id, StaffSession.expires_at <= now)
+    )
+    session = StaffSession(user=user, device_id=device_id, expires_at=now + SESSION_LIFETIME)
+    db_session.add(session)
+    await db_session.flush()
+
+    claims = {"sub": user.auth_subject, "sid": str(session.id), "exp": session.expires_at}
+    token = jwt.encode(claims, jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    return SignInResponse(token=token, user=user, partner=user.partner)
+
+
+async def authenticate_token(
+    db_session: AsyncSession, jwt_secret: SecretStr, token: str
+) -> StaffSession:
+    """Return the token's session, with its user and partner loaded."""
+    try:
+        claims = jwt.decode(
+            token, jwt_secret.get_secret_value(), [JWT_ALGORITHM], {"require": ["sid", "exp"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise DomainError(ErrorCode.SESSION_EXPIRED, "token is invalid or expired") from error
+
+    session = await db_session.scalar(
+        select(StaffSession)
+        .options(joinedload(StaffSession.user).joinedload(StaffUser.partner))
+        .where(StaffSession.id == UUID(claims["sid"]), StaffSession.expires_at > get_current_time())
+    )
+    if session is None:
+        raise DomainError(ErrorCode.SESSION_EXPIRED, "the token's session has ended")
+    require_active_user(session.user)
+    return session
+
+
+async def end_matching_sessions(
+    db_session: AsyncSession, user: StaffUser, condition: ColumnElement[bool]
+) -> None:
+    await db_session.execute(delete(StaffSession).where(StaffSession.user_id == user.id, condition))
+    publish_session_change(db_session, user)
+
+
+async def end_session(db_session: AsyncSession, session: StaffSession) -> None:
+    await end_matching_sessions(db_session, session.user, StaffSession.id == session.id)
+
+
+async def end_other_sessions(db_session: AsyncSession, session: StaffSession) -> None:
+    await end_matching_sessions(db_session, session.user, StaffSession.id != session.id)
+
+
+async def end_all_sessions(db_session: AsyncSession, user: StaffUser) -> None:
+    await end_matching_sessions(db_session, user, true())

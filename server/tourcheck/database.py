@@ -1,0 +1,98 @@
+from collections.abc import AsyncIterator, Mapping
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+
+import psycopg
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+from tourcheck.errors import DomainError
+
+POOL_SIZE = 10
+POOL_TIMEOUT_SECONDS = 8
+# libpq parameters. The keepalives detect a silently dropped connection within 25 s.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": 5,
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+}
+
+DbSessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(StrEnum, values_callable=lambda members: list(map(str, members))),
+        },
+    )
+
+
+def build_sqlalchemy_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def build_conninfo(database_url: str) -> str:
+    """Return the libpq connection string for a connection outside the pool."""
+    url = make_url(database_url).set(drivername="postgresql")
+    return psycopg.conninfo.make_conninfo(
+        url.render_as_string(hide_password=False), **CONNECTION_PARAMETERS
+    )
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[DbSessionFactory]:
+    engine = create_async_engine(
+        build_sqlalchemy_url(database_url),
+        connect_args=CONNECTION_PARAMETERS,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+        # Keeps guest names, phone numbers and hashes out of logged exceptions.
+        hide_parameters=True,
+    )
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    """Connect for one command or task, and commit unless the block raises."""
+    async with (
+        open_database(database_url) as db_session_factory,
+        db_session_factory() as db_session,
+    ):
+        yield db_session
+        await db_session.commit()
+
+
+async def flush_or_raise(
+    db_session: AsyncSession, errors_by_constraint: Mapping[str, DomainError]
+) -> None:
+    """Flush, and raise the domain error given for a violated unique constraint."""
+    try:
+        await db_session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, psycopg.errors.UniqueViolation):
+            constraint_name = error.orig.diag.constraint_name
+            if constraint_name and constraint_name in errors_by_constraint:
+                raise errors_by_constraint[constraint_name] from error
+        raise

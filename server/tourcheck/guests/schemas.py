@@ -1,0 +1,71 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import BaseModel, Field, with_config
+from typing_extensions import TypedDict
+
+from tourcheck.fields import BlankAsNone, Name, ResponseModel, Trimmed
+from tourcheck.guests.models import EventMethod, GuestStatus
+
+MAX_REJECT_REASON_LENGTH = 200
+E164_PATTERN = r"^\+[1-9][0-9]{1,14}$"
+
+Phone = Annotated[Annotated[str, Field(pattern=E164_PATTERN), Trimmed] | None, BlankAsNone]
+BookingRef = Annotated[Annotated[str, Field(max_length=32), Trimmed] | None, BlankAsNone]
+PartySize = Annotated[int, Field(strict=True, ge=1, le=50)]
+RejectReason = Annotated[str, Field(min_length=3, max_length=MAX_REJECT_REASON_LENGTH), Trimmed]
+
+
+class GuestCreate(BaseModel):
+    id: UUID
+    tour_id: UUID
+    full_name: Name
+    phone: Phone = None
+    party_size: PartySize
+    booking_ref: BookingRef = None
+    qr_token: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{22}$")]
+
+
+@with_config(extra="forbid")
+class GuestUpdate(TypedDict, total=False):
+    """A null phone clears the phone, and a null booking_ref generates a new reference."""
+
+    full_name: Name
+    phone: Phone
+    party_size: PartySize
+    booking_ref: BookingRef
+
+
+class Guest(ResponseModel):
+    id: UUID
+    tour_id: UUID
+    booking_ref: str
+    full_name: str
+    phone: str | None
+    party_size: int
+    status: GuestStatus
+    reject_reason: str | None
+    qr_token: str
+    checked_in_at: datetime | None
+    updated_at: datetime
+    deleted_at: datetime | None
+    version: int
+
+
+class StatusEvent(ResponseModel):
+    id: UUID
+    guest_id: UUID
+    from_status: GuestStatus
+    to_status: GuestStatus
+    method: EventMethod
+    actor_id: UUID
+    actor_name: str
+    device_id: UUID
+    at: datetime
+    received_at: datetime
+    reject_reason: str | None
+    lat: float | None
+    lng: float | None
+    client_event_id: UUID
+    version: int

@@ -1,0 +1,117 @@
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tourcheck.clock import get_current_time
+from tourcheck.codes import generate_code
+from tourcheck.database import flush_or_raise
+from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
+from tourcheck.guests.models import Guest, GuestStatus
+from tourcheck.guests.schemas import GuestCreate, GuestUpdate
+from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.tours.access import is_tour_visible, lock_tour, require_open_tour
+from tourcheck.tours.models import Tour
+from tourcheck.tours.totals import require_capacity
+
+BOOKING_REF_LENGTH = 6
+
+
+async def get_guest(db_session: AsyncSession, tour: Tour, guest_id: UUID) -> Guest:
+    guest = await db_session.get(Guest, guest_id)
+    if guest is None or guest.tour_id != tour.id or guest.deleted_at is not None:
+        raise NotFoundError("guest_id", guest_id)
+    return guest
+
+
+async def list_guests(db_session: AsyncSession, tour: Tour) -> list[Guest]:
+    guests = await db_session.scalars(
+        select(Guest)
+        .where(Guest.tour_id == tour.id, Guest.deleted_at.is_(None))
+        .order_by(Guest.full_name, Guest.booking_ref)
+    )
+    return list(guests)
+
+
+async def lock_editable_guest(
+    db_session: AsyncSession, partner_id: UUID, guest_id: UUID
+) -> tuple[Tour, Guest]:
+    # Only tour_id is read before the lock: the ORM would keep a loaded guest's stale values.
+    tour_id = await db_session.scalar(
+        select(Guest.tour_id).join(Tour).where(Guest.id == guest_id, is_tour_visible(partner_id))
+    )
+    if tour_id is None:
+        raise NotFoundError("guest_id", guest_id)
+    tour = await lock_tour(db_session, partner_id, tour_id)
+    guest = await get_guest(db_session, tour, guest_id)
+    require_open_tour(tour)
+    return tour, guest
+
+
+async def generate_booking_ref(db_session: AsyncSession, tour: Tour) -> str:
+    query = select(func.upper(Guest.booking_ref)).where(Guest.tour_id == tour.id)
+    used_booking_refs = set(await db_session.scalars(query))
+    while True:
+        booking_ref = generate_code(BOOKING_REF_LENGTH)
+        if booking_ref not in used_booking_refs:
+            return booking_ref
+
+
+async def save_guest(db_session: AsyncSession, tour: Tour, guest: Guest) -> None:
+    """Write a new or changed guest, enforce uniqueness and capacity, and publish the change."""
+    guest.updated_at = get_current_time()
+    guest.version = tour.increment_version()
+    db_session.add(guest)
+    errors_by_constraint = {
+        "pk_guests": IdConflictError(guest.id),
+        "uq_guests_booking_ref": DomainError(
+            ErrorCode.DUPLICATE_BOOKING_REF,
+            f"booking_ref={guest.booking_ref} already exists on tour_id={tour.id}",
+            "booking_ref",
+        ),
+        "uq_guests_tour_id_qr_token": DomainError(
+            ErrorCode.ID_CONFLICT, f"qr_token already exists on tour_id={tour.id}", "qr_token"
+        ),
+    }
+    await flush_or_raise(db_session, errors_by_constraint)
+    await require_capacity(db_session, tour, changed_field="party_size")
+    publish_tour_change(db_session, tour)
+
+
+async def create_guest(db_session: AsyncSession, partner_id: UUID, request: GuestCreate) -> Guest:
+    """Create the guest, or return the existing one when request.id is a retry."""
+    tour = await lock_tour(db_session, partner_id, request.tour_id)
+    existing_guest = await db_session.scalar(
+        select(Guest).where(Guest.id == request.id, Guest.tour_id == tour.id)
+    )
+    if existing_guest is not None:
+        return existing_guest
+    require_open_tour(tour)
+
+    guest = Guest(
+        **request.model_dump(exclude={"booking_ref"}),
+        booking_ref=request.booking_ref or await generate_booking_ref(db_session, tour),
+        status=GuestStatus.BOOKED,
+        created_at=get_current_time(),
+    )
+    await save_guest(db_session, tour, guest)
+    return guest
+
+
+async def update_guest(
+    db_session: AsyncSession, partner_id: UUID, guest_id: UUID, changes: GuestUpdate
+) -> Guest:
+    tour, guest = await lock_editable_guest(db_session, partner_id, guest_id)
+    booking_ref = changes.get("booking_ref", guest.booking_ref)
+    guest.booking_ref = booking_ref or await generate_booking_ref(db_session, tour)
+    guest.full_name = changes.get("full_name", guest.full_name)
+    guest.phone = changes.get("phone", guest.phone)
+    guest.party_size = changes.get("party_size", guest.party_size)
+    await save_guest(db_session, tour, guest)
+    return guest
+
+
+async def delete_guest(db_session: AsyncSession, partner_id: UUID, guest_id: UUID) -> None:
+    tour, guest = await lock_editable_guest(db_session, partner_id, guest_id)
+    guest.deleted_at = get_current_time()
+    await save_guest(db_session, tour, guest)

@@ -1,0 +1,99 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tourcheck.auth.models import StaffSession
+from tourcheck.conflicts.service import notify_overwritten_actor
+from tourcheck.database import flush_or_raise
+from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
+from tourcheck.guests.models import EventMethod, Guest, StatusEvent
+from tourcheck.guests.schemas import MAX_REJECT_REASON_LENGTH
+from tourcheck.guests.service import get_guest
+from tourcheck.guests.status import StatusChange, change_guest_status, load_latest_events
+from tourcheck.manifests.models import Manifest, OverrideNote
+from tourcheck.manifests.schemas import OverrideNoteCreate
+from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.tours.access import is_tour_visible, lock_tour, require_closed_tour
+from tourcheck.tours.models import Tour
+
+
+async def lock_manifest_tour(db_session: AsyncSession, partner_id: UUID, manifest_id: UUID) -> Tour:
+    tour_id = await db_session.scalar(
+        select(Manifest.tour_id)
+        .join(Tour)
+        .where(Manifest.id == manifest_id, is_tour_visible(partner_id))
+    )
+    if tour_id is None:
+        raise NotFoundError("manifest_id", manifest_id)
+    return await lock_tour(db_session, partner_id, tour_id)
+
+
+async def override_guest_status(
+    db_session: AsyncSession,
+    tour: Tour,
+    guest: Guest,
+    change: StatusChange,
+    base_version: int | None,
+) -> StatusEvent:
+    """Unlike a pending action, an override may set any status but the current one."""
+    if guest.status is change.to_status:
+        raise DomainError(
+            ErrorCode.STATUS_UNCHANGED,
+            f"guest_id={guest.id} already has status={guest.status}",
+            "new_status",
+        )
+    latest_events = await load_latest_events(db_session, [guest.id])
+    event = change_guest_status(db_session, tour, guest, change)
+    if base_version is not None:
+        notify_overwritten_actor(db_session, latest_events.get(guest.id), event, base_version)
+    return event
+
+
+async def create_override_note(
+    db_session: AsyncSession,
+    session: StaffSession,
+    manifest_id: UUID,
+    request: OverrideNoteCreate,
+    received_at: datetime,
+) -> OverrideNote:
+    """Append the note, or return the existing one when request.id is a retry."""
+    tour = await lock_manifest_tour(db_session, session.user.partner_id, manifest_id)
+    existing_note = await db_session.scalar(
+        select(OverrideNote).where(OverrideNote.id == request.id, OverrideNote.tour_id == tour.id)
+    )
+    if existing_note is not None:
+        return existing_note
+    require_closed_tour(tour)
+
+    guest = await get_guest(db_session, tour, request.guest_id) if request.guest_id else None
+    event = None
+    if guest is not None and request.new_status is not None:
+        change = StatusChange(
+            to_status=request.new_status,
+            method=EventMethod.OVERRIDE,
+            session=session,
+            at=received_at,
+            received_at=received_at,
+            position=request,
+            reject_reason=request.text[:MAX_REJECT_REASON_LENGTH],
+        )
+        event = await override_guest_status(db_session, tour, guest, change, request.base_version)
+
+    note = OverrideNote(
+        id=request.id,
+        manifest_id=manifest_id,
+        tour_id=tour.id,
+        guest=guest,
+        from_status=event.from_status if event else None,
+        new_status=request.new_status,
+        text=request.text,
+        actor=session.user,
+        at=received_at,
+        version=tour.increment_version(),
+    )
+    db_session.add(note)
+    await flush_or_raise(db_session, {"pk_override_notes": IdConflictError(request.id)})
+    publish_tour_change(db_session, tour)
+    return note

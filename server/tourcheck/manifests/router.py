@@ -1,0 +1,43 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from tourcheck.api.dependencies import DbSession, ReceivedAt
+from tourcheck.api.errors import declare_errors
+from tourcheck.auth.dependencies import CurrentSession, Supervisor
+from tourcheck.manifests import closing, notes
+from tourcheck.manifests.schemas import CloseRequest, Manifest, OverrideNote, OverrideNoteCreate
+from tourcheck.tours.queries import describe_tour
+from tourcheck.tours.schemas import Tour
+
+router = APIRouter(tags=["manifests"], responses=declare_errors(401, 403, 404, 409))
+
+
+@router.post("/tours/{tour_id}/close")
+async def close_tour(
+    received_at: ReceivedAt,
+    db_session: DbSession,
+    session: CurrentSession,
+    tour_id: UUID,
+    body: CloseRequest,
+) -> Manifest:
+    manifest = await closing.close_tour(db_session, session, tour_id, body, received_at)
+    return Manifest.model_validate(manifest)
+
+
+@router.post("/tours/{tour_id}/reopen")
+async def reopen_tour(db_session: DbSession, supervisor: Supervisor, tour_id: UUID) -> Tour:
+    tour = await closing.reopen_tour(db_session, supervisor.partner_id, tour_id)
+    return await describe_tour(db_session, tour)
+
+
+@router.post("/manifests/{manifest_id}/notes", status_code=201)
+async def create_override_note(
+    received_at: ReceivedAt,
+    db_session: DbSession,
+    session: CurrentSession,
+    manifest_id: UUID,
+    body: OverrideNoteCreate,
+) -> OverrideNote:
+    note = await notes.create_override_note(db_session, session, manifest_id, body, received_at)
+    return OverrideNote.model_validate(note)

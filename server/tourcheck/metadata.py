@@ -1,0 +1,15 @@
+"""The complete database schema: importing a models module registers its tables."""
+
+import tourcheck.auth.models
+import tourcheck.conflicts.models
+import tourcheck.guests.models
+import tourcheck.invitations.models
+import tourcheck.manifests.models
+import tourcheck.partners.models
+import tourcheck.passkeys.models
+import tourcheck.staff.models
+import tourcheck.sync.models
+import tourcheck.tours.models  # noqa: F401
+from tourcheck.database import Base
+
+metadata = Base.metadata

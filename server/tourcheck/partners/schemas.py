@@ -1,0 +1,37 @@
+from typing import Annotated
+from uuid import UUID
+from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
+
+from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
+
+from tourcheck.fields import Name, ResponseModel, Trimmed, trim_text
+
+
+def normalize_partner_code(value: object) -> str:
+    return trim_text(value).upper()
+
+
+def require_iana_time_zone(time_zone: str) -> str:
+    try:
+        return ZoneInfo(time_zone).key
+    except (ZoneInfoNotFoundError, OSError, ValueError):
+        raise ValueError(f"{time_zone!r} is not an IANA time zone, such as Europe/Lisbon") from None
+
+
+PartnerCodeLookup = Annotated[str, BeforeValidator(normalize_partner_code)]
+PartnerCode = Annotated[
+    str, Field(pattern=r"^[A-Z0-9_-]{1,40}$"), BeforeValidator(normalize_partner_code)
+]
+
+
+class PartnerCreate(BaseModel):
+    name: Name
+    code: PartnerCode
+    time_zone: Annotated[str, Trimmed, AfterValidator(require_iana_time_zone)]
+
+
+class Partner(ResponseModel):
+    id: UUID
+    name: str
+    code: str
+    time_zone: str

@@ -1,0 +1,79 @@
+import asyncio
+from contextlib import suppress
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from pydantic import ValidationError
+
+from tourcheck.api.dependencies import ProcessResources, Resources
+from tourcheck.api.errors import DATABASE_UNAVAILABLE_ERRORS
+from tourcheck.auth.models import StaffSession
+from tourcheck.auth.sessions import authenticate_token
+from tourcheck.clock import get_current_time
+from tourcheck.errors import DomainError
+from tourcheck.realtime.messages import Handshake, ListenerDisconnected, Ready, SessionsChanged
+
+HANDSHAKE_TIMEOUT_SECONDS = 10
+SESSION_ENDED_CLOSE_CODE = 4401
+
+router = APIRouter()
+
+
+async def verify_token(resources: ProcessResources, token: str) -> StaffSession:
+    """Uses a db_session of its own, so that an open socket holds no database connection."""
+    async with resources.db_session_factory() as db_session:
+        return await authenticate_token(db_session, resources.settings.jwt_secret, token)
+
+
+async def forward_messages(websocket: WebSocket, resources: ProcessResources, token: str) -> None:
+    """Return when the listener disconnects, and raise DomainError when the session ends."""
+    session = await verify_token(resources, token)
+    async with asyncio.timeout(HANDSHAKE_TIMEOUT_SECONDS):
+        await resources.hub.listener_connected.wait()
+
+    with resources.hub.subscribe_user(session.user) as queue:
+        # Detects a session that ended between the first verification and the subscription.
+        await verify_token(resources, token)
+        await websocket.send_text(Ready().model_dump_json())
+        while True:
+            message = await queue.get()
+            if isinstance(message, ListenerDisconnected):
+                return
+            if isinstance(message, SessionsChanged) or get_current_time() >= session.expires_at:
+                await verify_token(resources, token)
+            else:
+                await websocket.send_text(message.model_dump_json())
+
+
+async def serve_client(websocket: WebSocket, resources: ProcessResources, handshake: str) -> None:
+    close_code = status.WS_1013_TRY_AGAIN_LATER
+    try:
+        with suppress(TimeoutError, *DATABASE_UNAVAILABLE_ERRORS):
+            token = Handshake.model_validate_json(handshake).token
+            await forward_messages(websocket, resources, token)
+    except (ValidationError, DomainError):
+        close_code = SESSION_ENDED_CLOSE_CODE
+    await websocket.close(close_code)
+
+
+async def receive_text(websocket: WebSocket) -> str:
+    """Unlike WebSocket.receive_text, this reads a binary frame as an empty text."""
+    event = await websocket.receive()
+    if event["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect(event["code"])
+    return event.get("text") or ""
+
+
+@router.websocket("/ws")
+async def stream_changes(websocket: WebSocket, resources: Resources) -> None:
+    await websocket.accept()
+    try:
+        handshake = await asyncio.wait_for(receive_text(websocket), HANDSHAKE_TIMEOUT_SECONDS)
+        async with asyncio.TaskGroup() as task_group:
+            task_group.create_task(serve_client(websocket, resources, handshake))
+            # Only reading detects a closed socket, which cancels serve_client.
+            while True:
+                await receive_text(websocket)
+    except* TimeoutError:
+        await websocket.close(status.WS_1008_POLICY_VIOLATION, "handshake timeout")
+    except* WebSocketDisconnect:
+        pass

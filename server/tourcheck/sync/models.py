@@ -1,0 +1,45 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tourcheck.database import Base
+from tourcheck.guests.models import StatusEvent
+from tourcheck.staff.models import StaffUser
+
+
+class SyncStatus(StrEnum):
+    APPLIED = auto()
+    DUPLICATE = auto()
+    REJECTED = auto()
+
+
+class SyncRejectionReason(StrEnum):
+    GUEST_NOT_FOUND = auto()
+    INVALID_QR_TOKEN = auto()
+    TOUR_CLOSED = auto()
+    GUEST_REJECTED = auto()
+    INVALID_TRANSITION = auto()
+
+
+class ProcessedAction(Base):
+    """A pending action with its result, which every replay of the action returns."""
+
+    __tablename__ = "processed_actions"
+    __table_args__ = (
+        CheckConstraint("(status = 'rejected') = (reason IS NOT NULL)", name="reason_is_set"),
+    )
+
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), primary_key=True)
+    client_event_id: Mapped[UUID] = mapped_column(primary_key=True)
+    action: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    received_at: Mapped[datetime]
+    status: Mapped[SyncStatus]
+    reason: Mapped[SyncRejectionReason | None]
+    event_id: Mapped[UUID | None] = mapped_column(ForeignKey(StatusEvent.id))
+
+    event: Mapped[StatusEvent | None] = relationship(lazy="joined")

@@ -1,0 +1,72 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from tourcheck.clock import get_current_time
+from tourcheck.errors import DomainError, ErrorCode, IdConflictError
+from tourcheck.partners.models import Partner
+from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.tours.access import find_tour, lock_tour, require_open_tour
+from tourcheck.tours.departure import calculate_departure_at, format_departure_time
+from tourcheck.tours.models import Tour
+from tourcheck.tours.schemas import TourCreate, TourUpdate
+from tourcheck.tours.totals import calculate_totals, require_capacity
+
+
+async def create_tour(db_session: AsyncSession, partner: Partner, request: TourCreate) -> Tour:
+    """Create the tour, or return the existing one when request.id is a retry."""
+    departure_at = calculate_departure_at(
+        request.tour_date, request.departure_time, partner.time_zone
+    )
+    # No row exists to lock yet, so the primary key settles concurrent retries.
+    await db_session.execute(
+        insert(Tour)
+        .values(
+            partner_id=partner.id,
+            departure_at=departure_at,
+            **request.model_dump(exclude={"departure_time"}),
+        )
+        .on_conflict_do_nothing()
+    )
+    tour = await find_tour(db_session, partner.id, request.id)
+    if tour is None:
+        raise IdConflictError(request.id)
+    publish_tour_change(db_session, tour)
+    return tour
+
+
+async def update_tour(
+    db_session: AsyncSession, partner: Partner, tour_id: UUID, changes: TourUpdate
+) -> Tour:
+    tour = await lock_tour(db_session, partner.id, tour_id)
+    require_open_tour(tour)
+
+    previous_date = tour.tour_date
+    previous_time = format_departure_time(tour.departure_at, partner.time_zone)
+    tour.name = changes.get("name", tour.name)
+    tour.meeting_point = changes.get("meeting_point", tour.meeting_point)
+    tour.capacity = changes.get("capacity", tour.capacity)
+    tour.tour_date = changes.get("tour_date", previous_date)
+    tour.departure_at = calculate_departure_at(
+        tour.tour_date, changes.get("departure_time", previous_time), partner.time_zone
+    )
+    tour.increment_version()
+    await require_capacity(db_session, tour, changed_field="capacity")
+    publish_tour_change(db_session, tour, previous_date)
+    return tour
+
+
+async def delete_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> None:
+    tour = await lock_tour(db_session, partner_id, tour_id)
+    require_open_tour(tour)
+    totals = await calculate_totals(db_session, tour)
+    if totals.checked_in > 0:
+        raise DomainError(
+            ErrorCode.TOUR_HAS_CHECKED_IN_GUESTS,
+            f"tour_id={tour_id} has {totals.checked_in} checked-in guests, expected 0",
+        )
+
+    tour.deleted_at = get_current_time()
+    tour.increment_version()
+    publish_tour_change(db_session, tour)
