@@ -107,6 +107,17 @@ export const FIELD_SCHEMAS = {
   ),
 };
 
-export function createFormSchema(fieldNames) {
-  return v.pick(v.object(FIELD_SCHEMAS), fieldNames);
+function allowEmptyText(schema) {
+  return v.lazy((text) => (text === '' ? v.string() : schema));
+}
+
+/** Fields in `optionalFieldNames` may stay empty, even when their schema requires a value. */
+export function createFormSchema(fieldNames, optionalFieldNames = []) {
+  const getSchema = (name) =>
+    optionalFieldNames.includes(name) ? allowEmptyText(FIELD_SCHEMAS[name]) : FIELD_SCHEMAS[name];
+  return v.object(Object.fromEntries(fieldNames.map((name) => [name, getSchema(name)])));
+}
+
+export function isFieldValid(fieldName, text) {
+  return v.is(FIELD_SCHEMAS[fieldName], text);
 }

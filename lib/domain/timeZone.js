@@ -1,4 +1,4 @@
-const MS_PER_MINUTE = 60_000;
+export const MS_PER_MINUTE = 60_000;
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
 const formatterByTimeZone = new Map();

@@ -5,9 +5,9 @@ function compareByDeparture(left, right) {
 }
 
 /** Returns the cached tours of `date` by departure time, each in its newest known version. */
-export function selectToursOnDate({ toursByDate, recordsByTourId }, date) {
+export function selectToursOnDate({ tourListsByDate, recordsByTourId }, date) {
   const recordTours = [...recordsByTourId.values()].map((record) => record.tour);
-  return mergeRowsById(toursByDate.get(date) ?? [], recordTours)
+  return mergeRowsById(tourListsByDate.get(date)?.tours ?? [], recordTours)
     .filter((tour) => tour.tour_date === date)
     .sort(compareByDeparture);
 }

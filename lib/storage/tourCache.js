@@ -16,15 +16,15 @@ export async function readTourCache(storage, { oldestDate, retainedTourIds }) {
 
   return {
     recordsByTourId,
-    toursByDate: new Map(tourLists?.toursByDate.filter(([date]) => date >= oldestDate)),
+    tourListsByDate: new Map(tourLists?.tourListsByDate.filter(([date]) => date >= oldestDate)),
     tourDates: new Set(tourLists?.tourDates),
     lastSyncedAt: tourLists?.lastSyncedAt ?? null,
   };
 }
 
-export function writeTourLists(storage, { toursByDate, tourDates, lastSyncedAt }) {
+export function writeTourLists(storage, { tourListsByDate, tourDates, lastSyncedAt }) {
   return storage.writeOptionalRecord(TOUR_LISTS_KEY, {
-    toursByDate: [...toursByDate],
+    tourListsByDate: [...tourListsByDate],
     tourDates: [...tourDates],
     lastSyncedAt,
   });

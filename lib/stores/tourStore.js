@@ -11,7 +11,7 @@ const RETENTION_DAY_COUNT = 7;
 export function createTourStore(storage) {
   const store = createStore(() => ({
     recordsByTourId: new Map(),
-    toursByDate: new Map(),
+    tourListsByDate: new Map(),
     tourDates: new Set(),
     deletedTourIds: new Set(),
     lastSyncedAt: null,
@@ -33,7 +33,7 @@ export function createTourStore(storage) {
   }
 
   function findTour(tourId) {
-    const listedTours = [...store.getState().toursByDate.values()].flat();
+    const listedTours = [...store.getState().tourListsByDate.values()].flat();
     return getRecord(tourId)?.tour ?? listedTours.find((tour) => tour.id === tourId) ?? null;
   }
 
@@ -67,10 +67,13 @@ export function createTourStore(storage) {
   }
 
   async function removeTour(tourId) {
-    store.setState(({ recordsByTourId, toursByDate, deletedTourIds }) => ({
+    store.setState(({ recordsByTourId, tourListsByDate, deletedTourIds }) => ({
       recordsByTourId: new Map([...recordsByTourId].filter(([id]) => id !== tourId)),
-      toursByDate: new Map(
-        [...toursByDate].map(([date, tours]) => [date, tours.filter((tour) => tour.id !== tourId)]),
+      tourListsByDate: new Map(
+        [...tourListsByDate].map(([date, tourList]) => [
+          date,
+          { ...tourList, tours: tourList.tours.filter((tour) => tour.id !== tourId) },
+        ]),
       ),
       deletedTourIds: new Set(deletedTourIds).add(tourId),
     }));
@@ -89,7 +92,10 @@ export function createTourStore(storage) {
   }
 
   async function storeTourList(date, tours) {
-    store.setState(({ toursByDate }) => ({ toursByDate: new Map(toursByDate).set(date, tours) }));
+    const tourList = { tours, refreshedAt: new Date().toISOString() };
+    store.setState(({ tourListsByDate }) => ({
+      tourListsByDate: new Map(tourListsByDate).set(date, tourList),
+    }));
     await storeTourDates(date, date, tours.length > 0 ? [date] : []);
   }
 

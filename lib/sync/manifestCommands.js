@@ -1,19 +1,12 @@
 import { AppError } from '../domain/errors';
 
 /** Closing, reopening and override notes. They need the network, and change nothing locally when they fail. */
-export function createManifestCommands({
-  api,
-  tourStore,
-  queueStore,
-  flushAllActions,
-  getPosition,
-  runTourCommand,
-}) {
+export function createManifestCommands({ api, tourStore, flushAllActions, getPosition, runTourCommand }) {
   /** `noShowGuestIds` are the booked guests that the user was shown. */
   async function closeTour(tourId, noShowGuestIds) {
     const { tour } = tourStore.getRecord(tourId);
-    const [position] = await Promise.all([getPosition(), flushAllActions()]);
-    if (queueStore.getState().actions.some((action) => action.payload.tour_id === tourId)) {
+    const [position, unsentActions] = await Promise.all([getPosition(), flushAllActions()]);
+    if (unsentActions.some((action) => action.payload.tour_id === tourId)) {
       throw new AppError('actions_pending', `tour_id=${tourId} has pending actions`);
     }
 

@@ -12,6 +12,8 @@ import { createConflictNotices } from './conflictNotices';
 import { createEditorCommands } from './editorCommands';
 import { createManifestCommands } from './manifestCommands';
 import { createQueueSender } from './queueSender';
+import { createScanCommand } from './scanCommand';
+import { createStaffDirectory } from './staffDirectory';
 import { createStatusChanges } from './statusChanges';
 import { createSyncScheduler } from './syncScheduler';
 import { createTourCommandRunner } from './tourCommandRunner';
@@ -23,12 +25,11 @@ import { createTourRefresher } from './tourRefresher';
  */
 export async function openSession({ apiUrl, token, account, deviceId, storage, getPosition, onSessionEnd }) {
   const accountStore = createStore(() => account);
-  // Mounted screens refetch their own data when a revision increases.
+  // Mounted screens refetch their own data when syncRevision increases.
   const syncStatusStore = createStore(() => ({
     isOnline: true,
     hasFailedTask: false,
     syncRevision: 0,
-    staffRevision: 0,
   }));
   const queueStore = createQueueStore(storage, account.user.id);
   const tourStore = createTourStore(storage);
@@ -66,12 +67,25 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
   const { changeGuestStatus, flushAllActions } = createStatusChanges({ ...context, queueSender });
   const { refreshConflictNotices, dismissAlerts } = createConflictNotices(context);
   const runTourCommand = createTourCommandRunner({ ...context, refreshTour });
+  const staffDirectory = createStaffDirectory(context);
+
+  async function handleUserChanged() {
+    await refreshAccount();
+    if (accountStore.getState().user.role === 'supervisor') await staffDirectory.refreshStaff();
+  }
+
   const syncScheduler = createSyncScheduler({
     apiUrl,
     token,
     syncStatusStore,
     runInBackground,
-    tasks: { ...tourRefresher, flushQueue: queueSender.flushQueue, refreshAccount, refreshConflictNotices },
+    tasks: {
+      ...tourRefresher,
+      flushQueue: queueSender.flushQueue,
+      refreshAccount,
+      refreshConflictNotices,
+      handleUserChanged,
+    },
   });
 
   async function closeSession() {
@@ -93,8 +107,10 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     tourStore,
     ...tourRefresher,
     ...syncScheduler,
+    ...staffDirectory,
     ...createEditorCommands({ ...context, runTourCommand }),
     ...createManifestCommands({ ...context, runTourCommand, flushAllActions }),
+    scanPayload: createScanCommand({ ...context, accountStore, changeGuestStatus }),
     changeGuestStatus,
     flushAllActions,
     dismissAlerts,

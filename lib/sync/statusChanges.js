@@ -55,10 +55,11 @@ export function createStatusChanges({ queueStore, tourStore, queueSender, getPos
     return enqueueResult;
   }
 
-  /** Like flushQueue, but includes the actions that are still waiting for a position. */
+  /** Like flushQueue, but includes actions that await a position. Resolves to the actions left unsent. */
   async function flushAllActions() {
     await Promise.all(positionTasks);
     await queueSender.flushQueue();
+    return queueStore.getState().actions;
   }
 
   return { changeGuestStatus, flushAllActions };

@@ -6,14 +6,12 @@ const POLL_INTERVAL_MS = 30_000;
 export function createSyncScheduler({ apiUrl, token, syncStatusStore, tasks, runInBackground }) {
   let pollTimer = null;
 
-  function incrementRevision(key) {
-    syncStatusStore.setState((status) => ({ [key]: status[key] + 1 }));
-  }
-
   /** Never rejects on an expected failure; `syncStatusStore` holds the outcome. */
   async function syncAll() {
-    syncStatusStore.setState({ hasFailedTask: false });
-    incrementRevision('syncRevision');
+    syncStatusStore.setState(({ syncRevision }) => ({
+      hasFailedTask: false,
+      syncRevision: syncRevision + 1,
+    }));
     await Promise.all(
       [tasks.flushQueue(), tasks.refreshAccount(), tasks.refreshConflictNotices(), tasks.prefetchTours()].map(
         runInBackground,
@@ -25,10 +23,7 @@ export function createSyncScheduler({ apiUrl, token, syncStatusStore, tasks, run
     if (message.type === 'ready') await syncAll();
     if (message.type === 'tour_changed') await tasks.handleTourChanged(message);
     if (message.type === 'conflict_notice_created') await tasks.refreshConflictNotices();
-    if (message.type === 'user_changed') {
-      incrementRevision('staffRevision');
-      await tasks.refreshAccount();
-    }
+    if (message.type === 'user_changed') await tasks.handleUserChanged();
   }
 
   const liveSocket = createLiveSocket({

@@ -1,5 +1,8 @@
+import { formatCount } from './counts';
 import { formatTime } from './dates';
 import { STATUS_TEXT } from './statuses';
+
+const MAX_LISTED_NAME_COUNT = 3;
 
 function describeWinningEvent({ guest_name, winning_event: event }, timeZone) {
   if (!event) return `${guest_name}’s status was changed on another phone`;
@@ -55,4 +58,20 @@ export function describeLateChange(alert, timeZone) {
   const { historyTitle } = STATUS_TEXT[alert.to_status];
   const reason = alert.reject_reason ? ` (${alert.reject_reason})` : '';
   return `${historyTitle} at ${formatTime(alert.created_at, timeZone)}${reason}. The manifest was closed before this could sync.`;
+}
+
+export function formatAlertCount(alertCount) {
+  return `${formatCount(alertCount, 'change needs', 'changes need')} your attention`;
+}
+
+export function summarizeAlerts(alerts, timeZone) {
+  if (alerts.length > 1) return formatAlertCount(alerts.length);
+  return `${describeAlert(alerts[0], { timeZone }).title}: ${alerts[0].guest_name}`;
+}
+
+export function listAlertGuestNames(alerts) {
+  const names = [...new Set(alerts.map((alert) => alert.guest_name))];
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+  const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
+  return remainingCount > 0 ? `${listedNames} and ${remainingCount} more` : listedNames;
 }

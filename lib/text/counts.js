@@ -21,3 +21,7 @@ export function describeCapacityMinimum(bookedPeopleCount) {
   const subject = formatCount(bookedPeopleCount, 'person is', 'people are');
   return `${subject} already booked. Enter ${bookedPeopleCount} or more.`;
 }
+
+export function formatSeatsLeft(freeSeatCount) {
+  return freeSeatCount > 0 ? `${formatCount(freeSeatCount, 'seat')} left` : 'No seats left';
+}

@@ -34,6 +34,10 @@ export function formatDeparture(tour, { today, timeZone }) {
   return `${formatRelativeDate(tour.tour_date, today)} ${formatTime(tour.departure_at, timeZone)}`;
 }
 
+export function formatTourWithDeparture(tour, clock) {
+  return `${tour.name} · ${formatDeparture(tour, clock)}`;
+}
+
 /** "08:42" for an instant of today, otherwise "7 Jan, 08:42". */
 export function formatTimestamp(instant, { today, timeZone }) {
   const { date, time } = convertToTimeZone(instant, timeZone);

@@ -26,10 +26,10 @@ const ERROR_TEXT_BY_CODE = {
   // Device codes
   actions_pending: 'Your latest changes haven’t reached the server. Check your signal, then try again.',
   invalid_transition: 'This guest’s status has just changed. Check it, then try again.',
-  link_unsupported: 'This device can’t make calls or send texts.',
   network_unavailable: 'Can’t reach the server. Check your signal, then try again.',
   passkey_exists: 'This phone already has a passkey for your account.',
   passkey_failed: 'This phone couldn’t use a passkey. Check that it has a screen lock, or use your password.',
+  passkey_missing: 'This phone has no passkey yet. Sign in with your password, then add one in Settings.',
   queue_corrupt: 'Unsent changes on this phone were damaged and can’t be sent. Check your latest check-ins.',
   record_corrupt: 'Some saved data was damaged and will be downloaded again. Your unsent changes are safe.',
   storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',

@@ -1,8 +1,13 @@
+import { calculateOverriddenHeadCount } from '../domain/overrides';
 import { GUEST_STATUSES } from '../domain/transitions';
 import { formatCount, formatPeople } from './counts';
-import { formatFullTimestamp, formatTimeZone } from './dates';
+import { formatFullTimestamp, formatTimestampPhrase, formatTimeZone } from './dates';
 import { joinDetails } from './details';
 import { STATUS_TEXT } from './statuses';
+
+export function describeClose(manifest, clock) {
+  return `Closed ${formatTimestampPhrase(manifest.closed_at, clock)} by ${manifest.closed_by_name}`;
+}
 
 function formatStatusSection(manifest, status) {
   const guests = manifest.guests.filter((guest) => guest.status === status);
@@ -21,15 +26,16 @@ function formatNoteLine(note, timeZone) {
 }
 
 /** The manifest as plain text, for the share sheet. */
-export function formatManifestText({ tour, manifest, notes, totals }, timeZone) {
-  const hasChangedHeadCount = totals.pax_checked_in !== manifest.totals.pax_checked_in;
+export function formatManifestText(tourView, timeZone) {
+  const { tour, manifest, notes } = tourView;
+  const overriddenHeadCount = calculateOverriddenHeadCount(tourView);
   const sections = [
     [
       `Manifest: ${tour.name}`,
       `Departure: ${formatFullTimestamp(tour.departure_at, timeZone)} (${formatTimeZone(timeZone)})`,
       `Closed: ${formatFullTimestamp(manifest.closed_at, timeZone)} by ${manifest.closed_by_name}`,
       `Checked in at close: ${manifest.totals.pax_checked_in} of ${formatPeople(manifest.totals.pax_expected)}`,
-      ...(hasChangedHeadCount ? [`With overrides: ${formatPeople(totals.pax_checked_in)}`] : []),
+      ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
     ],
     ...GUEST_STATUSES.map((status) => formatStatusSection(manifest, status)),
     notes.length > 0 ? ['Override notes', ...notes.map((note) => formatNoteLine(note, timeZone))] : [],

@@ -1,4 +1,4 @@
-import { formatDeparture, formatTime } from './dates';
+import { formatTime, formatTourWithDeparture } from './dates';
 import { joinDetails } from './details';
 import { describeErrorCode } from './errors';
 
@@ -27,7 +27,7 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
       return {
         severity: 'error',
         title: 'Not on this tour',
-        detail: `This pass is for ${tour ? joinDetails(tour.name, formatDeparture(tour, clock)) : 'a different tour'}`,
+        detail: `This pass is for ${tour ? formatTourWithDeparture(tour, clock) : 'a different tour'}`,
       };
     case 'unknown_guest':
       return { severity: 'error', title: 'Booking not found', detail: 'This pass isn’t on the guest list' };

@@ -1,3 +1,6 @@
+/** The order in which statuses are offered to the user. */
+export const STATUS_CHOICE_ORDER = ['checked_in', 'no_show', 'rejected', 'booked'];
+
 export const STATUS_TEXT = {
   booked: {
     label: 'Booked',
@@ -44,6 +47,13 @@ const METHOD_PREFIXES = {
   override: 'Override note ·',
 };
 
-export function describeEventSource(event) {
-  return `${METHOD_PREFIXES[event.method]} ${event.actor_name}`;
+/** The lines under a history entry: how and by whom, why, where, and whether it has synced. */
+export function describeEventDetails({ method, actor_name, reject_reason, lat, lng, isPending }) {
+  const lines = [
+    `${METHOD_PREFIXES[method]} ${actor_name}`,
+    reject_reason && `Reason: ${reject_reason}`,
+    lat !== null && `Location ${lat.toFixed(4)}, ${lng.toFixed(4)}`,
+    isPending && 'Waiting to sync',
+  ];
+  return lines.filter(Boolean).join('\n');
 }

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+
+import { StaffRow } from '../../components/staff/StaffRow';
+import { UnloadedStaff } from '../../components/staff/UnloadedStaff';
+import { Button } from '../../components/ui/Button';
+import { RowGroup } from '../../components/ui/Card';
+import { ErrorNotice } from '../../components/ui/ErrorNotice';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenBody } from '../../components/ui/ScreenBody';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { TabHeader } from '../../components/ui/TabHeader';
+import { Text } from '../../components/ui/Text';
+import { useStaffUsers } from '../../lib/hooks/useStaffUsers';
+
+function StaffGroup({ staffUsers }) {
+  if (staffUsers.length === 0) return <Text color="textMuted">Nobody yet. Tap Invite to add someone.</Text>;
+  return (
+    <RowGroup>
+      {staffUsers.map((staffUser) => (
+        <StaffRow
+          key={staffUser.id}
+          staffUser={staffUser}
+          onPress={() => router.navigate(`/staff/${staffUser.id}`)}
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+export default function StaffScreen() {
+  const { staffUsers, refresh } = useStaffUsers();
+
+  return (
+    <Screen>
+      <TabHeader
+        title="Staff"
+        actions={
+          <Button
+            label="Invite"
+            icon="person-add-outline"
+            isSmall
+            onPress={() => router.navigate('/staff/invite')}
+          />
+        }
+      />
+      <ScreenBody refresh={refresh}>
+        {staffUsers ? (
+          <>
+            <ErrorNotice
+              error={refresh.error}
+              actions={[{ label: 'Try again', onPress: refresh.retryRefresh }]}
+            />
+            <SectionTitle>Supervisors</SectionTitle>
+            <StaffGroup staffUsers={staffUsers.filter(({ role }) => role === 'supervisor')} />
+            <SectionTitle>Guides</SectionTitle>
+            <StaffGroup staffUsers={staffUsers.filter(({ role }) => role === 'guide')} />
+          </>
+        ) : (
+          <UnloadedStaff refresh={refresh} />
+        )}
+      </ScreenBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { FormScreen } from '../../components/forms/FormScreen';
+import { TextField } from '../../components/forms/TextField';
+import { goBack } from '../../components/navigation';
+import { StaffFields } from '../../components/staff/StaffFields';
+import { showToast } from '../../lib/feedback/toasts';
+import { useSession } from '../../lib/hooks/useSession';
+import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+
+export default function InviteScreen() {
+  const { inviteStaffUser } = useSession();
+  const form = useSubmitForm({
+    defaultValues: { display_name: '', username: '', email: '', role: 'guide' },
+    onSubmit: inviteStaffUser,
+    onSuccess() {
+      goBack();
+      showToast({ message: 'Account created' });
+    },
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title="Invite staff"
+      subtitle="They get a code by email, valid for 7 days"
+      submitLabel="Send invitation"
+      submitIcon="paper-plane-outline"
+    >
+      <TextField
+        form={form}
+        name="display_name"
+        nextName="username"
+        label="Full name"
+        autoCapitalize="words"
+        autoFocus
+      />
+      <TextField
+        form={form}
+        name="username"
+        nextName="email"
+        label="Username"
+        icon="person-outline"
+        hint="They sign in with this."
+        autoCapitalize="none"
+      />
+      <StaffFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,6 @@
+import { GuestLoader } from '../../../../../components/guests/GuestLoader';
+import { GuestPass } from '../../../../../components/guests/GuestPass';
+
+export default function GuestPassScreen() {
+  return <GuestLoader>{(guest, tourView) => <GuestPass guest={guest} tour={tourView.tour} />}</GuestLoader>;
+}

@@ -1,0 +1,79 @@
+import { useCallback, useState } from 'react';
+
+import { NoMatches } from '../../components/guests/NoMatches';
+import { ListStatusBar } from '../../components/sync/ListStatusBar';
+import { DaySearchRow } from '../../components/tours/DaySearchRow';
+import { CardList } from '../../components/ui/CardList';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenHeader } from '../../components/ui/ScreenHeader';
+import { SearchField } from '../../components/ui/SearchField';
+import { RowsSkeleton } from '../../components/ui/Skeleton';
+import { useClock } from '../../lib/hooks/useClock';
+import { useDateParam } from '../../lib/hooks/useDateParam';
+import { useDaySearch } from '../../lib/hooks/useDaySearch';
+import { formatDateTitle } from '../../lib/text/dates';
+import { formatMatchCount } from '../../lib/text/guestList';
+
+function EmptyResults({ daySearch, searchText }) {
+  if (!daySearch.query) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title="Which tour are they on?"
+        message="Search every guest and tour of this day."
+        isInline
+      />
+    );
+  }
+  if (!daySearch.isComplete && !daySearch.refresh.error) return <RowsSkeleton rowCount={3} />;
+  return <NoMatches searchText={searchText} />;
+}
+
+export default function DaySearchScreen() {
+  const date = useDateParam();
+  const { today } = useClock();
+  const [searchText, setSearchText] = useState('');
+  const daySearch = useDaySearch(date, searchText);
+  const { query, matches, isComplete, refresh } = daySearch;
+  const renderRow = useCallback(
+    ({ tour, guest }) => <DaySearchRow tour={tour} guest={guest} query={query} />,
+    [query],
+  );
+
+  const header = (
+    <>
+      {!isComplete && refresh.error && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline-outline"
+          message="Only the tours saved on this phone are searched."
+          actions={[{ label: 'Try again', onPress: refresh.retryRefresh }]}
+        />
+      )}
+      {matches.length > 0 && <ListStatusBar title={formatMatchCount(matches.length)} />}
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Find a guest" subtitle={formatDateTitle(date, today)}>
+        <SearchField
+          label="Search guests and tours"
+          placeholder="Name, reference, phone or tour"
+          value={searchText}
+          autoFocus
+          onChangeText={setSearchText}
+        />
+      </ScreenHeader>
+      <CardList
+        items={matches}
+        renderRow={renderRow}
+        scrollResetKey={query}
+        header={header}
+        footer={matches.length === 0 && <EmptyResults daySearch={daySearch} searchText={searchText} />}
+      />
+    </Screen>
+  );
+}

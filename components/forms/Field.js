@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../lib/theme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+/** A form control with its label above, and its error or hint and its character counter below. */
+export function Field({ label, hint, errorMessage, counter, children }) {
+  return (
+    <View style={styles.field}>
+      <Text variant="label">{label}</Text>
+      {children}
+      {errorMessage && (
+        <View role="alert" aria-live="polite" style={styles.error}>
+          <Icon name="alert-circle" size={17} color="rejected" />
+          <Text variant="caption" color="rejected" style={styles.errorMessage}>
+            {errorMessage}
+          </Text>
+        </View>
+      )}
+      {(counter || (hint && !errorMessage)) && (
+        <Text variant="caption" color="textMuted">
+          {counter ?? hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  error: { flexDirection: 'row', gap: SPACING.xs },
+  errorMessage: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { useCallback } from 'react';
+
+import { describeGuestList } from '../../lib/text/guestList';
+import { AlertSummary } from '../sync/AlertSummary';
+import { ListStatusBar } from '../sync/ListStatusBar';
+import { StorageErrorNotice } from '../sync/StorageErrorNotice';
+import { CardList } from '../ui/CardList';
+import { CheckInListFooter } from './CheckInListFooter';
+import { CheckInRow } from './CheckInRow';
+
+/** The guest list of Tour overview. `guestList` comes from useGuestList, `statusFlow` from useStatusFlow. */
+export function CheckInList({ tourView, guestList, statusFlow, refresh, onAddGuest }) {
+  const { tour, guests, notes, refreshedAt } = tourView;
+  const { query, visibleGuests, criteria } = guestList;
+  const { requestStatus, openStatusSheet } = statusFlow;
+  const isTourOpen = tour.status === 'open';
+
+  const renderRow = useCallback(
+    (guest) => (
+      <CheckInRow
+        guest={guest}
+        query={query}
+        hasNote={notes.some((note) => note.guest_id === guest.id)}
+        isTourOpen={isTourOpen}
+        onRequestStatus={requestStatus}
+        onOpenStatusSheet={openStatusSheet}
+      />
+    ),
+    [query, notes, isTourOpen, requestStatus, openStatusSheet],
+  );
+
+  return (
+    <CardList
+      items={visibleGuests}
+      renderRow={renderRow}
+      scrollResetKey={criteria}
+      refresh={refresh}
+      header={
+        <>
+          <StorageErrorNotice />
+          <AlertSummary tourId={tour.id} />
+          <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
+        </>
+      }
+      footer={
+        <CheckInListFooter guestList={guestList} hasGuests={guests.length > 0} onAddGuest={onAddGuest} />
+      }
+    />
+  );
+}

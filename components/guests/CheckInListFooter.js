@@ -1,0 +1,42 @@
+import { describeHiddenMatches } from '../../lib/text/guestList';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { NoMatches } from './NoMatches';
+
+/** Offers the matches that the filter hides, or says why the list is empty. */
+export function CheckInListFooter({ guestList, hasGuests, onAddGuest }) {
+  const { criteria, query, visibleGuests, hiddenMatches, updateCriteria } = guestList;
+  const clearFilter = () => updateCriteria({ statuses: [] });
+
+  if (!hasGuests) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No guests yet"
+        message={onAddGuest ? 'Add a booking to issue its QR pass.' : 'This tour has no bookings.'}
+        isInline
+      >
+        {onAddGuest && (
+          <Button
+            label="Add the first guest"
+            icon="person-add-outline"
+            variant="tonal"
+            onPress={onAddGuest}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+  if (hiddenMatches.length > 0) {
+    return (
+      <Button label={describeHiddenMatches(guestList)} variant="outlined" isSmall onPress={clearFilter} />
+    );
+  }
+  if (visibleGuests.length > 0) return null;
+  if (query) return <NoMatches searchText={criteria.searchText} />;
+  return (
+    <EmptyState icon="funnel-outline" title="Nobody has this status" isInline>
+      <Button label="Show all bookings" variant="outlined" isSmall onPress={clearFilter} />
+    </EmptyState>
+  );
+}

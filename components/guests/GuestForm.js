@@ -1,0 +1,57 @@
+import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { formatSeatsLeft } from '../../lib/text/counts';
+import { joinDetails } from '../../lib/text/details';
+import { FormScreen } from '../forms/FormScreen';
+import { TextField } from '../forms/TextField';
+import { PartySizeField } from './PartySizeField';
+
+/** The Guest editor, for a new guest or, with `guest`, an existing one. */
+export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps }) {
+  const { tour, totals } = tourView;
+  const freeSeatCount = tour.capacity - totals.pax_expected;
+  const form = useSubmitForm({
+    defaultValues: {
+      full_name: guest?.full_name ?? '',
+      phone: guest?.phone ?? '',
+      party_size: String(guest?.party_size ?? 1),
+      booking_ref: guest?.booking_ref ?? '',
+    },
+    onSubmit,
+    onSuccess,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      subtitle={joinDetails(formatSeatsLeft(freeSeatCount), tour.name)}
+      {...screenProps}
+    >
+      <TextField
+        form={form}
+        name="full_name"
+        nextName="phone"
+        label="Full name"
+        autoCapitalize="words"
+        autoFocus={!guest}
+      />
+      <TextField
+        form={form}
+        name="phone"
+        nextName="booking_ref"
+        label="Phone (optional)"
+        icon="call-outline"
+        hint="Include the country code."
+        inputMode="tel"
+      />
+      <PartySizeField form={form} availableSeatCount={freeSeatCount + (guest?.party_size ?? 0)} />
+      <TextField
+        form={form}
+        name="booking_ref"
+        label="Booking reference (optional)"
+        icon="ticket-outline"
+        hint="Leave blank to create one automatically."
+        autoCapitalize="characters"
+      />
+    </FormScreen>
+  );
+}

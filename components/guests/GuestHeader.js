@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../lib/hooks/useAccount';
+import { useClock } from '../../lib/hooks/useClock';
+import { formatTourWithDeparture } from '../../lib/text/dates';
+import { SPACING } from '../../lib/theme';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
+import { GuestActions } from './GuestActions';
+import { StatusChip } from './StatusChip';
+
+// A longer name uses the smaller heading, so that it shows in full and leaves room for the content.
+const MAX_TITLE_NAME_LENGTH = 32;
+
+export function GuestHeader({ guest, tour }) {
+  const { isSupervisor } = useAccount();
+  const clock = useClock();
+
+  return (
+    <ScreenHeader
+      isHero
+      actions={isSupervisor && <GuestActions guest={guest} isTourOpen={tour.status === 'open'} />}
+    >
+      <View>
+        <Text
+          role="heading"
+          variant={guest.full_name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+          color="onHero"
+          isScaleCapped
+        >
+          {guest.full_name}
+        </Text>
+        <Text color="onHeroMuted" numberOfLines={2} isScaleCapped>
+          {formatTourWithDeparture(tour, clock)}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} timePrefix="Checked in at" />
+      </View>
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({ status: { alignSelf: 'flex-start', marginTop: SPACING.xs } });

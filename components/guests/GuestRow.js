@@ -1,0 +1,28 @@
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { formatPeople } from '../../lib/text/counts';
+import { joinDetails } from '../../lib/text/details';
+import { Row } from '../ui/Row';
+import { HighlightedText } from './HighlightedText';
+import { PartySizeTile } from './PartySizeTile';
+
+/** A guest's party size, name and booking reference. `detail` follows the reference. */
+export function GuestRow({ guest, query, detail, ...rowProps }) {
+  // A narrow screen gives the tile's width to the name.
+  const isNarrowScreen = useIsNarrowScreen();
+  const details = joinDetails(isNarrowScreen && formatPeople(guest.party_size), detail);
+
+  return (
+    <Row
+      leading={!isNarrowScreen && <PartySizeTile partySize={guest.party_size} />}
+      title={<HighlightedText text={guest.full_name} query={query} />}
+      subtitle={
+        <>
+          <HighlightedText text={guest.booking_ref} query={query} />
+          {details && ` · ${details}`}
+        </>
+      }
+      subtitleLineCount={1}
+      {...rowProps}
+    />
+  );
+}

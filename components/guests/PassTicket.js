@@ -1,0 +1,81 @@
+import { useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { formatQrPayload } from '../../lib/domain/qrPayload';
+import { useAccount } from '../../lib/hooks/useAccount';
+import { formatFullTimestamp } from '../../lib/text/dates';
+import { joinDetails } from '../../lib/text/details';
+import { createStylesHook, SPACING, useColors } from '../../lib/theme';
+import { HeroGradient } from '../ui/HeaderSurface';
+import { Text } from '../ui/Text';
+
+const CODE_WIDTH_RATIO = 0.6;
+const MAX_CODE_SIZE = 260;
+
+// A payload takes at least 33 modules a side, so this margin is at least the four modules of a quiet zone.
+const QUIET_ZONE_RATIO = 1 / 8;
+
+/** The guest's ticket. It is black on white in both themes, and `ref` is the view that is shared as an image. */
+export function PassTicket({ ref, guest, tour }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const { partner, timeZone } = useAccount();
+  const codeSize = Math.min(useWindowDimensions().width * CODE_WIDTH_RATIO, MAX_CODE_SIZE);
+
+  return (
+    <View ref={ref} collapsable={false} style={styles.ticket}>
+      <HeroGradient style={styles.header}>
+        <Text variant="overline" color="onHeroMuted">
+          {partner.name}
+        </Text>
+        <Text variant="heading" color="onHero">
+          {tour.name}
+        </Text>
+        <Text variant="caption" color="onHero">
+          {joinDetails(formatFullTimestamp(tour.departure_at, timeZone), tour.meeting_point)}
+        </Text>
+      </HeroGradient>
+      <View
+        accessible
+        role="img"
+        aria-label={`QR code for ${guest.full_name}`}
+        style={[styles.code, { padding: codeSize * QUIET_ZONE_RATIO }]}
+      >
+        <QRCode
+          value={formatQrPayload(guest)}
+          size={codeSize}
+          color={colors.passCode}
+          backgroundColor={colors.passPaper}
+        />
+      </View>
+      <View style={styles.perforation} />
+      <View style={styles.stub}>
+        <View style={styles.guest}>
+          <Text variant="heading" color="passText">
+            {guest.full_name}
+          </Text>
+          <Text color="passTextMuted">{`Party of ${guest.party_size}`}</Text>
+        </View>
+        <Text variant="rowTitle" color="passText" style={styles.reference}>
+          {guest.booking_ref}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  ticket: { backgroundColor: colors.passPaper },
+  header: { gap: SPACING.xs, padding: 20 },
+  code: { alignSelf: 'center', marginVertical: SPACING.sm },
+  // iOS draws a dashed border only when all four sides have one.
+  perforation: {
+    marginHorizontal: -2,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.passBorder,
+  },
+  stub: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md, padding: 20 },
+  guest: { flexGrow: 1, flexShrink: 1 },
+  reference: { flexShrink: 1, letterSpacing: 1 },
+}));

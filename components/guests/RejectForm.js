@@ -1,0 +1,44 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useWatch } from 'react-hook-form';
+
+import { MAX_REJECT_REASON_LENGTH } from '../../lib/domain/fieldSchemas';
+import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { TextField } from '../forms/TextField';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { ChoiceChips } from '../ui/ChoiceChips';
+
+const REASON_OPTIONS = ['No valid ID', 'Unpaid booking', 'Safety concern', 'Wrong date'].map((reason) => ({
+  value: reason,
+  label: reason,
+}));
+
+export function RejectForm({ onReject, onCancel }) {
+  const form = useSubmitForm({
+    defaultValues: { reject_reason: '' },
+    onSubmit: ({ reject_reason }) => onReject(reject_reason),
+  });
+  const typedReason = useWatch({ control: form.control, name: 'reject_reason' });
+
+  return (
+    <>
+      <ChoiceChips
+        label="Common reasons"
+        options={REASON_OPTIONS}
+        selectedValues={[typedReason]}
+        onSelect={(reason) => form.setValue('reject_reason', reason, { shouldValidate: true })}
+      />
+      <TextField
+        form={form}
+        name="reject_reason"
+        label="Reason"
+        counterLimit={MAX_REJECT_REASON_LENGTH}
+        inputComponent={BottomSheetTextInput}
+        multiline
+      />
+      <ButtonRow secondary={<Button label="Cancel" variant="outlined" onPress={onCancel} />}>
+        <Button label="Reject guest" variant="destructive" onPress={form.submitForm} />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { isTransitionAllowed } from '../../lib/domain/transitions';
+import { STATUS_CHOICE_ORDER, STATUS_TEXT, TRANSITION_HINTS } from '../../lib/text/statuses';
+import { SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+const CLOSED_HINT = 'The manifest is closed. Statuses change only by override note.';
+
+function getCurrentStatusProps(status) {
+  const { tone, icon } = STATUS_APPEARANCE[status];
+  return {
+    icon,
+    appearance: { ...TONES[tone], border: TONES[tone].color },
+    accessibilityHint: 'Current status',
+  };
+}
+
+/** The four status buttons in fixed positions, under the line that explains the disabled ones. */
+export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
+  return (
+    <View style={styles.container}>
+      <Text variant="caption" color="textMuted" align="center" isScaleCapped>
+        {isTourOpen ? TRANSITION_HINTS[guest.status] : CLOSED_HINT}
+      </Text>
+      <View style={styles.grid}>
+        {STATUS_CHOICE_ORDER.map((status) => (
+          <Button
+            key={status}
+            label={STATUS_TEXT[status].buttonLabel}
+            icon={STATUS_APPEARANCE[status].actionIcon}
+            variant="outlined"
+            isSmall
+            disabled={!isTourOpen || !isTransitionAllowed(guest.status, status)}
+            onPress={() => onRequestStatus(guest, status)}
+            style={styles.button}
+            {...(status === guest.status && getCurrentStatusProps(status))}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 2 },
+});

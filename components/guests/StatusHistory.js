@@ -1,0 +1,26 @@
+import { buildGuestHistory } from '../../lib/domain/pendingActions';
+import { useAccount } from '../../lib/hooks/useAccount';
+import { describeEventDetails, STATUS_TEXT } from '../../lib/text/statuses';
+import { RowGroup } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { StatusChangeRow } from './StatusChangeRow';
+
+export function StatusHistory({ guestId, tourView }) {
+  const { user } = useAccount();
+  const history = buildGuestHistory(tourView, guestId, user.display_name);
+
+  if (history.length === 0) return <Text color="textMuted">No status changes yet.</Text>;
+  return (
+    <RowGroup>
+      {history.map((event) => (
+        <StatusChangeRow
+          key={event.client_event_id}
+          status={event.to_status}
+          title={STATUS_TEXT[event.to_status].historyTitle}
+          subtitle={describeEventDetails(event)}
+          changedAt={event.at}
+        />
+      ))}
+    </RowGroup>
+  );
+}

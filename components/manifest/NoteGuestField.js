@@ -1,0 +1,70 @@
+import { useGuestList } from '../../lib/hooks/useGuestList';
+import { formatMatchCount } from '../../lib/text/guestList';
+import { Field } from '../forms/Field';
+import { GuestRow } from '../guests/GuestRow';
+import { StatusChip } from '../guests/StatusChip';
+import { RowGroup } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { SearchField } from '../ui/SearchField';
+
+const MAX_SUGGESTION_COUNT = 5;
+const LABEL = 'Guest (optional)';
+
+function describeSearch({ query, visibleGuests }) {
+  if (!query) return 'Leave empty for a note about the whole tour.';
+  if (visibleGuests.length === 0) return 'No guest matches. Try part of the name or the reference.';
+  return visibleGuests.length > MAX_SUGGESTION_COUNT
+    ? `${formatMatchCount(visibleGuests.length)}. Keep typing to see the rest.`
+    : null;
+}
+
+/** The note's guest: a search with its first matches, or the chosen guest. */
+export function NoteGuestField({ guests, selectedGuest, onSelect }) {
+  const guestList = useGuestList(guests);
+  const { criteria, query, visibleGuests, updateCriteria } = guestList;
+  const suggestions = query ? visibleGuests.slice(0, MAX_SUGGESTION_COUNT) : [];
+
+  if (selectedGuest) {
+    const trailing = (
+      <>
+        <StatusChip status={selectedGuest.status} />
+        <Icon name="close" color="textMuted" />
+      </>
+    );
+    return (
+      <Field label={LABEL}>
+        <RowGroup>
+          <GuestRow
+            guest={selectedGuest}
+            trailing={trailing}
+            aria-label={`Remove ${selectedGuest.full_name} from this note`}
+            onPress={() => onSelect(null)}
+          />
+        </RowGroup>
+      </Field>
+    );
+  }
+  return (
+    <Field label={LABEL} hint={describeSearch(guestList)}>
+      <SearchField
+        label={LABEL}
+        value={criteria.searchText}
+        isOutlined
+        onChangeText={(searchText) => updateCriteria({ searchText })}
+      />
+      {suggestions.length > 0 && (
+        <RowGroup>
+          {suggestions.map((guest) => (
+            <GuestRow
+              key={guest.id}
+              guest={guest}
+              query={query}
+              trailing={<StatusChip status={guest.status} />}
+              onPress={() => onSelect(guest.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,19 @@
+import { returnToTour } from '../navigation';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { SimpleScreen } from '../ui/SimpleScreen';
+
+/** Stands for the Manifest and Override note screens while the tour is open. */
+export function OpenTourMessage({ title, tour }) {
+  return (
+    <SimpleScreen title={title} subtitle={tour.name}>
+      <EmptyState
+        icon="lock-open-outline"
+        title="This tour is open"
+        message="Statuses can be changed on the guest list until its manifest is closed."
+      >
+        <Button label="Back to guest list" onPress={() => returnToTour(tour.id)} />
+      </EmptyState>
+    </SimpleScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+
+import { createStylesHook, RADIUS, SCAN_APPEARANCE, SIZE, SPACING } from '../../lib/theme';
+import { openGuest } from '../navigation';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+/** The last result after its banner has gone. It opens the guest, when the code named one. */
+export function LastScanRow({ result }) {
+  const styles = useStyles();
+  const { severity, title, detail, guest } = result;
+  const { icon, rowIconColor } = SCAN_APPEARANCE[severity];
+
+  return (
+    <Touchable
+      aria-label={`Last scan: ${title}. ${detail}`}
+      disabled={!guest}
+      onPress={() => openGuest(guest)}
+      style={styles.row}
+    >
+      <Icon name={icon} size={24} color={rowIconColor} />
+      <View style={styles.texts}>
+        <Text variant="action" color="onHero" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="caption" color="onHeroMuted" numberOfLines={2}>
+          {detail}
+        </Text>
+      </View>
+      {guest && <Icon name="chevron-forward" color="onHeroMuted" />}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.cameraControl,
+  },
+  texts: { flex: 1 },
+}));

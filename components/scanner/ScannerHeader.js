@@ -1,0 +1,45 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { calculateProgressPercent } from '../../lib/domain/totals';
+import { usePreference } from '../../lib/hooks/usePreference';
+import { formatProgress } from '../../lib/text/counts';
+import { SPACING, useColors } from '../../lib/theme';
+import { SyncChip } from '../sync/SyncChip';
+import { IconButton } from '../ui/IconButton';
+import { ProgressBar } from '../ui/ProgressBar';
+import { TitleBar } from '../ui/ScreenHeader';
+
+export function ScannerHeader({ tour, totals }) {
+  const colors = useColors();
+  const { top } = useSafeAreaInsets();
+  const [isSoundEnabled, setIsSoundEnabled] = usePreference('isSoundEnabled');
+
+  const soundButton = (
+    <IconButton
+      icon={isSoundEnabled ? 'volume-high-outline' : 'volume-mute-outline'}
+      label={isSoundEnabled ? 'Turn sounds off' : 'Turn sounds on'}
+      isOnHero
+      onPress={() => setIsSoundEnabled(!isSoundEnabled)}
+    />
+  );
+
+  return (
+    <LinearGradient
+      colors={[colors.cameraScrim, colors.cameraScrim, colors.cameraScrimEnd]}
+      style={[styles.header, { paddingTop: top + SPACING.sm }]}
+    >
+      <TitleBar title={tour.name} subtitle={formatProgress(totals)} actions={soundButton} isHero isModal />
+      <ProgressBar percent={calculateProgressPercent(totals)} isOnHero />
+      <View style={styles.syncStatus}>
+        <SyncChip />
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  syncStatus: { minHeight: 72, alignItems: 'center' },
+});

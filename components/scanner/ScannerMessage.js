@@ -1,0 +1,11 @@
+import { EmptyState } from '../ui/EmptyState';
+import { SimpleScreen } from '../ui/SimpleScreen';
+
+/** The Scanner screen in a state without a camera. */
+export function ScannerMessage({ tour, ...emptyStateProps }) {
+  return (
+    <SimpleScreen title="Scanner" subtitle={tour.name} isModal>
+      <EmptyState {...emptyStateProps} />
+    </SimpleScreen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+
+import { useClock } from '../../lib/hooks/useClock';
+import { useCommand } from '../../lib/hooks/useCommand';
+import { usePasskeys } from '../../lib/hooks/usePasskeys';
+import { formatTimestampPhrase } from '../../lib/text/dates';
+import { joinDetails } from '../../lib/text/details';
+import { Button } from '../ui/Button';
+import { RowGroup } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { ErrorNotice } from '../ui/ErrorNotice';
+import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { LoadFailure } from '../ui/LoadFailure';
+import { Row } from '../ui/Row';
+import { RowsSkeleton } from '../ui/Skeleton';
+
+function PasskeyRow({ passkey, onRemove }) {
+  const clock = useClock();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { name, created_at, last_used_at } = passkey;
+
+  return (
+    <>
+      <Row
+        leading={<IconTile icon="finger-print" />}
+        title={name}
+        subtitle={joinDetails(
+          `Added ${formatTimestampPhrase(created_at, clock)}`,
+          last_used_at && `Last used ${formatTimestampPhrase(last_used_at, clock)}`,
+        )}
+        control={
+          <IconButton icon="trash-outline" label={`Remove ${name}`} onPress={() => setIsConfirming(true)} />
+        }
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Remove this passkey?"
+          message="It will no longer sign you in. Your password keeps working."
+          confirmLabel="Remove passkey"
+          isDestructive
+          onConfirm={onRemove}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function PasskeyList() {
+  const { passkeys, refresh, addPasskey, removePasskey } = usePasskeys();
+  const { runCommand: handleAdd, isRunning, error } = useCommand(addPasskey);
+
+  if (!passkeys && !refresh.error) return <RowsSkeleton rowCount={1} />;
+  if (!passkeys)
+    return (
+      <LoadFailure
+        refresh={refresh}
+        offlineTitle="You’re offline"
+        offlineMessage="Passkeys need a connection."
+        isInline
+      />
+    );
+  return (
+    <>
+      <RowGroup>
+        {passkeys.length === 0 && (
+          <Row
+            leading={<IconTile icon="finger-print" tone="neutral" />}
+            title="No passkeys yet"
+            subtitle="Sign in with your face, fingerprint or screen lock, with nothing to type."
+          />
+        )}
+        {passkeys.map((passkey) => (
+          <PasskeyRow key={passkey.id} passkey={passkey} onRemove={() => removePasskey(passkey.id)} />
+        ))}
+      </RowGroup>
+      <ErrorNotice error={error} />
+      <Button label="Add a passkey" icon="add" isLoading={isRunning} onPress={handleAdd} />
+    </>
+  );
+}

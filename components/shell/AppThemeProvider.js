@@ -1,0 +1,39 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+
+import { usePreference } from '../../lib/hooks/usePreference';
+import { DARK_THEME, LIGHT_THEME } from '../../lib/theme';
+
+const PAPER_SETTINGS = { icon: (iconProps) => <Ionicons {...iconProps} /> };
+
+function createNavigationTheme({ dark, colors }) {
+  const { primary, background, surface, text, border } = colors;
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: { primary, background, card: surface, text, border, notification: primary },
+  };
+}
+
+export function AppThemeProvider({ children }) {
+  const [themeMode] = usePreference('themeMode');
+  const systemColorScheme = useColorScheme();
+  const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return (
+    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <StatusBar style={theme.dark ? 'light' : 'dark'} />
+      <NavigationThemeProvider value={createNavigationTheme(theme)}>{children}</NavigationThemeProvider>
+    </PaperProvider>
+  );
+}

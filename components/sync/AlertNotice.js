@@ -1,0 +1,40 @@
+import { showErrorToast } from '../../lib/feedback/toasts';
+import { useAccount } from '../../lib/hooks/useAccount';
+import { useSession } from '../../lib/hooks/useSession';
+import { useTourRecord } from '../../lib/hooks/useTourView';
+import { describeAlert } from '../../lib/text/alerts';
+import { openGuest, openTour } from '../navigation';
+import { Notice } from '../ui/Notice';
+
+/** One alert, with Dismiss and the step that resolves it. */
+export function AlertNotice({ alert, hasGuestLink = true }) {
+  const { dismissAlerts } = useSession();
+  const { timeZone } = useAccount();
+  const record = useTourRecord(alert.tour_id);
+  const { title, message } = describeAlert(alert, {
+    timeZone,
+    closedByName: record?.manifest?.closed_by_name,
+  });
+
+  const actions = [{ label: 'Dismiss', onPress: () => dismissAlerts([alert.id]).catch(showErrorToast) }];
+  if (alert.reason === 'tour_closed' && record?.tour.status !== 'open') {
+    actions.push({
+      label: 'Record as override',
+      onPress: () => openTour(alert.tour_id, 'note', { alertId: alert.id }),
+    });
+  } else if (hasGuestLink && alert.reason !== 'guest_not_found') {
+    actions.push({
+      label: 'View guest',
+      onPress: () => openGuest({ id: alert.guest_id, tour_id: alert.tour_id }),
+    });
+  }
+
+  return (
+    <Notice
+      tone={alert.reason === 'duplicate_check_in' ? 'warning' : 'error'}
+      title={title}
+      message={message}
+      actions={actions}
+    />
+  );
+}

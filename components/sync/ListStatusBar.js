@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useClock } from '../../lib/hooks/useClock';
+import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { formatTimestampPhrase } from '../../lib/text/dates';
+import { SPACING } from '../../lib/theme';
+import { Text } from '../ui/Text';
+import { SyncChip } from './SyncChip';
+
+/** The line above a list: its title, its age while offline, and the sync chip. */
+export function ListStatusBar({ title, refreshedAt }) {
+  const clock = useClock();
+  const { isOnline } = useSyncStatus();
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.texts}>
+        <Text variant="overline" color="textMuted" isScaleCapped>
+          {title}
+        </Text>
+        {!isOnline && refreshedAt && (
+          <Text variant="caption" color="textMuted" isScaleCapped>
+            {`Updated ${formatTimestampPhrase(refreshedAt, clock)}`}
+          </Text>
+        )}
+      </View>
+      <SyncChip />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height has room for both lines, so the list below stays in position when the signal is lost.
+  bar: {
+    minHeight: 34,
+    marginVertical: -SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  texts: { flex: 1 },
+});

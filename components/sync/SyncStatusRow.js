@@ -1,0 +1,41 @@
+import { useClock } from '../../lib/hooks/useClock';
+import { useCommand } from '../../lib/hooks/useCommand';
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useSession } from '../../lib/hooks/useSession';
+import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { formatCount } from '../../lib/text/counts';
+import { formatTimestampPhrase } from '../../lib/text/dates';
+import { joinDetails } from '../../lib/text/details';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+
+function selectTile({ isOnline, pendingActionCount }) {
+  if (!isOnline) return { icon: 'cloud-offline-outline', tone: 'warning' };
+  if (pendingActionCount > 0) return { icon: 'cloud-upload-outline', tone: 'warning' };
+  return { icon: 'cloud-done-outline', tone: 'success' };
+}
+
+export function SyncStatusRow({ onPress }) {
+  const clock = useClock();
+  const syncStatus = useSyncStatus();
+  const lastSyncedAt = useLastSyncedAt();
+  const isNarrowScreen = useIsNarrowScreen();
+  const { runCommand: syncNow, isRunning } = useCommand(useSession().syncAll);
+  const { isOnline, pendingActionCount } = syncStatus;
+
+  return (
+    <Row
+      leading={!isNarrowScreen && <IconTile {...selectTile(syncStatus)} />}
+      title={
+        pendingActionCount > 0 ? `${formatCount(pendingActionCount, 'change')} pending` : 'Nothing pending'
+      }
+      subtitle={joinDetails(
+        !isOnline && 'Offline',
+        lastSyncedAt && `Last synced ${formatTimestampPhrase(lastSyncedAt, clock)}`,
+      )}
+      control={<Button label="Sync now" variant="tonal" isSmall isLoading={isRunning} onPress={syncNow} />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { calculateProgressPercent } from '../../lib/domain/totals';
+import { formatPeople } from '../../lib/text/counts';
+import { SPACING } from '../../lib/theme';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+/** People checked in, of those expected, with the progress bar. */
+export function HeadCount({ totals, trailing, isOnHero = false }) {
+  const percent = calculateProgressPercent(totals);
+  const color = isOnHero ? 'onHero' : 'text';
+
+  return (
+    <View style={styles.headCount}>
+      <View style={styles.line}>
+        <Text variant="title" color={color} isScaleCapped style={styles.text}>
+          {totals.pax_checked_in}
+          <Text color={isOnHero ? 'onHeroMuted' : 'textMuted'} style={styles.detail}>
+            {` of ${formatPeople(totals.pax_expected)} · `}
+            <Text variant="rowTitle" color={color}>{`${percent}%`}</Text>
+          </Text>
+        </Text>
+        {trailing}
+      </View>
+      <ProgressBar percent={percent} isOnHero={isOnHero} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headCount: { gap: SPACING.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  text: { flex: 1, fontVariant: ['tabular-nums'] },
+  detail: { letterSpacing: 0 },
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { createStylesHook, SPACING } from '../../lib/theme';
+import { FilterSheet } from '../guests/FilterSheet';
+import { IconButton } from '../ui/IconButton';
+import { SearchField } from '../ui/SearchField';
+import { StatusCounters } from './StatusCounters';
+
+/** The counters, search field and filter of Tour overview. `guestList` comes from useGuestList. */
+export function OverviewControls({
+  totals,
+  guestList,
+  searchRef,
+  isSearching,
+  onSearchFocusChange,
+  onAddGuest,
+}) {
+  const styles = useStyles();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const { criteria, updateCriteria } = guestList;
+
+  const handleCounterSelect = useLatestCallback((status) => {
+    const { statuses } = criteria;
+    updateCriteria({
+      statuses: statuses.includes(status) ? statuses.filter((other) => other !== status) : [status],
+    });
+  });
+
+  return (
+    <View style={styles.controls}>
+      <StatusCounters totals={totals} selectedStatuses={criteria.statuses} onSelect={handleCounterSelect} />
+      <View style={styles.searchLine}>
+        <SearchField
+          ref={searchRef}
+          label="Search guests"
+          value={criteria.searchText}
+          onChangeText={(searchText) => updateCriteria({ searchText })}
+          onFocusChange={onSearchFocusChange}
+        />
+        {!isSearching && (
+          <IconButton icon="options-outline" label="Filter and sort" onPress={() => setIsFilterOpen(true)} />
+        )}
+        {!isSearching && onAddGuest && (
+          <IconButton icon="person-add-outline" label="Add guest" onPress={onAddGuest} />
+        )}
+      </View>
+      {isFilterOpen && <FilterSheet guestList={guestList} onClose={() => setIsFilterOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  controls: {
+    gap: 10,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+}));

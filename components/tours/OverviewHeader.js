@@ -1,0 +1,37 @@
+import { memo, useState } from 'react';
+
+import { useClock } from '../../lib/hooks/useClock';
+import { formatProgress } from '../../lib/text/counts';
+import { formatDeparture } from '../../lib/text/dates';
+import { joinDetails } from '../../lib/text/details';
+import { IconButton } from '../ui/IconButton';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { HeadCount } from './HeadCount';
+import { TourDetailsSheet } from './TourDetailsSheet';
+import { TourStatusChip } from './TourStatusChip';
+
+/** `isCompact` reduces the header to one line, so that search results show above the keyboard. */
+export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCompact }) {
+  const clock = useClock();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  if (isCompact) return <ScreenHeader title={tour.name} subtitle={formatProgress(totals)} isHero />;
+  return (
+    <ScreenHeader
+      title={tour.name}
+      subtitle={joinDetails(formatDeparture(tour, clock), tour.meeting_point)}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Tour details"
+          isOnHero
+          onPress={() => setIsSheetOpen(true)}
+        />
+      }
+      isHero
+    >
+      <HeadCount totals={totals} trailing={<TourStatusChip status={tour.status} isOnHero />} isOnHero />
+      {isSheetOpen && <TourDetailsSheet tour={tour} totals={totals} onClose={() => setIsSheetOpen(false)} />}
+    </ScreenHeader>
+  );
+});

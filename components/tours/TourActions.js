@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { shiftDate } from '../../lib/domain/calendar';
+import { showToast } from '../../lib/feedback/toasts';
+import { useSession } from '../../lib/hooks/useSession';
+import { formatCount } from '../../lib/text/counts';
+import { returnToTourList } from '../navigation';
+import { RowGroup } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+
+function describeDeleteRestriction({ tour, totals }) {
+  if (tour.status === 'closed') return 'Not possible, because the manifest is closed';
+  if (totals.checked_in > 0)
+    return `Not possible while ${formatCount(totals.checked_in, 'booking is', 'bookings are')} checked in`;
+  return null;
+}
+
+/** Copy and Delete, under the fields of the Tour editor. */
+export function TourActions({ tourView }) {
+  const { tour, guests } = tourView;
+  const { deleteTour } = useSession();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deleteRestriction = describeDeleteRestriction(tourView);
+  const deleteEffect =
+    guests.length > 0 ? `Also removes its ${formatCount(guests.length, 'booking')}` : 'It has no bookings';
+
+  function handleCopy() {
+    router.replace({
+      pathname: '/tours/new',
+      params: { date: shiftDate(tour.tour_date, 1), sourceTourId: tour.id },
+    });
+  }
+
+  async function handleDelete() {
+    await deleteTour(tour.id);
+    returnToTourList();
+    showToast({ subject: tour.name, message: 'deleted' });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <Row
+          leading={<IconTile icon="copy-outline" />}
+          title="Copy to another date"
+          subtitle="Same details, no guests"
+          hasChevron
+          onPress={handleCopy}
+        />
+        <Row
+          leading={<IconTile icon="trash-outline" tone={deleteRestriction ? 'neutral' : 'error'} />}
+          title="Delete tour"
+          subtitle={deleteRestriction ?? deleteEffect}
+          disabled={deleteRestriction !== null}
+          onPress={() => setIsConfirming(true)}
+        />
+      </RowGroup>
+      {isConfirming && (
+        <ConfirmDialog
+          title={`Delete ${tour.name}?`}
+          message={`${deleteEffect}. This can’t be undone.`}
+          confirmLabel="Delete tour"
+          isDestructive
+          onConfirm={handleDelete}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

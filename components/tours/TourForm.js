@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../lib/hooks/useAccount';
+import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { describeCapacityMinimum } from '../../lib/text/counts';
+import { formatTime, formatTimeZone } from '../../lib/text/dates';
+import { SPACING } from '../../lib/theme';
+import { FormScreen } from '../forms/FormScreen';
+import { TextField } from '../forms/TextField';
+import { DateField } from './DateField';
+
+/** The Tour editor. `sourceTour` prefills it, and `children` follow the fields. */
+export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSubmit, onSuccess, children }) {
+  const { timeZone } = useAccount();
+  const form = useSubmitForm({
+    defaultValues: {
+      name: sourceTour?.name ?? '',
+      tour_date: date,
+      departure_time: sourceTour ? formatTime(sourceTour.departure_at, timeZone) : '',
+      meeting_point: sourceTour?.meeting_point ?? '',
+      capacity: String(sourceTour?.capacity ?? ''),
+    },
+    onSubmit,
+    onSuccess,
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={`Times are in ${formatTimeZone(timeZone)}`}
+      submitLabel="Save tour"
+    >
+      <TextField
+        form={form}
+        name="name"
+        nextName="departure_time"
+        label="Tour name"
+        autoCapitalize="words"
+        autoFocus={!sourceTour}
+      />
+      <View style={styles.columns}>
+        <View style={styles.column}>
+          <DateField form={form} />
+        </View>
+        <View style={styles.column}>
+          <TextField
+            form={form}
+            name="departure_time"
+            nextName="meeting_point"
+            label="Departure time"
+            icon="time-outline"
+            placeholder="HH:MM"
+            keyboardType="numbers-and-punctuation"
+          />
+        </View>
+      </View>
+      <TextField
+        form={form}
+        name="meeting_point"
+        nextName="capacity"
+        label="Meeting point (optional)"
+        icon="location-outline"
+      />
+      <TextField
+        form={form}
+        name="capacity"
+        label="Capacity"
+        icon="people-outline"
+        hint="The most people this tour can take."
+        inputMode="numeric"
+        errorMessages={{ capacity_exceeded: describeCapacityMinimum(bookedPeopleCount) }}
+      />
+      {children}
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
+  column: { flexGrow: 1, flexBasis: 150 },
+});

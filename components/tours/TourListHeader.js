@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { isDeviceOffsetDifferent } from '../../lib/domain/timeZone';
+import { useClock } from '../../lib/hooks/useClock';
+import { formatDateTitle, formatTimeZone } from '../../lib/text/dates';
+import { MonthSheet } from '../calendar/MonthSheet';
+import { WeekStrip } from '../calendar/WeekStrip';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { TabHeader } from '../ui/TabHeader';
+
+export function TourListHeader({ date, onSelectDate }) {
+  const { today, nowMs, timeZone } = useClock();
+  const [isMonthOpen, setIsMonthOpen] = useState(false);
+
+  const actions = (
+    <>
+      {date !== today && (
+        <Button label="Today" variant="outlined" isSmall onPress={() => onSelectDate(today)} />
+      )}
+      <IconButton
+        icon="search"
+        label="Search this day"
+        onPress={() => router.navigate({ pathname: '/tours/search', params: { date } })}
+      />
+      <IconButton icon="calendar-outline" label="Choose a date" onPress={() => setIsMonthOpen(true)} />
+    </>
+  );
+
+  return (
+    <TabHeader
+      title={formatDateTitle(date, today)}
+      detail={isDeviceOffsetDifferent(nowMs, timeZone) && formatTimeZone(timeZone)}
+      actions={actions}
+    >
+      <WeekStrip selectedDate={date} today={today} onSelect={onSelectDate} />
+      {isMonthOpen && (
+        <MonthSheet selectedDate={date} onSelect={onSelectDate} onClose={() => setIsMonthOpen(false)} />
+      )}
+    </TabHeader>
+  );
+}

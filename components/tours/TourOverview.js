@@ -1,0 +1,67 @@
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+
+import { useAccount } from '../../lib/hooks/useAccount';
+import { useGuestList } from '../../lib/hooks/useGuestList';
+import { useStatusFlow } from '../../lib/hooks/useStatusFlow';
+import { CheckInList } from '../guests/CheckInList';
+import { StatusPrompt } from '../guests/StatusPrompt';
+import { openTour } from '../navigation';
+import { Screen } from '../ui/Screen';
+import { OverviewControls } from './OverviewControls';
+import { OverviewFooter } from './OverviewFooter';
+import { OverviewHeader } from './OverviewHeader';
+
+/** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
+function useSearchFocusParam(searchRef) {
+  const { focus } = useLocalSearchParams();
+  useFocusEffect(
+    useCallback(() => {
+      if (focus !== 'search') return;
+      searchRef.current.selectText();
+      router.setParams({ focus: undefined });
+    }, [focus, searchRef]),
+  );
+}
+
+export function TourOverview({ tourView, refresh }) {
+  const { tour, totals, guests } = tourView;
+  const { isSupervisor } = useAccount();
+  const guestList = useGuestList(guests);
+  const searchRef = useRef(null);
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  useSearchFocusParam(searchRef);
+
+  const statusFlow = useStatusFlow({
+    onStatusChanged() {
+      if (guestList.query) searchRef.current?.selectText();
+    },
+  });
+
+  const isOpen = tour.status === 'open';
+  const isSearching = isSearchFocused || guestList.criteria.searchText !== '';
+  const handleAddGuest = isSupervisor && isOpen ? () => openTour(tour.id, 'guests/new') : null;
+
+  return (
+    <Screen hasDarkHeader>
+      <OverviewHeader tour={tour} totals={totals} isCompact={isSearching} />
+      <OverviewControls
+        totals={totals}
+        guestList={guestList}
+        searchRef={searchRef}
+        isSearching={isSearching}
+        onSearchFocusChange={setIsSearchFocused}
+        onAddGuest={handleAddGuest}
+      />
+      <CheckInList
+        tourView={tourView}
+        guestList={guestList}
+        statusFlow={statusFlow}
+        refresh={refresh}
+        onAddGuest={handleAddGuest}
+      />
+      <OverviewFooter tourId={tour.id} isOpen={isOpen} />
+      {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
+    </Screen>
+  );
+}

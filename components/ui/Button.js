@@ -1,0 +1,67 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { BUTTON_APPEARANCE, RADIUS, SIZE, SPACING, useColors } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `appearance` overrides `variant` with `{ color, background, border? }` theme color names. */
+export function Button({
+  label,
+  icon,
+  variant = 'filled',
+  disabled = false,
+  appearance = BUTTON_APPEARANCE[disabled ? 'disabled' : variant],
+  isSmall = false,
+  isLoading = false,
+  onPress,
+  style,
+  ...touchableProps
+}) {
+  const colors = useColors();
+  const { color, background, border = 'transparent' } = appearance;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isSmall && styles.smallButton,
+        { backgroundColor: colors[background], borderColor: colors[border] },
+        style,
+      ]}
+      {...touchableProps}
+    >
+      {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
+      {!isLoading && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      <Text
+        variant={isSmall ? 'action' : 'rowTitle'}
+        color={color}
+        align="center"
+        isScaleCapped
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+  },
+  smallButton: { minHeight: SIZE.touchTarget, gap: 6, paddingHorizontal: 14 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SPACING, TONES, useColors } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function Chip({ label, icon, tone = 'neutral' }) {
+  const colors = useColors();
+  const { color, background } = TONES[tone];
+
+  return (
+    <View style={[styles.chip, { backgroundColor: colors[background] }]}>
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <Text variant="label" color={color} numberOfLines={1} isScaleCapped>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    minHeight: 28,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,58 @@
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { useCommand } from '../../lib/hooks/useCommand';
+import { RADIUS, SPACING } from '../../lib/theme';
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { Text } from './Text';
+
+/** Open while it is mounted. It calls `onClose` once `onConfirm` succeeds, and shows the error when it fails. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  onConfirm,
+  onClose,
+}) {
+  const { runCommand, isRunning, error } = useCommand(async () => {
+    await onConfirm();
+    onClose();
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Dialog visible dismissable={!isRunning} onDismiss={onClose} style={styles.dialog}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+          <ErrorNotice error={error} />
+          <View style={styles.buttons}>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'filled'}
+              isLoading={isRunning}
+              onPress={runCommand}
+            />
+            <Button label={cancelLabel} variant="outlined" disabled={isRunning} onPress={onClose} />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: 0 },
+  buttons: { gap: SPACING.sm, marginTop: SPACING.md },
+});

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+
+import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/**
+ * Explains why there is nothing to show. `children` are the buttons for what to do next.
+ * It fills a ScreenBody; with `isInline` it is smaller and takes only its own height, for use in a list.
+ */
+export function EmptyState({ icon, title, message, isInline = false, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.content, isInline && styles.inlineContent]}>
+      <View style={[styles.emblem, isInline && styles.inlineEmblem]}>
+        <View style={styles.outerCircle} />
+        <View style={styles.innerCircle}>
+          <Icon name={icon} size={isInline ? 28 : 48} color="primary" />
+        </View>
+      </View>
+      <Text role="heading" aria-level={2} variant="heading" align="center">
+        {title}
+      </Text>
+      {message && (
+        <Text color="textMuted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+  },
+  inlineContent: { flexGrow: 0 },
+  emblem: { width: 132, height: 132, padding: 14, marginBottom: SPACING.sm },
+  inlineEmblem: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
+  outerCircle: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0.5,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.primaryContainer,
+  },
+  innerCircle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.primaryContainer,
+  },
+  message: { maxWidth: '100%' },
+  actions: { alignSelf: 'stretch', gap: SPACING.md, marginTop: SPACING.md },
+}));

@@ -1,0 +1,34 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStylesHook, SPACING, useColors } from '../../lib/theme';
+
+export function HeroGradient({ style, children }) {
+  const colors = useColors();
+  return (
+    <LinearGradient colors={[colors.heroStart, colors.heroEnd]} style={style}>
+      {children}
+    </LinearGradient>
+  );
+}
+
+/** The top of a screen, under the status bar: flat, or the maroon hero. */
+export function HeaderSurface({ isHero = false, children }) {
+  const styles = useStyles();
+  const style = [styles.header, { paddingTop: useSafeAreaInsets().top + SPACING.sm }];
+
+  if (isHero) return <HeroGradient style={[style, styles.hero]}>{children}</HeroGradient>;
+  return <View style={[style, styles.flat]}>{children}</View>;
+}
+
+const useStyles = createStylesHook((colors) => ({
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  hero: { paddingBottom: SPACING.lg },
+  flat: {
+    paddingBottom: SPACING.md,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,35 @@
+import { StyleSheet } from 'react-native';
+
+import { RADIUS, SIZE, TONES, useColors } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const HIT_SLOP = (SIZE.touchTarget - SIZE.tile) / 2;
+const SURFACE_TONE = { color: 'text', background: 'surfaceVariant' };
+
+export function IconButton({ icon, label, isOnHero = false, disabled = false, onPress }) {
+  const colors = useColors();
+  const { color, background } = isOnHero ? TONES.hero : SURFACE_TONE;
+
+  return (
+    <Touchable
+      aria-label={label}
+      hitSlop={HIT_SLOP}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={[styles.button, { backgroundColor: colors[background] }]}
+    >
+      <Icon name={icon} size={22} color={disabled ? 'outline' : color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZE.tile,
+    height: SIZE.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});

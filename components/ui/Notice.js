@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACING, TONES, useColors } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** An inline message. `actions` are `{ label, onPress }`, with the main one last. */
+export function Notice({ tone = 'info', icon, title, message, actions = [] }) {
+  const colors = useColors();
+  const { color, background } = TONES[tone];
+  const isAlert = tone === 'error' || tone === 'warning';
+
+  return (
+    <View
+      role={isAlert ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: colors[background] }]}
+    >
+      <View style={[styles.content, actions.length > 0 && styles.contentAboveActions]}>
+        <Icon name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')} size={22} color={color} />
+        <View style={styles.texts}>
+          {title && (
+            <Text variant="action" color={color}>
+              {title}
+            </Text>
+          )}
+          <Text color={color} style={styles.message}>
+            {message}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.actions}>
+        {actions.map(({ label, onPress }, index) => (
+          <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+            <Text
+              variant="action"
+              color={color}
+              style={index === actions.length - 1 && styles.mainActionLabel}
+            >
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: RADIUS.field },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  contentAboveActions: { paddingBottom: 0 },
+  texts: { flex: 1 },
+  message: { fontSize: 14, lineHeight: 20 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  action: {
+    minHeight: SIZE.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.field,
+  },
+  mainActionLabel: { textDecorationLine: 'underline' },
+});

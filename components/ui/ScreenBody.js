@@ -1,0 +1,40 @@
+import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACING, useColors } from '../../lib/theme';
+
+/** Returns the themed pull-to-refresh control for a result of useRefresh. */
+export function useRefreshControl(refresh) {
+  const colors = useColors();
+  return (
+    refresh && (
+      <RefreshControl
+        refreshing={refresh.isRetrying}
+        onRefresh={refresh.retryRefresh}
+        tintColor={colors.primary}
+        colors={[colors.primary]}
+        progressBackgroundColor={colors.surface}
+      />
+    )
+  );
+}
+
+/** The scrolling content of a screen. With `refresh`, it can be pulled to refresh. */
+export function ScreenBody({ refresh, contentStyle, children }) {
+  const { bottom } = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(refresh);
+
+  return (
+    <ScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottom }, contentStyle]}
+      tabIndex={0}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+});

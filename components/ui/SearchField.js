@@ -1,0 +1,125 @@
+import { useImperativeHandle, useRef, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import {
+  createStylesHook,
+  MAX_CHROME_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACING,
+  TYPOGRAPHY,
+  useColors,
+} from '../../lib/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** `ref.current.selectText()` focuses the field and selects its text, so that typing replaces it. */
+export function SearchField({
+  ref,
+  label,
+  placeholder = 'Name, reference or phone',
+  value,
+  autoFocus,
+  isOutlined = false,
+  onChangeText,
+  onFocusChange,
+}) {
+  const styles = useStyles();
+  const colors = useColors();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const [selection, setSelection] = useState(undefined);
+
+  useImperativeHandle(ref, () => ({
+    selectText() {
+      inputRef.current.focus();
+      setSelection({ start: 0, end: value.length });
+    },
+  }));
+
+  function handleFocusChange(hasFocus) {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  function handleChangeText(text) {
+    setSelection(undefined);
+    onChangeText(text);
+  }
+
+  function handleClear() {
+    if (value) handleChangeText('');
+    else inputRef.current.blur();
+  }
+
+  return (
+    <View style={[styles.field, isOutlined && styles.outlinedField, isFocused && styles.focusedField]}>
+      <Icon name="search" color="textMuted" />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={label}
+        value={value}
+        selection={selection}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textMuted}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={handleChangeText}
+        onPressIn={() => setSelection(undefined)}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        style={styles.input}
+      />
+      {(value !== '' || isFocused) && (
+        <Touchable aria-label="Clear search" onPress={handleClear} style={styles.clearButton}>
+          <Icon name="close-circle" color="textMuted" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  field: {
+    flexGrow: 1,
+    flexShrink: 1,
+    height: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.round,
+    borderWidth: 2,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surfaceVariant,
+  },
+  outlinedField: {
+    height: SIZE.field,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  focusedField: { borderColor: colors.primary },
+  input: {
+    ...TYPOGRAPHY.input,
+    flex: 1,
+    width: 0,
+    height: '100%',
+    paddingHorizontal: SPACING.sm,
+    fontSize: 15,
+    color: colors.text,
+  },
+  clearButton: {
+    width: SIZE.touchTarget,
+    height: SIZE.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+}));

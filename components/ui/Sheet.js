@@ -1,0 +1,116 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+
+import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+function Backdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      accessibilityLabel="Close sheet"
+    />
+  );
+}
+
+// The library's background and handle declare the role of a slider, which this sheet is not.
+function Background({ style }) {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return <View style={styles.handle} />;
+}
+
+/** A bottom sheet that is open while it is mounted. `onClose` must unmount it. */
+export function Sheet({ title, subtitle, label = title, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef(null);
+  const isMountedRef = useRef(false);
+
+  // The library also reports a dismissal after the unmount, when another sheet may already be open.
+  const handleClose = useLatestCallback(() => {
+    if (isMountedRef.current) onClose();
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleClose();
+      return true;
+    });
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+    };
+  }, [handleClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.lg}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      onDismiss={handleClose}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={handleClose}
+          style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}
+        >
+          {title && (
+            <View>
+              <Text role="heading" aria-level={2} variant="heading">
+                {title}
+              </Text>
+              {subtitle && <Text color="textMuted">{subtitle}</Text>}
+            </View>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.outline,
+  },
+  content: { gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.xs },
+}));

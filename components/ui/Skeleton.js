@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
+import { Card, RowGroup } from './Card';
+
+const PULSE_ANIMATION = {
+  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
+  animationDuration: 800,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+};
+
+function Skeleton({ children }) {
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[styles.skeleton, !isMotionReduced && PULSE_ANIMATION]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+function Block({ width, height = 12 }) {
+  const styles = useStyles();
+  return <View style={[styles.block, { width, height }]} />;
+}
+
+export function RowsSkeleton({ rowCount = 6 }) {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <RowGroup>
+        {Array.from({ length: rowCount }, (_, index) => (
+          <View key={index} style={styles.row}>
+            <Block width={SIZE.tile} height={SIZE.tile} />
+            <View style={styles.rowTexts}>
+              <Block width="60%" height={14} />
+              <Block width="30%" />
+            </View>
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
+  );
+}
+
+export function CardsSkeleton() {
+  return (
+    <Skeleton>
+      {Array.from({ length: 3 }, (_, index) => (
+        <Card key={index}>
+          <Block width="22%" height={20} />
+          <Block width="65%" height={16} />
+          <Block width="45%" />
+          <Block width="100%" height={8} />
+          <Block width="85%" />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  skeleton: { gap: SPACING.md },
+  block: { borderRadius: RADIUS.tile, backgroundColor: colors.border },
+  row: {
+    height: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+  },
+  rowTexts: { flex: 1, gap: SPACING.sm },
+}));

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { createStylesHook, FONTS, RADIUS, SIZE, SPACING } from '../../lib/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function ToastCard({ subject, message, action, isError, onHide }) {
+  const styles = useStyles();
+
+  function handleActionPress() {
+    onHide();
+    action.onPress();
+  }
+
+  return (
+    <View role="status" style={styles.card}>
+      <View style={styles.content}>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="background" />
+        <Text variant="action" color="background" style={styles.message}>
+          {subject && (
+            <Text variant="action" color="background">
+              {`${subject} `}
+            </Text>
+          )}
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={handleActionPress} style={styles.action}>
+          <Text variant="action" color="background" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  card: {
+    minHeight: SIZE.button,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    marginHorizontal: SPACING.lg,
+    borderRadius: RADIUS.field,
+    backgroundColor: colors.text,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
+  message: { flex: 1, fontFamily: FONTS.medium },
+  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.field },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,57 @@
+import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { assertAppError } from '../domain/errors';
+import { createScanDebouncer, SCAN_PAUSE_MS } from '../domain/scanDebouncer';
+import { describeScanResult } from '../text/scanResults';
+import { useClock } from './useClock';
+import { useScanFeedback } from './useScanFeedback';
+import { useSession } from './useSession';
+
+/** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
+export function useScanner(tourId, isCameraActive) {
+  const { scanPayload, refreshTour } = useSession();
+  const clock = useClock();
+  const playScanFeedback = useScanFeedback();
+  const [debouncer] = useState(createScanDebouncer);
+  const [lastResult, setLastResult] = useState(null);
+  const [expiredResult, setExpiredResult] = useState(null);
+  const unknownPayloadRef = useRef(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setExpiredResult(lastResult), SCAN_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [lastResult]);
+
+  useEffect(
+    () => () => {
+      unknownPayloadRef.current = null;
+    },
+    [isCameraActive],
+  );
+
+  function showResult(scanResult) {
+    const banner = describeScanResult(scanResult, clock);
+    setLastResult({ ...banner, guest: scanResult.guest });
+    playScanFeedback(banner);
+  }
+
+  /** Finds a booking made a moment ago. It checks in only while that code's result is still on screen. */
+  async function rescanAfterRefresh(payload) {
+    await refreshTour(tourId);
+    if (unknownPayloadRef.current !== payload) return;
+    const scanResult = await scanPayload(tourId, payload);
+    if (scanResult.kind !== 'unknown_guest') showResult(scanResult);
+  }
+
+  const handleBarcodeScanned = useLatestCallback(async ({ data: payload }) => {
+    if (!debouncer.acceptPayload(payload, performance.now())) return;
+
+    const scanResult = await scanPayload(tourId, payload);
+    showResult(scanResult);
+    unknownPayloadRef.current = scanResult.kind === 'unknown_guest' ? payload : null;
+    if (unknownPayloadRef.current) await rescanAfterRefresh(payload).catch(assertAppError);
+  });
+
+  return { lastResult, isBannerVisible: lastResult !== expiredResult, handleBarcodeScanned };
+}

@@ -1,0 +1,77 @@
+import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
+
+import { isTransitionAllowed } from '../domain/transitions';
+import { playHaptic } from '../feedback/haptics';
+import { showErrorToast, showToast } from '../feedback/toasts';
+import { formatPeople } from '../text/counts';
+import { joinDetails } from '../text/details';
+import { STATUS_TEXT } from '../text/statuses';
+import { useSession } from './useSession';
+
+const DOUBLE_TAP_INTERVAL_MS = 500;
+
+/**
+ * Manual status changes, with their prompts and Undo.
+ * `prompt` is null or `{ kind, guestId }`, where `kind` is 'status', 'reject' or 'rejected_check_in'.
+ */
+export function useStatusFlow({ onStatusChanged } = {}) {
+  const { changeGuestStatus } = useSession();
+  const [prompt, setPrompt] = useState(null);
+  const lastChangeRef = useRef(null);
+
+  /** Resolves to true when an action was stored. */
+  async function storeChange(guest, toStatus, rejectReason) {
+    try {
+      const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', toStatus, rejectReason };
+      const action = await changeGuestStatus(change);
+      if (action) playHaptic('success');
+      return action !== null;
+    } catch (error) {
+      playHaptic('error');
+      showErrorToast(error);
+      return false;
+    }
+  }
+
+  async function undoChange(previousGuest) {
+    const { status, reject_reason, full_name } = previousGuest;
+    if (await storeChange(previousGuest, status, reject_reason)) {
+      showToast({ subject: full_name, message: STATUS_TEXT[status].pastTense });
+    }
+  }
+
+  async function applyStatus(guest, toStatus, rejectReason) {
+    lastChangeRef.current = { guestId: guest.id, timeMs: Date.now() };
+    if (!(await storeChange(guest, toStatus, rejectReason))) return;
+
+    setPrompt(null);
+    showToast({
+      subject: guest.full_name,
+      message: joinDetails(
+        STATUS_TEXT[toStatus].pastTense,
+        toStatus === 'checked_in' && formatPeople(guest.party_size),
+      ),
+      action: isTransitionAllowed(toStatus, guest.status)
+        ? { label: 'Undo', onPress: () => undoChange(guest) }
+        : null,
+    });
+    onStatusChanged?.();
+  }
+
+  const requestStatus = useLatestCallback((guest, toStatus) => {
+    const isRejectedCheckIn = guest.status === 'rejected' && toStatus === 'checked_in';
+    if (toStatus === 'rejected') setPrompt({ kind: 'reject', guestId: guest.id });
+    else if (isRejectedCheckIn) setPrompt({ kind: 'rejected_check_in', guestId: guest.id });
+    else applyStatus(guest, toStatus);
+  });
+
+  const openStatusSheet = useLatestCallback((guest) => {
+    // The status chip replaces the Check in button, so it receives the second tap of a double tap.
+    const lastChange = lastChangeRef.current;
+    if (lastChange?.guestId === guest.id && Date.now() - lastChange.timeMs < DOUBLE_TAP_INTERVAL_MS) return;
+    setPrompt({ kind: 'status', guestId: guest.id });
+  });
+
+  return { prompt, closePrompt: () => setPrompt(null), openStatusSheet, requestStatus, applyStatus };
+}

@@ -1,0 +1,33 @@
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect } from 'react';
+
+import { useClock } from './useClock';
+import { useIsAppActive } from './useIsAppActive';
+import { useSession } from './useSession';
+
+/** Syncs while the app is in the foreground. A network change or a new day restarts the sync. */
+export function useSyncLifecycle() {
+  const { resumeSync, pauseSync, setOnline } = useSession();
+  const isAppActive = useIsAppActive();
+  const { today } = useClock();
+
+  useEffect(() => {
+    if (!isAppActive) return undefined;
+
+    resumeSync();
+    let previousNetwork = null;
+    const subscription = addNetworkStateListener(({ isConnected, type }) => {
+      // Android also emits this event when only the signal strength changes.
+      const network = `${isConnected} ${type}`;
+      if (network === previousNetwork) return;
+      previousNetwork = network;
+
+      if (isConnected) resumeSync();
+      else setOnline(false);
+    });
+    return () => {
+      subscription.remove();
+      pauseSync();
+    };
+  }, [resumeSync, pauseSync, setOnline, isAppActive, today]);
+}

@@ -1,0 +1,24 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { buildTourView } from '../domain/tourRecord';
+import { useSession } from './useSession';
+
+export function useTourRecord(tourId) {
+  return useStore(useSession().tourStore, (cache) => cache.recordsByTourId.get(tourId));
+}
+
+/** Returns the cached tour with its pending actions applied, or null when it is not cached. */
+export function useTourView(tourId) {
+  const record = useTourRecord(tourId);
+  const pendingActions = useStore(
+    useSession().queueStore,
+    useShallow((queue) => queue.actions.filter((action) => action.payload.tour_id === tourId)),
+  );
+  return useMemo(() => (record ? buildTourView(record, pendingActions) : null), [record, pendingActions]);
+}
+
+export function useIsTourDeleted(tourId) {
+  return useStore(useSession().tourStore, (cache) => cache.deletedTourIds.has(tourId));
+}

@@ -1,0 +1,24 @@
+import { assertAppError } from '../domain/errors';
+import { resolveScan } from '../domain/scanResult';
+import { buildTourView } from '../domain/tourRecord';
+
+/** Returns the function that decides a scan from the tour cache and queues its check-in. */
+export function createScanCommand({ tourStore, queueStore, accountStore, changeGuestStatus }) {
+  /** Resolves to the scan result once a valid one is stored, so green always means saved. */
+  return async function scanPayload(tourId, payload) {
+    const scanResult = resolveScan(payload, {
+      tourView: buildTourView(tourStore.getRecord(tourId), queueStore.getState().actions),
+      findTour: tourStore.findTour,
+      actorName: accountStore.getState().user.display_name,
+    });
+    if (scanResult.kind !== 'valid') return scanResult;
+
+    try {
+      await changeGuestStatus({ tourId, guestId: scanResult.guest.id, kind: 'scan', toStatus: 'checked_in' });
+      return scanResult;
+    } catch (error) {
+      assertAppError(error);
+      return { kind: 'save_failed', guest: scanResult.guest, errorCode: error.code };
+    }
+  };
+}

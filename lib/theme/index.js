@@ -1,0 +1,4 @@
+export * from './paperThemes';
+export * from './styles';
+export * from './tokens';
+export * from './tones';
