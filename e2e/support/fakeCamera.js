@@ -1,0 +1,76 @@
+import QRCode from 'qrcode';
+
+/** Runs in the page. Replaces the camera with a canvas stream that follows `getFakeCameraState()`. */
+function replaceBrowserCamera() {
+  // The initial about:blank document has no navigator.mediaDevices.
+  if (!window.isSecureContext) return;
+
+  const FRAME_WIDTH = 480;
+  const FRAME_HEIGHT = 960;
+  const FRAME_INTERVAL_MS = 50;
+
+  async function drawFrame(canvas) {
+    const { codeImageUrl } = await window.getFakeCameraState();
+    const image = new Image();
+    if (codeImageUrl) {
+      image.src = codeImageUrl;
+      await image.decode();
+    }
+    const context = canvas.getContext('2d');
+    context.fillStyle = '#4B4744';
+    context.fillRect(0, 0, FRAME_WIDTH, FRAME_HEIGHT);
+    context.drawImage(image, (FRAME_WIDTH - image.width) / 2, (FRAME_HEIGHT - image.height) / 2);
+  }
+
+  navigator.mediaDevices.getUserMedia = async () => {
+    const { status } = await window.requestFakeCamera();
+    if (status === 'denied') throw new DOMException('Permission denied', 'NotAllowedError');
+    if (status === 'unavailable') throw new DOMException('Requested device not found', 'NotFoundError');
+
+    const canvas = Object.assign(document.createElement('canvas'), {
+      width: FRAME_WIDTH,
+      height: FRAME_HEIGHT,
+    });
+    const stream = canvas.captureStream();
+    const timer = setInterval(
+      () => (stream.active ? drawFrame(canvas) : clearInterval(timer)),
+      FRAME_INTERVAL_MS,
+    );
+    return stream;
+  };
+
+  const queryBrowserPermission = navigator.permissions.query.bind(navigator.permissions);
+  navigator.permissions.query = async (descriptor) => {
+    if (descriptor.name !== 'camera') return queryBrowserPermission(descriptor);
+    const { status } = await window.getFakeCameraState();
+    return { state: status === 'unavailable' ? 'granted' : status };
+  };
+}
+
+/**
+ * Gives `context` a camera that shows real QR images on demand. Its state survives a page reload.
+ *
+ * @param {'granted' | 'prompt' | 'denied' | 'unavailable'} initialStatus With 'prompt', a request is granted.
+ */
+export async function installFakeCamera(context, initialStatus) {
+  const state = { status: initialStatus, codeImageUrl: null };
+
+  await context.exposeFunction('getFakeCameraState', () => state);
+  await context.exposeFunction('requestFakeCamera', () => {
+    if (state.status === 'prompt') state.status = 'granted';
+    return state;
+  });
+  await context.addInitScript(replaceBrowserCamera);
+
+  return {
+    async showCode(payload) {
+      state.codeImageUrl = await QRCode.toDataURL(payload, { scale: 6 });
+    },
+    hideCode() {
+      state.codeImageUrl = null;
+    },
+    setCameraStatus(status) {
+      state.status = status;
+    },
+  };
+}

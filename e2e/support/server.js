@@ -1,0 +1,69 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { expect } from '@playwright/test';
+import getPort from 'get-port';
+
+const SERVER_PYTHON_PATH = path.resolve(__dirname, '../../scripts/server-python');
+const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432';
+const START_TIMEOUT_MS = 90_000;
+
+/** Returns the URL of a database with a random name, on the PostgreSQL server of DATABASE_URL. */
+export function buildThrowawayDatabaseUrl() {
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
+  databaseUrl.pathname = `tourcheck_e2e_${randomBytes(6).toString('hex')}`;
+  return databaseUrl.href;
+}
+
+export function runServerModule(moduleName, input) {
+  execFileSync(SERVER_PYTHON_PATH, ['-m', moduleName], { input });
+}
+
+export function getApiUrl(serverIndex) {
+  return JSON.parse(process.env.E2E_API_URLS)[serverIndex];
+}
+
+function getServerLogPath() {
+  return path.join(process.env.E2E_RUN_DIRECTORY, 'server.log');
+}
+
+/** Returns the output of all server processes of this run. */
+export function readServerLog() {
+  return fs.readFileSync(getServerLogPath(), 'utf8');
+}
+
+function isHealthy(apiUrl) {
+  return fetch(`${apiUrl}/health`).then(
+    (response) => response.ok,
+    () => false,
+  );
+}
+
+export async function startServerProcess({ previewUrl }) {
+  const port = await getPort({ host: '127.0.0.1' });
+  const url = `http://127.0.0.1:${port}`;
+  const logDescriptor = fs.openSync(getServerLogPath(), 'a');
+  const childProcess = spawn(SERVER_PYTHON_PATH, ['-m', 'dev', '--port', port, '--no-sample-data'], {
+    env: { ...process.env, PREVIEW_ORIGIN: previewUrl },
+    stdio: ['ignore', logDescriptor, logDescriptor],
+  });
+  const exitEvent = once(childProcess, 'exit');
+  const hasExited = () => childProcess.exitCode !== null;
+
+  async function stop() {
+    childProcess.kill('SIGKILL');
+    await exitEvent;
+  }
+
+  try {
+    await expect.poll(() => hasExited() || isHealthy(url), { timeout: START_TIMEOUT_MS }).toBe(true);
+    expect(childProcess.exitCode).toBeNull();
+  } catch {
+    await stop();
+    throw new Error(`The server did not start on port ${port}:\n${readServerLog()}`);
+  }
+  return { url, stop };
+}

@@ -1,0 +1,65 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { createApiClient } from '../../lib/api/client';
+import { buildPendingAction } from '../../lib/domain/pendingActions';
+import { encodeQrToken, QR_TOKEN_LENGTH } from '../../lib/domain/qrPayload';
+import { getApiUrl } from './server';
+
+/** Signs in as a device of its own. `api` is the app's API client, with defaults for arranging test data. */
+export async function createUserClient(credentials, today) {
+  const apiUrl = getApiUrl(0);
+  const { token, user } = await createApiClient({ apiUrl }).signInWithPassword({
+    ...credentials,
+    device_id: randomUUID(),
+  });
+  const client = createApiClient({ apiUrl, token });
+
+  function createTour(fields) {
+    return client.createTour({
+      id: randomUUID(),
+      name: 'Sintra Palaces',
+      tour_date: today,
+      departure_time: '09:30',
+      meeting_point: 'Rossio Square',
+      capacity: 50,
+      ...fields,
+    });
+  }
+
+  function createGuest(tour, fields) {
+    return client.createGuest({
+      id: randomUUID(),
+      tour_id: tour.id,
+      full_name: 'José Díaz',
+      party_size: 1,
+      qr_token: encodeQrToken(randomBytes(QR_TOKEN_LENGTH)),
+      ...fields,
+    });
+  }
+
+  /** Sends one action to POST /sync, and returns its result. */
+  async function changeGuestStatus(guest, toStatus, { kind = 'manual', rejectReason } = {}) {
+    const action = buildPendingAction({
+      clientEventId: randomUUID(),
+      createdAt: new Date().toISOString(),
+      guest,
+      change: { kind, toStatus, rejectReason },
+      pendingActions: [],
+    });
+    const { results } = await client.syncActions([action]);
+    return results[0];
+  }
+
+  /** Closes the tour, with every booked guest as a no-show. */
+  async function closeTour(tourId) {
+    const { guests } = await client.getTourDelta(tourId);
+    const bookedGuests = guests.filter((guest) => guest.status === 'booked');
+    return client.closeTour(tourId, { no_show_guest_ids: bookedGuests.map((guest) => guest.id) });
+  }
+
+  function disableUser(userId) {
+    return client.updateStaffUser(userId, { active: false });
+  }
+
+  return { user, api: { ...client, createTour, createGuest, changeGuestStatus, closeTour, disableUser } };
+}
