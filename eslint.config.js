@@ -9,7 +9,7 @@ const LAYERS = [
   ['app'],
   ['components'],
   ['lib/hooks'],
-  ['lib/sync'],
+  ['lib/sync', 'lib/feedback'],
   ['lib/stores'],
   ['lib/api', 'lib/storage', 'lib/text'],
   ['lib/domain', 'lib/theme'],

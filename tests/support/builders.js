@@ -1,0 +1,87 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import { encodeQrToken, QR_TOKEN_LENGTH } from '../../lib/domain/qrPayload';
+import { calculateTotals } from '../../lib/domain/totals';
+
+/** The time at the start of every screen test: 08:14 on a Friday in the default partner's time zone. */
+export const NOW = '2027-01-08T08:14:00.000Z';
+export const TODAY = '2027-01-08';
+
+let guestCount = 0;
+
+export function buildPartner(fields) {
+  return { id: randomUUID(), name: 'Harbour Walks', code: 'HARBOUR', time_zone: 'Europe/Lisbon', ...fields };
+}
+
+export function buildStaffUser(fields) {
+  return {
+    id: randomUUID(),
+    partner_id: randomUUID(),
+    username: 'marta',
+    display_name: 'Marta Reis',
+    email: null,
+    role: 'guide',
+    active: true,
+    created_at: NOW,
+    ...fields,
+  };
+}
+
+export function buildTour(fields) {
+  const tourDate = fields?.tour_date ?? TODAY;
+  return {
+    id: randomUUID(),
+    name: 'Sintra Palaces',
+    tour_date: tourDate,
+    departure_at: `${tourDate}T09:30:00.000Z`,
+    meeting_point: 'Rossio Square',
+    capacity: 50,
+    status: 'open',
+    closed_at: null,
+    closed_by: null,
+    version: 1,
+    totals: calculateTotals([]),
+    ...fields,
+  };
+}
+
+export function buildGuest(fields) {
+  guestCount += 1;
+  return {
+    id: randomUUID(),
+    tour_id: randomUUID(),
+    booking_ref: `BK-${guestCount}`,
+    full_name: 'José Díaz',
+    phone: null,
+    party_size: 1,
+    status: 'booked',
+    reject_reason: fields?.status === 'rejected' ? 'No valid ticket' : null,
+    qr_token: encodeQrToken(randomBytes(QR_TOKEN_LENGTH)),
+    checked_in_at: fields?.status === 'checked_in' ? NOW : null,
+    updated_at: NOW,
+    deleted_at: null,
+    version: 1,
+    ...fields,
+  };
+}
+
+export function buildStatusEvent(fields) {
+  return {
+    id: randomUUID(),
+    guest_id: randomUUID(),
+    from_status: 'booked',
+    to_status: 'checked_in',
+    method: 'manual',
+    actor_id: randomUUID(),
+    actor_name: 'Marta Reis',
+    device_id: randomUUID(),
+    at: NOW,
+    received_at: NOW,
+    reject_reason: null,
+    lat: null,
+    lng: null,
+    client_event_id: randomUUID(),
+    version: 2,
+    ...fields,
+  };
+}

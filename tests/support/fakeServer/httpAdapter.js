@@ -1,0 +1,51 @@
+import { AxiosError, CanceledError } from 'axios';
+
+import { matchOperation } from './contract';
+import { respondToRequest } from './router';
+
+function parseRequest(config) {
+  return {
+    ...matchOperation(config.method.toUpperCase(), config.url),
+    query: config.params ?? {},
+    body: config.data && JSON.parse(config.data),
+    token: config.headers.Authorization?.replace('Bearer ', ''),
+  };
+}
+
+function waitForDelay(delayMs, { timeout, signal }) {
+  return new Promise((resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new CanceledError()));
+    if (delayMs < timeout) setTimeout(resolve, delayMs);
+    else
+      setTimeout(
+        reject,
+        timeout,
+        new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ECONNABORTED),
+      );
+  });
+}
+
+/** Creates an axios adapter that answers from `database`. `onRequest` sees each request that is not dropped. */
+export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRequest }) {
+  async function sendRequest(config) {
+    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK);
+    if (!isReachable()) throw networkError;
+
+    const request = parseRequest(config);
+    const fault = takeFaultEffect(request.operation.route);
+    if (fault.isRequestDropped) throw networkError;
+
+    onRequest(request);
+    const response = fault.proxyResponse ?? respondToRequest(database, request, fault.refusal);
+    if (fault.isResponseDropped) throw networkError;
+    if (fault.delayMs) await waitForDelay(fault.delayMs, config);
+    return { ...response, headers: {}, config };
+  }
+
+  return (config) =>
+    sendRequest(config).catch((error) => {
+      // The app handles any adapter error as a network failure. console.error makes this one fail the test.
+      if (!error.isAxiosError) console.error(error);
+      throw error;
+    });
+}

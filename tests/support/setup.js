@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import failOnConsole from 'jest-fail-on-console';
+
+import { resetLocation } from './mocks/expoLocation';
+import { resetPasskeys } from './mocks/passkeys';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = require('node:crypto');
+  return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
+});
+jest.mock('expo-haptics');
+jest.mock('expo-location', () => require('./mocks/expoLocation'));
+jest.mock('expo-network', () => require('./mocks/expoNetwork'));
+jest.mock('react-native-passkeys', () => require('./mocks/passkeys'));
+
+failOnConsole();
+
+beforeEach(async () => {
+  resetLocation();
+  resetPasskeys();
+  await AsyncStorage.clear();
+});
