@@ -3,7 +3,9 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const EXPECTED_FONT_NAMES = ['Ionicons', 'Manrope_500Medium', 'Manrope_700Bold', 'Manrope_800ExtraBold'];
+const APP_FONT_NAMES = ['Ionicons', 'Manrope_500Medium', 'Manrope_700Bold', 'Manrope_800ExtraBold'];
+// react-native-paper and, on Android, expo-router import their default icon fonts unconditionally.
+const LIBRARY_FONT_NAMES = ['MaterialCommunityIcons', 'MaterialSymbols_400Regular'];
 const FONT_EXTENSIONS = ['ttf', 'otf'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e)\//;
 
@@ -32,7 +34,7 @@ function checkFonts() {
     .map((asset) => asset.name)
     .sort();
 
-  assert.deepEqual(fontNames, EXPECTED_FONT_NAMES);
+  assert.deepEqual(fontNames, [...APP_FONT_NAMES, ...LIBRARY_FONT_NAMES].sort());
   console.log(`fonts: ${fontNames.join(', ')}`);
 }
 
