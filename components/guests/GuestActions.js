@@ -15,7 +15,7 @@ export function GuestActions({ guest, isTourOpen }) {
   async function handleDelete() {
     await deleteGuest(guest);
     goBack();
-    showToast({ subject: guest.full_name, message: 'deleted' });
+    showToast({ subject: guest.full_name, message: 'Booking deleted' });
   }
 
   return (

@@ -13,7 +13,7 @@ export function ReopenButton({ tour }) {
   async function handleReopen() {
     await reopenTour(tour.id);
     returnToTour(tour.id);
-    showToast({ subject: tour.name, message: 'reopened' });
+    showToast({ subject: tour.name, message: 'Tour reopened' });
   }
 
   return (

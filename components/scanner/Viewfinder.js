@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../lib/hooks/useServices';
+import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { SPACING, useColors } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
-import { ToastAnchor } from '../ui/ToastHost';
 import { LastScanRow } from './LastScanRow';
 import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScanBanner } from './ScanBanner';
@@ -35,6 +35,7 @@ export function Viewfinder({ tourView, scanner, onMountError }) {
   const { activateKeepAwake, deactivateKeepAwake } = useServices().adapters;
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   useEffect(() => {
@@ -71,12 +72,15 @@ export function Viewfinder({ tourView, scanner, onMountError }) {
         colors={[colors.cameraScrimEnd, colors.cameraScrim, colors.cameraScrim, colors.cameraScrim]}
         style={styles.scrim}
       >
-        <ToastAnchor style={[styles.controls, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
+        <View
+          onLayout={handleControlsLayout}
+          style={[styles.controls, { paddingBottom: Math.max(bottom, SPACING.lg) }]}
+        >
           <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
           <ButtonRow secondary={torchButton}>
             <ManualCheckInButton tourId={tour.id} icon="search" variant="camera" />
           </ButtonRow>
-        </ToastAnchor>
+        </View>
       </LinearGradient>
     </View>
   );

@@ -37,7 +37,7 @@ export function TourActions({ tourView }) {
   async function handleDelete() {
     await deleteTour(tour.id);
     returnToTourList();
-    showToast({ subject: tour.name, message: 'deleted' });
+    showToast({ subject: tour.name, message: 'Tour deleted' });
   }
 
   return (

@@ -1,16 +1,18 @@
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, SPACING } from '../../lib/theme';
-import { ToastAnchor } from './ToastHost';
 
 /** The bar at the bottom of a screen that holds its main button. */
 export function Footer({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const handleLayout = useToastAnchor();
   return (
-    <ToastAnchor style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
+    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
       {children}
-    </ToastAnchor>
+    </View>
   );
 }
 

@@ -4,9 +4,11 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
+import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
 import { Text } from './Text';
 
+const HANDLE_AREA_HEIGHT = 24;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
 function Backdrop(backdropProps) {
@@ -36,6 +38,7 @@ function Handle() {
 export function Sheet({ title, subtitle, label = title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const handleLayout = useToastAnchor(HANDLE_AREA_HEIGHT);
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
 
@@ -78,6 +81,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
         <View
           role="dialog"
           aria-modal
+          onLayout={handleLayout}
           aria-label={label}
           onAccessibilityEscape={handleClose}
           style={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.lg) }]}

@@ -17,14 +17,16 @@ export function ToastCard({ subject, message, action, isError, onHide }) {
     <View role="status" style={styles.card}>
       <View style={styles.content}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="background" />
-        <Text variant="action" color="background" style={styles.message}>
+        <View style={styles.texts}>
           {subject && (
-            <Text variant="action" color="background">
-              {`${subject} `}
+            <Text variant="action" color="background" numberOfLines={1}>
+              {subject}
             </Text>
           )}
-          {message}
-        </Text>
+          <Text variant="action" color="background" style={styles.message}>
+            {message}
+          </Text>
+        </View>
       </View>
       {action && (
         <Touchable onPress={handleActionPress} style={styles.action}>
@@ -47,8 +49,16 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, padding: SPACING.md },
-  message: { flex: 1, fontFamily: FONTS.medium },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  message: { fontFamily: FONTS.medium },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.field },
   actionLabel: { textDecorationLine: 'underline' },
 }));

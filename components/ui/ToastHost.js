@@ -1,12 +1,10 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { create as createStoreHook } from 'zustand';
 
 import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
+import { useToastAnchorHeight } from '../../lib/hooks/useToastAnchor';
 import { MOTION_DURATION_MS, SIZE, SPACING } from '../../lib/theme';
 import { ToastCard } from './ToastCard';
 
@@ -17,31 +15,13 @@ const TOAST_CONFIG = {
   message: ({ props, isVisible, hide }) => isVisible && <ToastCard {...props} onHide={hide} />,
 };
 
-const useAnchorStore = createStoreHook(() => ({ anchor: null }));
-
-/** A view at the bottom of a screen that toasts stay above while the screen is in front. */
-export function ToastAnchor(viewProps) {
-  const [height, setHeight] = useState(0);
-
-  useFocusEffect(
-    useCallback(() => {
-      const anchor = { height };
-      useAnchorStore.setState({ anchor });
-      // The next screen may set its anchor before this screen loses focus.
-      return () => useAnchorStore.setState((state) => (state.anchor === anchor ? { anchor: null } : state));
-    }, [height]),
-  );
-
-  return <View onLayout={(event) => setHeight(event.nativeEvent.layout.height)} {...viewProps} />;
-}
-
 export function ToastHost() {
-  const { anchor } = useAnchorStore();
+  const anchorHeight = useToastAnchorHeight();
   const { bottom } = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardHeight();
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  const offset = Math.max(anchor?.height ?? bottom + DEFAULT_OFFSET, keyboardHeight);
+  const offset = Math.max(anchorHeight || bottom + DEFAULT_OFFSET, keyboardHeight);
 
   return (
     <View style={[styles.host, { bottom: offset }]}>

@@ -7,13 +7,13 @@ import { describeErrorCode } from '../text/errors';
 const TOAST_DURATION_MS = 3000;
 const LONG_TOAST_DURATION_MS = 6000;
 
-/** `subject` precedes `message` in bold. `action` is `{ label, onPress }`. */
+/** `subject` is a bold line above `message`. `action` is `{ label, onPress }`. */
 export function showToast({ subject, message, action, isError = false }) {
   Toast.show({
     props: { subject, message, action, isError },
     visibilityTime: action || isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
   });
-  AccessibilityInfo.announceForAccessibility(subject ? `${subject} ${message}` : message);
+  AccessibilityInfo.announceForAccessibility(subject ? `${subject}: ${message}` : message);
 }
 
 export function showErrorToast(error) {

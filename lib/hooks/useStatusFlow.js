@@ -37,7 +37,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
   async function undoChange(previousGuest) {
     const { status, reject_reason, full_name } = previousGuest;
     if (await storeChange(previousGuest, status, reject_reason)) {
-      showToast({ subject: full_name, message: STATUS_TEXT[status].pastTense });
+      showToast({ subject: full_name, message: STATUS_TEXT[status].historyTitle });
     }
   }
 
@@ -49,7 +49,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     showToast({
       subject: guest.full_name,
       message: joinDetails(
-        STATUS_TEXT[toStatus].pastTense,
+        STATUS_TEXT[toStatus].historyTitle,
         toStatus === 'checked_in' && formatPeople(guest.party_size),
       ),
       action: isTransitionAllowed(toStatus, guest.status)
