@@ -1,0 +1,60 @@
+import { buildTourView } from '../../lib/domain/tourRecord';
+import { createServices } from '../../lib/sync/services';
+import { createFakeAdapters } from './fakeAdapters';
+import { createMemoryStorage } from './memoryStorage';
+
+/** One phone that runs the app's services without screens, on a storage and a token store of its own. */
+export function createDevice(adapterFields) {
+  const device = {
+    adapters: { ...createFakeAdapters(), ...adapterFields },
+    asyncStorage: createMemoryStorage(),
+    services: null,
+
+    get sessionState() {
+      return device.services.sessionStore.getState();
+    },
+    get session() {
+      return device.sessionState.session;
+    },
+    get queue() {
+      return device.session.queueStore.getState();
+    },
+    get storageErrorCode() {
+      return device.services.storageErrorStore.getState().error?.code ?? null;
+    },
+
+    async startApp() {
+      device.services = createServices(device.adapters, device.asyncStorage);
+      await device.services.restoreSession();
+    },
+
+    async stopApp() {
+      await device.session?.closeSession();
+    },
+
+    async restartApp() {
+      await device.stopApp();
+      await device.startApp();
+    },
+
+    signIn(partner, { username, password }) {
+      const { signIn, publicApi } = device.services;
+      return signIn(publicApi.signInWithPassword, { partner_code: partner.code, username, password });
+    },
+
+    getTourView(tourId) {
+      return buildTourView(device.session.tourStore.getRecord(tourId), device.queue.actions);
+    },
+
+    /** Returns `guest` as this phone shows it. */
+    getGuest(guest) {
+      return device.getTourView(guest.tour_id).guests.find(({ id }) => id === guest.id);
+    },
+
+    changeStatus(guest, toStatus, changeFields) {
+      const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', toStatus };
+      return device.session.changeGuestStatus({ ...change, ...changeFields });
+    },
+  };
+  return device;
+}
