@@ -1,6 +1,7 @@
 // One schema per input. Each parses typed text into the value that the API takes.
 import * as v from 'valibot';
 
+import { convertToAsciiDigits } from './digits';
 import { hasCountryCode, parsePhoneInput } from './phone';
 import { parseTimeInput } from './timeInput';
 
@@ -43,6 +44,7 @@ function createCountSchema(maximum) {
   const message = `Enter a number from 1 to ${maximum}.`;
   return v.pipe(
     trimmedText,
+    v.transform(convertToAsciiDigits),
     v.transform((text) => text.replace(/^([1-9])[,. ](\d{3})$/, '$1$2')),
     v.digits(message),
     v.transform(Number),

@@ -1,10 +1,12 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
+import { convertToAsciiDigits } from './digits';
+
 // Contact apps wrap a copied number in invisible direction marks (\p{Cf}).
 const SEPARATOR_PATTERN = /^\s*tel:|\(0\)|[\s().[\]/\p{Pd}\p{Cf}]/giu;
 
 function compactPhoneInput(text) {
-  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '').replace(/^00/, '+');
+  return convertToAsciiDigits(text.normalize('NFKC')).replace(SEPARATOR_PATTERN, '').replace(/^00/, '+');
 }
 
 export function hasCountryCode(text) {

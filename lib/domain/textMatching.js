@@ -1,3 +1,5 @@
+import { convertToAsciiDigits } from './digits';
+
 // Unicode decomposition leaves these letters unchanged.
 const LETTER_REPLACEMENTS = {
   æ: 'ae',
@@ -11,10 +13,14 @@ const LETTER_REPLACEMENTS = {
   ß: 'ss',
   þ: 'th',
   ς: 'σ',
+  // Arabic and Persian keyboards type different forms of kaf and yeh.
+  '\u06A9': '\u0643',
+  '\u06CC': '\u064A',
+  '\u0649': '\u064A',
 };
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
-// U+02BB and U+02BC are apostrophes that Unicode classifies as letters.
-const IGNORED_CHARACTER_PATTERN = /[\p{M}\u02BB\u02BC]/gu;
+// Unicode classifies two apostrophes (U+02BB, U+02BC) and the Arabic elongation mark (U+0640) as letters.
+const IGNORED_CHARACTER_PATTERN = /[\p{M}\u02BB\u02BC\u0640]/gu;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
 const CHARACTER_WITH_MARKS_PATTERN = /[^]\p{M}*/gu;
 const CASELESS_LETTER_PATTERN = /\p{Lo}/u;
@@ -22,7 +28,7 @@ const MIN_INFIX_LENGTH = 3;
 
 /** Splits text into words without case, accents or punctuation. */
 export function normalizeWords(text) {
-  const normalizedText = text
+  const normalizedText = convertToAsciiDigits(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED_CHARACTER_PATTERN, '')
