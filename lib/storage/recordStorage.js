@@ -1,24 +1,29 @@
+import * as v from 'valibot';
+
 import { AppError } from '../domain/errors';
 
 const FORMAT_VERSION = 1;
 
-// Android writes a value above 2 MB without an error and then cannot read it. The margin covers UTF-8.
-const MAX_RECORD_LENGTH = 1_800_000;
+// Android writes a value above 2 MB without an error and then cannot read it.
+const MAX_RECORD_BYTE_COUNT = 2_000_000;
+
+// iOS keeps a value above 1,024 characters in a file of its own, which it replaces atomically. When the
+// value shrinks below that, it deletes the file before it stores the new value, and a crash loses both.
+const MIN_RECORD_LENGTH = 1025;
 
 function serializeRecord(data) {
   const text = JSON.stringify({ format_version: FORMAT_VERSION, data });
-  if (text.length > MAX_RECORD_LENGTH) {
-    throw new RangeError(`record length ${text.length} exceeds ${MAX_RECORD_LENGTH}`);
+  const byteCount = new TextEncoder().encode(text).length;
+  if (byteCount > MAX_RECORD_BYTE_COUNT) {
+    throw new RangeError(`record size ${byteCount} exceeds ${MAX_RECORD_BYTE_COUNT} bytes`);
   }
-  return text;
+  return text.padEnd(MIN_RECORD_LENGTH);
 }
 
-function parseRecord(text) {
-  const { format_version, data } = JSON.parse(text);
-  if (format_version !== FORMAT_VERSION || !data) {
-    throw new TypeError(`format_version is ${format_version}, expected ${FORMAT_VERSION} with data`);
-  }
-  return data;
+function parseRecord(text, schema) {
+  const record = JSON.parse(text);
+  v.assert(v.object({ format_version: v.literal(FORMAT_VERSION), data: schema }), record);
+  return record.data;
 }
 
 async function runOperation(errorCode, key, operation) {
@@ -34,13 +39,17 @@ async function runOperation(errorCode, key, operation) {
  * The app can continue without an optional record, so its errors go to `onError` instead of the caller.
  */
 export function createRecordStorage(asyncStorage, onError) {
-  async function readRecord(key) {
+  async function readRecord(key, schema) {
     const text = await runOperation('storage_read_failed', key, () => asyncStorage.getItem(key));
-    return text === null ? null : runOperation('record_corrupt', key, () => parseRecord(text));
+    return text === null ? null : runOperation('record_corrupt', key, () => parseRecord(text, schema));
   }
 
   function writeRecord(key, data) {
     return runOperation('storage_write_failed', key, () => asyncStorage.setItem(key, serializeRecord(data)));
+  }
+
+  function removeRecord(key) {
+    return runOperation('storage_write_failed', key, () => asyncStorage.removeItem(key));
   }
 
   /** Moves a corrupt record to a key of its own, where no later write replaces it. */
@@ -52,24 +61,28 @@ export function createRecordStorage(asyncStorage, onError) {
   }
 
   async function listKeys(prefix) {
-    const keys = await runOperation('storage_read_failed', prefix, () => asyncStorage.getAllKeys()).catch(
-      onError,
-    );
-    return (keys ?? []).filter((key) => key.startsWith(prefix));
+    const keys = await runOperation('storage_read_failed', prefix, () => asyncStorage.getAllKeys());
+    return keys.filter((key) => key.startsWith(prefix));
   }
 
   function removeOptionalRecord(key) {
-    return runOperation('storage_write_failed', key, () => asyncStorage.removeItem(key)).catch(onError);
+    return removeRecord(key).catch(onError);
   }
 
-  async function readOptionalRecord(key) {
+  async function readOptionalRecord(key, schema) {
     try {
-      return await readRecord(key);
+      return await readRecord(key, schema);
     } catch (error) {
       onError(error);
       if (error.code === 'record_corrupt') await removeOptionalRecord(key);
       return null;
     }
+  }
+
+  async function readOptionalRecords(keyPrefix, schema) {
+    const keys = (await listKeys(keyPrefix).catch(onError)) ?? [];
+    const records = await Promise.all(keys.map((key) => readOptionalRecord(key, schema)));
+    return records.filter(Boolean);
   }
 
   function writeOptionalRecord(key, data) {
@@ -79,9 +92,11 @@ export function createRecordStorage(asyncStorage, onError) {
   return {
     readRecord,
     writeRecord,
+    removeRecord,
     archiveRecord,
     listKeys,
     readOptionalRecord,
+    readOptionalRecords,
     writeOptionalRecord,
     removeOptionalRecord,
     reportError: onError,

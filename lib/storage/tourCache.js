@@ -1,14 +1,15 @@
 import { getTourKey, TOUR_KEY_PREFIX, TOUR_LISTS_KEY } from './recordKeys';
+import { TOUR_LISTS_SCHEMA, TOUR_RECORD_SCHEMA } from './recordSchemas';
 
 /** Reads the tour cache, and deletes tours before `oldestDate` unless they are in `retainedTourIds`. */
 export async function readTourCache(storage, { oldestDate, retainedTourIds }) {
-  const tourKeys = await storage.listKeys(TOUR_KEY_PREFIX);
-  const [tourLists, ...records] = await Promise.all(
-    [TOUR_LISTS_KEY, ...tourKeys].map(storage.readOptionalRecord),
-  );
+  const [tourLists, records] = await Promise.all([
+    storage.readOptionalRecord(TOUR_LISTS_KEY, TOUR_LISTS_SCHEMA),
+    storage.readOptionalRecords(TOUR_KEY_PREFIX, TOUR_RECORD_SCHEMA),
+  ]);
 
   const recordsByTourId = new Map();
-  for (const record of records.filter(Boolean)) {
+  for (const record of records) {
     const { id, tour_date } = record.tour;
     if (tour_date >= oldestDate || retainedTourIds.includes(id)) recordsByTourId.set(id, record);
     else await storage.removeOptionalRecord(getTourKey(id));

@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand/vanilla';
 
 import { PREFERENCES_KEY } from '../storage/recordKeys';
+import { PREFERENCES_SCHEMA } from '../storage/recordSchemas';
 
 /** Values that belong to the installation and outlive every session. */
 export function createPreferencesStore(storage) {
@@ -18,10 +19,10 @@ export function createPreferencesStore(storage) {
     return storage.writeOptionalRecord(PREFERENCES_KEY, store.getState());
   }
 
+  /** Writes nothing, so a failed read cannot replace the record. Signing in stores a new deviceId. */
   async function loadPreferences() {
-    const preferences = await storage.readOptionalRecord(PREFERENCES_KEY);
-    if (preferences) store.setState(preferences);
-    else await updatePreferences({ deviceId: randomUUID() });
+    const preferences = await storage.readOptionalRecord(PREFERENCES_KEY, PREFERENCES_SCHEMA);
+    store.setState(preferences ?? { deviceId: randomUUID() });
   }
 
   return { ...store, loadPreferences, updatePreferences };

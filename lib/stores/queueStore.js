@@ -5,6 +5,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { buildConflictAlert, isConflictAlert } from '../domain/alerts';
 import { AppError } from '../domain/errors';
 import { getQueueKey } from '../storage/recordKeys';
+import { QUEUE_SCHEMA } from '../storage/recordSchemas';
 
 /** One user's pending actions and alerts. Every change reaches storage before it reaches the state. */
 export function createQueueStore(storage, userId) {
@@ -12,15 +13,24 @@ export function createQueueStore(storage, userId) {
   const store = createStore(() => ({ actions: [], alerts: [], dismissedNoticeIds: [] }));
   const mutex = new Mutex();
   let isLoaded = false;
+  let hasReadFailed = false;
   let isClosed = false;
+
+  function reportCorruptQueue(cause) {
+    storage.reportError(new AppError('queue_corrupt', `queue of user_id=${userId} is unreadable`, { cause }));
+  }
 
   async function readQueue() {
     try {
-      store.setState((await storage.readRecord(queueKey)) ?? {});
+      const queue = await storage.readRecord(queueKey, QUEUE_SCHEMA);
+      // iOS drops the key of a value that it has failed to read.
+      if (!queue && hasReadFailed) reportCorruptQueue();
+      store.setState(queue ?? {});
     } catch (error) {
+      hasReadFailed = true;
       if (error.code !== 'record_corrupt') throw error;
       await storage.archiveRecord(queueKey);
-      storage.reportError(new AppError('queue_corrupt', error.message, { cause: error }));
+      reportCorruptQueue(error);
     }
     isLoaded = true;
   }

@@ -8,7 +8,13 @@ import { createSessionManager } from './sessionManager';
 export function createServices(adapters, asyncStorage) {
   const { apiUrl, tokenStore } = adapters;
   const storageErrorStore = createStore(() => ({ error: null }));
-  const storage = createRecordStorage(asyncStorage, (error) => storageErrorStore.setState({ error }));
+
+  /** queue_corrupt reports lost changes, so it stays until the user dismisses it. */
+  function reportStorageError(error) {
+    if (storageErrorStore.getState().error?.code !== 'queue_corrupt') storageErrorStore.setState({ error });
+  }
+
+  const storage = createRecordStorage(asyncStorage, reportStorageError);
   const preferencesStore = createPreferencesStore(storage);
 
   return {

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../api/client';
 import { AppError, assertAppError } from '../domain/errors';
 import { ACCOUNT_KEY, SESSION_KEY_PREFIX } from '../storage/recordKeys';
+import { ACCOUNT_SCHEMA } from '../storage/recordSchemas';
 import { getOptionalPosition } from './position';
 import { openSession } from './session';
 
@@ -44,7 +45,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
   /** Queues are stored outside the session's records and stay. */
   async function deleteSessionData() {
     await tokenStore.deleteToken().catch(reportTokenStoreError);
-    await Promise.all((await storage.listKeys(SESSION_KEY_PREFIX)).map(storage.removeOptionalRecord));
+    await Promise.all((await storage.listKeys(SESSION_KEY_PREFIX)).map(storage.removeRecord));
   }
 
   function endSession(token, endReason) {
@@ -52,7 +53,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
       if (token !== currentToken) return;
       currentToken = null;
       await sessionStore.getState().session.closeSession();
-      await deleteSessionData();
+      await deleteSessionData().catch(storage.reportError);
       sessionStore.setState({ status: 'signed_out', endReason });
     });
   }
@@ -61,7 +62,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
   async function restoreSession() {
     const [token, account] = await Promise.all([
       tokenStore.readToken().catch(reportTokenStoreError),
-      storage.readOptionalRecord(ACCOUNT_KEY),
+      storage.readOptionalRecord(ACCOUNT_KEY, ACCOUNT_SCHEMA),
       preferencesStore.loadPreferences(),
     ]);
     if (token && account) await startSession(token, account);
@@ -75,7 +76,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
 
     await mutex.runExclusive(async () => {
       if (currentToken) return;
-      // In this order, a crash cannot leave one user's token beside another user's account.
+      // The deletion must succeed first, or this token could open another user's account and queue.
       await deleteSessionData();
       await tokenStore
         .writeToken(token)
@@ -87,6 +88,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
 
   /** Works offline: the server's session then lasts until it expires, and its token is gone from the device. */
   async function signOut() {
+    if (!currentToken) return;
     createApiClient({ apiUrl, token: currentToken }).signOut().catch(assertAppError);
     await endSession(currentToken, null);
   }

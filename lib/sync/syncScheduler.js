@@ -37,6 +37,8 @@ export function createSyncScheduler({ apiUrl, token, syncStatusStore, tasks, run
   function pollServer() {
     const { isOnline, hasFailedTask } = syncStatusStore.getState();
     if (!liveSocket.isConnected() || !isOnline || hasFailedTask) syncAll();
+    // Sends a queue that was loaded late, after a failed read.
+    else tasks.flushQueue();
   }
 
   function pauseSync() {
