@@ -1,29 +1,32 @@
+import { isAccount } from './responseChecks';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createAuthApi(sendRequest) {
   return {
     /** @type {(data: Schemas['LoginRequest']) => Promise<Schemas['SignInResponse']>} */
-    signInWithPassword: (data) => sendRequest('POST', '/auth/login', { data }),
+    signInWithPassword: (data) => sendRequest('POST', '/auth/login', { data, isExpectedBody: isAccount }),
 
     /** @type {(data: Schemas['ActivateRequest']) => Promise<Schemas['SignInResponse']>} */
-    activateAccount: (data) => sendRequest('POST', '/auth/activate', { data }),
+    activateAccount: (data) => sendRequest('POST', '/auth/activate', { data, isExpectedBody: isAccount }),
 
     /** @type {() => Promise<Schemas['PasskeyChallenge']>} */
     createSignInChallenge: () => sendRequest('POST', '/auth/passkey/challenge'),
 
     /** @type {(data: object) => Promise<Schemas['SignInResponse']>} */
-    signInWithPasskey: (data) => sendRequest('POST', '/auth/passkey/verify', { data }),
+    signInWithPasskey: (data) =>
+      sendRequest('POST', '/auth/passkey/verify', { data, isExpectedBody: isAccount }),
 
     signOut: () => sendRequest('POST', '/auth/logout'),
 
     /** @type {() => Promise<Schemas['Account']>} */
-    getAccount: () => sendRequest('GET', '/auth/me', { isExpectedBody: (body) => Boolean(body.partner) }),
+    getAccount: () => sendRequest('GET', '/auth/me', { isExpectedBody: isAccount }),
 
     /** @type {(data: Schemas['PasswordChange']) => Promise<void>} */
     changePassword: (data) => sendRequest('POST', '/auth/password', { data }),
 
     /** @type {() => Promise<Schemas['Passkey'][]>} */
-    listPasskeys: () => sendRequest('GET', '/auth/passkeys'),
+    listPasskeys: () => sendRequest('GET', '/auth/passkeys', { isExpectedBody: Array.isArray }),
 
     /** @type {() => Promise<Schemas['PasskeyChallenge']>} */
     createEnrollmentChallenge: () => sendRequest('POST', '/auth/passkeys/options'),

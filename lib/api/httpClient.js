@@ -28,7 +28,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     return new AppError('network_unavailable', message, { cause });
   }
 
-  /** `isExpectedBody` guards responses that are written to device storage against foreign JSON. */
+  /** `isExpectedBody` tells the API's success response from foreign JSON. */
   async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
     const timeout = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
     const response = await axiosInstance.request({ method, url, data, params, timeout }).catch((cause) => {

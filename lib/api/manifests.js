@@ -1,14 +1,18 @@
+import { isRow } from './responseChecks';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createManifestsApi(sendRequest) {
   return {
     /** @type {(tourId: string, data: Schemas['CloseRequest']) => Promise<Schemas['Manifest']>} */
-    closeTour: (tourId, data) => sendRequest('POST', `/tours/${tourId}/close`, { data }),
+    closeTour: (tourId, data) =>
+      sendRequest('POST', `/tours/${tourId}/close`, { data, isExpectedBody: isRow }),
 
     /** @type {(tourId: string) => Promise<Schemas['Tour']>} */
-    reopenTour: (tourId) => sendRequest('POST', `/tours/${tourId}/reopen`),
+    reopenTour: (tourId) => sendRequest('POST', `/tours/${tourId}/reopen`, { isExpectedBody: isRow }),
 
     /** @type {(manifestId: string, data: Schemas['OverrideNoteCreate']) => Promise<Schemas['OverrideNote']>} */
-    createOverrideNote: (manifestId, data) => sendRequest('POST', `/manifests/${manifestId}/notes`, { data }),
+    createOverrideNote: (manifestId, data) =>
+      sendRequest('POST', `/manifests/${manifestId}/notes`, { data, isExpectedBody: isRow }),
   };
 }

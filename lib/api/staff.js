@@ -1,17 +1,21 @@
+import { isRow } from './responseChecks';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createStaffApi(sendRequest) {
   return {
     /** @type {() => Promise<Schemas['StaffAccount'][]>} */
-    listStaffUsers: () => sendRequest('GET', '/staff'),
+    listStaffUsers: () => sendRequest('GET', '/staff', { isExpectedBody: Array.isArray }),
 
     /** @type {(data: Schemas['StaffCreate']) => Promise<Schemas['StaffAccount']>} */
-    inviteStaffUser: (data) => sendRequest('POST', '/staff', { data }),
+    inviteStaffUser: (data) => sendRequest('POST', '/staff', { data, isExpectedBody: isRow }),
 
     /** @type {(userId: string, data: Schemas['StaffUpdate']) => Promise<Schemas['StaffAccount']>} */
-    updateStaffUser: (userId, data) => sendRequest('PATCH', `/staff/${userId}`, { data }),
+    updateStaffUser: (userId, data) =>
+      sendRequest('PATCH', `/staff/${userId}`, { data, isExpectedBody: isRow }),
 
     /** @type {(userId: string) => Promise<Schemas['StaffAccount']>} */
-    createInvitation: (userId) => sendRequest('POST', `/staff/${userId}/invitation`),
+    createInvitation: (userId) =>
+      sendRequest('POST', `/staff/${userId}/invitation`, { isExpectedBody: isRow }),
   };
 }

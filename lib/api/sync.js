@@ -5,13 +5,19 @@ function omitDeviceFields({ client_event_id, kind, created_at, payload }) {
   return { client_event_id, kind, created_at, payload };
 }
 
+function hasResultForEach(body, pendingActions) {
+  return pendingActions.every(
+    (action, index) => body.results?.[index]?.client_event_id === action.client_event_id,
+  );
+}
+
 export function createSyncApi(sendRequest) {
   return {
     /** @type {(pendingActions: object[]) => Promise<Schemas['SyncResponse']>} */
     syncActions: (pendingActions) =>
       sendRequest('POST', '/sync', {
         data: { sent_at: new Date().toISOString(), actions: pendingActions.map(omitDeviceFields) },
-        isExpectedBody: (body) => body.results?.length === pendingActions.length,
+        isExpectedBody: (body) => hasResultForEach(body, pendingActions),
       }),
 
     /** @type {() => Promise<Schemas['ConflictNotice'][]>} */

@@ -1,3 +1,5 @@
+import { isRow } from './responseChecks';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 export function createToursApi(sendRequest) {
@@ -23,10 +25,10 @@ export function createToursApi(sendRequest) {
       }),
 
     /** @type {(data: Schemas['TourCreate']) => Promise<Schemas['Tour']>} */
-    createTour: (data) => sendRequest('POST', '/tours', { data }),
+    createTour: (data) => sendRequest('POST', '/tours', { data, isExpectedBody: isRow }),
 
     /** @type {(tourId: string, data: Schemas['TourUpdate']) => Promise<Schemas['Tour']>} */
-    updateTour: (tourId, data) => sendRequest('PATCH', `/tours/${tourId}`, { data }),
+    updateTour: (tourId, data) => sendRequest('PATCH', `/tours/${tourId}`, { data, isExpectedBody: isRow }),
 
     deleteTour: (tourId) => sendRequest('DELETE', `/tours/${tourId}`),
   };
