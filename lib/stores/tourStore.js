@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { shiftDate } from '../domain/calendar';
+import { listCachedTours } from '../domain/tourList';
 import { createTourRecord, mergeDelta, mergeRows } from '../domain/tourRecord';
 import { readTourCache, writeTourLists, writeTourRecord } from '../storage/tourCache';
 
@@ -33,8 +34,7 @@ export function createTourStore(storage) {
   }
 
   function findTour(tourId) {
-    const listedTours = [...store.getState().tourListsByDate.values()].flat();
-    return getRecord(tourId)?.tour ?? listedTours.find((tour) => tour.id === tourId) ?? null;
+    return listCachedTours(store.getState()).find((tour) => tour.id === tourId) ?? null;
   }
 
   function setRecord(record) {
@@ -91,7 +91,8 @@ export function createTourStore(storage) {
     await persistState(writeTourLists);
   }
 
-  async function storeTourList(date, tours) {
+  async function storeTourList(date, listedTours) {
+    const tours = listedTours.filter((tour) => !store.getState().deletedTourIds.has(tour.id));
     const tourList = { tours, refreshedAt: new Date().toISOString() };
     store.setState(({ tourListsByDate }) => ({
       tourListsByDate: new Map(tourListsByDate).set(date, tourList),

@@ -6,8 +6,11 @@ import { buildTourView } from '../domain/tourRecord';
 export function createScanCommand({ tourStore, queueStore, accountStore, changeGuestStatus }) {
   /** Resolves to the scan result once a valid one is stored, so green always means saved. */
   return async function scanPayload(tourId, payload) {
+    const record = tourStore.getRecord(tourId);
+    if (!record) return { kind: 'unknown_guest' };
+
     const scanResult = resolveScan(payload, {
-      tourView: buildTourView(tourStore.getRecord(tourId), queueStore.getState().actions),
+      tourView: buildTourView(record, queueStore.getState().actions),
       findTour: tourStore.findTour,
       actorName: accountStore.getState().user.display_name,
     });
