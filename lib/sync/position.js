@@ -1,7 +1,12 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 const POSITION_TIMEOUT_MS = 3000;
 const MAX_POSITION_AGE_MS = 30_000;
+
+// iOS withholds a position until it reaches the accuracy, and High (10 m) often outlasts the timeout.
+// Android's Balanced relies on Wi-Fi and cell towers, so it finds nothing offline.
+const ACCURACY = Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
 
 async function requestPosition() {
   const permission = await Location.getForegroundPermissionsAsync();
@@ -11,7 +16,7 @@ async function requestPosition() {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
+      accuracy: ACCURACY,
       mayShowUserSettingsDialog: false,
     }));
   return { lat: coords.latitude, lng: coords.longitude };
