@@ -6,7 +6,7 @@ function getAlertReason(action, result, deviceId) {
   if (result.status === 'rejected') return result.reason;
 
   const isDuplicateCheckIn = result.status === 'duplicate' && action.payload.to_status === 'checked_in';
-  return isDuplicateCheckIn && result.event.device_id !== deviceId ? 'duplicate_check_in' : null;
+  return isDuplicateCheckIn && result.event?.device_id !== deviceId ? 'duplicate_check_in' : null;
 }
 
 /** Returns the alert for the sync result of `action`, or null when its sender need not be told. */

@@ -1,0 +1,63 @@
+import { buildGuest, buildStatusEvent, buildTour } from '../../tests/support/builders';
+import { buildAction } from '../../tests/support/syncBuilders';
+import { formatQrPayload } from './qrPayload';
+import { resolveScan } from './scanResult';
+import { buildTourView } from './tourRecord';
+
+const tour = buildTour();
+const otherTour = buildTour({ name: 'Belém Walk' });
+
+function resolvePayload(payload, { guests = [], events = [], pendingActions = [] } = {}) {
+  return resolveScan(payload, {
+    tourView: buildTourView({ tour, guests, events }, pendingActions),
+    findTour: (tourId) => [otherTour].find(({ id }) => id === tourId) ?? null,
+    actorName: 'Marta Reis',
+  });
+}
+
+it.each([
+  ['booked', 'valid'],
+  ['no_show', 'valid'],
+  ['checked_in', 'duplicate'],
+  ['rejected', 'rejected'],
+])('resolves the code of a %s guest as %s', (status, kind) => {
+  const guest = buildGuest({ tour_id: tour.id, status });
+
+  expect(resolvePayload(formatQrPayload(guest), { guests: [guest] })).toMatchObject({ kind, guest });
+});
+
+it('does not recognize other text', () => {
+  expect(resolvePayload('hello')).toEqual({ kind: 'unrecognized' });
+});
+
+it('returns the cached tour of another tour’s code', () => {
+  const payload = formatQrPayload(buildGuest({ tour_id: otherTour.id }));
+
+  expect(resolvePayload(payload)).toEqual({ kind: 'other_tour', tour: otherTour });
+});
+
+it('reports a token that no guest of the tour has', () => {
+  const payload = formatQrPayload(buildGuest({ tour_id: tour.id }));
+
+  const scanResult = resolvePayload(payload, { guests: [buildGuest({ tour_id: tour.id })] });
+
+  expect(scanResult).toEqual({ kind: 'unknown_guest' });
+});
+
+it('names the actor of a synced check-in for a duplicate', () => {
+  const guest = buildGuest({ tour_id: tour.id, status: 'checked_in' });
+  const events = [buildStatusEvent({ guest_id: guest.id, actor_name: 'Tiago Melo' })];
+
+  const scanResult = resolvePayload(formatQrPayload(guest), { guests: [guest], events });
+
+  expect(scanResult.actorName).toBe('Tiago Melo');
+});
+
+it('names the signed-in user for a duplicate of a pending check-in', () => {
+  const guest = buildGuest({ tour_id: tour.id });
+  const pendingActions = [buildAction(guest, 'checked_in')];
+
+  const scanResult = resolvePayload(formatQrPayload(guest), { guests: [guest], pendingActions });
+
+  expect(scanResult).toMatchObject({ kind: 'duplicate', actorName: 'Marta Reis' });
+});

@@ -1,0 +1,42 @@
+import { calculateMinutesUntil, convertToTimeZone, isDeviceOffsetDifferent } from './timeZone';
+
+it.each([
+  ['2027-01-08T16:42:00Z', 'America/Los_Angeles', '2027-01-08', '08:42'],
+  ['2027-01-08T07:59:00Z', 'America/Los_Angeles', '2027-01-07', '23:59'],
+  ['2027-01-08T08:00:00Z', 'America/Los_Angeles', '2027-01-08', '00:00'],
+  ['2027-01-08T10:00:00Z', 'Pacific/Kiritimati', '2027-01-09', '00:00'],
+  ['2027-01-08T08:00:00.123456+01:00', 'Asia/Kathmandu', '2027-01-08', '12:45'],
+])('converts %s to %s', (instant, timeZone, date, time) => {
+  expect(convertToTimeZone(instant, timeZone)).toEqual({ date, time });
+});
+
+it.each([
+  ['2027-03-28T00:59:00Z', '00:59'],
+  ['2027-03-28T01:00:00Z', '02:00'],
+  ['2027-10-31T00:30:00Z', '01:30'],
+  ['2027-10-31T01:30:00Z', '01:30'],
+])('follows daylight saving in Lisbon at %s', (instant, expectedTime) => {
+  expect(convertToTimeZone(instant, 'Europe/Lisbon').time).toBe(expectedTime);
+});
+
+describe('on a phone in New York in January', () => {
+  let offsetSpy;
+
+  beforeEach(() => {
+    offsetSpy = jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(300);
+  });
+
+  afterEach(() => offsetSpy.mockRestore());
+
+  it.each([
+    ['America/Los_Angeles', true],
+    ['America/New_York', false],
+    ['America/Lima', false],
+  ])('the offset of %s differs: %s', (timeZone, isDifferent) => {
+    expect(isDeviceOffsetDifferent('2027-01-08T16:42:00Z', timeZone)).toBe(isDifferent);
+  });
+});
+
+it('rounds the minutes until an instant up', () => {
+  expect(calculateMinutesUntil('2027-01-08T08:30:00Z', Date.parse('2027-01-08T08:14:59Z'))).toBe(16);
+});

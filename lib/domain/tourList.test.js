@@ -1,0 +1,57 @@
+import { buildTour, NOW, TODAY } from '../../tests/support/builders';
+import { findNextDeparture, findNextTourDate, selectToursOnDate } from './tourList';
+
+function buildTourCache(toursByDate, recordTours = []) {
+  return {
+    tourListsByDate: new Map(Object.entries(toursByDate).map(([date, tours]) => [date, { tours }])),
+    recordsByTourId: new Map(recordTours.map((tour) => [tour.id, { tour }])),
+  };
+}
+
+describe('selectToursOnDate', () => {
+  const tour = buildTour();
+  const movedTour = { ...tour, tour_date: '2027-01-20', version: 2 };
+
+  it('orders tours by departure instant, then by name', () => {
+    const tours = [
+      buildTour({ name: 'B', departure_at: '2027-01-08T09:00:00Z' }),
+      buildTour({ name: 'A', departure_at: '2027-01-08T09:00:00Z' }),
+      buildTour({ name: 'C', departure_at: '2027-01-08T10:00:00+02:00' }),
+    ];
+
+    const selectedTours = selectToursOnDate(buildTourCache({ [TODAY]: tours }), TODAY);
+
+    expect(selectedTours.map(({ name }) => name)).toEqual(['C', 'A', 'B']);
+  });
+
+  it('includes a tour that only has a record', () => {
+    expect(selectToursOnDate(buildTourCache({}, [tour]), TODAY)).toEqual([tour]);
+  });
+
+  it('omits a listed tour whose newer record has another date', () => {
+    expect(selectToursOnDate(buildTourCache({ [TODAY]: [tour] }, [movedTour]), TODAY)).toEqual([]);
+  });
+
+  it('omits a listed tour that another date lists in a newer version', () => {
+    const tourCache = buildTourCache({ '2027-01-20': [movedTour], [TODAY]: [tour] });
+
+    expect(selectToursOnDate(tourCache, TODAY)).toEqual([]);
+  });
+});
+
+it('finds the first open tour that has not departed', () => {
+  const tours = [
+    buildTour({ name: 'Departed', departure_at: '2027-01-08T08:00:00Z' }),
+    buildTour({ name: 'Closed', status: 'closed' }),
+    buildTour({ name: 'Next' }),
+  ];
+
+  expect(findNextDeparture(tours, Date.parse(NOW)).name).toBe('Next');
+});
+
+it.each([
+  ['2027-01-08', '2027-01-12'],
+  ['2027-02-01', null],
+])('finds the next tour date after %s: %s', (date, expectedDate) => {
+  expect(findNextTourDate(new Set(['2027-02-01', '2027-01-08', '2027-01-12']), date)).toBe(expectedDate);
+});
