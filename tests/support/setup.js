@@ -7,10 +7,7 @@ import { resetPasskeys } from './mocks/passkeys';
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('expo-crypto', () => {
-  const { randomBytes, randomUUID } = require('node:crypto');
-  return { randomUUID, getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)) };
-});
+jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-haptics');
 jest.mock('expo-location', () => require('./mocks/expoLocation'));
 jest.mock('expo-network', () => require('./mocks/expoNetwork'));

@@ -1,11 +1,17 @@
+import { createPermissionHook } from 'expo';
+
 import { createFakePermission } from './permission';
 
-export const Accuracy = { Balanced: 3, High: 4 };
+export const Accuracy = { High: 4 };
 
 export const locationPermission = createFakePermission();
 
 export const getForegroundPermissionsAsync = jest.fn(locationPermission.getPermission);
 export const requestForegroundPermissionsAsync = jest.fn(locationPermission.requestPermission);
+export const useForegroundPermissions = createPermissionHook({
+  getMethod: getForegroundPermissionsAsync,
+  requestMethod: requestForegroundPermissionsAsync,
+});
 export const getLastKnownPositionAsync = jest.fn();
 export const getCurrentPositionAsync = jest.fn();
 
