@@ -3,13 +3,14 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
+import timers from 'node:timers/promises';
 
-import { expect } from '@playwright/test';
 import getPort from 'get-port';
 
 const SERVER_PYTHON_PATH = path.resolve(__dirname, '../../scripts/server-python');
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432';
 const START_TIMEOUT_MS = 90_000;
+const POLL_INTERVAL_MS = 100;
 
 /** Returns the URL of a database with a random name, on the PostgreSQL server of DATABASE_URL. */
 export function buildThrowawayDatabaseUrl() {
@@ -51,19 +52,19 @@ export async function startServerProcess({ previewUrl }) {
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   const exitEvent = once(childProcess, 'exit');
-  const hasExited = () => childProcess.exitCode !== null;
 
   async function stop() {
     childProcess.kill('SIGKILL');
     await exitEvent;
   }
 
-  try {
-    await expect.poll(() => hasExited() || isHealthy(url), { timeout: START_TIMEOUT_MS }).toBe(true);
-    expect(childProcess.exitCode).toBeNull();
-  } catch {
-    await stop();
-    throw new Error(`The server did not start on port ${port}:\n${readServerLog()}`);
+  const deadlineMs = Date.now() + START_TIMEOUT_MS;
+  while (!(await isHealthy(url))) {
+    if (childProcess.exitCode !== null || Date.now() > deadlineMs) {
+      await stop();
+      throw new Error(`The server did not start on port ${port}:\n${readServerLog()}`);
+    }
+    await timers.setTimeout(POLL_INTERVAL_MS);
   }
   return { url, stop };
 }
