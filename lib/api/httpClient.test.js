@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+
+import { TODAY } from '../../tests/support/builders';
+import { createFakeServer } from '../../tests/support/fakeServer';
+import { createSession } from '../../tests/support/fakeServer/sessions';
+import { createApiClient } from './client';
+
+const onSessionEnd = jest.fn();
+const onReachabilityChange = jest.fn();
+let server;
+let api;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  server = createFakeServer();
+  const { token } = createSession(server.database, server.supervisor, randomUUID());
+  api = createApiClient({ apiUrl: 'https://api.example.com', token, onSessionEnd, onReachabilityChange });
+});
+
+it.each([
+  [9999, []],
+  [60_000, 'network_unavailable'],
+])('settles a read that takes %i ms within 10 s, as %j', async (delayMs, expectedOutcome) => {
+  const onSettled = jest.fn();
+  server.delayResponses('GET /tours', delayMs);
+
+  api.listTours(TODAY).then(onSettled, (error) => onSettled(error.code));
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(onSettled).toHaveBeenCalledWith(expectedOutcome);
+});
+
+it('rejects with the code and field of a refusal', async () => {
+  server.refuseRequests('GET /tours', 'invalid_input', { field: 'date' });
+
+  await expect(api.listTours('never')).rejects.toMatchObject({ code: 'invalid_input', field: 'date' });
+});
+
+it.each([
+  ['session_expired', [['session_expired']]],
+  ['account_disabled', [['account_disabled']]],
+  ['permission_denied', []],
+  ['wrong_password', []],
+])('answers the code %s with the onSessionEnd calls %j', async (code, expectedCalls) => {
+  server.refuseRequests('POST /auth/password', code);
+
+  await Promise.allSettled([api.changePassword({})]);
+
+  expect(onSessionEnd.mock.calls).toEqual(expectedCalls);
+});
+
+it.each([
+  ['invalid_input', true],
+  ['service_unavailable', false],
+])('reports the server as reachable after %s: %s', async (code, isReachable) => {
+  server.refuseRequests('GET /tours', code);
+
+  await Promise.allSettled([api.listTours(TODAY)]);
+
+  expect(onReachabilityChange).toHaveBeenCalledWith(isReachable);
+});
+
+it('does not end the session for the 401 page of a captive portal', async () => {
+  server.interceptRequests('*', { status: 401, data: '<html>Sign in to Wi-Fi</html>' });
+
+  await expect(api.getAccount()).rejects.toMatchObject({ code: 'network_unavailable' });
+  expect(onSessionEnd).not.toHaveBeenCalled();
+});
+
+it.each([
+  'signInWithPassword',
+  'getAccount',
+  'listTours',
+  'getTourDelta',
+  'createTour',
+  'createGuest',
+  'closeTour',
+  'reopenTour',
+  'createOverrideNote',
+  'listConflictNotices',
+  'listStaffUsers',
+])('%s treats foreign JSON as a network failure', async (functionName) => {
+  server.interceptRequests('*', { status: 200, data: '{"captive":true}' });
+
+  await expect(api[functionName]()).rejects.toMatchObject({ code: 'network_unavailable' });
+});
+
+it('rejects a request in flight when it is aborted', async () => {
+  server.delayResponses('GET /tours', 5000);
+  const request = api.listTours(TODAY);
+  await jest.advanceTimersByTimeAsync(1000);
+
+  api.abortRequests();
+
+  await expect(request).rejects.toMatchObject({ code: 'network_unavailable' });
+});

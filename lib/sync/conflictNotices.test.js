@@ -1,0 +1,72 @@
+import { NOW } from '../../tests/support/builders';
+import { arrangeCachedTour, settleTasks, startSyncedDevice } from '../../tests/support/syncScenario';
+
+let server;
+let device;
+
+beforeEach(async () => {
+  const scenario = await arrangeCachedTour();
+  ({ server, device } = scenario);
+  const staleDevice = await startSyncedDevice(server, server.secondGuide);
+  device.session.resumeSync();
+  await device.changeStatus(scenario.guest, 'no_show');
+  await settleTasks();
+  await staleDevice.changeStatus(scenario.guest, 'checked_in');
+  await settleTasks();
+});
+
+async function dismissAlert() {
+  await device.session.dismissAlerts([device.queue.alerts[0].id]);
+  await settleTasks();
+}
+
+it('alerts the user whose change another phone has overwritten', () => {
+  expect(device.queue.alerts).toMatchObject([
+    {
+      reason: 'overwritten',
+      guest_name: 'Ana de la Cruz',
+      to_status: 'no_show',
+      winning_event: { actor_name: 'Tiago Melo', to_status: 'checked_in', at: NOW },
+    },
+  ]);
+});
+
+it('adds no second alert when the notice is fetched again', async () => {
+  await device.session.syncAll();
+
+  expect(device.queue.alerts).toHaveLength(1);
+});
+
+it('deletes a dismissed notice on the server', async () => {
+  await dismissAlert();
+
+  expect(server.database.conflictNotices).toEqual([]);
+});
+
+it('does not show a dismissed notice again while its deletion fails', async () => {
+  server.dropRequests('DELETE /conflict-notices/{notice_id}');
+  await dismissAlert();
+
+  await device.session.syncAll();
+
+  expect(device.queue.alerts).toEqual([]);
+});
+
+it('deletes a notice that was dismissed offline before a restart', async () => {
+  server.setReachable(false);
+  await dismissAlert();
+  await device.restartApp();
+  server.setReachable(true);
+
+  await device.session.syncAll();
+
+  expect(server.database.conflictNotices).toEqual([]);
+});
+
+it('forgets a dismissed id once the server no longer lists it', async () => {
+  await dismissAlert();
+
+  await device.session.syncAll();
+
+  expect(device.queue.dismissedNoticeIds).toEqual([]);
+});

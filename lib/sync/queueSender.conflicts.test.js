@@ -1,0 +1,74 @@
+import { arrangeCachedTour, queueOffline, settleTasks } from '../../tests/support/syncScenario';
+
+/** Queues `toStatus` offline, lets `changeServer(scenario)` win the race, and then sends the action. */
+async function syncLateAction(toStatus, changeServer) {
+  const scenario = await arrangeCachedTour();
+  await queueOffline(scenario, [scenario.guest], toStatus);
+  changeServer(scenario);
+  await scenario.device.session.flushAllActions();
+  await settleTasks();
+  return scenario;
+}
+
+function checkInGuest({ server, guest }) {
+  server.changeGuestStatus(guest, 'checked_in');
+}
+
+function closeTour({ server, tour }) {
+  server.closeTour(tour);
+}
+
+function deleteGuest({ server, guest }) {
+  server.sendRequestAs(server.supervisor, 'DELETE', `/guests/${guest.id}`);
+}
+
+function deleteTour({ server, tour }) {
+  server.sendRequestAs(server.supervisor, 'DELETE', `/tours/${tour.id}`);
+}
+
+it.each([
+  ['no_show', checkInGuest, 'invalid_transition'],
+  ['checked_in', checkInGuest, 'duplicate_check_in'],
+  ['checked_in', closeTour, 'tour_closed'],
+  ['checked_in', deleteGuest, 'guest_not_found'],
+  ['checked_in', deleteTour, 'guest_not_found'],
+])('replaces a %s action after %p with the alert %s', async (toStatus, changeServer, reason) => {
+  const { device } = await syncLateAction(toStatus, changeServer);
+
+  expect(device.queue).toMatchObject({ actions: [], alerts: [{ reason, guest_name: 'Ana de la Cruz' }] });
+});
+
+it('reverts the guest of a rejected action to the server’s status', async () => {
+  const { device, guest } = await syncLateAction('no_show', checkInGuest);
+
+  expect(device.getGuest(guest).status).toBe('checked_in');
+});
+
+it('fetches the manifest after a tour_closed rejection', async () => {
+  const { device, tour } = await syncLateAction('checked_in', closeTour);
+
+  expect(device.getTourView(tour.id).manifest.closed_by_name).toBe('Tiago Melo');
+});
+
+it('removes a deleted guest from the tour cache', async () => {
+  const { device, guest } = await syncLateAction('checked_in', deleteGuest);
+
+  expect(device.getGuest(guest)).toBeUndefined();
+});
+
+it('keeps an alert through a restart', async () => {
+  const { device } = await syncLateAction('checked_in', closeTour);
+
+  await device.restartApp();
+
+  expect(device.queue.alerts).toHaveLength(1);
+});
+
+it('does not restore a dismissed alert at a restart', async () => {
+  const { device } = await syncLateAction('checked_in', closeTour);
+
+  await device.session.dismissAlerts([device.queue.alerts[0].id]);
+  await device.restartApp();
+
+  expect(device.queue.alerts).toEqual([]);
+});
