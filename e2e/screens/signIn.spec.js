@@ -1,12 +1,10 @@
 import { expect, test } from '../support/fixtures';
-import { COLOR_SCHEMES, saveScreenshot } from '../support/screenshots';
+import { captureScreen } from '../support/screenshots';
 
-for (const colorScheme of COLOR_SCHEMES) {
-  test(`sign-in, ${colorScheme}`, async ({ openPhone }) => {
-    const phone = await openPhone({ colorScheme });
+test('empty sign-in form', async ({ openPhone }) => {
+  const phone = await openPhone();
 
-    await expect(phone.getByRole('heading', { name: 'Ready for boarding' })).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Ready for boarding' })).toBeVisible();
 
-    await saveScreenshot(phone, `sign-in-${colorScheme}`);
-  });
-}
+  await captureScreen(phone, 'sign-in');
+});

@@ -1,10 +1,48 @@
+import fs from 'node:fs';
 import path from 'node:path';
 
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+const STABILITY_INTERVAL_MS = 100;
 
-export const COLOR_SCHEMES = ['light', 'dark'];
+// The last variant is the page's initial one, so a test continues in it.
+export const SCREEN_VARIANTS = [
+  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 }, isAudited: false },
+  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, isAudited: true },
+  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
+];
 
-/** Writes screenshots/<name>.png. */
-export async function saveScreenshot(page, name) {
-  await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${name}.png`), animations: 'disabled' });
+/** Sheets and toasts are animated from JavaScript, so this waits for two identical frames. */
+async function takeStableScreenshot(page) {
+  let image = Buffer.alloc(0);
+  async function isImageUnchanged() {
+    const previousImage = image;
+    image = await page.screenshot({ animations: 'disabled' });
+    return image.equals(previousImage);
+  }
+  await expect.poll(isImageUnchanged, { intervals: [STABILITY_INTERVAL_MS] }).toBe(true);
+  return image;
+}
+
+async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+}
+
+/** Writes screenshots/<stateName>-<variant>.png for each variant, and audits both themes with axe. */
+export async function captureScreen(page, stateName, variants = SCREEN_VARIANTS) {
+  fs.mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
+  for (const { name, colorScheme, viewport, isAudited } of variants) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+
+    const fileName = `${stateName}-${name}.png`;
+    fs.writeFileSync(path.join(SCREENSHOT_DIRECTORY, fileName), await takeStableScreenshot(page));
+    if (isAudited)
+      expect.soft(await listSeriousViolations(page), `axe violations in ${fileName}`).toEqual([]);
+  }
 }
