@@ -1,7 +1,8 @@
 const IGNORED_MESSAGE_PATTERNS = [
-  // Chromium itself logs these for a failed request or a 4xx response, which the app handles.
-  /^(Failed to load resource|WebSocket connection to .* failed)/,
-  // The web build of @gorhom/bottom-sheet logs this when a scrollable sheet unmounts.
+  // Chromium logs these for a failed request or a 4xx response, which the app handles.
+  /^Failed to load resource/,
+  /^WebSocket connection to .* failed/,
+  // Only the web build of @gorhom/bottom-sheet logs this, for a sheet with a scroll view.
   /^could not find scrollable ref!$/,
 ];
 

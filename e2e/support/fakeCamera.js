@@ -8,6 +8,7 @@ function replaceBrowserCamera() {
   const FRAME_WIDTH = 480;
   const FRAME_HEIGHT = 960;
   const FRAME_INTERVAL_MS = 50;
+  const VIEWFINDER_CENTER_Y = 440;
 
   async function drawFrame(canvas) {
     const { codeImageUrl } = await window.getFakeCameraState();
@@ -19,7 +20,7 @@ function replaceBrowserCamera() {
     const context = canvas.getContext('2d');
     context.fillStyle = '#4B4744';
     context.fillRect(0, 0, FRAME_WIDTH, FRAME_HEIGHT);
-    context.drawImage(image, (FRAME_WIDTH - image.width) / 2, (FRAME_HEIGHT - image.height) / 2);
+    context.drawImage(image, (FRAME_WIDTH - image.width) / 2, VIEWFINDER_CENTER_Y - image.height / 2);
   }
 
   navigator.mediaDevices.getUserMedia = async () => {
@@ -32,6 +33,8 @@ function replaceBrowserCamera() {
       height: FRAME_HEIGHT,
     });
     const stream = canvas.captureStream();
+    // expo-camera mirrors a track without facingMode, as if it were the front camera.
+    stream.getVideoTracks()[0].getSettings = () => ({ facingMode: 'environment' });
     const timer = setInterval(
       () => (stream.active ? drawFrame(canvas) : clearInterval(timer)),
       FRAME_INTERVAL_MS,
