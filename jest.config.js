@@ -29,7 +29,16 @@ module.exports = {
       displayName: 'unit',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/lib/**/*.test.js', '<rootDir>/tests/**/*.test.js'],
-      testPathIgnorePatterns: ['<rootDir>/tests/screens/'],
+      testPathIgnorePatterns: ['<rootDir>/tests/screens/', '<rootDir>/tests/convergence/'],
+    },
+    {
+      displayName: 'convergence',
+      roots: ['<rootDir>/tests/convergence'],
+      globalSetup: '<rootDir>/tests/convergence/globalSetup.js',
+      globalTeardown: '<rootDir>/tests/convergence/globalTeardown.js',
+      setupFiles: ['<rootDir>/tests/convergence/setup.js'],
+      // get-port is published only as an ES module.
+      transformIgnorePatterns: ['/node_modules/(?!get-port/)'],
     },
     createScreenProject('ios'),
     createScreenProject('android'),

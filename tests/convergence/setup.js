@@ -1,0 +1,10 @@
+import axios from 'axios';
+
+import { DeviceDate, sendDeviceRequest } from './deviceEnvironment';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+// Location stamps stay off, and the module imports native code.
+jest.mock('../../lib/sync/position', () => ({}));
+
+globalThis.Date = DeviceDate;
+axios.defaults.adapter = sendDeviceRequest;
