@@ -6,7 +6,7 @@ from argparse import ArgumentParser
 import uvicorn
 
 from dev.app import create_dev_app
-from dev.database import create_and_lock_database, get_database_url
+from dev.database import create_missing_database, get_database_url, lock_database_setup
 from dev.migrate import migrate_database
 from dev.sample_data.accounts import format_test_logins
 from dev.sample_data.seed import seed_database
@@ -18,16 +18,22 @@ def main() -> None:
     parser.add_argument("--host", default="127.0.0.1")
     parser.add_argument("--port", type=int, default=8000)
     parser.add_argument("--no-sample-data", action="store_true")
+    parser.add_argument("--log-level", default="info", help="uvicorn's log level")
     arguments = parser.parse_args()
 
     database_url = get_database_url()
-    with create_and_lock_database(database_url):
+    with lock_database_setup(database_url):
+        create_missing_database(database_url)
         migrate_database(database_url)
         if not arguments.no_sample_data:
             asyncio.run(seed_database(database_url, get_current_time()))
             print(format_test_logins(), flush=True)
     uvicorn.run(
-        create_dev_app(database_url), host=arguments.host, port=arguments.port, access_log=False
+        create_dev_app(database_url),
+        host=arguments.host,
+        port=arguments.port,
+        log_level=arguments.log_level,
+        access_log=False,
     )
 
 

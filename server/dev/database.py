@@ -33,16 +33,21 @@ def connect_to_server(database_url: str) -> psycopg.Connection:
 
 
 @contextmanager
-def create_and_lock_database(database_url: str) -> Iterator[None]:
-    """Create the database if it is missing. The lock serializes processes that start together."""
+def lock_database_setup(database_url: str) -> Iterator[None]:
+    """Serialize the processes that prepare one database, which need not exist yet."""
     name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
         connection.execute("SELECT pg_advisory_lock(hashtext(%s))", [name])
+        yield
+
+
+def create_missing_database(database_url: str) -> None:
+    name = get_database_name(database_url)
+    with connect_to_server(database_url) as connection:
         cursor = connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name])
         if cursor.fetchone() is None:
             statement = SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
             connection.execute(statement.format(Identifier(name)))
-        yield
 
 
 def drop_database(database_url: str) -> None:
@@ -56,8 +61,8 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
     """Yield the URL of a new, empty database on the development server, then drop it."""
     url = make_url(get_database_url()).set(database=f"{name_prefix}_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
-    with create_and_lock_database(database_url):
-        try:
-            yield database_url
-        finally:
-            drop_database(database_url)
+    create_missing_database(database_url)
+    try:
+        yield database_url
+    finally:
+        drop_database(database_url)

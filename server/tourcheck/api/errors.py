@@ -65,7 +65,10 @@ class ErrorResponse(BaseModel):
 
 def declare_errors(*statuses: int) -> dict[int | str, dict[str, Any]]:
     """Return the OpenAPI `responses` entries for the given error statuses."""
-    return {status: {"model": ErrorResponse} for status in statuses}
+    return {
+        status: {"model": ErrorResponse, "description": ", ".join(CODES_BY_STATUS[status])}
+        for status in statuses
+    }
 
 
 def build_error_response(

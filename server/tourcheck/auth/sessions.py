@@ -20,6 +20,10 @@ SESSION_LIFETIME = timedelta(days=14)
 JWT_ALGORITHM = "HS256"
 
 
+def load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(jwt_secret.get_secret_value(), JWT_ALGORITHM)
+
+
 def require_active_user(user: StaffUser) -> None:
     if not user.active:
         raise DomainError(ErrorCode.ACCOUNT_DISABLED, f"user_id={user.id} is disabled")
@@ -39,7 +43,7 @@ async def start_session(
     await db_session.flush()
 
     claims = {"sub": user.auth_subject, "sid": str(session.id), "exp": session.expires_at}
-    token = jwt.encode(claims, jwt_secret.get_secret_value(), JWT_ALGORITHM)
+    token = jwt.encode(claims, load_signing_key(jwt_secret), JWT_ALGORITHM)
     return SignInResponse(token=token, user=user, partner=user.partner)
 
 
@@ -49,7 +53,7 @@ async def authenticate_token(
     """Return the token's session, with its user and partner loaded."""
     try:
         claims = jwt.decode(
-            token, jwt_secret.get_secret_value(), [JWT_ALGORITHM], {"require": ["sid", "exp"]}
+            token, load_signing_key(jwt_secret), [JWT_ALGORITHM], {"require": ["sid", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "token is invalid or expired") from error

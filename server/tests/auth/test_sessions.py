@@ -1,0 +1,73 @@
+import jwt
+
+from tests.support.builders import NEW_PASSWORD, build_login, build_password_change
+from tests.support.client import read_error, read_field_error, read_json
+from tourcheck.auth.models import StaffSession
+
+
+def test_me_returns_user_and_partner(guide, partner):
+    body = read_json(guide.get("/auth/me"))
+
+    assert (body["user"]["username"], body["partner"]["code"]) == ("gina", partner.code)
+
+
+def test_token_signed_with_other_secret_returns_401(guide):
+    claims = jwt.decode(guide.token, options={"verify_signature": False})
+    token = jwt.encode(claims, jwt.Key.load("a secret that the server was not given", "HS256"))
+
+    response = guide.get("/auth/me", headers={"Authorization": f"Bearer {token}"})
+
+    assert read_error(response) == (401, "session_expired")
+
+
+def test_expired_session_returns_401(guide, database):
+    database.expire_rows(StaffSession, StaffSession.user_id == guide.user_id)
+
+    assert read_error(guide.get("/auth/me")) == (401, "session_expired")
+
+
+def test_logout_ends_session(guide):
+    guide.post("/auth/logout")
+
+    assert read_error(guide.get("/auth/me")) == (401, "session_expired")
+
+
+def test_logout_keeps_sessions_of_other_devices(guide, create_client, partner):
+    create_client().sign_in(partner, "gina").post("/auth/logout")
+
+    assert guide.get("/auth/me").status_code == 200
+
+
+def test_changed_password_signs_in(guide, partner):
+    guide.post("/auth/password", json=build_password_change())
+
+    response = guide.post("/auth/login", json=build_login(partner, "gina", password=NEW_PASSWORD))
+
+    assert response.status_code == 200
+
+
+def test_previous_password_is_refused_after_change(guide, partner):
+    guide.post("/auth/password", json=build_password_change())
+
+    assert guide.post("/auth/login", json=build_login(partner, "gina")).status_code == 401
+
+
+def test_password_change_ends_only_other_sessions(guide, create_client, partner):
+    other_device = create_client().sign_in(partner, "gina")
+
+    guide.post("/auth/password", json=build_password_change())
+
+    assert guide.get("/auth/me").status_code == 200
+    assert other_device.get("/auth/me").status_code == 401
+
+
+def test_wrong_current_password_returns_422(guide):
+    response = guide.post("/auth/password", json=build_password_change(current_password="wrong"))
+
+    assert read_field_error(response) == (422, "wrong_password", "current_password")
+
+
+def test_short_new_password_returns_422(guide):
+    response = guide.post("/auth/password", json=build_password_change(new_password="123456789"))
+
+    assert read_field_error(response) == (422, "invalid_input", "new_password")

@@ -1,0 +1,89 @@
+import pytest
+
+from tests.support.builders import build_login, build_staff_user
+from tests.support.client import list_values, read_error, read_field_error, read_json
+from tests.support.database import build_row_lock
+from tourcheck.partners.models import Partner
+
+SUPERVISOR_REMOVALS = [{"active": False}, {"role": "guide"}]
+
+
+def test_staff_list_is_ordered_by_display_name(supervisor, second_guide, guide):
+    accounts = read_json(supervisor.get("/staff"))
+
+    assert list_values(accounts, "display_name") == ["Gina", "Sara", "Tom"]
+
+
+def test_username_is_stored_trimmed_and_lowercase(supervisor):
+    assert supervisor.invite_user(username=" Lena.F ")["username"] == "lena.f"
+
+
+def test_duplicate_username_returns_409(supervisor):
+    response = supervisor.post("/staff", json=build_staff_user(username="SARA"))
+
+    assert read_field_error(response) == (409, "duplicate_username", "username")
+
+
+def test_two_partners_can_use_one_username(supervisor, other_partner_supervisor):
+    assert other_partner_supervisor.invite_user(username="sara")["username"] == "sara"
+
+
+def test_role_change_applies_to_existing_session(supervisor, guide):
+    supervisor.update_user(guide.user_id, role="supervisor")
+
+    assert guide.get("/staff").status_code == 200
+
+
+def test_disabled_user_gets_403_at_next_call(supervisor, guide):
+    supervisor.update_user(guide.user_id, active=False)
+
+    assert read_error(guide.get("/auth/me")) == (403, "account_disabled")
+
+
+def test_enabled_user_can_sign_in_again(supervisor, guide, partner):
+    supervisor.update_user(guide.user_id, active=False)
+
+    supervisor.update_user(guide.user_id, active=True)
+
+    assert guide.post("/auth/login", json=build_login(partner, "gina")).status_code == 200
+
+
+def test_enabling_does_not_restore_earlier_sessions(supervisor, guide):
+    supervisor.update_user(guide.user_id, active=False)
+
+    supervisor.update_user(guide.user_id, active=True)
+
+    assert read_error(guide.get("/auth/me")) == (401, "session_expired")
+
+
+@pytest.mark.parametrize("changes", SUPERVISOR_REMOVALS)
+def test_last_supervisor_cannot_be_removed(supervisor, changes):
+    response = supervisor.patch(f"/staff/{supervisor.user_id}", json=changes)
+
+    assert read_error(response) == (409, "last_supervisor")
+    assert supervisor.get("/staff").status_code == 200
+
+
+def test_invited_supervisor_does_not_count_as_active_supervisor(supervisor):
+    supervisor.invite_user(role="supervisor")
+
+    response = supervisor.patch(f"/staff/{supervisor.user_id}", json={"role": "guide"})
+
+    assert read_error(response) == (409, "last_supervisor")
+
+
+@pytest.mark.parametrize("changes", SUPERVISOR_REMOVALS)
+def test_two_supervisors_cannot_remove_each_other_concurrently(
+    supervisor, create_user_client, database, partner, changes
+):
+    second_supervisor = create_user_client(partner, "sam", "supervisor")
+
+    responses = database.race_requests(
+        build_row_lock(Partner, partner.id),
+        [
+            lambda: supervisor.patch(f"/staff/{second_supervisor.user_id}", json=changes),
+            lambda: second_supervisor.patch(f"/staff/{supervisor.user_id}", json=changes),
+        ],
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 409]

@@ -1,0 +1,181 @@
+from datetime import timedelta
+
+import pytest
+from sqlalchemy import select
+
+from tests.support.builders import NEW_PASSWORD, build_activation, build_login
+from tests.support.client import extract_invitation_code, read_error, read_json
+from tests.support.database import build_row_lock
+from tourcheck.invitations.delivery import deliver_invitation
+from tourcheck.invitations.models import Invitation
+from tourcheck.staff.models import StaffUser
+
+
+@pytest.fixture
+def account(supervisor, sent_mails):
+    return supervisor.invite_user()
+
+
+@pytest.fixture
+def code(account, sent_mails):
+    return extract_invitation_code(sent_mails[0].body)
+
+
+@pytest.fixture
+def invitation(account, database):
+    return database.select_value(select(Invitation).where(Invitation.user_id == account["id"]))
+
+
+@pytest.fixture
+def redeem_code(anonymous_client, partner):
+    def post_activation(code, username="lena"):
+        body = build_activation(partner, code, username)
+        return anonymous_client.post("/auth/activate", json=body)
+
+    return post_activation
+
+
+def test_response_reports_delivery_without_code(account, code):
+    assert account["invitation"]["status"] == "sent"
+    assert code not in str(account)
+
+
+def test_mail_names_partner_code_and_username(account, sent_mails, partner):
+    assert f"Partner code: {partner.code}\nUsername: lena\n" in sent_mails[0].body
+
+
+def test_mail_names_expiry_in_partner_time_zone(invitation, database, database_url):
+    values = {"delivery_status": "sending", "expires_at": "2099-07-15T08:30:00Z"}
+    database.update_rows(Invitation, Invitation.id == invitation.id, **values)
+    mails = []
+
+    deliver_invitation(database_url, mails.append, invitation.id)
+
+    assert "until 15 July 2099 at 09:30 (Europe/Lisbon)" in mails[0].body
+
+
+def test_code_is_stored_as_argon2_hash(invitation):
+    assert invitation.code_hash.startswith("$argon2id$")
+
+
+def test_invitation_lasts_seven_days(invitation):
+    assert invitation.expires_at - invitation.created_at == timedelta(days=7)
+
+
+def test_code_signs_in(code, redeem_code):
+    assert read_json(redeem_code(code))["user"]["username"] == "lena"
+
+
+def test_code_sets_password(code, redeem_code, anonymous_client, partner):
+    redeem_code(code)
+
+    login = build_login(partner, "lena", password=NEW_PASSWORD)
+    assert anonymous_client.post("/auth/login", json=login).status_code == 200
+
+
+@pytest.mark.parametrize("separator", ["", " ", " \N{EN DASH} "])
+def test_code_ignores_case_spaces_and_dashes(code, redeem_code, separator):
+    assert redeem_code(f" {code.lower().replace('-', separator)} ").status_code == 200
+
+
+def test_code_works_once(code, redeem_code):
+    redeem_code(code)
+
+    assert read_error(redeem_code(code)) == (401, "invalid_credentials")
+
+
+def test_code_works_once_for_concurrent_requests(account, code, redeem_code, database):
+    user_lock = build_row_lock(StaffUser, account["id"])
+
+    responses = database.race_requests(user_lock, [lambda: redeem_code(code)] * 2)
+
+    assert sorted(response.status_code for response in responses) == [200, 401]
+
+
+def test_code_is_refused_for_other_username(code, redeem_code):
+    assert read_error(redeem_code(code, "sara")) == (401, "invalid_credentials")
+
+
+def test_redeemed_invitation_is_null(supervisor, account, code, redeem_code):
+    redeem_code(code)
+
+    assert supervisor.get_invitation(account["id"]) is None
+
+
+def test_expired_code_returns_401(invitation, code, redeem_code, database):
+    database.expire_rows(Invitation, Invitation.id == invitation.id)
+
+    assert read_error(redeem_code(code)) == (401, "invalid_credentials")
+
+
+def test_expired_invitation_has_status_expired(supervisor, account, invitation, database):
+    database.expire_rows(Invitation, Invitation.id == invitation.id)
+
+    assert supervisor.get_invitation(account["id"])["status"] == "expired"
+
+
+@pytest.mark.parametrize(("age_minutes", "expected_status"), [(0, "sending"), (1, "not_sent")])
+def test_undelivered_invitation_becomes_not_sent_after_one_minute(
+    supervisor, account, invitation, database, age_minutes, expected_status
+):
+    created_at = invitation.created_at - timedelta(minutes=age_minutes)
+
+    database.update_rows(
+        Invitation, Invitation.id == invitation.id, delivery_status="sending", created_at=created_at
+    )
+
+    assert supervisor.get_invitation(account["id"])["status"] == expected_status
+
+
+def test_new_code_replaces_previous_code(supervisor, account, code, redeem_code, sent_mails):
+    supervisor.post(f"/staff/{account['id']}/invitation")
+
+    assert redeem_code(code).status_code == 401
+    assert redeem_code(extract_invitation_code(sent_mails[1].body)).status_code == 200
+
+
+def test_redelivered_task_sends_no_second_mail(invitation, database_url, sent_mails):
+    deliver_invitation(database_url, sent_mails.append, invitation.id)
+
+    assert len(sent_mails) == 1
+
+
+def test_email_correction_revokes_code(supervisor, account, code, redeem_code):
+    updated_account = supervisor.update_user(account["id"], email="lena.f@example.com")
+
+    assert updated_account["invitation"]["status"] == "not_sent"
+    assert redeem_code(code).status_code == 401
+
+
+def test_new_code_goes_to_corrected_email(supervisor, account, sent_mails):
+    supervisor.update_user(account["id"], email=" lena.f@EXAMPLE.com ")
+
+    supervisor.post(f"/staff/{account['id']}/invitation")
+
+    assert [mail.recipient for mail in sent_mails] == ["lena@example.com", "lena.f@example.com"]
+
+
+def test_code_of_disabled_account_returns_403(supervisor, account, code, redeem_code):
+    supervisor.update_user(account["id"], active=False)
+
+    assert read_error(redeem_code(code)) == (403, "account_disabled")
+
+
+def test_new_code_returns_409_without_email(supervisor, database, partner):
+    user = database.insert_user(partner, "tom")
+
+    assert read_error(supervisor.post(f"/staff/{user.id}/invitation")) == (409, "email_missing")
+
+
+def test_unredeemed_reset_code_keeps_sessions(supervisor, guide):
+    supervisor.post(f"/staff/{guide.user_id}/invitation")
+
+    assert guide.get("/auth/me").status_code == 200
+
+
+def test_redeemed_reset_code_ends_sessions(supervisor, guide, redeem_code, sent_mails):
+    supervisor.post(f"/staff/{guide.user_id}/invitation")
+
+    redeem_code(extract_invitation_code(sent_mails[0].body), "gina")
+
+    assert read_error(guide.get("/auth/me")) == (401, "session_expired")
