@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 
 /** `screenName` selects a screen of the tour, such as 'scan'. Without it, the path is Tour overview. */
 export function getTourPath(tourId, screenName) {
@@ -11,16 +12,30 @@ export function getGuestPath(guest, screenName) {
 }
 
 /** Uses `navigate`, not `push`, so that a double tap opens one screen. */
+function openScreen(pathname, params) {
+  // A tap on a search result leaves the keyboard open, and it would cover the next screen's buttons.
+  Keyboard.dismiss();
+  router.navigate({ pathname, params });
+}
+
 export function openTour(tourId, screenName, params) {
-  router.navigate({ pathname: getTourPath(tourId, screenName), params });
+  openScreen(getTourPath(tourId, screenName), params);
 }
 
 export function openGuest(guest, screenName) {
-  router.navigate(getGuestPath(guest, screenName));
+  openScreen(getGuestPath(guest, screenName));
 }
 
 export function openNewTour(date) {
-  router.navigate({ pathname: '/tours/new', params: { date } });
+  openScreen('/tours/new', { date });
+}
+
+export function openDaySearch(date) {
+  openScreen('/tours/search', { date });
+}
+
+export function openSync() {
+  openScreen('/sync');
 }
 
 export function returnToTour(tourId, params) {

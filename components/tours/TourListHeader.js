@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { isDeviceOffsetDifferent } from '../../lib/domain/timeZone';
@@ -6,6 +5,7 @@ import { useClock } from '../../lib/hooks/useClock';
 import { formatDateTitle, formatTimeZone } from '../../lib/text/dates';
 import { MonthSheet } from '../calendar/MonthSheet';
 import { WeekStrip } from '../calendar/WeekStrip';
+import { openDaySearch } from '../navigation';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { TabHeader } from '../ui/TabHeader';
@@ -19,11 +19,7 @@ export function TourListHeader({ date, onSelectDate }) {
       {date !== today && (
         <Button label="Today" variant="outlined" isSmall onPress={() => onSelectDate(today)} />
       )}
-      <IconButton
-        icon="search"
-        label="Search this day"
-        onPress={() => router.navigate({ pathname: '/tours/search', params: { date } })}
-      />
+      <IconButton icon="search" label="Search this day" onPress={() => openDaySearch(date)} />
       <IconButton icon="calendar-outline" label="Choose a date" onPress={() => setIsMonthOpen(true)} />
     </>
   );

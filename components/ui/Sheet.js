@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,6 +24,16 @@ function Backdrop(backdropProps) {
   );
 }
 
+// VoiceOver skips only the siblings of a modal view, and this view is the sibling of the screens.
+function Container({ children }) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
+}
+
 // The library's background and handle declare the role of a slider, which this sheet is not.
 function Background({ style }) {
   const styles = useStyles();
@@ -39,6 +50,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const handleLayout = useToastAnchor(HANDLE_AREA_HEIGHT);
+  const isScreenFocused = useIsFocused();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
 
@@ -61,6 +73,11 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
     };
   }, [handleClose]);
 
+  // A sheet is drawn above every screen, so it would cover one that a toast or a deep link opens.
+  useEffect(() => {
+    if (!isScreenFocused) handleClose();
+  }, [isScreenFocused, handleClose]);
+
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -70,6 +87,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
       stackBehavior="push"
       topInset={insets.top + SPACING.lg}
       animationConfigs={ANIMATION_CONFIG}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -102,6 +120,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: {
     pointerEvents: 'none',
     backgroundColor: colors.surface,
