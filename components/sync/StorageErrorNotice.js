@@ -1,16 +1,7 @@
-import { useStore } from 'zustand';
-
-import { useServices } from '../../lib/hooks/useServices';
+import { useStorageError } from '../../lib/hooks/useStorageError';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
-/** The latest failure of the device's storage, until it is dismissed. */
 export function StorageErrorNotice() {
-  const { storageErrorStore } = useServices();
-  const { error } = useStore(storageErrorStore);
-  return (
-    <ErrorNotice
-      error={error}
-      actions={[{ label: 'Dismiss', onPress: () => storageErrorStore.setState({ error: null }) }]}
-    />
-  );
+  const { storageError, dismissStorageError } = useStorageError();
+  return <ErrorNotice error={storageError} actions={[{ label: 'Dismiss', onPress: dismissStorageError }]} />;
 }

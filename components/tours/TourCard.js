@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
 import { useAccount } from '../../lib/hooks/useAccount';
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { useTourView } from '../../lib/hooks/useTourView';
 import { formatPeople } from '../../lib/text/counts';
 import { formatTime } from '../../lib/text/dates';
@@ -16,9 +17,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { TourStatusChip } from './TourStatusChip';
 
-function CountText({ count, color, label }) {
+function CountText({ count, color, label, style }) {
   return (
-    <Text variant="caption" color="textMuted">
+    <Text variant="caption" color="textMuted" style={style}>
       <Text variant="action" color={color}>
         {count}
       </Text>
@@ -28,13 +29,18 @@ function CountText({ count, color, label }) {
 }
 
 /** `countdown` is the text that marks the next departure. */
-export const TourCard = memo(function TourCard({ tour, countdown }) {
+export const TourCard = memo(function TourCard({ tour, countdown, onLayout }) {
   const styles = useStyles();
   const { timeZone } = useAccount();
+  const isNarrowScreen = useIsNarrowScreen();
   const totals = useTourView(tour.id)?.totals ?? tour.totals;
 
   return (
-    <Touchable onPress={() => openTour(tour.id)} style={[styles.card, countdown && styles.nextCard]}>
+    <Touchable
+      onPress={() => openTour(tour.id)}
+      onLayout={onLayout}
+      style={[styles.card, countdown && styles.nextCard]}
+    >
       <View style={styles.line}>
         <View style={styles.departure}>
           <Text variant="heading">{formatTime(tour.departure_at, timeZone)}</Text>
@@ -70,6 +76,7 @@ export const TourCard = memo(function TourCard({ tour, countdown }) {
             count={totals[status]}
             color={totals[status] > 0 ? TONES[STATUS_APPEARANCE[status].tone].color : 'textMuted'}
             label={STATUS_TEXT[status].label.toLowerCase()}
+            style={isNarrowScreen && styles.narrowCount}
           />
         ))}
       </View>
@@ -94,4 +101,5 @@ const useStyles = createStylesHook((colors) => ({
   flexible: { flex: 1 },
   progress: { marginVertical: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.sm },
+  narrowCount: { minWidth: '45%' },
 }));

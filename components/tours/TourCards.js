@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { findNextDeparture } from '../../lib/domain/tourList';
 import { useClock } from '../../lib/hooks/useClock';
 import { formatCount } from '../../lib/text/counts';
@@ -7,11 +9,12 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { TourCard } from './TourCard';
 
-/** The cards of a result of useTourList. */
-export function TourCards({ date, tourList }) {
+/** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
+export function TourCards({ date, tourList, onNextTourLayout }) {
   const { today, nowMs } = useClock();
   const { tours, overnightTours, refreshedAt } = tourList;
   const nextTour = date === today ? findNextDeparture(tours, nowMs) : null;
+  const [initialNextTourId] = useState(nextTour?.id);
   const hasOvernightTours = overnightTours.length > 0;
 
   return (
@@ -29,6 +32,7 @@ export function TourCards({ date, tourList }) {
           key={tour.id}
           tour={tour}
           countdown={tour === nextTour && formatCountdown(tour.departure_at, nowMs)}
+          onLayout={tour.id === initialNextTourId ? onNextTourLayout : undefined}
         />
       ))}
       {refreshedAt && tours.length === 0 && <Text color="textMuted">No tours for this date.</Text>}

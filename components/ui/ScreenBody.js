@@ -20,7 +20,7 @@ export function useRefreshControl(refresh) {
 }
 
 /** The scrolling content of a screen. With `refresh`, it can be pulled to refresh. */
-export function ScreenBody({ refresh, contentStyle, children }) {
+export function ScreenBody({ refresh, contentStyle, children, ...scrollViewProps }) {
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(refresh);
 
@@ -29,6 +29,7 @@ export function ScreenBody({ refresh, contentStyle, children }) {
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottom }, contentStyle]}
       tabIndex={0}
+      {...scrollViewProps}
     >
       {children}
     </ScrollView>

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -11,8 +11,8 @@ import { useSession } from './useSession';
 export function useSelectedDate() {
   const { today } = useClock();
   const [otherDate, setOtherDate] = useState(null);
-  const selectDate = useCallback((date) => setOtherDate(date === today ? null : date), [today]);
-  return [otherDate ?? today, selectDate];
+  if (otherDate === today) setOtherDate(null);
+  return [otherDate ?? today, setOtherDate];
 }
 
 function useToursOnDate(date) {

@@ -1,0 +1,70 @@
+import { useAccount } from '../../lib/hooks/useAccount';
+import { useAlerts } from '../../lib/hooks/useAlerts';
+import { useInitialScroll } from '../../lib/hooks/useInitialScroll';
+import { useRefresh } from '../../lib/hooks/useRefresh';
+import { useSession } from '../../lib/hooks/useSession';
+import { useStorageError } from '../../lib/hooks/useStorageError';
+import { useTourList } from '../../lib/hooks/useTourList';
+import { createStylesHook, SIZE, SPACING } from '../../lib/theme';
+import { openNewTour } from '../navigation';
+import { AlertSummary } from '../sync/AlertSummary';
+import { ListStatusBar } from '../sync/ListStatusBar';
+import { StorageErrorNotice } from '../sync/StorageErrorNotice';
+import { Button } from '../ui/Button';
+import { ScreenBody } from '../ui/ScreenBody';
+import { EmptyDate } from './EmptyDate';
+import { TourCards } from './TourCards';
+import { UncachedDate } from './UncachedDate';
+
+/** The tours of `date`. It opens at the next departure, unless that would scroll a notice out of view. */
+export function TourListBody({ date, onSelectDate }) {
+  const styles = useStyles();
+  const { isSupervisor } = useAccount();
+  const tourList = useTourList(date);
+  const refresh = useRefresh(useSession().refreshDate, date);
+  const alerts = useAlerts();
+  const { storageError } = useStorageError();
+  const { scrollViewRef, handleViewportLayout, handleTargetLayout } = useInitialScroll({
+    isEnabled: alerts.length === 0 && !storageError,
+  });
+
+  const { tours, overnightTours, refreshedAt } = tourList;
+  const hasTours = tours.length + overnightTours.length > 0;
+  const hasNewTourButton = isSupervisor && hasTours;
+
+  return (
+    <>
+      <ScreenBody
+        ref={scrollViewRef}
+        refresh={refresh}
+        contentStyle={hasNewTourButton && styles.contentAboveButton}
+        onLayout={handleViewportLayout}
+      >
+        <StorageErrorNotice />
+        <AlertSummary />
+        {hasTours && <TourCards date={date} tourList={tourList} onNextTourLayout={handleTargetLayout} />}
+        {!hasTours && refreshedAt && (
+          <>
+            <ListStatusBar refreshedAt={refreshedAt} />
+            <EmptyDate date={date} onSelectDate={onSelectDate} />
+          </>
+        )}
+        {!refreshedAt && <UncachedDate refresh={refresh} onSelectDate={onSelectDate} />}
+      </ScreenBody>
+      {hasNewTourButton && (
+        <Button label="New tour" icon="add" onPress={() => openNewTour(date)} style={styles.newTourButton} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  contentAboveButton: { paddingBottom: SIZE.button + SPACING.xxl },
+  newTourButton: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.lg,
+    paddingHorizontal: 20,
+    boxShadow: `0 6px 16px ${colors.shadow}`,
+  },
+}));
