@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useIsSyncDelayed } from '../../lib/hooks/useSyncStatus';
 import { describeGuestList } from '../../lib/text/guestList';
 import { AlertSummary } from '../sync/AlertSummary';
 import { ListStatusBar } from '../sync/ListStatusBar';
@@ -14,19 +15,21 @@ export function CheckInList({ tourView, guestList, statusFlow, refresh, onAddGue
   const { query, visibleGuests, criteria } = guestList;
   const { requestStatus, openStatusSheet } = statusFlow;
   const isTourOpen = tour.status === 'open';
+  const isSyncDelayed = useIsSyncDelayed();
 
   const renderRow = useCallback(
     (guest) => (
       <CheckInRow
         guest={guest}
         query={query}
+        isWaitingToSync={guest.isPending && isSyncDelayed}
         hasNote={notes.some((note) => note.guest_id === guest.id)}
         isTourOpen={isTourOpen}
         onRequestStatus={requestStatus}
         onOpenStatusSheet={openStatusSheet}
       />
     ),
-    [query, notes, isTourOpen, requestStatus, openStatusSheet],
+    [query, isSyncDelayed, notes, isTourOpen, requestStatus, openStatusSheet],
   );
 
   return (
@@ -38,7 +41,7 @@ export function CheckInList({ tourView, guestList, statusFlow, refresh, onAddGue
       header={
         <>
           <StorageErrorNotice />
-          <AlertSummary tourId={tour.id} />
+          {!isTourOpen && <AlertSummary tourId={tour.id} />}
           <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
         </>
       }

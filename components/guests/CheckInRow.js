@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { isPhoneMatch } from '../../lib/domain/search';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { RADIUS, SIZE } from '../../lib/theme';
 import { openGuest } from '../navigation';
@@ -11,9 +10,8 @@ import { Touchable } from '../ui/Touchable';
 import { GuestRow } from './GuestRow';
 import { StatusChip } from './StatusChip';
 
-function selectDetail({ guest, query, hasNote }) {
-  if (guest.isPending) return 'Waiting to sync';
-  if (query && isPhoneMatch(guest, query)) return guest.phone;
+function selectDetail({ guest, isWaitingToSync, hasNote }) {
+  if (isWaitingToSync) return 'Waiting to sync';
   if (hasNote) return 'Override note';
   return guest.reject_reason;
 }
@@ -48,13 +46,20 @@ function arePropsEqual({ guest: previousGuest, ...previousProps }, { guest, ...p
 }
 
 /** A row of Tour overview. The row opens Guest detail; on an open tour, its control changes the status. */
-export const CheckInRow = memo(function CheckInRow({ guest, query, hasNote, isTourOpen, ...handlers }) {
+export const CheckInRow = memo(function CheckInRow({
+  guest,
+  query,
+  isWaitingToSync,
+  hasNote,
+  isTourOpen,
+  ...handlers
+}) {
   const statusChip = <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />;
   return (
     <GuestRow
       guest={guest}
       query={query}
-      detail={selectDetail({ guest, query, hasNote })}
+      detail={selectDetail({ guest, isWaitingToSync, hasNote })}
       trailing={!isTourOpen && statusChip}
       control={isTourOpen && <StatusControl guest={guest} statusChip={statusChip} {...handlers} />}
       onPress={() => openGuest(guest)}

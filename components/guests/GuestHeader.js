@@ -4,6 +4,7 @@ import { useAccount } from '../../lib/hooks/useAccount';
 import { useClock } from '../../lib/hooks/useClock';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
+import { SyncChip } from '../sync/SyncChip';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { GuestActions } from './GuestActions';
@@ -36,9 +37,18 @@ export function GuestHeader({ guest, tour }) {
       </View>
       <View style={styles.status}>
         <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} timePrefix="Checked in at" />
+        <SyncChip />
       </View>
     </ScreenHeader>
   );
 }
 
-const styles = StyleSheet.create({ status: { alignSelf: 'flex-start', marginTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
+});

@@ -1,3 +1,4 @@
+import { isPhoneMatch } from '../../lib/domain/search';
 import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
@@ -5,7 +6,7 @@ import { Row } from '../ui/Row';
 import { HighlightedText } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
-/** A guest's party size, name and booking reference. `detail` follows the reference. */
+/** A guest's party size, name and booking reference, then the phone if `query` matches it, and `detail`. */
 export function GuestRow({ guest, query, detail, ...rowProps }) {
   // A narrow screen gives the tile's width to the name.
   const isNarrowScreen = useIsNarrowScreen();
@@ -18,6 +19,9 @@ export function GuestRow({ guest, query, detail, ...rowProps }) {
       subtitle={
         <>
           <HighlightedText text={guest.booking_ref} query={query} />
+          {query && isPhoneMatch(guest, query) && (
+            <HighlightedText text={` · ${guest.phone}`} query={query} />
+          )}
           {details && ` · ${details}`}
         </>
       }

@@ -1,5 +1,6 @@
 import { buildGuestHistory } from '../../lib/domain/pendingActions';
 import { useAccount } from '../../lib/hooks/useAccount';
+import { useIsSyncDelayed } from '../../lib/hooks/useSyncStatus';
 import { describeEventDetails, STATUS_TEXT } from '../../lib/text/statuses';
 import { RowGroup } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -7,6 +8,7 @@ import { StatusChangeRow } from './StatusChangeRow';
 
 export function StatusHistory({ guestId, tourView }) {
   const { user } = useAccount();
+  const isSyncDelayed = useIsSyncDelayed();
   const history = buildGuestHistory(tourView, guestId, user.display_name);
 
   if (history.length === 0) return <Text color="textMuted">No status changes yet.</Text>;
@@ -17,7 +19,7 @@ export function StatusHistory({ guestId, tourView }) {
           key={event.client_event_id}
           status={event.to_status}
           title={STATUS_TEXT[event.to_status].historyTitle}
-          subtitle={describeEventDetails(event)}
+          subtitle={describeEventDetails(event, event.isPending && isSyncDelayed)}
           changedAt={event.at}
         />
       ))}

@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
-
 import { useAlerts } from '../../lib/hooks/useAlerts';
 import { formatAlertCount, listAlertGuestNames } from '../../lib/text/alerts';
+import { openSync } from '../navigation';
 import { Notice } from '../ui/Notice';
 import { AlertNotice } from './AlertNotice';
 
 /** The alerts of one tour, or of all tours. Several collapse into one notice, so that the list stays in view. */
 export function AlertSummary({ tourId }) {
-  const alerts = useAlerts().filter((alert) => !tourId || alert.tour_id === tourId);
+  const alerts = useAlerts(tourId);
   if (alerts.length === 0) return null;
   if (alerts.length === 1) return <AlertNotice alert={alerts[0]} />;
 
@@ -16,7 +15,7 @@ export function AlertSummary({ tourId }) {
       tone="error"
       title={formatAlertCount(alerts.length)}
       message={listAlertGuestNames(alerts)}
-      actions={[{ label: 'Review all', onPress: () => router.navigate('/sync') }]}
+      actions={[{ label: 'Review all', onPress: openSync }]}
     />
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useClock } from '../../lib/hooks/useClock';
 import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
 import { formatTimestampPhrase } from '../../lib/text/dates';
-import { SPACING } from '../../lib/theme';
+import { SIZE, SPACING } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { SyncChip } from './SyncChip';
 
@@ -30,10 +30,10 @@ export function ListStatusBar({ title, refreshedAt }) {
 }
 
 const styles = StyleSheet.create({
-  // The height has room for both lines, so the list below stays in position when the signal is lost.
+  // The height holds both lines and the chip's hit area, so the list stays in position when the signal is lost.
   bar: {
-    minHeight: 34,
-    marginVertical: -SPACING.xs,
+    minHeight: SIZE.touchTarget,
+    marginVertical: -SPACING.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

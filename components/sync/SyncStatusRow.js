@@ -1,11 +1,9 @@
 import { useClock } from '../../lib/hooks/useClock';
-import { useCommand } from '../../lib/hooks/useCommand';
 import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSyncNow } from '../../lib/hooks/useSyncNow';
 import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/useSyncStatus';
 import { formatCount } from '../../lib/text/counts';
 import { formatTimestampPhrase } from '../../lib/text/dates';
-import { joinDetails } from '../../lib/text/details';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
@@ -21,8 +19,12 @@ export function SyncStatusRow({ onPress }) {
   const syncStatus = useSyncStatus();
   const lastSyncedAt = useLastSyncedAt();
   const isNarrowScreen = useIsNarrowScreen();
-  const { runCommand: syncNow, isRunning } = useCommand(useSession().syncAll);
+  const { syncNow, isSyncing } = useSyncNow();
   const { isOnline, pendingActionCount } = syncStatus;
+  const subtitleLines = [
+    !isOnline && 'Offline',
+    lastSyncedAt && `Last synced ${formatTimestampPhrase(lastSyncedAt, clock)}`,
+  ];
 
   return (
     <Row
@@ -30,11 +32,8 @@ export function SyncStatusRow({ onPress }) {
       title={
         pendingActionCount > 0 ? `${formatCount(pendingActionCount, 'change')} pending` : 'Nothing pending'
       }
-      subtitle={joinDetails(
-        !isOnline && 'Offline',
-        lastSyncedAt && `Last synced ${formatTimestampPhrase(lastSyncedAt, clock)}`,
-      )}
-      control={<Button label="Sync now" variant="tonal" isSmall isLoading={isRunning} onPress={syncNow} />}
+      subtitle={subtitleLines.filter(Boolean).join('\n')}
+      control={<Button label="Sync now" variant="tonal" isSmall isLoading={isSyncing} onPress={syncNow} />}
       onPress={onPress}
     />
   );

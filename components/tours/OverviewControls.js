@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { useIsShortScreen } from '../../lib/hooks/useIsShortScreen';
 import { createStylesHook, SPACING } from '../../lib/theme';
 import { FilterSheet } from '../guests/FilterSheet';
 import { IconButton } from '../ui/IconButton';
@@ -14,12 +15,14 @@ export function OverviewControls({
   guestList,
   searchRef,
   isSearching,
-  onSearchFocusChange,
+  onSearchingChange,
   onAddGuest,
 }) {
   const styles = useStyles();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { criteria, updateCriteria } = guestList;
+  // On a short screen, the counters and the keyboard would leave no room for search results.
+  const areCountersHidden = useIsShortScreen() && isSearching;
 
   const handleCounterSelect = useLatestCallback((status) => {
     const { statuses } = criteria;
@@ -30,14 +33,17 @@ export function OverviewControls({
 
   return (
     <View style={styles.controls}>
-      <StatusCounters totals={totals} selectedStatuses={criteria.statuses} onSelect={handleCounterSelect} />
+      {!areCountersHidden && (
+        <StatusCounters totals={totals} selectedStatuses={criteria.statuses} onSelect={handleCounterSelect} />
+      )}
       <View style={styles.searchLine}>
         <SearchField
           ref={searchRef}
           label="Search guests"
           value={criteria.searchText}
           onChangeText={(searchText) => updateCriteria({ searchText })}
-          onFocusChange={onSearchFocusChange}
+          onFocus={() => onSearchingChange(true)}
+          onClose={isSearching ? () => onSearchingChange(false) : null}
         />
         {!isSearching && (
           <IconButton icon="options-outline" label="Filter and sort" onPress={() => setIsFilterOpen(true)} />

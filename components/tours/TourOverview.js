@@ -7,6 +7,7 @@ import { useStatusFlow } from '../../lib/hooks/useStatusFlow';
 import { CheckInList } from '../guests/CheckInList';
 import { StatusPrompt } from '../guests/StatusPrompt';
 import { openTour } from '../navigation';
+import { AlertBar } from '../sync/AlertBar';
 import { Screen } from '../ui/Screen';
 import { OverviewControls } from './OverviewControls';
 import { OverviewFooter } from './OverviewFooter';
@@ -29,7 +30,8 @@ export function TourOverview({ tourView, refresh }) {
   const { isSupervisor } = useAccount();
   const guestList = useGuestList(guests);
   const searchRef = useRef(null);
-  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // The search outlasts the field's focus, so the rows stay in position when a scroll closes the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
   useSearchFocusParam(searchRef);
 
   const statusFlow = useStatusFlow({
@@ -39,7 +41,6 @@ export function TourOverview({ tourView, refresh }) {
   });
 
   const isOpen = tour.status === 'open';
-  const isSearching = isSearchFocused || guestList.criteria.searchText !== '';
   const handleAddGuest = isSupervisor && isOpen ? () => openTour(tour.id, 'guests/new') : null;
 
   return (
@@ -50,7 +51,7 @@ export function TourOverview({ tourView, refresh }) {
         guestList={guestList}
         searchRef={searchRef}
         isSearching={isSearching}
-        onSearchFocusChange={setIsSearchFocused}
+        onSearchingChange={setIsSearching}
         onAddGuest={handleAddGuest}
       />
       <CheckInList
@@ -60,6 +61,7 @@ export function TourOverview({ tourView, refresh }) {
         refresh={refresh}
         onAddGuest={handleAddGuest}
       />
+      {isOpen && <AlertBar tourId={tour.id} />}
       <OverviewFooter tourId={tour.id} isOpen={isOpen} />
       {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
     </Screen>

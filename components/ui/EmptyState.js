@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsShortScreen } from '../../lib/hooks/useIsShortScreen';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,12 +11,15 @@ import { Text } from './Text';
  */
 export function EmptyState({ icon, title, message, isInline = false, children }) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
+  const isEmblemSmall = isInline || isShortScreen;
+
   return (
-    <View style={[styles.content, isInline && styles.inlineContent]}>
-      <View style={[styles.emblem, isInline && styles.inlineEmblem]}>
+    <View style={[styles.content, isInline && styles.inlineContent, isShortScreen && styles.shortContent]}>
+      <View style={[styles.emblem, isEmblemSmall && styles.smallEmblem]}>
         <View style={styles.outerCircle} />
         <View style={styles.innerCircle}>
-          <Icon name={icon} size={isInline ? 28 : 48} color="primary" />
+          <Icon name={icon} size={isEmblemSmall ? 28 : 48} color="primary" />
         </View>
       </View>
       <Text role="heading" aria-level={2} variant="heading" align="center">
@@ -40,8 +44,9 @@ const useStyles = createStylesHook((colors) => ({
     padding: SPACING.lg,
   },
   inlineContent: { flexGrow: 0 },
+  shortContent: { paddingVertical: 0 },
   emblem: { width: 132, height: 132, padding: 14, marginBottom: SPACING.sm },
-  inlineEmblem: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
+  smallEmblem: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
   outerCircle: {
     position: 'absolute',
     inset: 0,

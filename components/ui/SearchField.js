@@ -13,7 +13,10 @@ import {
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-/** `ref.current.selectText()` focuses the field and selects its text, so that typing replaces it. */
+/**
+ * `ref.current.selectText()` focuses the field and selects its text, so that typing replaces it.
+ * With `onClose`, the empty field has a button that ends the search.
+ */
 export function SearchField({
   ref,
   label,
@@ -22,7 +25,8 @@ export function SearchField({
   autoFocus,
   isOutlined = false,
   onChangeText,
-  onFocusChange,
+  onFocus,
+  onClose,
 }) {
   const styles = useStyles();
   const colors = useColors();
@@ -37,9 +41,9 @@ export function SearchField({
     },
   }));
 
-  function handleFocusChange(hasFocus) {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
   }
 
   function handleChangeText(text) {
@@ -47,9 +51,9 @@ export function SearchField({
     onChangeText(text);
   }
 
-  function handleClear() {
-    if (value) handleChangeText('');
-    else inputRef.current.blur();
+  function handleClose() {
+    inputRef.current.blur();
+    onClose();
   }
 
   return (
@@ -70,15 +74,21 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        selectTextOnFocus
         onChangeText={handleChangeText}
         onPressIn={() => setSelection(undefined)}
-        onFocus={() => handleFocusChange(true)}
-        onBlur={() => handleFocusChange(false)}
+        onFocus={handleFocus}
+        onBlur={() => setIsFocused(false)}
         style={styles.input}
       />
-      {(value !== '' || isFocused) && (
-        <Touchable aria-label="Clear search" onPress={handleClear} style={styles.clearButton}>
+      {value !== '' && (
+        <Touchable aria-label="Clear search" onPress={() => handleChangeText('')} style={styles.button}>
           <Icon name="close-circle" color="textMuted" />
+        </Touchable>
+      )}
+      {value === '' && onClose && (
+        <Touchable aria-label="Close search" onPress={handleClose} style={styles.button}>
+          <Icon name="close" color="textMuted" />
         </Touchable>
       )}
     </View>
@@ -115,7 +125,7 @@ const useStyles = createStylesHook((colors) => ({
     fontSize: 15,
     color: colors.text,
   },
-  clearButton: {
+  button: {
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,
     alignItems: 'center',

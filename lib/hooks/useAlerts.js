@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 
 import { useSession } from './useSession';
 
-export function useAlerts() {
-  return useStore(useSession().queueStore, (queue) => queue.alerts);
+/** The alerts of one tour or, without `tourId`, of all tours. */
+export function useAlerts(tourId) {
+  const alerts = useStore(useSession().queueStore, (queue) => queue.alerts);
+  return tourId ? alerts.filter((alert) => alert.tour_id === tourId) : alerts;
 }
 
 /** Calls `onNewAlerts(alerts)` whenever alerts are added. */

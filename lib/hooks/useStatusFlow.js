@@ -20,11 +20,12 @@ export function useStatusFlow({ onStatusChanged } = {}) {
   const [prompt, setPrompt] = useState(null);
   const lastChangeRef = useRef(null);
 
-  /** Resolves to true when an action was stored. */
+  /** Resolves to true when an action was stored. A failure leaves the guest's prompt open. */
   async function storeChange(guest, toStatus, rejectReason) {
     try {
       const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', toStatus, rejectReason };
       const action = await changeGuestStatus(change);
+      setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
       if (action) playHaptic('success');
       return action !== null;
     } catch (error) {
@@ -45,7 +46,6 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     lastChangeRef.current = { guestId: guest.id, timeMs: Date.now() };
     if (!(await storeChange(guest, toStatus, rejectReason))) return;
 
-    setPrompt(null);
     showToast({
       subject: guest.full_name,
       message: joinDetails(

@@ -1,6 +1,9 @@
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from './useSession';
+
+const SYNC_DELAY_THRESHOLD_MS = 1500;
 
 export function useSyncStatus() {
   const { syncStatusStore, queueStore } = useSession();
@@ -8,6 +11,26 @@ export function useSyncStatus() {
     isOnline: useStore(syncStatusStore, (status) => status.isOnline),
     pendingActionCount: useStore(queueStore, (queue) => queue.actions.length),
   };
+}
+
+/**
+ * True while the queue holds actions that were not sent at once. On a good network an action is pending
+ * for a few milliseconds, and an indicator would only flicker.
+ */
+export function useIsSyncDelayed() {
+  const { isOnline, pendingActionCount } = useSyncStatus();
+  const hasPendingActions = pendingActionCount > 0;
+  const [wasDelayed, setWasDelayed] = useState(hasPendingActions);
+  const isDelayed = hasPendingActions && (wasDelayed || !isOnline);
+  if (isDelayed !== wasDelayed) setWasDelayed(isDelayed);
+
+  useEffect(() => {
+    if (!hasPendingActions) return undefined;
+    const timer = setTimeout(() => setWasDelayed(true), SYNC_DELAY_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, [hasPendingActions]);
+
+  return isDelayed;
 }
 
 export function useLastSyncedAt() {

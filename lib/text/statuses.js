@@ -48,12 +48,12 @@ const METHOD_PREFIXES = {
 };
 
 /** The lines under a history entry: how and by whom, why, where, and whether it has synced. */
-export function describeEventDetails({ method, actor_name, reject_reason, lat, lng, isPending }) {
+export function describeEventDetails({ method, actor_name, reject_reason, lat, lng }, isWaitingToSync) {
   const lines = [
     `${METHOD_PREFIXES[method]} ${actor_name}`,
     reject_reason && `Reason: ${reject_reason}`,
     lat !== null && `Location ${lat.toFixed(4)}, ${lng.toFixed(4)}`,
-    isPending && 'Waiting to sync',
+    isWaitingToSync && 'Waiting to sync',
   ];
   return lines.filter(Boolean).join('\n');
 }
