@@ -3,8 +3,11 @@ import { Button } from '../ui/Button';
 import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScannerMessage } from './ScannerMessage';
 
-export function CameraPermissionMessage({ tour, isDenied, onRequestPermission }) {
+/** On Android, a denied permission can be requested again after one refusal or an expired one-time grant. */
+export function CameraPermissionMessage({ tour, permission, onRequestPermission }) {
   const { openSettings } = useServices().adapters;
+  const { status, canAskAgain } = permission;
+  const isDenied = status === 'denied';
 
   return (
     <ScannerMessage
@@ -13,10 +16,9 @@ export function CameraPermissionMessage({ tour, isDenied, onRequestPermission })
       title={isDenied ? 'Camera access is off' : 'Scan guests’ passes'}
       message="Tour Check uses the camera to read guests’ QR codes. It takes no photos and records nothing."
     >
-      {isDenied ? (
-        <Button label="Open Settings" onPress={openSettings} />
-      ) : (
-        <Button label="Turn on camera" onPress={onRequestPermission} />
+      {canAskAgain && <Button label="Turn on camera" onPress={onRequestPermission} />}
+      {isDenied && (
+        <Button label="Open Settings" variant={canAskAgain ? 'outlined' : 'filled'} onPress={openSettings} />
       )}
       <ManualCheckInButton tourId={tour.id} />
     </ScannerMessage>

@@ -21,10 +21,10 @@ export function LastScanRow({ result }) {
     >
       <Icon name={icon} size={24} color={rowIconColor} />
       <View style={styles.texts}>
-        <Text variant="action" color="onHero" numberOfLines={1}>
+        <Text variant="action" color="onHero" numberOfLines={1} isScaleCapped>
           {title}
         </Text>
-        <Text variant="caption" color="onHeroMuted" numberOfLines={2}>
+        <Text variant="caption" color="onHeroMuted" numberOfLines={2} isScaleCapped>
           {detail}
         </Text>
       </View>

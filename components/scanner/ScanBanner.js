@@ -1,25 +1,34 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { RADIUS, SCAN_APPEARANCE, SPACING, useColors } from '../../lib/theme';
+import { MOTION_DURATION_MS, RADIUS, SCAN_APPEARANCE, SPACING, useColors } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+// Reanimated skips this animation when the system asks for reduced motion.
+const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
 
 export function ScanBanner({ result }) {
   const colors = useColors();
   const { color, background, icon } = SCAN_APPEARANCE[result.severity];
 
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: colors[background] }]}>
+    <Animated.View
+      accessible
+      role="alert"
+      entering={ENTERING_ANIMATION}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
       <Icon name={icon} size={42} color={color} />
       <View style={styles.texts}>
-        <Text variant="heading" color={color} numberOfLines={2}>
+        <Text variant="heading" color={color} numberOfLines={3} isScaleCapped>
           {result.title}
         </Text>
         <Text color={color} numberOfLines={4}>
           {result.detail}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,12 +1,9 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { useIsAppActive } from '../../lib/hooks/useIsAppActive';
 import { usePermission } from '../../lib/hooks/usePermission';
-import { useScanner } from '../../lib/hooks/useScanner';
-import { createStylesHook } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
 import { CameraPermissionMessage } from './CameraPermissionMessage';
@@ -14,24 +11,18 @@ import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScannerMessage } from './ScannerMessage';
 import { Viewfinder } from './Viewfinder';
 
-/** The scanner of an open tour. The camera is mounted only while the screen is in front and the app is active. */
+/** The scanner of an open tour. The camera runs only while the screen is in front and the app is active. */
 export function Scanner({ tourView }) {
   const { tour } = tourView;
-  const styles = useStyles();
   const { permission, requestPermission } = usePermission(useCameraPermissions());
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
   const isCameraActive = Boolean(permission?.granted) && isFocused && isAppActive;
-  const scanner = useScanner(tour.id, isCameraActive);
 
   if (permission && !permission.granted) {
     return (
-      <CameraPermissionMessage
-        tour={tour}
-        isDenied={permission.status === 'denied'}
-        onRequestPermission={requestPermission}
-      />
+      <CameraPermissionMessage tour={tour} permission={permission} onRequestPermission={requestPermission} />
     );
   }
   if (hasCameraFailed) {
@@ -49,13 +40,11 @@ export function Scanner({ tourView }) {
   }
   return (
     <Screen hasDarkHeader>
-      <View style={styles.background}>
-        {isCameraActive && (
-          <Viewfinder tourView={tourView} scanner={scanner} onMountError={() => setHasCameraFailed(true)} />
-        )}
-      </View>
+      <Viewfinder
+        tourView={tourView}
+        isCameraActive={isCameraActive}
+        onCameraFailure={() => setHasCameraFailed(true)}
+      />
     </Screen>
   );
 }
-
-const useStyles = createStylesHook((colors) => ({ background: { flex: 1, backgroundColor: colors.camera } }));

@@ -1,12 +1,11 @@
-import { CameraView } from 'expo-camera';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useServices } from '../../lib/hooks/useServices';
+import { useScanner } from '../../lib/hooks/useScanner';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
-import { SPACING, useColors } from '../../lib/theme';
+import { createStylesHook, SPACING, useColors } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
@@ -14,9 +13,8 @@ import { LastScanRow } from './LastScanRow';
 import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScanBanner } from './ScanBanner';
 import { ScanFrame } from './ScanFrame';
+import { ScannerCamera } from './ScannerCamera';
 import { ScannerHeader } from './ScannerHeader';
-
-const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
 
 function ScanOutcome({ lastResult, isBannerVisible }) {
   if (isBannerVisible) return <ScanBanner result={lastResult} />;
@@ -28,22 +26,18 @@ function ScanOutcome({ lastResult, isBannerVisible }) {
   );
 }
 
-/** The running camera and its controls. The torch state is unmounted with the camera, which turns the torch off. */
-export function Viewfinder({ tourView, scanner, onMountError }) {
+/** The camera and its controls. The controls stay while the camera is stopped, for screen transitions. */
+export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   const { tour, totals } = tourView;
-  const { lastResult, isBannerVisible, handleBarcodeScanned } = scanner;
-  const { activateKeepAwake, deactivateKeepAwake } = useServices().adapters;
+  const { lastResult, isBannerVisible, handleBarcodeScanned } = useScanner(tour.id, isCameraActive);
+  const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  useEffect(() => {
-    activateKeepAwake();
-    return () => {
-      deactivateKeepAwake();
-    };
-  }, [activateKeepAwake, deactivateKeepAwake]);
+  // Stopping the camera turns the torch off.
+  if (isTorchOn && !isCameraActive) setIsTorchOn(false);
 
   const torchButton = (
     <Button
@@ -58,14 +52,13 @@ export function Viewfinder({ tourView, scanner, onMountError }) {
 
   return (
     <View style={styles.viewfinder}>
-      <CameraView
-        facing="back"
-        enableTorch={isTorchOn}
-        barcodeScannerSettings={BARCODE_SETTINGS}
-        onBarcodeScanned={handleBarcodeScanned}
-        onMountError={onMountError}
-        style={StyleSheet.absoluteFill}
-      />
+      {isCameraActive && (
+        <ScannerCamera
+          isTorchOn={isTorchOn}
+          onBarcodeScanned={handleBarcodeScanned}
+          onFailure={onCameraFailure}
+        />
+      )}
       <ScanFrame severity={isBannerVisible ? lastResult.severity : null} />
       <ScannerHeader tour={tour} totals={totals} />
       <LinearGradient
@@ -86,8 +79,8 @@ export function Viewfinder({ tourView, scanner, onMountError }) {
   );
 }
 
-const styles = StyleSheet.create({
-  viewfinder: { flex: 1, justifyContent: 'space-between' },
+const useStyles = createStylesHook((colors) => ({
+  viewfinder: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.camera },
   scrim: { paddingTop: 56 },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-});
+}));

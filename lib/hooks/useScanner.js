@@ -7,11 +7,13 @@ import { describeScanResult } from '../text/scanResults';
 import { useClock } from './useClock';
 import { useScanFeedback } from './useScanFeedback';
 import { useSession } from './useSession';
+import { useSyncStatus } from './useSyncStatus';
 
 /** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
 export function useScanner(tourId, isCameraActive) {
   const { scanPayload, refreshTour } = useSession();
   const clock = useClock();
+  const { isOnline } = useSyncStatus();
   const playScanFeedback = useScanFeedback();
   const [debouncer] = useState(createScanDebouncer);
   const [lastResult, setLastResult] = useState(null);
@@ -31,12 +33,12 @@ export function useScanner(tourId, isCameraActive) {
   );
 
   function showResult(scanResult) {
-    const banner = describeScanResult(scanResult, clock);
+    const banner = describeScanResult(scanResult, { clock, isOnline });
     setLastResult({ ...banner, guest: scanResult.guest });
     playScanFeedback(banner);
   }
 
-  /** Finds a booking made a moment ago. It checks in only while that code's result is still on screen. */
+  /** Finds a booking made a moment ago. It checks in only while `payload` is the running camera's last scan. */
   async function rescanAfterRefresh(payload) {
     await refreshTour(tourId);
     if (unknownPayloadRef.current !== payload) return;

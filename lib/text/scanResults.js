@@ -1,9 +1,9 @@
-import { formatTime, formatTourWithDeparture } from './dates';
+import { formatTimestampPhrase, formatTourWithDeparture } from './dates';
 import { joinDetails } from './details';
 import { describeErrorCode } from './errors';
 
 /** Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound. */
-export function describeScanResult({ kind, guest, tour, actorName, errorCode }, clock) {
+export function describeScanResult({ kind, guest, tour, actorName, errorCode }, { clock, isOnline }) {
   switch (kind) {
     case 'valid':
       return {
@@ -14,7 +14,7 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
     case 'duplicate':
       return {
         severity: 'warning',
-        title: `Already checked in at ${formatTime(guest.checked_in_at, clock.timeZone)}`,
+        title: `Already checked in ${formatTimestampPhrase(guest.checked_in_at, clock)}`,
         detail: joinDetails(guest.full_name, actorName && `by ${actorName}`),
       };
     case 'rejected':
@@ -30,7 +30,13 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
         detail: `This pass is for ${tour ? formatTourWithDeparture(tour, clock) : 'a different tour'}`,
       };
     case 'unknown_guest':
-      return { severity: 'error', title: 'Booking not found', detail: 'This pass isn’t on the guest list' };
+      return {
+        severity: 'error',
+        title: 'Booking not found',
+        detail: isOnline
+          ? 'This pass isn’t on the guest list'
+          : 'You’re offline, so a new booking may be missing',
+      };
     case 'save_failed':
       return { severity: 'error', title: 'Not checked in', detail: describeErrorCode(errorCode) };
     default:

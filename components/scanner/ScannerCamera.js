@@ -1,0 +1,44 @@
+import { CameraView } from 'expo-camera';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { useServices } from '../../lib/hooks/useServices';
+
+const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
+
+// Android reports no mount error for a camera that is in use or disabled: it only never becomes ready.
+const START_TIMEOUT_MS = 10_000;
+
+/** The running camera. It keeps the screen awake while it is mounted. */
+export function ScannerCamera({ isTorchOn, onBarcodeScanned, onFailure }) {
+  const { activateKeepAwake, deactivateKeepAwake } = useServices().adapters;
+  const [isReady, setIsReady] = useState(false);
+  const handleFailure = useLatestCallback(onFailure);
+
+  useEffect(() => {
+    activateKeepAwake();
+    return () => {
+      deactivateKeepAwake();
+    };
+  }, [activateKeepAwake, deactivateKeepAwake]);
+
+  useEffect(() => {
+    if (isReady) return;
+    const timer = setTimeout(handleFailure, START_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [isReady, handleFailure]);
+
+  // `autofocus` keeps its default 'off', which focuses continuously. 'on' focuses once and locks.
+  return (
+    <CameraView
+      facing="back"
+      enableTorch={isTorchOn && isReady}
+      barcodeScannerSettings={BARCODE_SETTINGS}
+      onCameraReady={() => setIsReady(true)}
+      onBarcodeScanned={onBarcodeScanned}
+      onMountError={handleFailure}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,205 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+
+import { formatQrPayload } from '../../../lib/domain/qrPayload';
+import { advanceTime, scanCode } from '../../support/deviceEvents';
+import { createFakeServer } from '../../support/fakeServer';
+import { playSound } from '../../support/mocks/expoAudio';
+import { getScanBanner, renderScanner, scanPass } from '../../support/scannerActions';
+import { pressButton } from '../../support/userActions';
+
+const GREEN = { backgroundColor: '#15803D' };
+const AMBER = { backgroundColor: '#FBBF24' };
+const RED = { backgroundColor: '#C81E3A' };
+const FRAME_INTERVAL_MS = 500;
+
+let server, tour, guest;
+
+beforeEach(() => {
+  server = createFakeServer();
+  tour = server.addTour();
+  guest = server.addGuest(tour, { full_name: 'Søren Lindqvist', party_size: 3 });
+});
+
+async function holdPassInView(durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FRAME_INTERVAL_MS) {
+    await scanPass(guest);
+    await advanceTime(FRAME_INTERVAL_MS);
+  }
+}
+
+async function scanCodesInTurn(payloads) {
+  for (const payload of payloads) {
+    await scanCode(payload);
+    await advanceTime(1500);
+  }
+}
+
+describe('banner', () => {
+  it('is green with the name and party size for a valid code', async () => {
+    await renderScanner(server, tour);
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveTextContent(/Søren Lindqvist.*Checked in · Party of 3/);
+    expect(getScanBanner()).toHaveStyle(GREEN);
+  });
+
+  it('is green for a no-show who arrives late', async () => {
+    server.changeGuestStatus(guest, 'no_show');
+    await renderScanner(server, tour);
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveStyle(GREEN);
+  });
+
+  it('is amber with the first check-in time when a code is removed and presented again', async () => {
+    await renderScanner(server, tour);
+    await scanPass(guest);
+    await advanceTime(120_000);
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveTextContent(/Already checked in at 08:14.*Søren Lindqvist · by Marta Reis/);
+    expect(getScanBanner()).toHaveStyle(AMBER);
+  });
+
+  it('gives the check-in time in the time zone of the partner', async () => {
+    server.partner.time_zone = 'America/Los_Angeles';
+    jest.setSystemTime(new Date('2027-01-08T16:42:00Z'));
+    server.changeGuestStatus(guest, 'checked_in');
+    await renderScanner(server, tour);
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveTextContent(/Already checked in at 08:42/);
+  });
+
+  it('gives the date of a check-in from another day', async () => {
+    const earlyGuest = server.addGuest(tour, { status: 'checked_in', checked_in_at: '2027-01-07T18:05:00Z' });
+    await renderScanner(server, tour);
+
+    await scanPass(earlyGuest);
+
+    expect(getScanBanner()).toHaveTextContent(/Already checked in on 7 Jan at 18:05/);
+  });
+
+  it('is red and names the right tour for a code from another tour', async () => {
+    const otherGuest = server.addGuest(server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' }));
+    await renderScanner(server, tour);
+
+    await scanPass(otherGuest);
+
+    expect(getScanBanner()).toHaveTextContent(/Not on this tour.*Alfama Food Walk · Today 14:15/);
+    expect(getScanBanner()).toHaveStyle(RED);
+  });
+
+  it('is red with the reason for a rejected guest', async () => {
+    server.changeGuestStatus(guest, 'rejected', { rejectReason: 'Unpaid booking' });
+    await renderScanner(server, tour);
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveTextContent(/Guest is rejected.*Unpaid booking/);
+    expect(getScanBanner()).toHaveStyle(RED);
+  });
+
+  it('is red when the check-in cannot be stored', async () => {
+    await renderScanner(server, tour);
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
+
+    await scanPass(guest);
+
+    expect(getScanBanner()).toHaveTextContent(/Not checked in.*storage is full/);
+    expect(getScanBanner()).toHaveStyle(RED);
+  });
+
+  it('becomes a row that opens the guest after 1.5 s', async () => {
+    await renderScanner(server, tour);
+    await scanPass(guest);
+    await advanceTime(1500);
+
+    await pressButton('Last scan: Søren Lindqvist. Checked in · Party of 3');
+
+    expect(screen).toHavePathname(`/tours/${tour.id}/guests/${guest.id}`);
+  });
+});
+
+describe('one code held in view for 5 s', () => {
+  it('writes one event', async () => {
+    await renderScanner(server, tour);
+
+    await holdPassInView(5000);
+
+    expect(server.database.events).toMatchObject([{ method: 'scan', to_status: 'checked_in' }]);
+  });
+
+  it('never turns amber', async () => {
+    await renderScanner(server, tour);
+
+    await holdPassInView(5000);
+
+    expect(
+      screen.getByRole('button', { name: /^Last scan: Søren Lindqvist\. Checked in/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('feedback', () => {
+  it('announces an unrecognized code, a code from another tour and a valid code with no tap between', async () => {
+    const otherGuest = server.addGuest(server.addTour({ tour_date: '2027-03-01' }));
+    await renderScanner(server, tour);
+
+    await scanCodesInTurn(['hello', formatQrPayload(otherGuest), formatQrPayload(guest)]);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Unrecognized code. This isn’t a Tour Check pass'],
+      ['Not on this tour. This pass is for a different tour'],
+      ['Søren Lindqvist. Checked in · Party of 3'],
+    ]);
+  });
+
+  it('has a haptic pattern and a tone for each color', async () => {
+    await renderScanner(server, tour);
+
+    await scanCodesInTurn([formatQrPayload(guest), formatQrPayload(guest), 'hello']);
+
+    expect(notificationAsync.mock.calls).toEqual([['success'], ['warning'], ['error']]);
+    expect(playSound.mock.calls).toEqual([['scan-success.wav'], ['scan-warning.wav'], ['scan-error.wav']]);
+  });
+
+  it('repeats a tone for the next guest', async () => {
+    const nextGuest = server.addGuest(tour);
+    await renderScanner(server, tour);
+
+    await scanCodesInTurn([formatQrPayload(guest), formatQrPayload(nextGuest)]);
+
+    expect(playSound.mock.calls).toEqual([['scan-success.wav'], ['scan-success.wav']]);
+  });
+
+  it('is only haptic when sounds are off', async () => {
+    await renderScanner(server, tour);
+    await pressButton('Turn sounds off');
+
+    await scanPass(guest);
+
+    expect(notificationAsync).toHaveBeenCalledWith('success');
+    expect(playSound).not.toHaveBeenCalled();
+  });
+
+  it('logs a refused audio session instead of throwing', async () => {
+    const audioError = new Error('Session activation failed');
+    const logWarning = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    playSound.mockImplementationOnce(() => {
+      throw audioError;
+    });
+    await renderScanner(server, tour);
+
+    await scanPass(guest);
+
+    expect(logWarning).toHaveBeenCalledWith('Scan tone playback failed', audioError);
+  });
+});
