@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
@@ -6,12 +7,16 @@ import { Text } from '../ui/Text';
 
 /** A form control with its label above, and its error or hint and its character counter below. */
 export function Field({ label, hint, errorMessage, counter, children }) {
+  useEffect(() => {
+    if (errorMessage) AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
+  }, [label, errorMessage]);
+
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       {children}
       {errorMessage && (
-        <View role="alert" aria-live="polite" style={styles.error}>
+        <View role="alert" style={styles.error}>
           <Icon name="alert-circle" size={17} color="rejected" />
           <Text variant="caption" color="rejected" style={styles.errorMessage}>
             {errorMessage}

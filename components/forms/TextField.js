@@ -11,6 +11,7 @@ import { useFieldStyles } from './fieldStyles';
 /**
  * The text field `name` of `form`, a result of useSubmitForm. The return key moves to the field `nextName`
  * or, without one, submits. `errorMessages` replaces the text of server errors, by code.
+ * `formatValue` rewrites the text on blur, to show how it was understood.
  */
 export function TextField({
   form,
@@ -22,6 +23,7 @@ export function TextField({
   accessory,
   counterLimit,
   errorMessages,
+  formatValue,
   inputComponent: Input = TextInput,
   onEdit,
   ...inputProps
@@ -45,6 +47,11 @@ export function TextField({
     onEdit?.();
   }
 
+  function handleBlur() {
+    setIsFocused(false);
+    if (formatValue && formatValue(value) !== value) onChange(formatValue(value));
+  }
+
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} counter={counter}>
       <View style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}>
@@ -56,7 +63,7 @@ export function TextField({
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={handleBlur}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           autoComplete="off"
