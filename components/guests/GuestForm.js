@@ -1,18 +1,29 @@
+import { formatPhone, parsePhoneInput } from '../../lib/domain/phone';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
-import { formatSeatsLeft } from '../../lib/text/counts';
+import { describeSeatShortage, formatSeatsLeft } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
+import { ClosedTourNotice } from '../tours/ClosedTourNotice';
 import { PartySizeField } from './PartySizeField';
+
+function formatPhoneInput(text) {
+  const phone = parsePhoneInput(text);
+  return phone ? formatPhone(phone) : text;
+}
 
 /** The Guest editor, for a new guest or, with `guest`, an existing one. */
 export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps }) {
   const { tour, totals } = tourView;
   const freeSeatCount = tour.capacity - totals.pax_expected;
+  const availableSeatCount = freeSeatCount + (guest?.party_size ?? 0);
+  const shortageMessage = guest
+    ? `This tour has room for a party of ${availableSeatCount} at most.`
+    : describeSeatShortage(freeSeatCount);
   const form = useSubmitForm({
     defaultValues: {
       full_name: guest?.full_name ?? '',
-      phone: guest?.phone ?? '',
+      phone: formatPhoneInput(guest?.phone ?? ''),
       party_size: String(guest?.party_size ?? 1),
       booking_ref: guest?.booking_ref ?? '',
     },
@@ -26,6 +37,7 @@ export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps
       subtitle={joinDetails(formatSeatsLeft(freeSeatCount), tour.name)}
       {...screenProps}
     >
+      {tour.status === 'closed' && <ClosedTourNotice />}
       <TextField
         form={form}
         name="full_name"
@@ -42,8 +54,9 @@ export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps
         icon="call-outline"
         hint="Include the country code."
         inputMode="tel"
+        formatValue={formatPhoneInput}
       />
-      <PartySizeField form={form} availableSeatCount={freeSeatCount + (guest?.party_size ?? 0)} />
+      <PartySizeField form={form} availableSeatCount={availableSeatCount} shortageMessage={shortageMessage} />
       <TextField
         form={form}
         name="booking_ref"

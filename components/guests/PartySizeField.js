@@ -1,33 +1,49 @@
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { TextInput, View } from 'react-native';
+import { AccessibilityInfo, TextInput, View } from 'react-native';
 
+import { convertToAsciiDigits } from '../../lib/domain/digits';
 import { MAX_PARTY_SIZE } from '../../lib/domain/fieldSchemas';
-import { describeSeatShortage } from '../../lib/text/counts';
+import { formatPeople } from '../../lib/text/counts';
 import { createStylesHook, MAX_CHROME_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Field } from '../forms/Field';
 import { useFieldStyles } from '../forms/fieldStyles';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-/** A stepper whose number can also be typed, for large parties. */
-export function PartySizeField({ form, availableSeatCount }) {
+/**
+ * A stepper whose number can also be typed, for large parties. Above `availableSeatCount`, which comes from
+ * the tour cache, `shortageMessage` is a hint. It becomes an error when the server refuses the party.
+ */
+export function PartySizeField({ form, availableSeatCount, shortageMessage }) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
   const {
-    field,
+    field: { ref: registerInput, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'party_size' });
-  const partySize = Number.parseInt(field.value, 10) || 0;
-  const setPartySize = (size) => field.onChange(String(size));
+  const partySize = Number.parseInt(convertToAsciiDigits(value), 10) || 0;
+
+  function setPartySize(size) {
+    onChange(String(size));
+    AccessibilityInfo.announceForAccessibility(formatPeople(size));
+  }
 
   return (
     <Field
       label="Party size"
-      errorMessage={
-        error?.type === 'capacity_exceeded' ? describeSeatShortage(availableSeatCount) : error?.message
-      }
+      hint={partySize > availableSeatCount ? shortageMessage : undefined}
+      errorMessage={error?.type === 'capacity_exceeded' ? shortageMessage : error?.message}
     >
-      <View style={[fieldStyles.box, styles.stepper, error && fieldStyles.invalidBox]}>
+      <View
+        style={[
+          fieldStyles.box,
+          styles.stepper,
+          isFocused && fieldStyles.focusedBox,
+          error && fieldStyles.invalidBox,
+        ]}
+      >
         <IconButton
           icon="remove"
           label="One person fewer"
@@ -36,12 +52,15 @@ export function PartySizeField({ form, availableSeatCount }) {
         />
         <View style={styles.value}>
           <TextInput
+            ref={registerInput}
             aria-label="Party size"
-            value={field.value}
+            value={value}
             inputMode="numeric"
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-            onChangeText={field.onChange}
+            onChangeText={onChange}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
             style={styles.input}
           />
           <Text variant="heading" isScaleCapped>

@@ -23,15 +23,15 @@ export function PassTicket({ ref, guest, tour }) {
   const codeSize = Math.min(useWindowDimensions().width * CODE_WIDTH_RATIO, MAX_CODE_SIZE);
 
   return (
-    <View ref={ref} collapsable={false} style={styles.ticket}>
+    <View ref={ref} collapsable={false} accessibilityIgnoresInvertColors style={styles.ticket}>
       <HeroGradient style={styles.header}>
-        <Text variant="overline" color="onHeroMuted">
+        <Text variant="overline" color="onHeroMuted" isScaleCapped>
           {partner.name}
         </Text>
-        <Text variant="heading" color="onHero">
+        <Text variant="heading" color="onHero" isScaleCapped>
           {tour.name}
         </Text>
-        <Text variant="caption" color="onHero">
+        <Text variant="caption" color="onHero" isScaleCapped>
           {joinDetails(formatFullTimestamp(tour.departure_at, timeZone), tour.meeting_point)}
         </Text>
       </HeroGradient>
@@ -51,12 +51,12 @@ export function PassTicket({ ref, guest, tour }) {
       <View style={styles.perforation} />
       <View style={styles.stub}>
         <View style={styles.guest}>
-          <Text variant="heading" color="passText">
+          <Text variant="heading" color="passText" isScaleCapped>
             {guest.full_name}
           </Text>
-          <Text color="passTextMuted">{`Party of ${guest.party_size}`}</Text>
+          <Text color="passTextMuted" isScaleCapped>{`Party of ${guest.party_size}`}</Text>
         </View>
-        <Text variant="rowTitle" color="passText" style={styles.reference}>
+        <Text variant="rowTitle" color="passText" isScaleCapped style={styles.reference}>
           {guest.booking_ref}
         </Text>
       </View>

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { shiftDate } from '../../lib/domain/calendar';
 import { showToast } from '../../lib/feedback/toasts';
 import { useSession } from '../../lib/hooks/useSession';
 import { formatCount } from '../../lib/text/counts';
@@ -13,9 +12,8 @@ import { Row } from '../ui/Row';
 
 function describeDeleteRestriction({ tour, totals }) {
   if (tour.status === 'closed') return 'Not possible, because the manifest is closed';
-  if (totals.checked_in > 0)
-    return `Not possible while ${formatCount(totals.checked_in, 'booking is', 'bookings are')} checked in`;
-  return null;
+  if (totals.checked_in === 0) return null;
+  return `Not possible while ${formatCount(totals.checked_in, 'booking is', 'bookings are')} checked in`;
 }
 
 /** Copy and Delete, under the fields of the Tour editor. */
@@ -26,13 +24,6 @@ export function TourActions({ tourView }) {
   const deleteRestriction = describeDeleteRestriction(tourView);
   const deleteEffect =
     guests.length > 0 ? `Also removes its ${formatCount(guests.length, 'booking')}` : 'It has no bookings';
-
-  function handleCopy() {
-    router.replace({
-      pathname: '/tours/new',
-      params: { date: shiftDate(tour.tour_date, 1), sourceTourId: tour.id },
-    });
-  }
 
   async function handleDelete() {
     await deleteTour(tour.id);
@@ -48,7 +39,7 @@ export function TourActions({ tourView }) {
           title="Copy to another date"
           subtitle="Same details, no guests"
           hasChevron
-          onPress={handleCopy}
+          onPress={() => router.replace({ pathname: '/tours/new', params: { sourceTourId: tour.id } })}
         />
         <Row
           leading={<IconTile icon="trash-outline" tone={deleteRestriction ? 'neutral' : 'error'} />}

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { parseTimeInput } from '../../lib/domain/timeInput';
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
 import { describeCapacityMinimum } from '../../lib/text/counts';
@@ -9,9 +10,25 @@ import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { DateField } from './DateField';
 
-/** The Tour editor. `sourceTour` prefills it, and `children` follow the fields. */
-export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSubmit, onSuccess, children }) {
+const MIN_COLUMN_WIDTH = 150;
+
+/** The Tour editor. `sourceTour` prefills it. `notice` precedes the fields, and `children` follow them. */
+export function TourForm({
+  title,
+  date,
+  sourceTour,
+  bookedPeopleCount = 0,
+  notice,
+  onSubmit,
+  onSuccess,
+  children,
+}) {
   const { timeZone } = useAccount();
+  const columnStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
+    maxWidth: '100%',
+  };
   const form = useSubmitForm({
     defaultValues: {
       name: sourceTour?.name ?? '',
@@ -31,6 +48,7 @@ export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSub
       subtitle={`Times are in ${formatTimeZone(timeZone)}`}
       submitLabel="Save tour"
     >
+      {notice}
       <TextField
         form={form}
         name="name"
@@ -40,10 +58,10 @@ export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSub
         autoFocus={!sourceTour}
       />
       <View style={styles.columns}>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <DateField form={form} />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <TextField
             form={form}
             name="departure_time"
@@ -51,7 +69,10 @@ export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSub
             label="Departure time"
             icon="time-outline"
             placeholder="HH:MM"
+            // Android has no such keyboard and shows its full one, which "8:30 pm" needs.
             keyboardType="numbers-and-punctuation"
+            autoCapitalize="none"
+            formatValue={(text) => parseTimeInput(text) ?? text}
           />
         </View>
       </View>
@@ -78,5 +99,4 @@ export function TourForm({ title, date, sourceTour, bookedPeopleCount = 0, onSub
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.lg },
-  column: { flexGrow: 1, flexBasis: 150 },
 });

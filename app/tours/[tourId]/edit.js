@@ -1,4 +1,5 @@
 import { goBack } from '../../../components/navigation';
+import { ClosedTourNotice } from '../../../components/tours/ClosedTourNotice';
 import { TourActions } from '../../../components/tours/TourActions';
 import { TourForm } from '../../../components/tours/TourForm';
 import { TourLoader } from '../../../components/tours/TourLoader';
@@ -21,6 +22,7 @@ export default function EditTourScreen() {
           date={tourView.tour.tour_date}
           sourceTour={tourView.tour}
           bookedPeopleCount={tourView.totals.pax_expected}
+          notice={tourView.tour.status === 'closed' && <ClosedTourNotice />}
           onSubmit={(_, changedValues) => updateTour(tourView.tour.id, changedValues)}
           onSuccess={handleTourSaved}
         >

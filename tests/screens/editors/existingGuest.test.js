@@ -1,0 +1,134 @@
+import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server, tour, guest;
+
+beforeEach(() => {
+  server = createFakeServer();
+  tour = server.addTour({ capacity: 4 });
+  guest = server.addGuest(tour, {
+    full_name: 'Søren Lindqvist',
+    phone: '+447700900412',
+    party_size: 3,
+    booking_ref: 'K7M4QX',
+  });
+});
+
+async function openGuestDetail() {
+  const app = await renderApp(server, { user: server.supervisor, initialUrl: `/tours/${tour.id}` });
+  await act(async () => router.push(`/tours/${tour.id}/guests/${guest.id}`));
+  return app;
+}
+
+describe('editing', () => {
+  beforeEach(async () => {
+    await openGuestDetail();
+    await pressButton('Edit guest');
+  });
+
+  it('shows the change in Guest detail', async () => {
+    await fillField('Full name', 'Søren Berg');
+
+    await pressButton('Save guest');
+
+    expect(await screen.findByRole('heading', { name: 'Søren Berg' })).toBeOnTheScreen();
+  });
+
+  it('sends only the changed fields, so the QR token stays', async () => {
+    await pressButton('One person fewer');
+
+    await pressButton('Save guest');
+
+    const [request] = server.listRequests('PATCH /guests/{guest_id}');
+    expect(request.body).toEqual({ party_size: 2 });
+  });
+
+  it('removes a cleared phone number', async () => {
+    await fillField('Phone (optional)', '');
+
+    await pressButton('Save guest');
+
+    expect(guest.phone).toBeNull();
+  });
+
+  it('counts the seats of the party itself when it grows past the capacity', async () => {
+    await fillField('Party size', '5');
+
+    await pressButton('Save guest');
+
+    expect(await screen.findByText('This tour has room for a party of 4 at most.')).toBeOnTheScreen();
+  });
+});
+
+describe('deleting', () => {
+  async function deleteGuest() {
+    await pressButton('Delete guest');
+    const dialog = within(await screen.findByLabelText('Delete Søren Lindqvist?'));
+    await userEvent.press(dialog.getByRole('button', { name: 'Delete guest' }));
+  }
+
+  it('returns to Tour overview without the booking', async () => {
+    await openGuestDetail();
+
+    await deleteGuest();
+
+    expect(await screen.findByLabelText('Booked: 0 bookings')).toBeOnTheScreen();
+  });
+
+  it('shows the failure when the server is unreachable', async () => {
+    await openGuestDetail();
+    server.dropRequests('DELETE /guests/{guest_id}');
+
+    await deleteGuest();
+
+    expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  });
+});
+
+describe('pass', () => {
+  async function openGuestPass() {
+    const app = await openGuestDetail();
+    await pressButton('Show QR pass');
+    return app;
+  }
+
+  it('is shared as a PNG named after the booking reference', async () => {
+    const { adapters } = await openGuestPass();
+
+    await pressButton('Share image');
+
+    const [, shareOptions] = adapters.shareImage.mock.lastCall;
+    expect(shareOptions).toEqual({ fileName: 'pass-K7M4QX.png', title: 'Guest pass' });
+  });
+
+  it('reports a failure to share', async () => {
+    const { adapters } = await openGuestPass();
+    adapters.shareImage.mockRejectedValue(new Error('Failed to capture view snapshot'));
+
+    await pressButton('Share image');
+
+    expect(await screen.findByText('The image couldn’t be shared. Try again.')).toBeOnTheScreen();
+  });
+
+  it('has no "Add another" on a closed tour', async () => {
+    server.closeTour(tour);
+
+    await openGuestPass();
+
+    expect(screen.getByRole('button', { name: 'Share image' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add another' })).not.toBeOnTheScreen();
+  });
+});
+
+it('offers no Edit or Delete on a closed tour', async () => {
+  server.closeTour(tour);
+
+  await openGuestDetail();
+
+  expect(screen.getByRole('button', { name: 'Show QR pass' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Edit|Delete) guest$/ })).not.toBeOnTheScreen();
+});

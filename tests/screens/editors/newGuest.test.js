@@ -1,0 +1,105 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+const SAVE_LABEL = 'Save and show QR code';
+
+let server, tour;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  tour = server.addTour({ capacity: 10 });
+  server.addGuest(tour, { party_size: 4, booking_ref: 'K7M4QX' });
+  await renderApp(server, { user: server.supervisor, initialUrl: `/tours/${tour.id}/guests/new` });
+  await fillField('Full name', 'Søren Lindqvist');
+});
+
+it('shows the seats left', () => {
+  expect(screen.getByText('6 seats left · Sintra Palaces')).toBeOnTheScreen();
+});
+
+it('shows the pass of the saved guest', async () => {
+  await pressButton('One person more');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByRole('img', { name: 'QR code for Søren Lindqvist' })).toBeOnTheScreen();
+  expect(screen.getByText('Party of 2')).toBeOnTheScreen();
+});
+
+it('returns to an empty editor on "Add another"', async () => {
+  await pressButton(SAVE_LABEL);
+
+  await pressButton('Add another');
+
+  expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
+});
+
+it('gives the next guest a QR token of their own', async () => {
+  await pressButton(SAVE_LABEL);
+  await pressButton('Add another');
+  await fillField('Full name', 'Mei Chen');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(new Set(server.database.guests.map((guest) => guest.qr_token)).size).toBe(3);
+});
+
+it('stores a pasted phone number as E.164', async () => {
+  await fillField('Phone (optional)', '0044 (7700) 900-412');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(server.database.guests[1].phone).toBe('+447700900412');
+});
+
+it('does not step below one person', () => {
+  expect(screen.getByRole('button', { name: 'One person fewer' })).toBeDisabled();
+});
+
+it.each([
+  ['Full name', ' ', 'Enter the guest’s name.'],
+  ['Phone (optional)', '07700 900412', 'Add the country code, such as +44 or +1.'],
+  ['Party size', '51', 'Enter a number from 1 to 50.'],
+  [
+    'Booking reference (optional)',
+    'k7m4qx',
+    'Another guest on this tour has this reference. Change it, or leave it blank.',
+  ],
+])('refuses the %s %j', async (label, text, expectedMessage) => {
+  await fillField(label, text);
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  expect(server.database.guests).toHaveLength(1);
+});
+
+it('warns before the save when the party exceeds the seats left', async () => {
+  await fillField('Party size', '7');
+
+  expect(screen.getByText('Only 6 seats are left on this tour.')).toBeOnTheScreen();
+});
+
+it('gives the current seats left when another phone has just taken some', async () => {
+  await fillField('Party size', '3');
+  server.dropSocketMessages();
+  server.addGuest(tour, { party_size: 4 });
+
+  await pressButton(SAVE_LABEL);
+
+  expect(await screen.findByText('Only 2 seats are left on this tour.')).toBeOnTheScreen();
+});
+
+it('creates no duplicate when a save is retried after a lost response', async () => {
+  server.dropResponses('POST /guests', { times: 1 });
+  await pressButton(SAVE_LABEL);
+  await screen.findByText(/^Can’t reach the server/);
+
+  await pressButton(SAVE_LABEL);
+
+  await screen.findByText('Guest pass');
+  expect(server.database.guests.map((guest) => guest.full_name)).toEqual(['José Díaz', 'Søren Lindqvist']);
+});

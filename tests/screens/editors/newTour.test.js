@@ -1,0 +1,107 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { advanceTime } from '../../support/deviceEvents';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(() => {
+  server = createFakeServer();
+});
+
+function renderEmptyForm() {
+  return renderApp(server, { user: server.supervisor, initialUrl: '/tours/new' });
+}
+
+async function renderFilledForm() {
+  await renderEmptyForm();
+  await fillField('Tour name', 'Alfama Food Walk');
+  await fillField('Departure time', '0830');
+  await fillField('Capacity', '12');
+}
+
+it('creates the tour and opens it', async () => {
+  await renderFilledForm();
+
+  await pressButton('Save tour');
+
+  await screen.findByText('Tour created');
+  expect(server.database.tours).toMatchObject([
+    { name: 'Alfama Food Walk', departure_at: '2027-01-08T08:30:00.000Z', meeting_point: null, capacity: 12 },
+  ]);
+  expect(screen).toHavePathname(`/tours/${server.database.tours[0].id}`);
+});
+
+it('takes the date from the month view', async () => {
+  await renderEmptyForm();
+  await pressButton('Date: Fri, 8 Jan');
+
+  await userEvent.press(await screen.findByRole('radio', { name: /21 January/ }));
+
+  expect(screen.getByRole('button', { name: 'Date: Thu, 21 Jan' })).toBeOnTheScreen();
+});
+
+it('shows how a typed time was understood', async () => {
+  await renderEmptyForm();
+
+  await fillField('Departure time', '8:30 pm');
+
+  expect(screen.getByLabelText('Departure time')).toHaveDisplayValue('20:30');
+});
+
+it('shows an error for each required field that is empty', async () => {
+  await renderEmptyForm();
+
+  await pressButton('Save tour');
+
+  expect(await screen.findByText('Enter a name for the tour.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a time such as 08:30.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number from 1 to 1000.')).toBeOnTheScreen();
+});
+
+it('announces a field error with the label of its field', async () => {
+  server.refuseRequests('POST /tours', 'nonexistent_time', { field: 'departure_time' });
+  await renderFilledForm();
+
+  await pressButton('Save tour');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Departure time: The clocks skip this time on that date. Choose another.',
+  );
+});
+
+it('keeps the input when the server is unreachable', async () => {
+  await renderFilledForm();
+  server.dropRequests('POST /tours');
+
+  await pressButton('Save tour');
+
+  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Tour name')).toHaveDisplayValue('Alfama Food Walk');
+});
+
+it('keeps one tour, with the latest input, when a save is retried after a lost response', async () => {
+  await renderFilledForm();
+  server.dropResponses('POST /tours', { times: 1 });
+  await pressButton('Save tour');
+  await fillField('Capacity', '16');
+
+  await pressButton('Save tour');
+
+  await screen.findByText('Tour created');
+  expect(server.database.tours).toMatchObject([{ capacity: 16 }]);
+});
+
+it('sends one request when Save is pressed twice', async () => {
+  await renderFilledForm();
+  server.delayResponses('POST /tours', 2000);
+
+  await pressButton('Save tour');
+  await pressButton('Save tour');
+  await advanceTime(2000);
+
+  expect(server.listRequests('POST /tours')).toHaveLength(1);
+});
