@@ -6,11 +6,7 @@ import { enrollPasskey } from '../sync/passkeys';
 import { useRefresh } from './useRefresh';
 import { useSession } from './useSession';
 
-const PASSKEY_NAME = Platform.select({
-  ios: 'iPhone passkey',
-  android: 'Android passkey',
-  default: 'Passkey',
-});
+const PASSKEY_NAME = Platform.OS === 'ios' ? 'iPhone passkey' : 'Android passkey';
 
 /** The signed-in user's passkeys. `passkeys` is null until loaded. */
 export function usePasskeys() {
@@ -26,7 +22,12 @@ export function usePasskeys() {
   }
 
   async function removePasskey(passkeyId) {
-    await api.deletePasskey(passkeyId);
+    try {
+      await api.deletePasskey(passkeyId);
+    } catch (error) {
+      // not_found means that an earlier attempt or another phone has already removed it.
+      if (error.code !== 'not_found') throw error;
+    }
     setPasskeys((previous) => previous.filter(({ id }) => id !== passkeyId));
     showToast({ message: 'Passkey removed' });
   }

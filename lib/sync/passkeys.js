@@ -4,8 +4,19 @@ import { AppError } from '../domain/errors';
 
 // The library has no error codes: each platform names the cause in the error's name, code or message.
 const CANCELLATION_PATTERN = /cancel|NotAllowed/i;
-const EXISTING_CREDENTIAL_PATTERN = /InvalidState|ExcludedCredential/i;
-const MISSING_CREDENTIAL_PATTERN = /NoCredential/i;
+const FAILURE_PATTERNS = [
+  { pattern: /InvalidState/, code: 'passkey_exists' },
+  { pattern: /NoCredential/, code: 'passkey_missing' },
+  // On iOS the library requires Face ID or Touch ID. A passcode is not enough.
+  { pattern: /ERR_BIOMETRIC/, code: 'passkey_biometrics_required' },
+  { pattern: /NotSupported/, code: 'passkey_unsupported' },
+];
+
+function selectFailureCode(description, options) {
+  // The library reports iOS's matchedExcludedCredential as ERR_UNKNOWN, without the system's message.
+  if (description.includes('ERR_UNKNOWN') && options.excludeCredentials?.length > 0) return 'passkey_exists';
+  return FAILURE_PATTERNS.find(({ pattern }) => pattern.test(description))?.code ?? 'passkey_failed';
+}
 
 /** Resolves to null when the user cancels the system's prompt. */
 async function promptForCredential(showPrompt, options) {
@@ -14,18 +25,23 @@ async function promptForCredential(showPrompt, options) {
   } catch (cause) {
     const description = `${cause.name} ${cause.code} ${cause.message}`;
     if (CANCELLATION_PATTERN.test(description)) return null;
-    if (EXISTING_CREDENTIAL_PATTERN.test(description))
-      throw new AppError('passkey_exists', description, { cause });
-    if (MISSING_CREDENTIAL_PATTERN.test(description))
-      throw new AppError('passkey_missing', description, { cause });
-    throw new AppError('passkey_failed', description, { cause });
+    throw new AppError(selectFailureCode(description, options), description, { cause });
   }
 }
 
 export async function signInWithPasskey({ publicApi, signIn }) {
   const { challenge_id, options } = await publicApi.createSignInChallenge();
   const credential = await promptForCredential(getCredential, options);
-  if (credential) await signIn(publicApi.signInWithPasskey, { challenge_id, credential });
+  if (!credential) return;
+
+  try {
+    await signIn(publicApi.signInWithPasskey, { challenge_id, credential });
+  } catch (cause) {
+    // The system keeps offering a passkey after the server has deleted it.
+    if (cause.code === 'invalid_credentials')
+      throw new AppError('passkey_rejected', cause.message, { cause });
+    throw cause;
+  }
 }
 
 /** Resolves to the stored passkey, or to null when the user cancels. */
