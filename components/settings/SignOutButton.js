@@ -1,23 +1,30 @@
-import { useState } from 'react';
-
-import { useCommand } from '../../lib/hooks/useCommand';
-import { useServices } from '../../lib/hooks/useServices';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSignOut } from '../../lib/hooks/useSignOut';
+import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
 import { formatCount } from '../../lib/text/counts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** Tries to sync first, and asks before signing out with pending actions. */
-export function SignOutButton() {
-  const { signOut } = useServices();
-  const { flushAllActions } = useSession();
-  const [unsentActionCount, setUnsentActionCount] = useState(0);
+/** The sync continues behind the dialog, so `pendingActionCount` can reach 0 while it is open. */
+function getDialogProps(pendingActionCount) {
+  if (pendingActionCount === 0) {
+    return {
+      title: 'Everything has synced',
+      message: 'Your team can now see all your changes.',
+      confirmLabel: 'Sign out now',
+    };
+  }
+  return {
+    title: `${formatCount(pendingActionCount, 'change hasn’t', 'changes haven’t')} synced`,
+    message:
+      'Unsent changes stay on this phone, and sync only when you sign in here again. Until then, your team won’t see them.',
+    confirmLabel: 'Sign out anyway',
+    isDestructive: true,
+  };
+}
 
-  const { runCommand, isRunning } = useCommand(async () => {
-    const unsentActions = await flushAllActions();
-    if (unsentActions.length === 0) await signOut();
-    else setUnsentActionCount(unsentActions.length);
-  });
+export function SignOutButton() {
+  const { requestSignOut, isRunning, isConfirming, confirmSignOut, cancelSignOut } = useSignOut();
+  const { pendingActionCount } = useSyncStatus();
 
   return (
     <>
@@ -26,17 +33,14 @@ export function SignOutButton() {
         icon="log-out-outline"
         variant="outlined"
         isLoading={isRunning}
-        onPress={runCommand}
+        onPress={requestSignOut}
       />
-      {unsentActionCount > 0 && (
+      {isConfirming && (
         <ConfirmDialog
-          title={`${formatCount(unsentActionCount, 'change hasn’t', 'changes haven’t')} synced`}
-          message="Unsent changes stay on this phone, and sync only when you sign in here again. Until then, your team won’t see them."
-          confirmLabel="Sign out anyway"
+          {...getDialogProps(pendingActionCount)}
           cancelLabel="Stay signed in"
-          isDestructive
-          onConfirm={signOut}
-          onClose={() => setUnsentActionCount(0)}
+          onConfirm={confirmSignOut}
+          onClose={cancelSignOut}
         />
       )}
     </>
