@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 
 import { StaffRow } from '../../components/staff/StaffRow';
+import { StaleListNotice } from '../../components/staff/StaleListNotice';
 import { UnloadedStaff } from '../../components/staff/UnloadedStaff';
 import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/Card';
-import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { TabHeader } from '../../components/ui/TabHeader';
 import { Text } from '../../components/ui/Text';
+import { listStaffByRole } from '../../lib/domain/staffList';
 import { useStaffUsers } from '../../lib/hooks/useStaffUsers';
 
 function StaffGroup({ staffUsers }) {
@@ -46,14 +47,11 @@ export default function StaffScreen() {
       <ScreenBody refresh={refresh}>
         {staffUsers ? (
           <>
-            <ErrorNotice
-              error={refresh.error}
-              actions={[{ label: 'Try again', onPress: refresh.retryRefresh }]}
-            />
+            <StaleListNotice refresh={refresh} />
             <SectionTitle>Supervisors</SectionTitle>
-            <StaffGroup staffUsers={staffUsers.filter(({ role }) => role === 'supervisor')} />
+            <StaffGroup staffUsers={listStaffByRole(staffUsers, 'supervisor')} />
             <SectionTitle>Guides</SectionTitle>
-            <StaffGroup staffUsers={staffUsers.filter(({ role }) => role === 'guide')} />
+            <StaffGroup staffUsers={listStaffByRole(staffUsers, 'guide')} />
           </>
         ) : (
           <UnloadedStaff refresh={refresh} />

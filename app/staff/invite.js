@@ -1,7 +1,7 @@
 import { FormScreen } from '../../components/forms/FormScreen';
 import { TextField } from '../../components/forms/TextField';
 import { goBack } from '../../components/navigation';
-import { StaffFields } from '../../components/staff/StaffFields';
+import { EmailField, RoleField } from '../../components/staff/StaffFields';
 import { showToast } from '../../lib/feedback/toasts';
 import { useSession } from '../../lib/hooks/useSession';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
@@ -21,10 +21,11 @@ export default function InviteScreen() {
     <FormScreen
       form={form}
       title="Invite staff"
-      subtitle="They get a code by email, valid for 7 days"
+      subtitle="They get a code by email"
       submitLabel="Send invitation"
       submitIcon="paper-plane-outline"
     >
+      <RoleField form={form} />
       <TextField
         form={form}
         name="display_name"
@@ -42,7 +43,7 @@ export default function InviteScreen() {
         hint="They sign in with this."
         autoCapitalize="none"
       />
-      <StaffFields form={form} />
+      <EmailField form={form} />
     </FormScreen>
   );
 }

@@ -1,36 +1,7 @@
-import { useState } from 'react';
-
 import { showToast } from '../../lib/feedback/toasts';
 import { useSession } from '../../lib/hooks/useSession';
 import { RowGroup } from '../ui/Card';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { IconTile } from '../ui/IconTile';
-import { Row } from '../ui/Row';
-
-/** A row whose action runs after a confirmation. The row's title is the dialog's confirm label. */
-function ConfirmedActionRow({ icon, tone, title, subtitle, disabled = false, dialog, onConfirm }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <Row
-        leading={<IconTile icon={icon} tone={disabled ? 'neutral' : tone} />}
-        title={title}
-        subtitle={subtitle}
-        disabled={disabled}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmDialog
-          {...dialog}
-          confirmLabel={title}
-          isDestructive={tone === 'error'}
-          onConfirm={onConfirm}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
+import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 function SendCodeRow({ staffUser, hasUnsavedChanges }) {
   const { createInvitation } = useSession();
@@ -60,7 +31,11 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
 export function StaffActions({ staffUser, hasUnsavedChanges }) {
   const { updateStaffUser } = useSession();
   const { id, display_name, active } = staffUser;
-  const toggleActive = () => updateStaffUser(id, { active: !active });
+
+  async function toggleActive() {
+    await updateStaffUser(id, { active: !active });
+    showToast({ subject: display_name, message: active ? 'Account disabled' : 'Account enabled' });
+  }
 
   if (!active) {
     return (

@@ -1,23 +1,34 @@
 import { showToast } from '../../lib/feedback/toasts';
+import { useAccount } from '../../lib/hooks/useAccount';
 import { useSession } from '../../lib/hooks/useSession';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
 import { FormScreen } from '../forms/FormScreen';
 import { goBack } from '../navigation';
 import { RowGroup } from '../ui/Card';
+import { OwnAccountActions } from './OwnAccountActions';
 import { StaffActions } from './StaffActions';
-import { StaffFields } from './StaffFields';
+import { EmailField, RoleField } from './StaffFields';
 import { StaffRow } from './StaffRow';
 
 export function StaffEditor({ staffUser }) {
-  const { updateStaffUser } = useSession();
+  const { updateStaffUser, createInvitation } = useSession();
+  const isOwnAccount = useAccount().user.id === staffUser.id;
+  const hasInvitation = staffUser.active && staffUser.invitation !== null;
+
+  async function saveChanges(changes) {
+    await updateStaffUser(staffUser.id, changes);
+    // The server revokes the code that went to the previous address.
+    if (changes.email && hasInvitation) await createInvitation(staffUser.id);
+  }
+
   const form = useSubmitForm({
     defaultValues: { email: staffUser.email ?? '', role: staffUser.role },
     // An account made by the administrator's CLI has no email address.
     optionalFieldNames: staffUser.email ? [] : ['email'],
-    onSubmit: (_, changedValues) => updateStaffUser(staffUser.id, changedValues),
+    onSubmit: (_, changedValues) => saveChanges(changedValues),
     onSuccess() {
       goBack();
-      showToast({ subject: staffUser.display_name, message: 'updated' });
+      showToast({ subject: staffUser.display_name, message: 'Account updated' });
     },
   });
 
@@ -31,8 +42,15 @@ export function StaffEditor({ staffUser }) {
       <RowGroup>
         <StaffRow staffUser={staffUser} />
       </RowGroup>
-      <StaffFields form={form} />
-      <StaffActions staffUser={staffUser} hasUnsavedChanges={form.hasUnsavedChanges} />
+      <EmailField form={form} hasInvitation={hasInvitation} />
+      {isOwnAccount ? (
+        <OwnAccountActions userId={staffUser.id} />
+      ) : (
+        <>
+          <RoleField form={form} />
+          <StaffActions staffUser={staffUser} hasUnsavedChanges={form.hasUnsavedChanges} />
+        </>
+      )}
     </FormScreen>
   );
 }

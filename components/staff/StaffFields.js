@@ -7,27 +7,31 @@ const ROLE_OPTIONS = [
   { value: 'supervisor', label: ROLE_LABELS.supervisor, icon: 'shield-checkmark-outline' },
 ];
 
-/** The fields that inviting and editing a staff account share. */
-export function StaffFields({ form }) {
+export function EmailField({ form, hasInvitation = false }) {
   return (
-    <>
-      <TextField
-        form={form}
-        name="email"
-        label="Email"
-        icon="mail-outline"
-        hint="Invitation codes are sent here."
-        inputMode="email"
-        autoCapitalize="none"
-      />
-      <ChoiceField
-        form={form}
-        name="role"
-        label="Role"
-        hint="Supervisors also manage tours, guests and staff."
-        options={ROLE_OPTIONS}
-        isStretched
-      />
-    </>
+    <TextField
+      form={form}
+      name="email"
+      label="Email"
+      icon="mail-outline"
+      hint={
+        hasInvitation ? 'Saving a new address sends a new code to it.' : 'Invitation codes are sent here.'
+      }
+      inputMode="email"
+      autoCapitalize="none"
+    />
+  );
+}
+
+export function RoleField({ form }) {
+  return (
+    <ChoiceField
+      form={form}
+      name="role"
+      label="Role"
+      hint="Supervisors also manage tours, guests and staff."
+      options={ROLE_OPTIONS}
+      isStretched
+    />
   );
 }

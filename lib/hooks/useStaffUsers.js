@@ -1,11 +1,24 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { assertAppError } from '../domain/errors';
 import { useRefresh } from './useRefresh';
 import { useSession } from './useSession';
+
+const INVITATION_POLL_INTERVAL_MS = 15_000;
 
 /** The partner's staff accounts. `staffUsers` is null until loaded. */
 export function useStaffUsers() {
   const { staffStore, refreshStaff } = useSession();
   const { staffUsers } = useStore(staffStore);
+  const isSendingInvitation = staffUsers?.some(({ invitation }) => invitation?.status === 'sending');
+
+  // While the mail worker is down, 'sending' times out into 'not_sent' without a WebSocket message.
+  useEffect(() => {
+    if (!isSendingInvitation) return undefined;
+    const timer = setInterval(() => refreshStaff().catch(assertAppError), INVITATION_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isSendingInvitation, refreshStaff]);
+
   return { staffUsers, refresh: useRefresh(refreshStaff) };
 }

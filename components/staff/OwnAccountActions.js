@@ -1,0 +1,42 @@
+import { useSession } from '../../lib/hooks/useSession';
+import { RowGroup } from '../ui/Card';
+import { ConfirmedActionRow } from './ConfirmedActionRow';
+
+/** A supervisor's changes to their own access. Only another supervisor can undo them. */
+export function OwnAccountActions({ userId }) {
+  const { updateStaffUser, refreshAccount } = useSession();
+
+  async function updateOwnAccount(changes) {
+    await updateStaffUser(userId, changes);
+    // Applies the change on this phone even while the WebSocket is down.
+    await refreshAccount();
+  }
+
+  return (
+    <RowGroup>
+      <ConfirmedActionRow
+        icon="flag-outline"
+        title="Become a guide"
+        subtitle="Gives up your supervisor role"
+        dialog={{
+          title: 'Become a guide?',
+          message:
+            'You can no longer manage tours, guests or staff. Only another supervisor can give you the role back.',
+        }}
+        onConfirm={() => updateOwnAccount({ role: 'guide' })}
+      />
+      <ConfirmedActionRow
+        icon="ban-outline"
+        tone="error"
+        title="Disable account"
+        subtitle="Signs you out on every phone"
+        dialog={{
+          title: 'Disable your own account?',
+          message:
+            'You are signed out at once. You can’t sign in, or sync waiting check-ins, until another supervisor enables it again.',
+        }}
+        onConfirm={() => updateOwnAccount({ active: false })}
+      />
+    </RowGroup>
+  );
+}
