@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 
+import './polyfills/appearance';
 import './polyfills/barcodeDetector';
 import './polyfills/textInputState';
 import './preview.css';

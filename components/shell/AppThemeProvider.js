@@ -3,7 +3,7 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-rou
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { usePreference } from '../../lib/hooks/usePreference';
@@ -25,6 +25,11 @@ export function AppThemeProvider({ children }) {
   const systemColorScheme = useColorScheme();
   const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
   const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  // The keyboard, share sheet and system prompts follow the native color scheme, not the app's theme.
+  useEffect(() => {
+    Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode);
+  }, [themeMode]);
 
   useEffect(() => {
     setBackgroundColorAsync(theme.colors.background);

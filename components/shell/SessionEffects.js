@@ -6,12 +6,20 @@ import { playHaptic } from '../../lib/feedback/haptics';
 import { hideToast, showToast } from '../../lib/feedback/toasts';
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useNewAlertListener } from '../../lib/hooks/useAlerts';
+import { useSession } from '../../lib/hooks/useSession';
 import { useSyncLifecycle } from '../../lib/hooks/useSyncLifecycle';
 import { summarizeAlerts } from '../../lib/text/alerts';
+import { ROLE_LABELS } from '../../lib/text/staff';
 
-/** Mounted while a user is signed in. It runs the sync and reports new alerts on whichever screen is open. */
+/** Explains why tabs and buttons appear or disappear. */
+function announceRoleChange({ user }, { user: previousUser }) {
+  if (user.role !== previousUser.role) showToast({ message: `Your role is now ${ROLE_LABELS[user.role]}` });
+}
+
+/** Mounted while a user is signed in. It runs the sync, and reports new alerts and role changes. */
 export function SessionEffects() {
   const { timeZone } = useAccount();
+  const { accountStore } = useSession();
   useSyncLifecycle();
 
   useNewAlertListener(
@@ -25,6 +33,7 @@ export function SessionEffects() {
     }),
   );
 
+  useEffect(() => accountStore.subscribe(announceRoleChange), [accountStore]);
   useEffect(() => hideToast, []);
 
   return null;
