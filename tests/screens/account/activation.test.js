@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  server.sendRequestAs(server.supervisor, 'POST', `/staff/${server.guide.id}/invitation`);
+  await renderApp(server, { user: null, preferences: { partnerCode: 'HARBOUR' } });
+  await pressButton('I have an invitation code');
+});
+
+async function submitActivation({ code = server.guide.invitationCode, password = randomUUID() } = {}) {
+  await fillField('Username', 'marta');
+  await fillField('Invitation code', code);
+  await fillField('New password', password);
+  await pressButton('Set password and sign in');
+}
+
+it('sets the password and signs in', async () => {
+  const password = randomUUID();
+
+  await submitActivation({ password });
+
+  expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
+  expect(server.guide.password).toBe(password);
+});
+
+it('explains a refused code', async () => {
+  await submitActivation({ code: 'WRONG-CODE' });
+
+  expect(await screen.findByText(/^That code doesn’t match this account/)).toBeOnTheScreen();
+});
+
+it('blocks a password of 9 characters', async () => {
+  await submitActivation({ password: 'x'.repeat(9) });
+
+  expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
+});
+
+it('tells password managers which fields to save', () => {
+  expect(screen.getByLabelText('Username')).toHaveProp('autoComplete', 'username');
+  expect(screen.getByLabelText('New password')).toHaveProp('autoComplete', 'new-password');
+});
+
+it('asks before discarding a typed code', async () => {
+  await fillField('Invitation code', 'K7M2Q');
+
+  await pressButton('Back to sign-in');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressDialogButton } from '../../support/accountActions';
+import { createFakeServer } from '../../support/fakeServer';
+import {
+  create as createCredential,
+  get as getCredential,
+  PASSKEY_CREDENTIAL,
+} from '../../support/mocks/passkeys';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(() => {
+  server = createFakeServer();
+});
+
+function addGuidePasskey() {
+  const { challenge_id } = server.sendRequestAs(server.guide, 'POST', '/auth/passkeys/options');
+  const body = { challenge_id, credential: PASSKEY_CREDENTIAL, name: 'iPhone passkey' };
+  return server.sendRequestAs(server.guide, 'POST', '/auth/passkeys', body);
+}
+
+async function removePasskey() {
+  await pressButton('Remove iPhone passkey');
+  await pressDialogButton('Remove this passkey?', 'Remove passkey');
+}
+
+describe('Your account', () => {
+  const renderAccount = () => renderApp(server, { initialUrl: '/account' });
+
+  it('lists an added passkey', async () => {
+    await renderAccount();
+
+    await pressButton('Add a passkey');
+
+    expect(await screen.findByText('Added at 08:14')).toBeOnTheScreen();
+  });
+
+  it('shows no error when the prompt is cancelled', async () => {
+    createCredential.mockRejectedValue(new Error('UserCancelled'));
+    await renderAccount();
+
+    await pressButton('Add a passkey');
+
+    expect(screen.getByText('No passkeys yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/^This phone/)).not.toBeOnTheScreen();
+  });
+
+  it('says that the server could not verify a new passkey', async () => {
+    server.refuseRequests('POST /auth/passkeys', 'invalid_passkey');
+    await renderAccount();
+
+    await pressButton('Add a passkey');
+
+    expect(await screen.findByText('That passkey couldn’t be verified. Try again.')).toBeOnTheScreen();
+  });
+
+  it('removes a passkey after a confirmation', async () => {
+    addGuidePasskey();
+    await renderAccount();
+
+    await removePasskey();
+
+    expect(server.database.passkeys).toEqual([]);
+  });
+
+  it('removes the row of a passkey that another phone has already deleted', async () => {
+    const passkey = addGuidePasskey();
+    await renderAccount();
+    server.sendRequestAs(server.guide, 'DELETE', `/auth/passkeys/${passkey.id}`);
+
+    await removePasskey();
+
+    expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
+  });
+
+  it('says that passkeys need a connection', async () => {
+    server.dropRequests('GET /auth/passkeys');
+
+    await renderAccount();
+
+    expect(await screen.findByText('Passkeys need a connection.')).toBeOnTheScreen();
+  });
+});
+
+describe('Sign-in', () => {
+  beforeEach(() => renderApp(server, { user: null }));
+
+  it('signs in with nothing typed', async () => {
+    addGuidePasskey();
+
+    await pressButton('Use a passkey');
+
+    expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
+  });
+
+  it('shows no error when the prompt is cancelled', async () => {
+    getCredential.mockRejectedValue(new Error('UserCancelled'));
+
+    await pressButton('Use a passkey');
+
+    expect(screen.getByRole('button', { name: 'Use a passkey' })).toBeEnabled();
+    expect(screen.queryByText(/^This phone/)).not.toBeOnTheScreen();
+  });
+
+  it('says how to add a passkey when the phone has none', async () => {
+    getCredential.mockRejectedValue(new Error('NoCredentials'));
+
+    await pressButton('Use a passkey');
+
+    expect(await screen.findByText(/^This phone has no passkey yet/)).toBeOnTheScreen();
+  });
+
+  it('suggests the password for a passkey that the server does not know', async () => {
+    await pressButton('Use a passkey');
+
+    expect(await screen.findByText(/^Invalid credentials.*use your password/)).toBeOnTheScreen();
+  });
+});

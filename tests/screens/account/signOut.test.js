@@ -1,0 +1,94 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { advanceTime } from '../../support/deviceEvents';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { pressButton, submitSignInForm } from '../../support/userActions';
+
+let server;
+let guest;
+
+beforeEach(() => {
+  server = createFakeServer();
+  guest = server.addGuest(server.addTour(), { full_name: 'José Díaz' });
+});
+
+async function openSettingsTab() {
+  await userEvent.press(await screen.findByLabelText('Settings'));
+}
+
+async function renderSettingsAfterCheckIn() {
+  await renderApp(server, { initialUrl: `/tours/${guest.tour_id}` });
+  await pressButton('Check in José Díaz');
+  await pressButton('Back');
+  await openSettingsTab();
+}
+
+it('ends the session on the server', async () => {
+  await renderApp(server, { initialUrl: '/settings' });
+
+  await pressButton('Sign out');
+
+  expect(server.database.sessions).toEqual([]);
+});
+
+it('signs out at once on a hanging network when nothing is pending', async () => {
+  await renderApp(server, { initialUrl: '/settings' });
+  server.delayResponses('*', 60_000);
+
+  await pressButton('Sign out');
+
+  expect(screen).toHavePathname('/auth/sign-in');
+});
+
+it('sends pending changes before signing out', async () => {
+  const stopDropping = server.dropRequests('POST /sync');
+  await renderSettingsAfterCheckIn();
+  stopDropping();
+
+  await pressButton('Sign out');
+
+  expect(guest.status).toBe('checked_in');
+});
+
+it('asks after 3 s when pending changes wait on a hanging network', async () => {
+  server.delayResponses('POST /sync', 60_000);
+  await renderSettingsAfterCheckIn();
+
+  await pressButton('Sign out');
+  await advanceTime(3000);
+
+  expect(screen.getByText('1 change hasn’t synced')).toBeOnTheScreen();
+});
+
+it('updates the dialog when a slow sync completes', async () => {
+  server.delayResponses('POST /sync', 8000);
+  await renderSettingsAfterCheckIn();
+
+  await pressButton('Sign out');
+  await advanceTime(8000);
+
+  expect(screen.getByText('Everything has synced')).toBeOnTheScreen();
+});
+
+it('stays signed in when the dialog is cancelled', async () => {
+  server.dropRequests('POST /sync');
+  await renderSettingsAfterCheckIn();
+  await pressButton('Sign out');
+
+  await pressButton('Stay signed in');
+
+  expect(screen.getByText('1 change pending')).toBeOnTheScreen();
+});
+
+it('hides pending changes from the next user of the phone', async () => {
+  server.dropRequests('POST /sync');
+  await renderSettingsAfterCheckIn();
+  await pressButton('Sign out');
+  await pressButton('Sign out anyway');
+
+  await submitSignInForm(server.partner, server.secondGuide);
+  await openSettingsTab();
+
+  expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
+});

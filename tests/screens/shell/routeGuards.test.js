@@ -1,0 +1,51 @@
+import fs from 'node:fs';
+
+import { screen } from '@testing-library/react-native';
+
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+const PUBLIC_PATHS = ['/auth/activate', '/auth/sign-in'];
+const GUIDE_PATHS = [
+  '/',
+  '/account',
+  '/account/password',
+  '/settings',
+  '/sync',
+  '/tours/search',
+  '/tours/tourId',
+  '/tours/tourId/close',
+  '/tours/tourId/guests/guestId',
+  '/tours/tourId/manifest',
+  '/tours/tourId/note',
+  '/tours/tourId/scan',
+];
+
+/** 'tours/[tourId]/index.js' becomes '/tours/tourId'. */
+function convertToRoutePath(fileName) {
+  const segments = fileName.replace(/\.js$|[[\]]/g, '').split('/');
+  return `/${segments.filter((segment) => segment !== 'index' && !segment.startsWith('(')).join('/')}`;
+}
+
+const protectedPaths = fs
+  .readdirSync('app', { recursive: true })
+  .filter((fileName) => fileName.endsWith('.js') && !/_layout|\+not-found/.test(fileName))
+  .map(convertToRoutePath)
+  .filter((path) => !PUBLIC_PATHS.includes(path));
+// A new route file counts as supervisor-only until it is listed above.
+const supervisorPaths = protectedPaths.filter((path) => !GUIDE_PATHS.includes(path));
+
+it.each(protectedPaths)('redirects a signed-out user from %s to sign-in', async (initialUrl) => {
+  await renderApp(createFakeServer(), { user: null, initialUrl });
+
+  expect(screen).toHavePathname('/auth/sign-in');
+});
+
+it.each([...supervisorPaths, ...PUBLIC_PATHS])(
+  'redirects a guide from %s to the tour list',
+  async (initialUrl) => {
+    await renderApp(createFakeServer(), { initialUrl });
+
+    expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressRadio } from '../../support/accountActions';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(async () => {
+  server = createFakeServer();
+  await renderApp(server, { user: server.supervisor, initialUrl: '/staff' });
+  await pressButton('Invite');
+});
+
+async function submitInvitation({ username = 'lena', email = 'lena@example.com' } = {}) {
+  await fillField('Full name', 'Lena Fischer');
+  await fillField('Username', username);
+  await fillField('Email', email);
+  await pressButton('Send invitation');
+}
+
+it('returns to the list, which shows the account as invited', async () => {
+  await submitInvitation();
+
+  expect(await screen.findByRole('button', { name: /Lena Fischer/ })).toHaveTextContent(/Invited/);
+});
+
+it('sends the chosen role', async () => {
+  await pressRadio('Supervisor');
+
+  await submitInvitation();
+
+  expect(server.listRequests('POST /staff')).toMatchObject([
+    { body: { username: 'lena', role: 'supervisor' } },
+  ]);
+});
+
+it('says that a username is taken', async () => {
+  await submitInvitation({ username: 'Marta' });
+
+  expect(await screen.findByText('Someone already has this username. Choose another.')).toBeOnTheScreen();
+});
+
+it('blocks an incomplete email address', async () => {
+  await submitInvitation({ email: 'lena@example' });
+
+  expect(await screen.findByText('Enter an address such as name@example.com.')).toBeOnTheScreen();
+  expect(server.listRequests('POST /staff')).toEqual([]);
+});
+
+it('keeps the input when the server is unreachable', async () => {
+  server.dropRequests('POST /staff');
+
+  await submitInvitation();
+
+  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Lena Fischer');
+});

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+
+import { pressDialogButton, pressRadio } from '../../support/accountActions';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(() => {
+  server = createFakeServer();
+});
+
+function renderStaffAccount({ id }) {
+  return renderApp(server, { user: server.supervisor, initialUrl: `/staff/${id}` });
+}
+
+async function confirmAction(actionTitle, dialogTitle) {
+  await pressButton(new RegExp(actionTitle));
+  await pressDialogButton(dialogTitle, actionTitle);
+}
+
+async function saveEmail(email) {
+  await fillField('Email', email);
+  await pressButton('Save changes');
+  await screen.findByText('Account updated');
+}
+
+it('sends only the changed role', async () => {
+  await renderStaffAccount(server.guide);
+
+  await pressRadio('Supervisor');
+  await pressButton('Save changes');
+
+  expect(server.listRequests('PATCH /staff/{user_id}')[0].body).toEqual({ role: 'supervisor' });
+});
+
+it('changes the role of an account without an email address', async () => {
+  server.guide.email = null;
+  await renderStaffAccount(server.guide);
+
+  await pressRadio('Supervisor');
+  await pressButton('Save changes');
+
+  expect(server.guide.role).toBe('supervisor');
+});
+
+it('corrects the email of an account in use without sending a code', async () => {
+  await renderStaffAccount(server.guide);
+
+  await saveEmail('marta.reis@example.com');
+
+  expect(server.guide).toMatchObject({ email: 'marta.reis@example.com', invitation: null });
+});
+
+it('sends a new code to the corrected email of an invited account', async () => {
+  server.sendRequestAs(server.supervisor, 'POST', `/staff/${server.guide.id}/invitation`);
+  await renderStaffAccount(server.guide);
+
+  await saveEmail('marta.reis@example.com');
+
+  expect(server.listRequests('POST /staff/{user_id}/invitation')).toHaveLength(1);
+});
+
+it('sends a new code after a confirmation', async () => {
+  await renderStaffAccount(server.guide);
+
+  await confirmAction('Send a new code', 'Send a new code?');
+
+  expect(await screen.findByText('Code valid until 15 Jan')).toBeOnTheScreen();
+});
+
+it('disables "Send a new code" for an account without an email address', async () => {
+  server.guide.email = null;
+
+  await renderStaffAccount(server.guide);
+
+  expect(await screen.findByRole('button', { name: /Add an email address first/ })).toBeDisabled();
+});
+
+it('disables "Send a new code" while the email is unsaved', async () => {
+  await renderStaffAccount(server.guide);
+
+  await fillField('Email', 'marta.reis@example.com');
+
+  expect(screen.getByRole('button', { name: /Save your changes first/ })).toBeDisabled();
+});
+
+it('disables an account after a confirmation', async () => {
+  await renderStaffAccount(server.guide);
+
+  await confirmAction('Disable account', 'Disable Marta Reis?');
+
+  expect(await screen.findByText('Disabled')).toBeOnTheScreen();
+});
+
+it('enables a disabled account', async () => {
+  server.disableUser(server.guide);
+  await renderStaffAccount(server.guide);
+
+  await confirmAction('Enable account', 'Enable Marta Reis?');
+
+  expect(server.guide.active).toBe(true);
+});
+
+it('says that an unknown account was not found', async () => {
+  await renderStaffAccount({ id: 'unknown' });
+
+  expect(await screen.findByText('Account not found')).toBeOnTheScreen();
+});
+
+describe('the supervisor’s own account', () => {
+  it.each([
+    ['Become a guide', 'Become a guide?'],
+    ['Disable account', 'Disable your own account?'],
+  ])('refuses "%s" for the last active supervisor', async (actionTitle, dialogTitle) => {
+    await renderStaffAccount(server.supervisor);
+
+    await confirmAction(actionTitle, dialogTitle);
+
+    expect(await screen.findByText(/^Your team needs one active supervisor/)).toBeOnTheScreen();
+  });
+
+  it('returns to the tour list after a demotion, without a WebSocket message', async () => {
+    server.secondGuide.role = 'supervisor';
+    server.dropSocketMessages();
+    await renderStaffAccount(server.supervisor);
+
+    await confirmAction('Become a guide', 'Become a guide?');
+
+    expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
+  });
+
+  it('signs out after it is disabled', async () => {
+    server.secondGuide.role = 'supervisor';
+    await renderStaffAccount(server.supervisor);
+
+    await confirmAction('Disable account', 'Disable your own account?');
+
+    expect(await screen.findByText('Ready for boarding')).toBeOnTheScreen();
+  });
+});
