@@ -27,9 +27,9 @@ export class DeviceDate extends SystemDate {
   }
 }
 
-/** Ignores the abort signal, because the server also completes the request of an app that has exited. */
+/** Has no abort signal or timeout, so a request settles only when the server has finished it. */
 async function forwardRequest(config, environment) {
-  const response = await sendHttpRequest({ ...config, signal: undefined, proxy: false });
+  const response = await sendHttpRequest({ ...config, signal: undefined, timeout: 0, proxy: false });
   if (config.url === '/sync' && response.status === 200) {
     environment.syncResults.push(...JSON.parse(response.data).results);
   }

@@ -4,6 +4,7 @@ import { GUEST_STATUSES } from '../../lib/domain/transitions';
 import { GUEST_COUNT } from './simulation';
 
 const PHONE_COUNT = 3;
+const ROUND_COUNT = 16;
 
 const guestIndex = fc.nat(GUEST_COUNT - 1);
 
@@ -23,17 +24,17 @@ const step = fc.oneof(
   defineStep('restartApp', 2),
   defineStep('crashDuringSync', 2, { keyPrefix: fc.constantFrom('queue/', '') }),
   defineStep('expireSession', 1),
-  defineStep('closeTour', 1),
+  defineStep('closeTour', 2),
   defineStep('reopenTour', 5),
   defineStep('overrideStatus', 2, { guestIndex, toStatus: fc.constantFrom(...GUEST_STATUSES) }),
 );
 
-function generatePerPhone(arbitrary) {
-  return fc.array(arbitrary, { minLength: PHONE_COUNT, maxLength: PHONE_COUNT });
+function generateArray(length, arbitrary) {
+  return fc.array(arbitrary, { minLength: length, maxLength: length });
 }
 
 /** In each round, the phones run their steps at the same time. A clock 240 h fast also evicts the tour. */
 export const scenarioArbitrary = fc.record({
-  clockOffsetsInHours: generatePerPhone(fc.constantFrom(0, 2, -2, -30, 240)),
-  rounds: fc.array(generatePerPhone(fc.array(step, { maxLength: 5 })), { maxLength: 16, size: 'max' }),
+  clockOffsetsInHours: generateArray(PHONE_COUNT, fc.constantFrom(0, 2, -2, -30, 240)),
+  rounds: generateArray(ROUND_COUNT, generateArray(PHONE_COUNT, fc.array(step, { maxLength: 5 }))),
 });

@@ -1,3 +1,5 @@
+import http from 'node:http';
+
 import axios from 'axios';
 
 import { DeviceDate, sendDeviceRequest } from './deviceEnvironment';
@@ -8,3 +10,5 @@ jest.mock('../../lib/sync/position', () => ({}));
 
 globalThis.Date = DeviceDate;
 axios.defaults.adapter = sendDeviceRequest;
+// A reused connection fails at random when the server's idle timeout closes it at the same moment.
+axios.defaults.httpAgent = new http.Agent({ keepAlive: false });

@@ -1,3 +1,5 @@
+import timers from 'node:timers/promises';
+
 import { getApiUrl } from '../../e2e/support/server';
 import { createDevice } from '../support/device';
 import { createDeviceEnvironment } from './deviceEnvironment';
@@ -26,6 +28,8 @@ async function startPhone(fields, clockOffsetHours) {
 async function reconnectPhone(phone) {
   await runSteps(phone, RECONNECT_STEPS);
   await Promise.allSettled(phone.environment.requests);
+  // Lets the sign-out that follows a 401 complete.
+  await timers.setImmediate();
 }
 
 async function readPhoneOutcome({ device, tour, user, storedActions, environment }) {
