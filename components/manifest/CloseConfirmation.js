@@ -1,54 +1,39 @@
-import { useRef } from 'react';
-import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
-import { isFieldValid } from '../../lib/domain/fieldSchemas';
-import { useSession } from '../../lib/hooks/useSession';
-import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { useCloseForm } from '../../lib/hooks/useCloseForm';
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { TextField } from '../forms/TextField';
 import { goBack } from '../navigation';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Icon } from '../ui/Icon';
+import { NewGuestNotice } from './NewGuestNotice';
 
 /** The typed confirmation and the buttons of Close manifest. */
-export function CloseConfirmation({ tourId, bookedGuests }) {
-  const { closeTour } = useSession();
-  // The guests on screen when CLOSE was typed. The server refuses the close if another one is booked.
-  const confirmedGuestIdsRef = useRef([]);
-
-  const form = useSubmitForm({
-    defaultValues: { confirmation: '' },
-    async onSubmit() {
-      try {
-        await closeTour(tourId, confirmedGuestIdsRef.current);
-      } catch (error) {
-        if (error.code === 'guest_list_changed') form.setValue('confirmation', '');
-        throw error;
-      }
-    },
-  });
-  const isConfirmed = isFieldValid('confirmation', useWatch({ control: form.control, name: 'confirmation' }));
-
-  function recordConfirmedGuests() {
-    confirmedGuestIdsRef.current = bookedGuests.map((guest) => guest.id);
-  }
+export function CloseConfirmation({ tourId, bookedGuests, newGuests }) {
+  const { form, isConfirmed } = useCloseForm(tourId, bookedGuests);
+  // The short label keeps both buttons on one line, which leaves that height to the list.
+  const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
 
   return (
     <>
+      {newGuests.length > 0 && !isConfirmed && <NewGuestNotice newGuests={newGuests} />}
       <ErrorNotice error={form.submitError} />
       <TextField
         form={form}
         name="confirmation"
         label="Type CLOSE to confirm"
-        hint="After closing, statuses change only by override note."
         accessory={isConfirmed && <Icon name="checkmark-circle" size={24} color="checkedIn" />}
         autoCapitalize="characters"
-        onEdit={recordConfirmedGuests}
+        // The keyboard covers the list, and a guide cannot undo a close, so the return key does not submit.
+        onSubmitEditing={Keyboard.dismiss}
       />
-      <ButtonRow secondary={<Button label="Cancel" variant="outlined" onPress={goBack} />}>
+      <ButtonRow
+        secondary={!form.isSubmitting && <Button label="Cancel" variant="outlined" onPress={goBack} />}
+      >
         <Button
-          label={bookedGuests.length > 0 ? 'Mark no-show & close' : 'Close manifest'}
+          label={bookedGuests.length > 0 ? noShowLabel : 'Close manifest'}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />

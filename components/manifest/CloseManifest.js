@@ -1,46 +1,40 @@
-import { View } from 'react-native';
-
+import { useBookedGuests } from '../../lib/hooks/useBookedGuests';
 import { useClock } from '../../lib/hooks/useClock';
-import { formatCount } from '../../lib/text/counts';
+import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { ContactButton } from '../guests/ContactButton';
 import { GuestRow } from '../guests/GuestRow';
 import { AlertSummary } from '../sync/AlertSummary';
-import { SyncChip } from '../sync/SyncChip';
 import { HeadCount } from '../tours/HeadCount';
 import { StatusCounters } from '../tours/StatusCounters';
 import { Card } from '../ui/Card';
 import { CardList } from '../ui/CardList';
+import { Chip } from '../ui/Chip';
 import { KeyboardFooter } from '../ui/KeyboardFooter';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { Text } from '../ui/Text';
 import { CloseConfirmation } from './CloseConfirmation';
+import { NoShowSummary } from './NoShowSummary';
 
-function renderBookedGuest(guest) {
-  return <GuestRow guest={guest} control={guest.phone && <ContactButton guest={guest} method="call" />} />;
-}
-
-function NoShowSummary({ bookingCount }) {
-  if (bookingCount === 0)
-    return <Notice tone="success" icon="checkmark-circle" message="Every booking is accounted for." />;
-  return (
-    <View>
-      <Text role="heading" aria-level={2} variant="rowTitle">
-        {`${formatCount(bookingCount, 'booking')} will be marked as no-show`}
-      </Text>
-      <Text variant="caption" color="textMuted">
-        Cancel if you are still waiting for them.
-      </Text>
-    </View>
-  );
-}
+const OFFLINE_MESSAGE = 'You’re offline, so this list may be out of date. Closing needs a signal.';
 
 export function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
-  const bookedGuests = guests.filter((guest) => guest.status === 'booked');
+  const { isOnline } = useSyncStatus();
+  const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
+
+  function renderBookedGuest(guest) {
+    return (
+      <GuestRow
+        guest={guest}
+        trailing={newGuests.includes(guest) && <Chip label="New" tone="info" />}
+        control={guest.phone && <ContactButton guest={guest} method="call" />}
+        accessible
+      />
+    );
+  }
 
   const header = (
     <>
@@ -48,6 +42,7 @@ export function CloseManifest({ tourView }) {
         <HeadCount totals={totals} />
         <StatusCounters totals={totals} />
       </Card>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
       <AlertSummary tourId={tour.id} />
       <NoShowSummary bookingCount={bookedGuests.length} />
     </>
@@ -55,15 +50,21 @@ export function CloseManifest({ tourView }) {
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Close manifest"
-        subtitle={formatTourWithDeparture(tour, clock)}
-        actions={<SyncChip />}
-        isModal
+      <ScreenHeader title="Close manifest" subtitle={formatTourWithDeparture(tour, clock)} isModal />
+      <CardList
+        items={bookedGuests}
+        renderRow={renderBookedGuest}
+        header={header}
+        scrollResetKey={listRevision}
       />
-      <CardList items={bookedGuests} renderRow={renderBookedGuest} header={header} />
       <KeyboardFooter>
-        <CloseConfirmation tourId={tour.id} bookedGuests={bookedGuests} />
+        {/* The key resets the form, so that a typed CLOSE never confirms a guest who was listed later. */}
+        <CloseConfirmation
+          key={listRevision}
+          tourId={tour.id}
+          bookedGuests={bookedGuests}
+          newGuests={newGuests}
+        />
       </KeyboardFooter>
     </Screen>
   );
