@@ -1,13 +1,15 @@
-import { calculateOverriddenHeadCount, listSnapshotGuests } from '../../lib/domain/overrides';
+import { useMemo } from 'react';
+
+import { listManifestGuests } from '../../lib/domain/manifestGuests';
+import { calculateOverriddenHeadCount } from '../../lib/domain/overrides';
 import { showToast } from '../../lib/feedback/toasts';
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useClock } from '../../lib/hooks/useClock';
 import { useServices } from '../../lib/hooks/useServices';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
-import { formatManifestText } from '../../lib/text/manifest';
-import { STATUS_TEXT } from '../../lib/text/statuses';
-import { PartySizeTile } from '../guests/PartySizeTile';
+import { describeOverride, formatManifestText } from '../../lib/text/manifest';
+import { GuestRow } from '../guests/GuestRow';
 import { StatusChip } from '../guests/StatusChip';
 import { openGuest } from '../navigation';
 import { AlertSummary } from '../sync/AlertSummary';
@@ -16,7 +18,6 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { CardList } from '../ui/CardList';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
-import { Row } from '../ui/Row';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -25,27 +26,28 @@ import { ManifestSummary } from './ManifestSummary';
 import { NoteList } from './NoteList';
 import { ReopenButton } from './ReopenButton';
 
-export function Manifest({ tourView }) {
+function renderManifestGuest(guest) {
+  return (
+    <GuestRow
+      guest={guest}
+      detail={describeOverride(guest)}
+      subtitleLineCount={2}
+      trailing={<StatusChip status={guest.status} />}
+      onPress={() => openGuest(guest)}
+    />
+  );
+}
+
+export function Manifest({ tourView, refresh }) {
   const { tour, manifest, notes, refreshedAt } = tourView;
   const { isSupervisor, timeZone } = useAccount();
   const { shareText } = useServices().adapters;
   const clock = useClock();
+  const manifestGuests = useMemo(() => listManifestGuests(tourView), [tourView]);
 
   function handleShare() {
     shareText(formatManifestText(tourView, timeZone)).catch(() =>
       showToast({ message: 'The manifest couldn’t be shared. Try again.', isError: true }),
-    );
-  }
-
-  function renderSnapshotGuest({ id, name, status, party_size, overrideStatus }) {
-    return (
-      <Row
-        leading={<PartySizeTile partySize={party_size} />}
-        title={name}
-        subtitle={overrideStatus && `${STATUS_TEXT[overrideStatus].label} by override`}
-        trailing={<StatusChip status={status} />}
-        onPress={() => openGuest({ id, tour_id: tour.id })}
-      />
     );
   }
 
@@ -54,7 +56,7 @@ export function Manifest({ tourView }) {
       <ManifestSummary manifest={manifest} overriddenHeadCount={calculateOverriddenHeadCount(tourView)} />
       <AlertSummary tourId={tour.id} />
       <SectionTitle>Override notes</SectionTitle>
-      <NoteList notes={notes} emptyMessage="No override notes." />
+      <NoteList notes={notes} emptyMessage="None yet. Add one if a guest joins late." />
       <ListStatusBar
         title={`${formatCount(manifest.guests.length, 'booking')} at close`}
         refreshedAt={refreshedAt}
@@ -69,7 +71,7 @@ export function Manifest({ tourView }) {
         subtitle={formatTourWithDeparture(tour, clock)}
         actions={<IconButton icon="share-outline" label="Share manifest" onPress={handleShare} />}
       />
-      <CardList items={listSnapshotGuests(tourView)} renderRow={renderSnapshotGuest} header={header} />
+      <CardList items={manifestGuests} renderRow={renderManifestGuest} header={header} refresh={refresh} />
       <Footer>
         <ButtonRow secondary={isSupervisor && <ReopenButton tour={tour} />}>
           <AddNoteButton tourId={tour.id} />

@@ -42,7 +42,13 @@ function NoteCard({ note }) {
 
 /** Override notes, newest first. */
 export function NoteList({ notes, emptyMessage }) {
-  if (notes.length === 0) return <Text color="textMuted">{emptyMessage}</Text>;
+  if (notes.length === 0) {
+    return (
+      <Card>
+        <Text color="textMuted">{emptyMessage}</Text>
+      </Card>
+    );
+  }
   return [...notes]
     .sort((left, right) => right.version - left.version)
     .map((note) => <NoteCard key={note.id} note={note} />);

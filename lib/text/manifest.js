@@ -1,3 +1,4 @@
+import { listManifestGuests } from '../domain/manifestGuests';
 import { calculateOverriddenHeadCount } from '../domain/overrides';
 import { GUEST_STATUSES } from '../domain/transitions';
 import { formatCount, formatPeople } from './counts';
@@ -9,12 +10,28 @@ export function describeClose(manifest, clock) {
   return `Closed ${formatTimestampPhrase(manifest.closed_at, clock)} by ${manifest.closed_by_name}`;
 }
 
-function formatStatusSection(manifest, status) {
-  const guests = manifest.guests.filter((guest) => guest.status === status);
+export function describeNewGuests(newGuests) {
+  const subject =
+    newGuests.length === 1 ? `${newGuests[0].full_name} is` : `${newGuests.length} bookings are`;
+  return `${subject} new on this list. Check it, then type CLOSE.`;
+}
+
+/** "Now checked-in", or null for a guest of the snapshot whose status no override note has changed. */
+export function describeOverride({ overrideStatus }) {
+  return overrideStatus && `Now ${STATUS_TEXT[overrideStatus].label.toLowerCase()}`;
+}
+
+function formatGuestLine(guest) {
+  const { full_name, booking_ref, party_size } = guest;
+  return `- ${joinDetails(full_name, booking_ref, formatPeople(party_size), describeOverride(guest))}`;
+}
+
+function formatStatusSection(manifestGuests, status) {
+  const guests = manifestGuests.filter((guest) => guest.status === status);
   if (guests.length === 0) return [];
   return [
     `${STATUS_TEXT[status].label} (${formatCount(guests.length, 'booking')})`,
-    ...guests.map((guest) => `- ${guest.name}, ${formatPeople(guest.party_size)}`),
+    ...guests.map(formatGuestLine),
   ];
 }
 
@@ -25,9 +42,16 @@ function formatNoteLine(note, timeZone) {
   return `- ${joinDetails(note.guest_name, change, note.text)} (${source})`;
 }
 
+function formatNoteSection(notes, timeZone) {
+  if (notes.length === 0) return [];
+  const sortedNotes = [...notes].sort((left, right) => left.version - right.version);
+  return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeZone))];
+}
+
 /** The manifest as plain text, for the share sheet. */
 export function formatManifestText(tourView, timeZone) {
   const { tour, manifest, notes } = tourView;
+  const manifestGuests = listManifestGuests(tourView);
   const overriddenHeadCount = calculateOverriddenHeadCount(tourView);
   const sections = [
     [
@@ -37,8 +61,8 @@ export function formatManifestText(tourView, timeZone) {
       `Checked in at close: ${manifest.totals.pax_checked_in} of ${formatPeople(manifest.totals.pax_expected)}`,
       ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
     ],
-    ...GUEST_STATUSES.map((status) => formatStatusSection(manifest, status)),
-    notes.length > 0 ? ['Override notes', ...notes.map((note) => formatNoteLine(note, timeZone))] : [],
+    ...GUEST_STATUSES.map((status) => formatStatusSection(manifestGuests, status)),
+    formatNoteSection(notes, timeZone),
   ];
   return sections
     .filter((lines) => lines.length > 0)

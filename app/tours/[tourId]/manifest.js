@@ -2,9 +2,9 @@ import { Manifest } from '../../../components/manifest/Manifest';
 import { OpenTourMessage } from '../../../components/manifest/OpenTourMessage';
 import { TourLoader } from '../../../components/tours/TourLoader';
 
-function renderManifest(tourView) {
+function renderManifest(tourView, refresh) {
   if (tourView.tour.status === 'open') return <OpenTourMessage title="Manifest" tour={tourView.tour} />;
-  return <Manifest tourView={tourView} />;
+  return <Manifest tourView={tourView} refresh={refresh} />;
 }
 
 export default function ManifestScreen() {
