@@ -2,7 +2,8 @@ import { MAX_NOTE_LENGTH } from '../../lib/domain/fieldSchemas';
 import { showToast } from '../../lib/feedback/toasts';
 import { useClock } from '../../lib/hooks/useClock';
 import { useNoteForm } from '../../lib/hooks/useNoteForm';
-import { formatTourWithDeparture } from '../../lib/text/dates';
+import { formatTimestamp } from '../../lib/text/dates';
+import { joinDetails } from '../../lib/text/details';
 import { STATUS_CHOICE_ORDER, STATUS_TEXT } from '../../lib/text/statuses';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -11,12 +12,16 @@ import { goBack } from '../navigation';
 import { Notice } from '../ui/Notice';
 import { NoteGuestField } from './NoteGuestField';
 
-function listStatusOptions(currentStatus) {
-  const otherStatuses = STATUS_CHOICE_ORDER.filter((status) => status !== currentStatus);
-  return [
-    { value: null, label: 'No change' },
-    ...otherStatuses.map((status) => ({ value: status, label: STATUS_TEXT[status].label })),
-  ];
+/** `selectedStatus` stays listed when a delta makes it the current one, as it does after a lost response. */
+function listStatusOptions(currentStatus, selectedStatus) {
+  const statuses = STATUS_CHOICE_ORDER.filter(
+    (status) => status !== currentStatus || status === selectedStatus,
+  );
+  return [null, ...statuses].map((status) => ({
+    value: status,
+    label: status ? STATUS_TEXT[status].label : 'No change',
+    icon: status === selectedStatus ? 'checkmark' : null,
+  }));
 }
 
 function handleNoteSaved() {
@@ -25,8 +30,9 @@ function handleNoteSaved() {
 }
 
 export function NoteForm({ tourView, guestId, alertId }) {
+  const { tour } = tourView;
   const clock = useClock();
-  const { form, selectedGuest, selectGuest } = useNoteForm({
+  const { form, selectedGuest, selectedStatus, selectGuest } = useNoteForm({
     tourView,
     guestId,
     alertId,
@@ -37,7 +43,10 @@ export function NoteForm({ tourView, guestId, alertId }) {
     <FormScreen
       form={form}
       title="Override note"
-      subtitle={formatTourWithDeparture(tourView.tour, clock)}
+      subtitle={joinDetails(
+        tour.name,
+        tour.closed_at ? `Closed ${formatTimestamp(tour.closed_at, clock)}` : 'Reopened',
+      )}
       submitLabel="Add note"
     >
       <NoteGuestField guests={tourView.guests} selectedGuest={selectedGuest} onSelect={selectGuest} />
@@ -46,7 +55,8 @@ export function NoteForm({ tourView, guestId, alertId }) {
           form={form}
           name="new_status"
           label="New status (optional)"
-          options={listStatusOptions(selectedGuest.status)}
+          options={listStatusOptions(selectedGuest.status, selectedStatus)}
+          hasTwoColumns
         />
       )}
       <TextField form={form} name="text" label="What happened?" counterLimit={MAX_NOTE_LENGTH} multiline />

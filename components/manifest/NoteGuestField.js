@@ -1,5 +1,6 @@
 import { useGuestList } from '../../lib/hooks/useGuestList';
 import { formatMatchCount } from '../../lib/text/guestList';
+import { STATUS_TEXT } from '../../lib/text/statuses';
 import { Field } from '../forms/Field';
 import { GuestRow } from '../guests/GuestRow';
 import { StatusChip } from '../guests/StatusChip';
@@ -11,11 +12,11 @@ const MAX_SUGGESTION_COUNT = 5;
 const LABEL = 'Guest (optional)';
 
 function describeSearch({ query, visibleGuests }) {
-  if (!query) return 'Leave empty for a note about the whole tour.';
+  if (!query) return 'Choose a guest to change their status. Leave empty for a note about the whole tour.';
   if (visibleGuests.length === 0) return 'No guest matches. Try part of the name or the reference.';
   return visibleGuests.length > MAX_SUGGESTION_COUNT
-    ? `${formatMatchCount(visibleGuests.length)}. Keep typing to see the rest.`
-    : null;
+    ? `${formatMatchCount(visibleGuests.length)}. Tap one, or keep typing to see the rest.`
+    : 'Tap a guest to add them to this note.';
 }
 
 /** The note's guest: a search with its first matches, or the chosen guest. */
@@ -37,7 +38,7 @@ export function NoteGuestField({ guests, selectedGuest, onSelect }) {
           <GuestRow
             guest={selectedGuest}
             trailing={trailing}
-            aria-label={`Remove ${selectedGuest.full_name} from this note`}
+            aria-label={`${selectedGuest.full_name}, ${STATUS_TEXT[selectedGuest.status].label}. Remove from this note`}
             onPress={() => onSelect(null)}
           />
         </RowGroup>

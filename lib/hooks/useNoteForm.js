@@ -37,12 +37,15 @@ export function useNoteForm({ tourView, guestId, alertId, onSuccess }) {
     onSubmit: saveNote,
     onSuccess,
   });
-  const selectedGuest = findGuest(useWatch({ control: form.control, name: 'guest_id' }));
+  const [selectedGuestId, selectedStatus] = useWatch({
+    control: form.control,
+    name: ['guest_id', 'new_status'],
+  });
 
   function selectGuest(id) {
     form.setValue('guest_id', id, { shouldDirty: true });
     form.setValue('new_status', null);
   }
 
-  return { form, selectedGuest, selectGuest };
+  return { form, selectedGuest: findGuest(selectedGuestId), selectedStatus, selectGuest };
 }
