@@ -34,6 +34,8 @@ def main() -> None:
         port=arguments.port,
         log_level=arguments.log_level,
         access_log=False,
+        # Socket messages are about 120 bytes, so compressing them only costs CPU time.
+        ws_per_message_deflate=False,
     )
 
 

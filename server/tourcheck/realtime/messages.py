@@ -1,6 +1,7 @@
 """WebSocket messages. They carry no guest data: the app responds by fetching."""
 
 from datetime import date
+from functools import cached_property
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -19,6 +20,11 @@ class Handshake(BaseModel):
 
 class Message(BaseModel):
     """An item in a socket's queue."""
+
+    @cached_property
+    def json_text(self) -> str:
+        """Cached, because every socket of a partner sends the same instance."""
+        return self.model_dump_json()
 
 
 class Ready(Message):

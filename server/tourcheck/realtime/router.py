@@ -33,7 +33,7 @@ async def forward_messages(websocket: WebSocket, resources: ProcessResources, to
     with resources.hub.subscribe_user(session.user) as queue:
         # Detects a session that ended between the first verification and the subscription.
         await verify_token(resources, token)
-        await websocket.send_text(Ready().model_dump_json())
+        await websocket.send_text(Ready().json_text)
         while True:
             message = await queue.get()
             if isinstance(message, ListenerDisconnected):
@@ -41,7 +41,7 @@ async def forward_messages(websocket: WebSocket, resources: ProcessResources, to
             if isinstance(message, SessionsChanged) or get_current_time() >= session.expires_at:
                 await verify_token(resources, token)
             else:
-                await websocket.send_text(message.model_dump_json())
+                await websocket.send_text(message.json_text)
 
 
 async def serve_client(websocket: WebSocket, resources: ProcessResources, handshake: str) -> None:
