@@ -7,7 +7,7 @@ from functools import partial
 
 import pytest
 
-from dev.database import create_temporary_database
+from dev.database import connect_to_server, create_temporary_database, get_database_url
 from dev.migrate import migrate_database
 from dev.server_process import LOOPBACK_HOST
 from tests.support.client import ApiClient
@@ -17,6 +17,14 @@ from tourcheck.app import create_app
 from tourcheck.config import ApiSettings
 from tourcheck.invitations.delivery import deliver_invitation
 from tourcheck.tours.models import Tour
+
+
+def pytest_sessionstart():
+    """Report an unreachable PostgreSQL server once, not as an error of every test."""
+    try:
+        connect_to_server(get_database_url()).close()
+    except SystemExit as error:
+        raise pytest.UsageError(error) from None
 
 
 @pytest.fixture(scope="session")

@@ -11,7 +11,7 @@ CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2
 class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True)
 
-    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://", repr=False)
+    database_url: str = Field(pattern=r"^(postgres|postgresql|postgresql\+psycopg)://", repr=False)
 
 
 class ApiSettings(DatabaseSettings):
@@ -25,7 +25,7 @@ class ApiSettings(DatabaseSettings):
 
 class WorkerSettings(DatabaseSettings):
     redis_url: str = Field(repr=False)
-    mail_from: str
+    mail_from: str = Field(pattern=r"^.*\S@\S.*$")
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"

@@ -49,10 +49,8 @@ def build_sqlalchemy_url(database_url: str) -> URL:
 
 def build_conninfo(database_url: str) -> str:
     """Return the libpq connection string for a connection outside the pool."""
-    url = make_url(database_url).set(drivername="postgresql")
-    return psycopg.conninfo.make_conninfo(
-        url.render_as_string(hide_password=False), **CONNECTION_PARAMETERS
-    )
+    libpq_url = database_url.replace("postgresql+psycopg://", "postgresql://", 1)
+    return psycopg.conninfo.make_conninfo(libpq_url, **CONNECTION_PARAMETERS)
 
 
 @asynccontextmanager

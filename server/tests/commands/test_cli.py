@@ -32,7 +32,7 @@ def reset_command(partner, guide):
 
 def test_created_partner_and_user_can_sign_in(run_cli, anonymous_client, partner):
     code = generate_id()
-    run_cli(f"create-partner --name 'Fjord Lines' --code {code} --time-zone Europe/Oslo")
+    run_cli(f"create-partner --name 'Fjord Lines' --code {code} --time-zone europe/oslo")
     run_cli(
         f"create-user --partner-code {code} --username Åse --display-name 'Åse Dahl' "
         "--role supervisor --password-stdin",

@@ -1,6 +1,6 @@
 from typing import Annotated
 from uuid import UUID
-from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
+from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
 
@@ -11,11 +11,12 @@ def normalize_partner_code(value: object) -> str:
     return trim_text(value).upper()
 
 
-def require_iana_time_zone(time_zone: str) -> str:
-    try:
-        return ZoneInfo(time_zone).key
-    except (ZoneInfoNotFoundError, OSError, ValueError):
-        raise ValueError(f"{time_zone!r} is not an IANA time zone, such as Europe/Lisbon") from None
+def normalize_time_zone(time_zone: str) -> str:
+    # The app's Intl.DateTimeFormat does not know these two entries of the zone database.
+    for name in available_timezones() - {"Factory", "localtime"}:
+        if name.lower() == time_zone.lower():
+            return name
+    raise ValueError(f"{time_zone!r} is not an IANA time zone, such as Europe/Lisbon")
 
 
 PartnerCodeLookup = Annotated[str, BeforeValidator(normalize_partner_code)]
@@ -27,7 +28,7 @@ PartnerCode = Annotated[
 class PartnerCreate(BaseModel):
     name: Name
     code: PartnerCode
-    time_zone: Annotated[str, Trimmed, AfterValidator(require_iana_time_zone)]
+    time_zone: Annotated[str, Trimmed, AfterValidator(normalize_time_zone)]
 
 
 class Partner(ResponseModel):
