@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useWatch } from 'react-hook-form';
 
 import { MAX_REJECT_REASON_LENGTH } from '../../lib/domain/fieldSchemas';
+import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
 import { TextField } from '../forms/TextField';
 import { Button } from '../ui/Button';
@@ -19,15 +20,19 @@ export function RejectForm({ onReject, onCancel }) {
     onSubmit: ({ reject_reason }) => onReject(reject_reason),
   });
   const typedReason = useWatch({ control: form.control, name: 'reject_reason' });
+  // Above the keyboard there is room only for the field and the buttons.
+  const hasCommonReasons = useKeyboardHeight() === 0;
 
   return (
     <>
-      <ChoiceChips
-        label="Common reasons"
-        options={REASON_OPTIONS}
-        selectedValues={[typedReason]}
-        onSelect={(reason) => form.setValue('reject_reason', reason, { shouldValidate: true })}
-      />
+      {hasCommonReasons && (
+        <ChoiceChips
+          label="Common reasons"
+          options={REASON_OPTIONS}
+          selectedValues={[typedReason]}
+          onSelect={(reason) => form.setValue('reject_reason', reason, { shouldValidate: true })}
+        />
+      )}
       <TextField
         form={form}
         name="reject_reason"
@@ -35,6 +40,8 @@ export function RejectForm({ onReject, onCancel }) {
         counterLimit={MAX_REJECT_REASON_LENGTH}
         inputComponent={BottomSheetTextInput}
         multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
       <ButtonRow secondary={<Button label="Cancel" variant="outlined" onPress={onCancel} />}>
         <Button label="Reject guest" variant="destructive" onPress={form.submitForm} />

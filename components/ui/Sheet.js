@@ -5,21 +5,27 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
+import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
 import { Text } from './Text';
 
 const HANDLE_AREA_HEIGHT = 24;
+const OPEN_SNAP_INDEX = 0;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
+/** While the keyboard is open, a tap closes only the keyboard, so that typed text is kept. */
 function Backdrop(backdropProps) {
+  const isKeyboardOpen = useKeyboardHeight() > 0;
   return (
     <BottomSheetBackdrop
       {...backdropProps}
-      appearsOnIndex={0}
+      appearsOnIndex={OPEN_SNAP_INDEX}
       disappearsOnIndex={-1}
       opacity={0.6}
       accessibilityLabel="Close sheet"
+      pressBehavior={isKeyboardOpen ? OPEN_SNAP_INDEX : 'close'}
+      onPress={() => Keyboard.dismiss()}
     />
   );
 }
