@@ -33,6 +33,7 @@ export function FilterSheet({ guestList, onClose }) {
           options={STATUS_OPTIONS}
           selectedValues={statuses}
           isMultiple
+          hasTwoColumns
           onSelect={toggleStatus}
         />
       </Field>

@@ -12,6 +12,7 @@ export function ChoiceChips({
   selectedValues,
   isMultiple = false,
   isStretched = false,
+  hasTwoColumns = false,
   onSelect,
 }) {
   return (
@@ -29,7 +30,7 @@ export function ChoiceChips({
             appearance={isSelected ? SELECTED_APPEARANCE : BUTTON_APPEARANCE.outlined}
             isSmall
             onPress={() => onSelect(option.value)}
-            style={isStretched && styles.stretchedChip}
+            style={[isStretched && styles.stretchedChip, hasTwoColumns && styles.halfWidthChip]}
           />
         );
       })}
@@ -40,4 +41,5 @@ export function ChoiceChips({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   stretchedChip: { flex: 1, paddingHorizontal: SPACING.xs },
+  halfWidthChip: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACING.xs },
 });

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useCommand } from '../../lib/hooks/useCommand';
-import { RADIUS, SPACING } from '../../lib/theme';
+import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
@@ -18,6 +18,7 @@ export function ConfirmDialog({
   onConfirm,
   onClose,
 }) {
+  const styles = useStyles();
   const { runCommand, isRunning, error } = useCommand(async () => {
     await onConfirm();
     onClose();
@@ -51,8 +52,8 @@ export function ConfirmDialog({
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet },
+const useStyles = createStylesHook((colors) => ({
+  dialog: { flexShrink: 1, borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: colors.border },
   content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: 0 },
   buttons: { gap: SPACING.sm, marginTop: SPACING.md },
-});
+}));

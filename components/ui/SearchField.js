@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import {
   createStylesHook,
   MAX_CHROME_FONT_SCALE,
@@ -30,6 +31,7 @@ export function SearchField({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrowScreen = useIsNarrowScreen();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState(undefined);
@@ -65,7 +67,7 @@ export function SearchField({
         aria-label={label}
         value={value}
         selection={selection}
-        placeholder={placeholder}
+        placeholder={isNarrowScreen ? 'Search guests' : placeholder}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
@@ -74,7 +76,6 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
-        selectTextOnFocus
         onChangeText={handleChangeText}
         onPressIn={() => setSelection(undefined)}
         onFocus={handleFocus}
