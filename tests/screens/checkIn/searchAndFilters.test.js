@@ -1,0 +1,153 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { LIGHT_COLORS } from '../../../lib/theme/colors';
+import {
+  arrangeOpenTour,
+  listRowNames,
+  pressCounter,
+  renderTourOverview,
+} from '../../support/checkInScenario';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server, tour, ana, jose;
+
+beforeEach(() => {
+  ({ server, tour, ana, jose } = arrangeOpenTour());
+  server.changeGuestStatus(ana, 'checked_in');
+  server.changeGuestStatus(jose, 'no_show');
+});
+
+describe('search', () => {
+  it.each([
+    ['m', 'Mei Chen'],
+    ['dí', 'José Díaz'],
+    ['diaz', 'José Díaz'],
+    ['DÍAZ', 'José Díaz'],
+    ['ana cruz', 'Ana de la Cruz'],
+    ['cruz ana', 'Ana de la Cruz'],
+    [' Cruz ', 'Ana de la Cruz'],
+    ['07700 900412', 'Ana de la Cruz'],
+    ['w9pa', 'Mei Chen'],
+  ])('"%s" finds only %s', async (searchText, expectedName) => {
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', searchText);
+
+    expect(listRowNames()).toEqual([expectedName]);
+  });
+
+  it.each([
+    ['dia', 'Día'],
+    ['07700 900412', '7700900412'],
+  ])('"%s" highlights "%s"', async (searchText, expectedText) => {
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', searchText);
+
+    expect(screen.getByText(expectedText)).toHaveStyle({ color: LIGHT_COLORS.primary });
+  });
+
+  it('does not change the counters', async () => {
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', 'chen');
+
+    expect(screen.getByLabelText('No-show: 1 booking')).toBeOnTheScreen();
+  });
+
+  it('says that nothing matches', async () => {
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', 'kowalski');
+
+    expect(screen.getByText('No match for “kowalski”')).toBeOnTheScreen();
+  });
+
+  it('says that a tour has no guests instead of no match', async () => {
+    await renderTourOverview(server, server.addTour());
+
+    await fillField('Search guests', 'kowalski');
+
+    expect(screen.getByText('No guests yet')).toBeOnTheScreen();
+  });
+
+  it('shrinks the header', async () => {
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', 'chen');
+
+    expect(screen.queryByLabelText('People checked in')).not.toBeOnTheScreen();
+  });
+
+  it('restores the header when it is closed', async () => {
+    await renderTourOverview(server, tour);
+    await fillField('Search guests', 'chen');
+
+    await pressButton('Clear search');
+    await pressButton('Close search');
+
+    expect(screen.getByLabelText('People checked in')).toBeOnTheScreen();
+  });
+});
+
+describe('status filter', () => {
+  beforeEach(() => renderTourOverview(server, tour));
+
+  it('shows the status of a pressed counter', async () => {
+    await pressCounter('No-show');
+
+    expect(listRowNames()).toEqual(['José Díaz']);
+  });
+
+  it('is cleared by a second press of the counter', async () => {
+    await pressCounter('No-show');
+
+    await pressCounter('No-show');
+
+    expect(screen.getByText('All 3 bookings')).toBeOnTheScreen();
+  });
+
+  it('offers all bookings when no guest has the status', async () => {
+    await pressCounter('Rejected');
+
+    await pressButton('Show all bookings');
+
+    expect(screen.getByText('All 3 bookings')).toBeOnTheScreen();
+  });
+
+  it('offers a match that it hides', async () => {
+    await pressCounter('Checked-in');
+    await fillField('Search guests', 'd');
+
+    await pressButton('Show 1 more match in No-show');
+
+    expect(listRowNames()).toEqual(['Ana de la Cruz', 'José Díaz']);
+  });
+
+  it('takes several statuses from the sheet', async () => {
+    await pressButton('Filter and sort');
+
+    await userEvent.press(screen.getByLabelText('Booked'));
+    await userEvent.press(screen.getByLabelText('No-show'));
+    await pressButton('Show 2 bookings');
+
+    expect(listRowNames()).toEqual(['José Díaz', 'Mei Chen']);
+  });
+
+  it('keeps a row whose status has changed', async () => {
+    await pressCounter('Booked');
+
+    await pressButton('Check in Mei Chen');
+
+    expect(screen.getByLabelText('Checked-in. Change status of Mei Chen')).toBeOnTheScreen();
+  });
+
+  it('removes a changed row when the search changes', async () => {
+    await pressCounter('Booked');
+    await pressButton('Check in Mei Chen');
+
+    await fillField('Search guests', 'chen');
+
+    expect(listRowNames()).toEqual([]);
+  });
+});

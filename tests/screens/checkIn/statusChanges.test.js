@@ -1,0 +1,156 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+
+import { arrangeOpenTour, openStatusSheet, renderTourOverview } from '../../support/checkInScenario';
+import { advanceTime } from '../../support/deviceEvents';
+import { fillField, pressButton } from '../../support/userActions';
+
+let server, tour, ana, jose;
+
+beforeEach(() => {
+  ({ server, tour, ana, jose } = arrangeOpenTour());
+});
+
+describe('row of a booked guest', () => {
+  beforeEach(() => renderTourOverview(server, tour));
+
+  it('opens Guest detail and changes nothing', async () => {
+    await userEvent.press(screen.getByText('José Díaz'));
+
+    expect(screen).toHavePathname(`/tours/${tour.id}/guests/${jose.id}`);
+    expect(server.database.events).toEqual([]);
+  });
+
+  it('counts a party of 4 as 1 booking and 4 people before the server responds', async () => {
+    server.dropRequests('POST /sync');
+
+    await pressButton('Check in Ana de la Cruz');
+
+    expect(screen.getByLabelText('Checked-in: 1 booking')).toBeOnTheScreen();
+    expect(screen.getByText('4 of 6 people · 66%')).toBeOnTheScreen();
+  });
+
+  it('confirms a check-in with haptic feedback', async () => {
+    await pressButton('Check in José Díaz');
+
+    expect(notificationAsync.mock.calls).toEqual([['success']]);
+  });
+
+  it('records Undo as an event of its own', async () => {
+    await pressButton('Check in José Díaz');
+
+    await pressButton('Undo');
+
+    expect(server.database.events).toMatchObject([{ to_status: 'checked_in' }, { to_status: 'booked' }]);
+  });
+
+  it('sends one action for a double tap', async () => {
+    const button = screen.getByLabelText('Check in José Díaz');
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+    await advanceTime(0);
+
+    expect(server.database.syncResults).toMatchObject([{ status: 'applied' }]);
+  });
+
+  it('opens no sheet when the second tap of a double tap lands on the status chip', async () => {
+    await pressButton('Check in José Díaz');
+
+    await openStatusSheet('José Díaz');
+
+    expect(screen.queryByText('Back to booked')).not.toBeOnTheScreen();
+  });
+
+  it('selects the search text after a check-in, so that typing replaces it', async () => {
+    await fillField('Search guests', 'diaz');
+
+    await pressButton('Check in José Díaz');
+
+    expect(screen.getByLabelText('Search guests')).toHaveProp('selection', { start: 0, end: 4 });
+  });
+});
+
+describe('two guests with the same name', () => {
+  let namesakes;
+
+  beforeEach(async () => {
+    namesakes = ['MG-1', 'MG-2'].map((booking_ref) =>
+      server.addGuest(tour, { full_name: 'Maria Garcia', booking_ref }),
+    );
+    await renderTourOverview(server, tour);
+    await fillField('Search guests', 'maria garcia');
+  });
+
+  it('shows the reference of each', () => {
+    expect(screen.getByText('MG-1')).toBeOnTheScreen();
+    expect(screen.getByText('MG-2')).toBeOnTheScreen();
+  });
+
+  it('checks each in separately', async () => {
+    await userEvent.press(screen.getAllByLabelText('Check in Maria Garcia')[1]);
+
+    expect(namesakes).toMatchObject([{ status: 'booked' }, { status: 'checked_in' }]);
+  });
+});
+
+describe('status sheet of a checked-in guest', () => {
+  beforeEach(async () => {
+    server.changeGuestStatus(ana, 'checked_in');
+    await renderTourOverview(server, tour);
+    await openStatusSheet('Ana de la Cruz');
+  });
+
+  it('applies a status and closes', async () => {
+    await pressButton('Back to booked');
+
+    expect(ana.status).toBe('booked');
+    expect(screen.queryByText('Back to booked')).not.toBeOnTheScreen();
+  });
+
+  it('closes when another phone closes the manifest', async () => {
+    server.closeTour(tour);
+    await advanceTime(0);
+
+    expect(screen.queryByText('Back to booked')).not.toBeOnTheScreen();
+  });
+});
+
+describe('check-in of a rejected guest', () => {
+  beforeEach(async () => {
+    server.changeGuestStatus(jose, 'rejected', { rejectReason: 'Unpaid booking' });
+    await renderTourOverview(server, tour);
+    await openStatusSheet('José Díaz');
+    await pressButton('Checked-in');
+  });
+
+  it('shows the reason before it changes the status', () => {
+    expect(screen.getByText('Reason: Unpaid booking')).toBeOnTheScreen();
+    expect(jose.status).toBe('rejected');
+  });
+
+  it('is applied after confirmation', async () => {
+    await pressButton('Check in anyway');
+
+    expect(jose.status).toBe('checked_in');
+  });
+
+  it('restores the reason on Undo', async () => {
+    await pressButton('Check in anyway');
+
+    await pressButton('Undo');
+
+    expect(jose).toMatchObject({ status: 'rejected', reject_reason: 'Unpaid booking' });
+  });
+});
+
+it('offers no Undo for the check-in of a no-show, whose reverse is not an allowed transition', async () => {
+  server.changeGuestStatus(jose, 'no_show');
+  await renderTourOverview(server, tour);
+  await openStatusSheet('José Díaz');
+
+  await pressButton('Checked-in');
+
+  expect(screen.getByText('Checked in · 1 person')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+});

@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import { NOW } from '../../support/builders';
+import { arrangeOpenTour, renderGuestDetail, renderTourOverview } from '../../support/checkInScenario';
+import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { buildAction } from '../../support/syncBuilders';
+import { pressButton } from '../../support/userActions';
+
+const DUPLICATE_MESSAGE = /^José Díaz was checked in by Tiago Melo at 08:14, before your 08:14 check-in/;
+
+let server, tour, jose, mei;
+
+beforeEach(() => {
+  ({ server, tour, jose, mei } = arrangeOpenTour());
+});
+
+it('keeps the check-in of another phone and alerts the sender of a late no-show', async () => {
+  await renderGuestDetail(server, jose);
+  await setAirplaneMode(server, true);
+  await pressButton('No-show');
+  server.changeGuestStatus(jose, 'checked_in');
+
+  await setAirplaneMode(server, false);
+
+  expect(
+    await screen.findByText(/by Tiago Melo at 08:14, so your 08:14 no-show didn’t apply/),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Checked in at 08:14')).toBeOnTheScreen();
+});
+
+it('alerts the user whose check-in is replaced by a later write', async () => {
+  const { attempts, guest_name, ...staleAction } = buildAction(jose, 'rejected', { rejectReason: 'No ID' });
+  await renderGuestDetail(server, jose);
+  await pressButton('Checked-in');
+
+  server.sendRequestAs(server.secondGuide, 'POST', '/sync', { sent_at: NOW, actions: [staleAction] });
+
+  expect(await screen.findByText('Your check-in was replaced')).toBeOnTheScreen();
+  expect(screen.getByText('José Díaz was rejected by Tiago Melo at 08:14.')).toBeOnTheScreen();
+});
+
+describe('after a check-in in airplane mode', () => {
+  let restartApp;
+
+  beforeEach(async () => {
+    ({ restartApp } = await renderTourOverview(server, tour));
+    await setAirplaneMode(server, true);
+    await pressButton('Check in José Díaz');
+  });
+
+  it('reverts the guest and says who closed the manifest', async () => {
+    server.closeTour(tour);
+
+    await setAirplaneMode(server, false);
+
+    expect(await screen.findByText(/^Tiago Melo closed the manifest before José Díaz’s/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Checked-in: 0 bookings')).toBeOnTheScreen();
+  });
+
+  it('names a guest whose booking was deleted', async () => {
+    server.sendRequestAs(server.supervisor, 'DELETE', `/guests/${jose.id}`);
+
+    await setAirplaneMode(server, false);
+    await pressButton('A check-in wasn’t saved: José Díaz');
+
+    expect(screen.getByText(/^José Díaz’s booking was deleted/)).toBeOnTheScreen();
+  });
+
+  it('summarizes several alerts on Tour list', async () => {
+    await pressButton('Check in Mei Chen');
+    server.changeGuestStatus(jose, 'checked_in');
+    server.changeGuestStatus(mei, 'checked_in');
+    await pressButton('Back');
+
+    await setAirplaneMode(server, false);
+
+    expect(await screen.findByText('José Díaz, Mei Chen')).toBeOnTheScreen();
+  });
+
+  describe('that another phone made first', () => {
+    beforeEach(async () => {
+      server.changeGuestStatus(jose, 'checked_in');
+      await setAirplaneMode(server, false);
+      await advanceTime(0);
+    });
+
+    it('announces the alert to screen readers', () => {
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Checked in twice: José Díaz');
+    });
+
+    it('still says who was first after the toast has gone', async () => {
+      await advanceTime(10_000);
+
+      await pressButton('Checked in twice: José Díaz');
+
+      expect(screen.getByText(DUPLICATE_MESSAGE)).toBeOnTheScreen();
+    });
+
+    it('keeps the alert across a restart', async () => {
+      await restartApp();
+
+      expect(screen.getByText(DUPLICATE_MESSAGE)).toBeOnTheScreen();
+    });
+
+    it('opens the guest from the alert', async () => {
+      await pressButton('Review');
+
+      await pressButton('View guest');
+
+      expect(screen).toHavePathname(`/tours/${tour.id}/guests/${jose.id}`);
+    });
+
+    it('removes the alert on Dismiss', async () => {
+      await pressButton('Review');
+
+      await pressButton('Dismiss');
+
+      expect(screen.getByText('All caught up')).toBeOnTheScreen();
+    });
+
+    it('closes an open sheet when the toast opens the Sync screen', async () => {
+      await pressButton('Filter and sort');
+
+      await pressButton('Review');
+
+      expect(screen.queryByText('Show only', { includeHiddenElements: true })).not.toBeOnTheScreen();
+    });
+  });
+});

@@ -1,0 +1,105 @@
+import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+let server;
+
+beforeEach(() => {
+  server = createFakeServer();
+});
+
+it('lists the tours by departure time', async () => {
+  server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' });
+  server.addTour({ name: 'Tagus Sunrise Cruise', departure_time: '06:30' });
+
+  await renderApp(server);
+
+  const departureTimes = screen.getAllByText(/^\d\d:\d\d$/).map((text) => text.props.children);
+  expect(departureTimes).toEqual(['06:30', '14:15']);
+});
+
+it('shows the status, progress and four counts on a card', async () => {
+  const tour = server.addTour({ name: 'Sintra Palaces' });
+  server.addGuest(tour, { party_size: 4, status: 'checked_in' });
+  server.addGuest(tour);
+  server.addGuest(tour);
+
+  await renderApp(server);
+
+  expect(screen.getByRole('button', { name: /Sintra Palaces/ })).toHaveTextContent(
+    /Open.*4 of 6 people.*2 booked.*1 checked-in.*0 no-show.*0 rejected/,
+  );
+});
+
+it('includes a pending check-in in the counts of a card', async () => {
+  server.addGuest(server.addTour({ name: 'Sintra Palaces' }), { full_name: 'José Díaz' });
+  await renderApp(server);
+  await setAirplaneMode(server, true);
+  await pressButton(/Sintra Palaces/);
+
+  await pressButton('Check in José Díaz');
+  await pressButton('Back');
+
+  expect(await screen.findByText('1 checked-in')).toBeOnTheScreen();
+});
+
+it('counts down to the next departure only', async () => {
+  server.addTour({ departure_time: '08:31' });
+  server.addTour({ departure_time: '14:15' });
+  await renderApp(server);
+
+  await advanceTime(60_000);
+
+  expect(screen.getByText(/^Departs in/)).toHaveTextContent('Departs in 16 min');
+});
+
+it('shows a tour that was created on another phone', async () => {
+  await renderApp(server);
+
+  server.addTour({ name: 'Alfama Food Walk' });
+
+  expect(await screen.findByText('Alfama Food Walk')).toBeOnTheScreen();
+});
+
+it('fetches the list on pull to refresh', async () => {
+  await renderApp(server);
+  server.dropSocketMessages();
+  server.addTour({ name: 'Alfama Food Walk' });
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(screen.getByText('Alfama Food Walk')).toBeOnTheScreen();
+});
+
+it('names the time zone of the partner when the offset of the phone differs', async () => {
+  server = createFakeServer({ time_zone: 'Pacific/Marquesas' });
+
+  await renderApp(server);
+
+  expect(screen.getByText('Harbour Walks · Marquesas time')).toBeOnTheScreen();
+});
+
+it('shows a skeleton, not the empty state, while the list loads', async () => {
+  server.delayResponses('GET /tours', 5000);
+
+  await renderApp(server);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('No tours for this date.')).not.toBeOnTheScreen();
+});
+
+it('loads the list on retry after a server failure', async () => {
+  server.addTour({ name: 'Sintra Palaces' });
+  const removeFault = server.refuseRequests('GET /tours', 'service_unavailable');
+  await renderApp(server);
+  await screen.findByText('This didn’t load');
+  removeFault();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Sintra Palaces')).toBeOnTheScreen();
+});
