@@ -1,0 +1,54 @@
+import { buildTour } from '../../tests/support/builders';
+import { formatManifestText } from './manifest';
+
+const TOUR_VIEW = {
+  tour: buildTour(),
+  guests: [{ id: 'guest-2', booking_ref: 'BK-2', version: 4 }],
+  notes: [],
+  manifest: {
+    version: 10,
+    closed_at: '2027-01-08T09:32:00Z',
+    closed_by_name: 'Marta Reis',
+    totals: { pax_checked_in: 1, pax_expected: 5 },
+    guests: [
+      { id: 'guest-1', name: 'Ana de la Cruz', status: 'no_show', party_size: 4 },
+      { id: 'guest-2', name: 'José Díaz', status: 'checked_in', party_size: 1 },
+    ],
+  },
+};
+
+it('lists the snapshot by status, with times in the partner’s zone', () => {
+  expect(formatManifestText(TOUR_VIEW, 'Europe/Madrid').split('\n')).toEqual([
+    'Manifest: Sintra Palaces',
+    'Departure: Fri, 8 Jan 2027 · 10:30 (Madrid time)',
+    'Closed: Fri, 8 Jan 2027 · 10:32 by Marta Reis',
+    'Checked in at close: 1 of 5 people',
+    '',
+    'Checked-in (1 booking)',
+    '- José Díaz · BK-2 · 1 person',
+    '',
+    'No-show (1 booking)',
+    '- Ana de la Cruz · 4 people',
+  ]);
+});
+
+it('adds the head count that overrides have changed', () => {
+  const guests = [{ id: 'guest-1', status: 'checked_in', version: 11 }];
+
+  expect(formatManifestText({ ...TOUR_VIEW, guests }, 'Europe/Madrid')).toContain('With overrides: 5 people');
+});
+
+it('appends each note with its change, author and time', () => {
+  const note = {
+    guest_name: 'Ana',
+    from_status: 'no_show',
+    new_status: 'checked_in',
+    text: 'Boarded late',
+    actor_name: 'Tiago',
+    at: '2027-01-08T09:50:00Z',
+  };
+
+  expect(formatManifestText({ ...TOUR_VIEW, notes: [note] }, 'Europe/Madrid')).toContain(
+    'Override notes\n- Ana · No-show → Checked-in · Boarded late (Tiago, Fri, 8 Jan 2027 · 10:50)',
+  );
+});

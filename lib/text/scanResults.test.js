@@ -1,0 +1,51 @@
+import { buildGuest, buildTour } from '../../tests/support/builders';
+import { describeScanResult } from './scanResults';
+
+const CONTEXT = { clock: { today: '2027-01-08', timeZone: 'America/Los_Angeles' }, isOnline: true };
+
+it('shows the name and party size of a valid scan', () => {
+  expect(describeScanResult({ kind: 'valid', guest: buildGuest({ party_size: 2 }) }, CONTEXT)).toEqual({
+    severity: 'success',
+    title: 'José Díaz',
+    detail: 'Checked in · Party of 2',
+  });
+});
+
+it('shows the first check-in of a duplicate in the partner’s time zone', () => {
+  const guest = buildGuest({ status: 'checked_in', checked_in_at: '2027-01-08T16:42:00Z' });
+
+  expect(describeScanResult({ kind: 'duplicate', guest, actorName: 'Tiago Melo' }, CONTEXT)).toEqual({
+    severity: 'warning',
+    title: 'Already checked in at 08:42',
+    detail: 'José Díaz · by Tiago Melo',
+  });
+});
+
+it.each([
+  ['unrecognized', 'Unrecognized code'],
+  ['other_tour', 'Not on this tour'],
+  ['unknown_guest', 'Booking not found'],
+  ['save_failed', 'Not checked in'],
+])('shows %s as an error', (kind, title) => {
+  expect(describeScanResult({ kind }, CONTEXT)).toMatchObject({ severity: 'error', title });
+});
+
+it('shows the reason of a rejected guest as an error', () => {
+  const banner = describeScanResult({ kind: 'rejected', guest: buildGuest({ status: 'rejected' }) }, CONTEXT);
+
+  expect(banner).toMatchObject({ severity: 'error', detail: 'José Díaz · No valid ticket' });
+});
+
+it('names the right tour when it is cached', () => {
+  const tour = buildTour({ departure_at: '2027-01-08T19:00:00Z' });
+
+  const { detail } = describeScanResult({ kind: 'other_tour', tour }, CONTEXT);
+
+  expect(detail).toBe('This pass is for Sintra Palaces · Today 11:00');
+});
+
+it('says that a new booking may be missing while offline', () => {
+  const { detail } = describeScanResult({ kind: 'unknown_guest' }, { ...CONTEXT, isOnline: false });
+
+  expect(detail).toBe('You’re offline, so a new booking may be missing');
+});
