@@ -1,3 +1,4 @@
+import openApi from '../../server/openapi.json';
 import { describeErrorCode } from './errors';
 
 it.each([
@@ -7,4 +8,8 @@ it.each([
   ['code_of_a_newer_server', 'Something went wrong. Try again.'],
 ])('describes %s', (code, expectedText) => {
   expect(describeErrorCode(code)).toBe(expectedText);
+});
+
+it.each(openApi.components.schemas.ErrorCode.enum)('has a text for the server code %s', (code) => {
+  expect(describeErrorCode(code)).not.toBe('Something went wrong. Try again.');
 });
