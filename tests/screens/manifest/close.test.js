@@ -1,0 +1,172 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { createOpenTourScenario, submitCloseForm } from '../../support/manifestScenario';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+const CLOSE_ROUTE = 'POST /tours/{tour_id}/close';
+
+let server, tour, tourPath, bookedGuest;
+
+beforeEach(async () => {
+  ({ server, tour, tourPath, bookedGuest } = createOpenTourScenario());
+  await renderApp(server, { initialUrl: tourPath });
+});
+
+describe('without pending actions', () => {
+  beforeEach(() => pressButton('Close manifest'));
+
+  it('shows the counts and only the booked guests', () => {
+    expect(screen.getByText(/^4 of 6 people/)).toBeOnTheScreen();
+    expect(screen.getByText('1 booking will be marked no-show')).toBeOnTheScreen();
+    expect(screen.getByText('Amara Okafor')).toBeOnTheScreen();
+    expect(screen.queryByText('Chloé Dubois')).not.toBeOnTheScreen();
+  });
+
+  it('calls a booked guest', async () => {
+    await pressButton('Call Amara Okafor');
+
+    expect(Linking.openURL).toHaveBeenCalledWith('tel:+447700900412');
+  });
+
+  it('returns to the open tour on Cancel', async () => {
+    await fillField('Type CLOSE to confirm', 'CLOSE');
+
+    await pressButton('Cancel');
+
+    expect(screen).toHavePathname(tourPath);
+    expect(tour.status).toBe('open');
+  });
+
+  it('refuses any other word than CLOSE', async () => {
+    await submitCloseForm('CLOSED');
+
+    expect(await screen.findByText('Type the word CLOSE to confirm.')).toBeOnTheScreen();
+    expect(tour.status).toBe('open');
+  });
+
+  it('accepts CLOSE in any case and with surrounding spaces', async () => {
+    await submitCloseForm(' close ');
+
+    expect(await screen.findByText('Closed at 08:14 by Marta Reis')).toBeOnTheScreen();
+  });
+
+  it('does not submit on the return key', async () => {
+    await fillField('Type CLOSE to confirm', 'CLOSE');
+
+    fireEvent(screen.getByLabelText('Type CLOSE to confirm'), 'submitEditing');
+    await advanceTime(0);
+
+    expect(tour.status).toBe('open');
+  });
+
+  it('closes a tour that has no booked guest', async () => {
+    server.changeGuestStatus(bookedGuest, 'checked_in');
+    await screen.findByText('Nobody left to check in');
+
+    await fillField('Type CLOSE to confirm', 'CLOSE');
+    await pressButton('Close manifest');
+
+    expect(await screen.findByLabelText('Checked in at close: 6 people')).toBeOnTheScreen();
+  });
+
+  it('returns from the new manifest to Tour overview', async () => {
+    await submitCloseForm();
+
+    await pressButton('Back');
+
+    expect(screen).toHavePathname(tourPath);
+  });
+
+  it('offers no Cancel while the request is in flight', async () => {
+    server.dropSocketMessages();
+    server.delayResponses(CLOSE_ROUTE, 5000);
+
+    await submitCloseForm();
+
+    expect(screen.getByRole('button', { name: /no-show & close/i })).toBeBusy();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  });
+
+  it('says that closing needs a signal when offline', async () => {
+    await setAirplaneMode(server, true);
+
+    expect(await screen.findByText(/Closing needs a signal\.$/)).toBeOnTheScreen();
+  });
+
+  it('shows a retry message and keeps the guest booked when the server is unreachable', async () => {
+    await setAirplaneMode(server, true);
+
+    await submitCloseForm();
+
+    expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Booked: 1 booking')).toBeOnTheScreen();
+  });
+
+  it('retries a failed close with one tap', async () => {
+    server.refuseRequests(CLOSE_ROUTE, 'service_unavailable', { times: 1 });
+    await submitCloseForm();
+    await screen.findByText(/^The server is having trouble/);
+
+    await pressButton(/no-show & close/i);
+
+    expect(await screen.findByText('Closed at 08:14 by Marta Reis')).toBeOnTheScreen();
+  });
+
+  it('ends on the manifest when the response is lost', async () => {
+    server.dropSocketMessages();
+    server.dropResponses(CLOSE_ROUTE);
+
+    await submitCloseForm();
+
+    expect(await screen.findByText('Closed at 08:14 by Marta Reis')).toBeOnTheScreen();
+  });
+
+  it('ends on the manifest at the next poll when the response and the delta are lost', async () => {
+    server.dropSocketMessages();
+    server.dropResponses('*', { times: 2 });
+    await submitCloseForm();
+    await screen.findByText(/^Can’t reach the server/);
+
+    await advanceTime(30_000);
+
+    expect(await screen.findByText('Closed at 08:14 by Marta Reis')).toBeOnTheScreen();
+  });
+
+  it('ends on the manifest when another guide closed first', async () => {
+    server.dropSocketMessages();
+    server.closeTour(tour);
+
+    await submitCloseForm();
+
+    expect(await screen.findByText('Closed at 08:14 by Tiago Melo')).toBeOnTheScreen();
+  });
+});
+
+describe('with a pending check-in', () => {
+  let restoreSync;
+
+  beforeEach(async () => {
+    restoreSync = server.dropRequests('POST /sync');
+    await pressButton('Check in Amara Okafor');
+    await pressButton('Close manifest');
+    await fillField('Type CLOSE to confirm', 'CLOSE');
+  });
+
+  it('sends the check-in before the close', async () => {
+    restoreSync();
+
+    await pressButton('Close manifest');
+
+    expect(await screen.findByLabelText('Checked in at close: 6 people')).toBeOnTheScreen();
+  });
+
+  it('does not close while the check-in cannot be sent', async () => {
+    await pressButton('Close manifest');
+
+    expect(await screen.findByText(/^Your latest changes haven’t reached the server/)).toBeOnTheScreen();
+    expect(server.listRequests(CLOSE_ROUTE)).toEqual([]);
+  });
+});

@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+
+import { setAirplaneMode } from '../../support/deviceEvents';
+import { createClosedTourScenario } from '../../support/manifestScenario';
+import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+let server, tourPath, noShowGuest, addNote, adapters, restartApp;
+
+beforeEach(async () => {
+  ({ server, tourPath, noShowGuest, addNote } = createClosedTourScenario());
+  ({ adapters, restartApp } = await renderApp(server, { initialUrl: `${tourPath}/manifest` }));
+});
+
+it('shows one head count when no override has changed it', async () => {
+  expect(await screen.findByLabelText('Checked in at close: 4 people')).toBeOnTheScreen();
+  expect(screen.queryByText('With overrides')).not.toBeOnTheScreen();
+});
+
+it('shows the current head count beside the frozen totals after an override', async () => {
+  addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
+
+  expect(await screen.findByLabelText('With overrides: 6')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Checked in at close: 4 people')).toBeOnTheScreen();
+  expect(screen.getByLabelText('No-show: 1 booking')).toBeOnTheScreen();
+});
+
+it('shows an overridden guest’s current status beside the frozen one', async () => {
+  addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
+
+  expect(await screen.findByRole('button', { name: /Now checked-in/ })).toHaveTextContent(
+    /Amara Okafor.*No-show/,
+  );
+});
+
+it('lists the newest note first', async () => {
+  addNote({ text: 'Coach left 10 minutes late.' });
+  addNote({ text: 'Coach arrived on time.' });
+
+  const [firstNote, secondNote] = await screen.findAllByText(/^Coach/);
+
+  expect(firstNote).toHaveTextContent('Coach arrived on time.');
+  expect(secondNote).toHaveTextContent('Coach left 10 minutes late.');
+});
+
+it('opens Guest detail, which lists only that guest’s notes', async () => {
+  addNote({ text: 'Coach left 10 minutes late.' });
+  addNote({ guest_id: noShowGuest.id, text: 'Called twice, no answer.' });
+  await screen.findByText('Tour note');
+
+  await pressButton(/Amara Okafor/);
+
+  expect(await screen.findByText('Called twice, no answer.')).toBeOnTheScreen();
+  expect(screen.queryByText('Coach left 10 minutes late.')).not.toBeOnTheScreen();
+});
+
+it('is readable after a restart offline', async () => {
+  addNote({ text: 'Coach left 10 minutes late.' });
+  await screen.findByText('Tour note');
+  await setAirplaneMode(server, true);
+
+  await restartApp(`${tourPath}/manifest`);
+
+  expect(await screen.findByText('Closed at 08:14 by Tiago Melo')).toBeOnTheScreen();
+  expect(screen.getByText('Coach left 10 minutes late.')).toBeOnTheScreen();
+});
+
+it('shares the manifest as plain text', async () => {
+  addNote({ guest_id: noShowGuest.id, new_status: 'checked_in', text: 'Joined at Queluz.' });
+  addNote({ text: 'Coach left 10 minutes late.' });
+  await screen.findByText('Tour note');
+
+  await pressButton('Share manifest');
+
+  expect(adapters.shareText).toHaveBeenCalledWith(`Manifest: Sintra Palaces
+Departure: Fri, 8 Jan 2027 · 09:30 (Lisbon time)
+Closed: Fri, 8 Jan 2027 · 08:14 by Tiago Melo
+Checked in at close: 4 of 6 people
+With overrides: 6 people
+
+Checked-in (1 booking)
+- Chloé Dubois · W9PA3T · 4 people
+
+No-show (1 booking)
+- Amara Okafor · R2HD8N · 2 people · Now checked-in
+
+Override notes
+- Amara Okafor · No-show → Checked-in · Joined at Queluz. (Tiago Melo, Fri, 8 Jan 2027 · 08:14)
+- Coach left 10 minutes late. (Tiago Melo, Fri, 8 Jan 2027 · 08:14)`);
+});
+
+it('leaves overrides out of the shared text when there is no note', async () => {
+  await pressButton('Share manifest');
+
+  expect(adapters.shareText).toHaveBeenCalledWith(expect.not.stringMatching(/override/i));
+});
+
+it('reports a failure of the share sheet', async () => {
+  adapters.shareText.mockRejectedValue(new Error('Share.share failed'));
+
+  await pressButton('Share manifest');
+
+  expect(await screen.findByText('The manifest couldn’t be shared. Try again.')).toBeOnTheScreen();
+});
+
+it('offers no Reopen to a guide', async () => {
+  await screen.findByRole('button', { name: 'Add override note' });
+
+  expect(screen.queryByRole('button', { name: 'Reopen' })).not.toBeOnTheScreen();
+});

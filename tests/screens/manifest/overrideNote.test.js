@@ -1,0 +1,143 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { setAirplaneMode } from '../../support/deviceEvents';
+import { createClosedTourScenario } from '../../support/manifestScenario';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton } from '../../support/userActions';
+
+const NOTES_ROUTE = 'POST /manifests/{manifest_id}/notes';
+
+let server, tourPath, noShowGuest, addNote, reopenTour;
+
+async function submitNote(text = 'Joined at the Queluz stop.') {
+  await fillField('What happened?', text);
+  await pressButton('Add note');
+}
+
+beforeEach(async () => {
+  ({ server, tourPath, noShowGuest, addNote, reopenTour } = createClosedTourScenario());
+  await renderApp(server, { initialUrl: `${tourPath}/manifest` });
+  await pressButton('Add override note');
+});
+
+it('adds a note about the whole tour to the manifest', async () => {
+  await submitNote('Coach late');
+
+  expect(await screen.findByText('Tour note')).toBeOnTheScreen();
+  expect(screen.getByText('Coach late')).toBeOnTheScreen();
+  expect(screen.getByText('08:14 · Marta Reis')).toBeOnTheScreen();
+});
+
+it.each([
+  [9, 'Say what happened in at least 10 characters.'],
+  [501, 'Use 500 characters or fewer.'],
+])('refuses a text of %i characters', async (length, errorMessage) => {
+  await submitNote('a'.repeat(length));
+
+  expect(await screen.findByText(errorMessage)).toBeOnTheScreen();
+  expect(server.listRequests(NOTES_ROUTE)).toEqual([]);
+});
+
+it('counts the code points of the trimmed text', async () => {
+  await fillField('What happened?', '  Late 🚌 ');
+
+  expect(screen.getByText('6 / 500')).toBeOnTheScreen();
+});
+
+it('says when no guest matches the search', async () => {
+  await fillField('Guest (optional)', 'Kowalski');
+
+  expect(screen.getByText(/^No guest matches/)).toBeOnTheScreen();
+});
+
+it('keeps the text when the server is unreachable', async () => {
+  await setAirplaneMode(server, true);
+
+  await submitNote('Coach left 10 minutes late.');
+
+  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Coach left 10 minutes late.');
+});
+
+it('saves a text that was edited after a lost response', async () => {
+  server.dropResponses(NOTES_ROUTE, { times: 1 });
+  await submitNote('Coach left 10 minutes late.');
+  await screen.findByText(/^Can’t reach the server/);
+
+  await submitNote('Coach left 20 minutes late.');
+
+  expect(await screen.findByText('Coach left 20 minutes late.')).toBeOnTheScreen();
+});
+
+it('explains the refusal when the tour has been reopened', async () => {
+  reopenTour();
+  await screen.findByText('Sintra Palaces · Reopened');
+
+  await submitNote();
+
+  expect(await screen.findByText(/^This tour has been reopened/)).toBeOnTheScreen();
+});
+
+it('asks before it discards a typed text', async () => {
+  await fillField('What happened?', 'Coach left');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('with a guest and a new status', () => {
+  beforeEach(async () => {
+    await fillField('Guest (optional)', 'okafor');
+    await pressButton(/Amara Okafor/);
+    await userEvent.press(screen.getByRole('radio', { name: 'Checked-in' }));
+  });
+
+  it('offers every status but the current one', () => {
+    const labels = screen.getAllByRole('radio').map((radio) => radio.props.accessibilityLabel);
+
+    expect(labels).toEqual(['No change', 'Checked-in', 'Rejected', 'Booked']);
+  });
+
+  it('lists the status change on the manifest', async () => {
+    await submitNote();
+
+    expect(await screen.findByLabelText('Changed from No-show to Checked-in')).toBeOnTheScreen();
+  });
+
+  it('drops the status when the guest is removed', async () => {
+    await pressButton(/Remove from this note/);
+
+    await submitNote();
+
+    expect(server.database.notes).toMatchObject([{ guest_id: null, new_status: null }]);
+  });
+
+  it('says when another phone has already set that status', async () => {
+    addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
+    await screen.findByLabelText(/^Amara Okafor, Checked-in/);
+
+    await submitNote();
+
+    expect(await screen.findByText(/^The guest already has this status/)).toBeOnTheScreen();
+  });
+
+  describe('after a lost response', () => {
+    beforeEach(async () => {
+      server.dropResponses(NOTES_ROUTE, { times: 1 });
+      await submitNote();
+      await screen.findByLabelText(/^Amara Okafor, Checked-in/);
+    });
+
+    it('keeps the status selected', () => {
+      expect(screen.getByRole('radio', { name: 'Checked-in' })).toBeChecked();
+    });
+
+    it('creates no duplicate on a retry', async () => {
+      await pressButton('Add note');
+
+      expect(await screen.findByText('Override note added')).toBeOnTheScreen();
+      expect(server.database.notes).toHaveLength(1);
+    });
+  });
+});
