@@ -1,9 +1,15 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
+
+import axios from 'axios';
 
 import { createApiClient } from '../../lib/api/client';
 import { buildPendingAction } from '../../lib/domain/pendingActions';
 import { encodeQrToken, QR_TOKEN_LENGTH } from '../../lib/domain/qrPayload';
 import { getApiUrl } from './server';
+
+// Node's default agent reuses an idle connection that the server may be closing at that moment.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 /** Signs in as a device of its own. `api` is the app's API client, with defaults for arranging test data. */
 export async function createUserClient(credentials, today) {
