@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 
 import { AccountFields } from '../../components/auth/AccountFields';
 import { AuthScreen } from '../../components/auth/AuthScreen';
+import { SubmitSection } from '../../components/auth/SubmitSection';
 import { DiscardGuard } from '../../components/forms/DiscardGuard';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { TextField } from '../../components/forms/TextField';
 import { Button } from '../../components/ui/Button';
-import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { usePreference } from '../../lib/hooks/usePreference';
 import { useServices } from '../../lib/hooks/useServices';
 import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
@@ -26,7 +26,7 @@ export default function ActivateScreen() {
   });
 
   return (
-    <AuthScreen title="Set your password" subtitle="Enter the details from your invitation email.">
+    <AuthScreen title="Set your password" subtitle="Enter the details from your email.">
       <AccountFields form={form} nextName="invitation_code" />
       <TextField
         form={form}
@@ -38,8 +38,7 @@ export default function ActivateScreen() {
         autoComplete="one-time-code"
       />
       <PasswordField form={form} label="New password" isNew />
-      <ErrorNotice error={form.submitError} errorMessages={ERROR_MESSAGES} />
-      <Button label="Set password and sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitSection form={form} label="Set password and sign in" errorMessages={ERROR_MESSAGES} />
       <Button
         label="Back to sign-in"
         variant="text"

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { AccountFields } from '../../components/auth/AccountFields';
 import { AuthScreen } from '../../components/auth/AuthScreen';
+import { SubmitSection } from '../../components/auth/SubmitSection';
 import { PasswordField } from '../../components/forms/PasswordField';
 import { StorageErrorNotice } from '../../components/sync/StorageErrorNotice';
 import { Button } from '../../components/ui/Button';
-import { ErrorNotice } from '../../components/ui/ErrorNotice';
 import { Text } from '../../components/ui/Text';
 import { useSignIn } from '../../lib/hooks/useSignIn';
 
@@ -17,8 +17,7 @@ export default function SignInScreen() {
       <StorageErrorNotice />
       <AccountFields form={form} nextName="current_password" />
       <PasswordField form={form} label="Password" />
-      <ErrorNotice error={error} />
-      <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitSection form={form} label="Sign in" error={error} />
       <Button
         label="Use a passkey"
         icon="finger-print"

@@ -25,6 +25,7 @@ export default function InviteScreen() {
       submitLabel="Send invitation"
       submitIcon="paper-plane-outline"
     >
+      {/* First, because the return key of the last text field submits. */}
       <RoleField form={form} />
       <TextField
         form={form}

@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
 import { useClock } from '../../lib/hooks/useClock';
-import { useCommand } from '../../lib/hooks/useCommand';
-import { usePasskeys } from '../../lib/hooks/usePasskeys';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
-import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { ErrorNotice } from '../ui/ErrorNotice';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -47,10 +43,7 @@ function PasskeyRow({ passkey, onRemove }) {
   );
 }
 
-export function PasskeyList() {
-  const { passkeys, refresh, addPasskey, removePasskey } = usePasskeys();
-  const { runCommand: handleAdd, isRunning, error } = useCommand(addPasskey);
-
+export function PasskeyList({ passkeys, refresh, onRemove }) {
   if (!passkeys && !refresh.error) return <RowsSkeleton rowCount={1} />;
   if (!passkeys)
     return (
@@ -62,21 +55,17 @@ export function PasskeyList() {
       />
     );
   return (
-    <>
-      <RowGroup>
-        {passkeys.length === 0 && (
-          <Row
-            leading={<IconTile icon="finger-print" tone="neutral" />}
-            title="No passkeys yet"
-            subtitle="Sign in with your face, fingerprint or screen lock, with nothing to type."
-          />
-        )}
-        {passkeys.map((passkey) => (
-          <PasskeyRow key={passkey.id} passkey={passkey} onRemove={() => removePasskey(passkey.id)} />
-        ))}
-      </RowGroup>
-      <ErrorNotice error={error} />
-      <Button label="Add a passkey" icon="add" isLoading={isRunning} onPress={handleAdd} />
-    </>
+    <RowGroup>
+      {passkeys.length === 0 && (
+        <Row
+          leading={<IconTile icon="finger-print" tone="neutral" />}
+          title="No passkeys yet"
+          subtitle="Sign in with your face, fingerprint or screen lock, with nothing to type."
+        />
+      )}
+      {passkeys.map((passkey) => (
+        <PasskeyRow key={passkey.id} passkey={passkey} onRemove={() => onRemove(passkey.id)} />
+      ))}
+    </RowGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { usePreference } from '../../lib/hooks/usePreference';
 import { ChoiceChips } from '../ui/ChoiceChips';
 
@@ -6,13 +7,15 @@ const THEME_OPTIONS = [
   { value: 'light', label: 'Light', icon: 'sunny-outline' },
   { value: 'dark', label: 'Dark', icon: 'moon-outline' },
 ];
+const TEXT_ONLY_OPTIONS = THEME_OPTIONS.map(({ value, label }) => ({ value, label }));
 
 export function ThemeSetting() {
   const [themeMode, setThemeMode] = usePreference('themeMode');
+  const isNarrowScreen = useIsNarrowScreen();
   return (
     <ChoiceChips
       label="Theme"
-      options={THEME_OPTIONS}
+      options={isNarrowScreen ? TEXT_ONLY_OPTIONS : THEME_OPTIONS}
       selectedValues={[themeMode]}
       isStretched
       onSelect={setThemeMode}

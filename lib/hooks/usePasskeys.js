@@ -1,7 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { showToast } from '../feedback/toasts';
+import { coalesceCalls } from '../sync/coalesceCalls';
 import { enrollPasskey } from '../sync/passkeys';
 import { useRefresh } from './useRefresh';
 import { useSession } from './useSession';
@@ -12,13 +13,16 @@ const PASSKEY_NAME = Platform.OS === 'ios' ? 'iPhone passkey' : 'Android passkey
 export function usePasskeys() {
   const { api } = useSession();
   const [passkeys, setPasskeys] = useState(null);
-  const refresh = useRefresh(useCallback(async () => setPasskeys(await api.listPasskeys()), [api]));
+  const refreshPasskeys = useMemo(() => coalesceCalls(() => api.listPasskeys().then(setPasskeys)), [api]);
+  const refresh = useRefresh(refreshPasskeys);
 
   async function addPasskey() {
     const passkey = await enrollPasskey(api, PASSKEY_NAME);
     if (!passkey) return;
     setPasskeys((previous) => [...previous.filter(({ id }) => id !== passkey.id), passkey]);
     showToast({ message: 'Passkey added' });
+    // Android's prompt pauses the app. The refresh on resume can still deliver the list without this passkey.
+    refresh.retryRefresh();
   }
 
   async function removePasskey(passkeyId) {

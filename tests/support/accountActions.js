@@ -12,7 +12,3 @@ export async function pressDialogButton(title, name) {
 export async function pressRadio(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
-
-export async function pressSwitch(name) {
-  await userEvent.press(await screen.findByRole('switch', { name }));
-}

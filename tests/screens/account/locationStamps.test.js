@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { formatQrPayload } from '../../../lib/domain/qrPayload';
 import { pressRadio } from '../../support/accountActions';
-import { advanceTime, scanCode } from '../../support/deviceEvents';
+import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
+import { submitCloseForm } from '../../support/manifestScenario';
 import { getCurrentPositionAsync, locationPermission } from '../../support/mocks/expoLocation';
 import { renderApp } from '../../support/renderApp';
+import { scanPass } from '../../support/scannerActions';
 import { fillField, pressButton } from '../../support/userActions';
 
 let server;
@@ -29,7 +30,7 @@ function renderTourScreen(screenPath) {
 
 async function scanGuest() {
   await renderTourScreen('scan');
-  await scanCode(formatQrPayload(guest));
+  await scanPass(guest);
 }
 
 async function checkInManually() {
@@ -39,8 +40,7 @@ async function checkInManually() {
 
 async function closeManifest() {
   await renderTourScreen('close');
-  await fillField('Type CLOSE to confirm', 'CLOSE');
-  await pressButton('Mark no-show & close');
+  await submitCloseForm();
 }
 
 async function overrideStatus() {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressDialogButton } from '../../support/accountActions';
+import { advanceTime, setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import {
   create as createCredential,
@@ -46,6 +47,18 @@ describe('Your account', () => {
 
     expect(screen.getByText('No passkeys yet')).toBeOnTheScreen();
     expect(screen.queryByText(/^This phone/)).not.toBeOnTheScreen();
+  });
+
+  it('keeps an added passkey when an earlier list response arrives late', async () => {
+    await renderAccount();
+    server.delayResponses('GET /auth/passkeys', 1000);
+    await setAppState('background');
+    await setAppState('active');
+
+    await pressButton('Add a passkey');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Added at 08:14')).toBeOnTheScreen();
   });
 
   it('says that the server could not verify a new passkey', async () => {

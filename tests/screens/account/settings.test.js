@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME } from '../../../lib/theme';
-import { pressRadio, pressSwitch } from '../../support/accountActions';
+import { pressRadio } from '../../support/accountActions';
 import { setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { locationPermission } from '../../support/mocks/expoLocation';
@@ -11,6 +11,10 @@ import { pressButton } from '../../support/userActions';
 
 function renderSettings(preferences) {
   return renderApp(createFakeServer(), { initialUrl: '/settings', preferences });
+}
+
+async function pressSwitch(name) {
+  await userEvent.press(await screen.findByRole('switch', { name }));
 }
 
 describe('theme', () => {
