@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { showToast } from '../../lib/feedback/toasts';
 import { useCommand } from '../../lib/hooks/useCommand';
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { useServices } from '../../lib/hooks/useServices';
 import { joinDetails } from '../../lib/text/details';
 import { STATUS_TEXT } from '../../lib/text/statuses';
@@ -20,6 +21,8 @@ import { PassTicket } from './PassTicket';
 
 export function GuestPass({ guest, tour }) {
   const { shareImage } = useServices().adapters;
+  // Stacked buttons would cover part of the QR code.
+  const shareLabel = useIsNarrowScreen() ? 'Share' : 'Share image';
   const ticketRef = useRef(null);
   const { runCommand: sharePass, isRunning } = useCommand(() =>
     shareImage(ticketRef, { fileName: `pass-${guest.booking_ref}.png`, title: 'Guest pass' }).catch(() =>
@@ -49,7 +52,7 @@ export function GuestPass({ guest, tour }) {
       </ScreenBody>
       <Footer>
         <ButtonRow secondary={addAnotherButton}>
-          <Button label="Share image" icon="share-outline" isLoading={isRunning} onPress={sharePass} />
+          <Button label={shareLabel} icon="share-outline" isLoading={isRunning} onPress={sharePass} />
         </ButtonRow>
       </Footer>
     </Screen>

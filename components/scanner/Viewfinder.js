@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { useScanner } from '../../lib/hooks/useScanner';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
@@ -33,6 +34,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -71,7 +73,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
         >
           <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
           <ButtonRow secondary={torchButton}>
-            <ManualCheckInButton tourId={tour.id} icon="search" variant="camera" />
+            <ManualCheckInButton tourId={tour.id} icon={isNarrow ? undefined : 'search'} variant="camera" />
           </ButtonRow>
         </View>
       </LinearGradient>

@@ -21,7 +21,7 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
       return {
         severity: 'error',
         title: 'Guest is rejected',
-        detail: joinDetails(guest.full_name, guest.reject_reason),
+        detail: joinDetails(guest.reject_reason, guest.full_name),
       };
     case 'other_tour':
       return {
