@@ -16,6 +16,11 @@ function describeDeleteRestriction({ tour, totals }) {
   return `Not possible while ${formatCount(totals.checked_in, 'booking is', 'bookings are')} checked in`;
 }
 
+function describeDeleteLoss(bookingCount) {
+  if (bookingCount === 0) return 'The tour is removed from every phone. This can’t be undone.';
+  return `The tour and its ${formatCount(bookingCount, 'booking')} are removed, and every QR pass for it stops working. This can’t be undone.`;
+}
+
 /** Copy and Delete, under the fields of the Tour editor. */
 export function TourActions({ tourView }) {
   const { tour, guests } = tourView;
@@ -52,7 +57,7 @@ export function TourActions({ tourView }) {
       {isConfirming && (
         <ConfirmDialog
           title={`Delete ${tour.name}?`}
-          message={`${deleteEffect}. This can’t be undone.`}
+          message={describeDeleteLoss(guests.length)}
           confirmLabel="Delete tour"
           isDestructive
           onConfirm={handleDelete}
