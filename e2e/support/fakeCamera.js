@@ -67,7 +67,7 @@ export async function installFakeCamera(context, initialStatus) {
 
   return {
     async showCode(payload) {
-      state.codeImageUrl = await QRCode.toDataURL(payload, { scale: 6 });
+      state.codeImageUrl = await QRCode.toDataURL(payload, { scale: 5 });
     },
     hideCode() {
       state.codeImageUrl = null;

@@ -1,6 +1,7 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressDialogButton } from '../../support/accountActions';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -22,8 +23,7 @@ async function openTourEditor(editedTour = tour) {
 
 async function deleteTour() {
   await pressButton(/^Delete tour/);
-  const dialog = within(await screen.findByLabelText('Delete Alfama Food Walk?'));
-  await userEvent.press(dialog.getByRole('button', { name: 'Delete tour' }));
+  await pressDialogButton('Delete Alfama Food Walk?', 'Delete tour');
 }
 
 describe('saving', () => {

@@ -1,6 +1,7 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { pressDialogButton } from '../../support/accountActions';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -67,8 +68,7 @@ describe('editing', () => {
 describe('deleting', () => {
   async function deleteGuest() {
     await pressButton('Delete guest');
-    const dialog = within(await screen.findByLabelText('Delete Søren Lindqvist?'));
-    await userEvent.press(dialog.getByRole('button', { name: 'Delete guest' }));
+    await pressDialogButton('Delete Søren Lindqvist?', 'Delete guest');
   }
 
   it('returns to Tour overview without the booking', async () => {

@@ -28,6 +28,18 @@ it('updates the progress without waiting for the server', async () => {
   expect(screen.getByText('4 of 6 people · 66%')).toBeOnTheScreen();
 });
 
+it('reverts with an alert when the server refuses a scan', async () => {
+  await renderScanner(server, tour);
+  server.dropSocketMessages();
+  server.changeGuestStatus(guests[0], 'rejected');
+
+  await scanPass(guests[0]);
+  await advanceTime(1500);
+
+  expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+  expect(screen.getByText('0 of 6 people · 0%')).toBeOnTheScreen();
+});
+
 describe('in airplane mode', () => {
   it('checks in with one pending action', async () => {
     await renderScanner(server, tour);
