@@ -2,9 +2,7 @@ import { useState } from 'react';
 
 import { findNextDeparture } from '../../lib/domain/tourList';
 import { useClock } from '../../lib/hooks/useClock';
-import { formatCount } from '../../lib/text/counts';
 import { formatCountdown } from '../../lib/text/dates';
-import { ListStatusBar } from '../sync/ListStatusBar';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { TourCard } from './TourCard';
@@ -14,15 +12,14 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   const { today, nowMs } = useClock();
   const { tours, overnightTours, refreshedAt } = tourList;
   const nextTour = date === today ? findNextDeparture(tours, nowMs) : null;
-  const [initialNextTourId] = useState(nextTour?.id);
   const hasOvernightTours = overnightTours.length > 0;
+  // An open tour of yesterday may still be boarding, so it must not scroll out of view.
+  const scrollTargetId = hasOvernightTours ? null : nextTour?.id;
+  const [initialTargetId] = useState(scrollTargetId);
 
   return (
     <>
-      <ListStatusBar
-        title={hasOvernightTours ? 'Still open from yesterday' : formatCount(tours.length, 'tour')}
-        refreshedAt={refreshedAt}
-      />
+      {hasOvernightTours && <SectionTitle>Still open from yesterday</SectionTitle>}
       {overnightTours.map((tour) => (
         <TourCard key={tour.id} tour={tour} />
       ))}
@@ -32,7 +29,7 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
           key={tour.id}
           tour={tour}
           countdown={tour === nextTour && formatCountdown(tour.departure_at, nowMs)}
-          onLayout={tour.id === initialNextTourId ? onNextTourLayout : undefined}
+          onLayout={tour.id === scrollTargetId && tour.id === initialTargetId ? onNextTourLayout : undefined}
         />
       ))}
       {refreshedAt && tours.length === 0 && <Text color="textMuted">No tours for this date.</Text>}

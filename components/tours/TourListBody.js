@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useAlerts } from '../../lib/hooks/useAlerts';
 import { useInitialScroll } from '../../lib/hooks/useInitialScroll';
@@ -5,6 +7,7 @@ import { useRefresh } from '../../lib/hooks/useRefresh';
 import { useSession } from '../../lib/hooks/useSession';
 import { useStorageError } from '../../lib/hooks/useStorageError';
 import { useTourList } from '../../lib/hooks/useTourList';
+import { formatCount } from '../../lib/text/counts';
 import { createStylesHook, SIZE, SPACING } from '../../lib/theme';
 import { openNewTour } from '../navigation';
 import { AlertSummary } from '../sync/AlertSummary';
@@ -29,26 +32,25 @@ export function TourListBody({ date, onSelectDate }) {
   });
 
   const { tours, overnightTours, refreshedAt } = tourList;
-  const hasTours = tours.length + overnightTours.length > 0;
+  const tourCount = tours.length + overnightTours.length;
+  const hasTours = tourCount > 0;
   const hasNewTourButton = isSupervisor && hasTours;
 
   return (
     <>
+      <View style={styles.statusBar}>
+        <ListStatusBar title={hasTours && formatCount(tourCount, 'tour')} refreshedAt={refreshedAt} />
+      </View>
       <ScreenBody
         ref={scrollViewRef}
         refresh={refresh}
-        contentStyle={hasNewTourButton && styles.contentAboveButton}
+        contentStyle={[styles.content, hasNewTourButton && styles.contentAboveButton]}
         onLayout={handleViewportLayout}
       >
         <StorageErrorNotice />
         <AlertSummary />
         {hasTours && <TourCards date={date} tourList={tourList} onNextTourLayout={handleTargetLayout} />}
-        {!hasTours && refreshedAt && (
-          <>
-            <ListStatusBar refreshedAt={refreshedAt} />
-            <EmptyDate date={date} onSelectDate={onSelectDate} />
-          </>
-        )}
+        {!hasTours && refreshedAt && <EmptyDate date={date} onSelectDate={onSelectDate} />}
         {!refreshedAt && <UncachedDate refresh={refresh} onSelectDate={onSelectDate} />}
       </ScreenBody>
       {hasNewTourButton && (
@@ -59,6 +61,8 @@ export function TourListBody({ date, onSelectDate }) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  statusBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  content: { paddingTop: 0 },
   contentAboveButton: { paddingBottom: SIZE.button + SPACING.xxl },
   newTourButton: {
     position: 'absolute',

@@ -51,12 +51,8 @@ export function RowsSkeleton({ rowCount = 6 }) {
 }
 
 export function CardsSkeleton() {
-  const styles = useStyles();
   return (
     <Skeleton>
-      <View style={styles.listTitle}>
-        <Block width="18%" />
-      </View>
       {Array.from({ length: 3 }, (_, index) => (
         <Card key={index}>
           <Block width="22%" height={20} />
@@ -73,7 +69,6 @@ export function CardsSkeleton() {
 const useStyles = createStylesHook((colors) => ({
   skeleton: { gap: SPACING.md },
   block: { borderRadius: RADIUS.tile, backgroundColor: colors.border },
-  listTitle: { paddingVertical: 6 },
   row: {
     height: SIZE.row,
     flexDirection: 'row',
