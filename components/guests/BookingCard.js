@@ -23,7 +23,7 @@ function LabeledValue({ label, value }) {
 export function BookingCard({ guest }) {
   return (
     <RowGroup>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.topAlignedRow]}>
         <LabeledValue label="Booking reference" value={guest.booking_ref} />
         <LabeledValue label="Party size" value={formatPeople(guest.party_size)} />
       </View>
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
+  topAlignedRow: { alignItems: 'flex-start', paddingVertical: 15 },
   column: { flex: 1 },
 });

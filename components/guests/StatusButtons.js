@@ -30,7 +30,7 @@ export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
             key={status}
             label={STATUS_TEXT[status].buttonLabel}
             icon={STATUS_APPEARANCE[status].actionIcon}
-            variant="outlined"
+            variant={guest.status === 'booked' && status === 'checked_in' ? 'filled' : 'outlined'}
             isSmall
             disabled={!isTourOpen || !isTransitionAllowed(guest.status, status)}
             onPress={() => onRequestStatus(guest, status)}

@@ -2,7 +2,7 @@ import { buildGuestHistory } from '../../lib/domain/pendingActions';
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useIsSyncDelayed } from '../../lib/hooks/useSyncStatus';
 import { describeEventDetails, STATUS_TEXT } from '../../lib/text/statuses';
-import { RowGroup } from '../ui/Card';
+import { Card, RowGroup } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { StatusChangeRow } from './StatusChangeRow';
 
@@ -11,7 +11,13 @@ export function StatusHistory({ guestId, tourView }) {
   const isSyncDelayed = useIsSyncDelayed();
   const history = buildGuestHistory(tourView, guestId, user.display_name);
 
-  if (history.length === 0) return <Text color="textMuted">No status changes yet.</Text>;
+  if (history.length === 0) {
+    return (
+      <Card>
+        <Text color="textMuted">No status changes yet.</Text>
+      </Card>
+    );
+  }
   return (
     <RowGroup>
       {history.map((event) => (

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
-import { SPACING } from '../../lib/theme';
+import { SIZE, SPACING } from '../../lib/theme';
 import { CardSegment } from './Card';
 import { useRefreshControl } from './ScreenBody';
 
@@ -64,6 +64,7 @@ export function CardList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg },
+  // The bottom padding lets the last row scroll above a toast.
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZE.button },
   section: { gap: SPACING.md, paddingVertical: SPACING.md },
 });

@@ -11,6 +11,8 @@ import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib
 import { Text } from './Text';
 
 const HANDLE_AREA_HEIGHT = 24;
+// A longer title uses a smaller font, so that it leaves room for the content.
+const MAX_HEADING_LENGTH = 48;
 const OPEN_SNAP_INDEX = 0;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
@@ -112,7 +114,12 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
         >
           {title && (
             <View>
-              <Text role="heading" aria-level={2} variant="heading">
+              <Text
+                role="heading"
+                aria-level={2}
+                variant={title.length > MAX_HEADING_LENGTH ? 'rowTitle' : 'heading'}
+                isScaleCapped
+              >
                 {title}
               </Text>
               {subtitle && <Text color="textMuted">{subtitle}</Text>}
