@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { setAirplaneMode } from './deviceEvents';
 import { createFakeServer } from './fakeServer';
 import { renderApp } from './renderApp';
 import { pressButton } from './userActions';
@@ -24,12 +25,18 @@ export function renderGuestDetail(server, guest) {
   return renderApp(server, { initialUrl: `/tours/${guest.tour_id}/guests/${guest.id}` });
 }
 
-/** Returns the guest names of an open tour's rows, in render order. */
+/** Returns the guest names of an open tour's rows. They are sorted, because FlashList recycles rows out of order. */
 export function listRowNames() {
   const controlLabelPrefix = /^(Check in|.+ Change status of) /;
   return screen
     .queryAllByLabelText(controlLabelPrefix)
-    .map((control) => control.props.accessibilityLabel.replace(controlLabelPrefix, ''));
+    .map((control) => control.props.accessibilityLabel.replace(controlLabelPrefix, ''))
+    .sort();
+}
+
+export async function checkInOffline(server, guestName) {
+  await setAirplaneMode(server, true);
+  await pressButton(`Check in ${guestName}`);
 }
 
 export function openStatusSheet(guestName) {

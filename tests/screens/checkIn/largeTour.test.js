@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { GuestRow } from '../../../components/guests/GuestRow';
 import { SIZE } from '../../../lib/theme';
-import { renderTourOverview } from '../../support/checkInScenario';
-import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { checkInOffline, renderTourOverview } from '../../support/checkInScenario';
+import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { pressButton } from '../../support/userActions';
 
@@ -46,8 +46,7 @@ it('re-renders one guest row for a check-in', async () => {
 });
 
 it('re-renders one guest row for a check-in while another is pending', async () => {
-  await setAirplaneMode(server, true);
-  await pressButton('Check in Guest 000');
+  await checkInOffline(server, 'Guest 000');
   GuestRow.mockClear();
 
   await pressButton('Check in Guest 001');

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { NOW } from '../../support/builders';
-import { arrangeOpenTour, renderGuestDetail, renderTourOverview } from '../../support/checkInScenario';
+import {
+  arrangeOpenTour,
+  checkInOffline,
+  renderGuestDetail,
+  renderTourOverview,
+} from '../../support/checkInScenario';
 import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
 import { buildAction } from '../../support/syncBuilders';
 import { pressButton } from '../../support/userActions';
@@ -45,8 +50,7 @@ describe('after a check-in in airplane mode', () => {
 
   beforeEach(async () => {
     ({ restartApp } = await renderTourOverview(server, tour));
-    await setAirplaneMode(server, true);
-    await pressButton('Check in José Díaz');
+    await checkInOffline(server, 'José Díaz');
   });
 
   it('reverts the guest and says who closed the manifest', async () => {

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { arrangeOpenTour, listRowNames, renderTourOverview } from '../../support/checkInScenario';
+import {
+  arrangeOpenTour,
+  checkInOffline,
+  listRowNames,
+  renderTourOverview,
+} from '../../support/checkInScenario';
 import { advanceTime, setAirplaneMode, setAppState } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, submitSignInForm } from '../../support/userActions';
@@ -31,8 +36,7 @@ describe('after a check-in in airplane mode', () => {
 
   beforeEach(async () => {
     ({ restartApp } = await renderTourOverview(server, tour));
-    await setAirplaneMode(server, true);
-    await pressButton('Check in José Díaz');
+    await checkInOffline(server, 'José Díaz');
   });
 
   it('marks the row as waiting to sync', () => {

@@ -2,8 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { getQueueKey, getTourKey } from '../../../lib/storage/recordKeys';
-import { arrangeOpenTour, openStatusSheet, renderTourOverview } from '../../support/checkInScenario';
-import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import {
+  arrangeOpenTour,
+  checkInOffline,
+  openStatusSheet,
+  renderTourOverview,
+} from '../../support/checkInScenario';
+import { advanceTime } from '../../support/deviceEvents';
 import { failStorageCalls } from '../../support/memoryStorage';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -14,8 +19,7 @@ let server, tour, jose, restartApp, restoreStorage;
 beforeEach(async () => {
   ({ server, tour, jose } = arrangeOpenTour());
   ({ restartApp } = await renderTourOverview(server, tour));
-  await setAirplaneMode(server, true);
-  await pressButton('Check in José Díaz');
+  await checkInOffline(server, 'José Díaz');
   await advanceTime(1000);
 });
 
