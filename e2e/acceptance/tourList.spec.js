@@ -1,0 +1,66 @@
+import { shiftDate } from '../../lib/domain/calendar';
+import { getButton, openTourOverview } from '../support/checkInActions';
+import { expect, test } from '../support/fixtures';
+
+async function createTours(partner, departureTimes) {
+  for (const departure_time of departureTimes) {
+    await partner.supervisor.api.createTour({ name: `Ferry at ${departure_time}`, departure_time });
+  }
+}
+
+test('a swipe on the week strip selects the same weekday of the next week', async ({
+  partner,
+  openPhone,
+}) => {
+  await partner.supervisor.api.createTour({ name: 'Douro Valley', tour_date: shiftDate(partner.today, 7) });
+  const phone = await openPhone({ user: partner.guide });
+  const { y, height } = await phone.getByRole('radiogroup', { name: 'Week' }).boundingBox();
+
+  await phone.mouse.move(330, y + height / 2);
+  await phone.mouse.down();
+  await phone.mouse.move(60, y + height / 2, { steps: 8 });
+  await phone.mouse.up();
+
+  await expect(phone.getByText('Douro Valley')).toBeVisible();
+});
+
+test('the list opens at the next departure', async ({ partner, openPhone }) => {
+  await createTours(partner, ['03:00', '04:00', '05:00', '06:00', '07:00', '12:00']);
+
+  const phone = await openPhone({ user: partner.guide });
+
+  await expect(phone.getByText('Ferry at 12:00')).toBeInViewport();
+});
+
+test('the list opens at an open tour of yesterday after a restart', async ({ partner, openPhone }) => {
+  await createTours(partner, ['05:00', '06:00', '07:00', '12:00']);
+  await partner.supervisor.api.createTour({ name: 'Fado Night', tour_date: shiftDate(partner.today, -1) });
+  const phone = await openPhone({ user: partner.guide });
+  await openTourOverview(phone, { name: 'Fado Night' });
+
+  await phone.goto('/');
+  await phone.getByText('Ferry at 12:00').waitFor();
+
+  await expect(phone.getByText('Fado Night')).toBeInViewport();
+});
+
+test('going back keeps the scroll position', async ({ partner, openPhone }) => {
+  await createTours(partner, [
+    '03:00',
+    '04:00',
+    '05:00',
+    '06:00',
+    '07:00',
+    '12:00',
+    '13:00',
+    '14:00',
+    '15:00',
+  ]);
+  const phone = await openPhone({ user: partner.guide });
+  await expect(phone.getByText('Ferry at 12:00')).toBeInViewport();
+  await openTourOverview(phone, { name: 'Ferry at 15:00' });
+
+  await getButton(phone, 'Back').click();
+
+  await expect(phone.getByRole('button', { name: 'Ferry at 15:00' })).toBeInViewport();
+});
