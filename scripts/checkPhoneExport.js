@@ -4,8 +4,8 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const APP_FONT_NAMES = ['Ionicons', 'Manrope_500Medium', 'Manrope_700Bold', 'Manrope_800ExtraBold'];
-// react-native-paper and, on Android, expo-router import their default icon fonts unconditionally.
-const LIBRARY_FONT_NAMES = ['MaterialCommunityIcons', 'MaterialSymbols_400Regular'];
+// On Android, expo-router imports this font unconditionally.
+const LIBRARY_FONT_NAMES = ['MaterialSymbols_400Regular'];
 const FONT_EXTENSIONS = ['ttf', 'otf'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e)\//;
 

@@ -1,12 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 import { FONTS } from './tokens';
 
-/** Maps every Paper color role, so that no default color shows. */
-function createPaperTheme(baseTheme, colors, inverseColors) {
+const ELEVATION_LEVELS = ['level0', 'level1', 'level2', 'level3', 'level4', 'level5'];
+
+/**
+ * Maps every Paper color role, so that no default color shows. PaperProvider adds the remaining theme
+ * fields; importing Paper's base themes for them would bundle the whole library.
+ */
+function createPaperTheme({ isDark, colors, inverseColors }) {
   return {
-    ...baseTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONTS.medium, fontWeight: 'normal' } }),
     colors: {
       ...colors,
@@ -31,12 +36,18 @@ function createPaperTheme(baseTheme, colors, inverseColors) {
       inverseSurface: colors.text,
       inverseOnSurface: colors.background,
       inversePrimary: inverseColors.primary,
-      elevation: Object.fromEntries(
-        Object.keys(baseTheme.colors.elevation).map((level) => [level, colors.surface]),
-      ),
+      elevation: Object.fromEntries(ELEVATION_LEVELS.map((level) => [level, colors.surface])),
     },
   };
 }
 
-export const LIGHT_THEME = createPaperTheme(MD3LightTheme, LIGHT_COLORS, DARK_COLORS);
-export const DARK_THEME = createPaperTheme(MD3DarkTheme, DARK_COLORS, LIGHT_COLORS);
+export const LIGHT_THEME = createPaperTheme({
+  isDark: false,
+  colors: LIGHT_COLORS,
+  inverseColors: DARK_COLORS,
+});
+export const DARK_THEME = createPaperTheme({
+  isDark: true,
+  colors: DARK_COLORS,
+  inverseColors: LIGHT_COLORS,
+});
