@@ -6,12 +6,14 @@ import { showErrorToast } from '../feedback/toasts';
 import { describeLateChange } from '../text/alerts';
 import { useAccount } from './useAccount';
 import { useAlerts } from './useAlerts';
+import { usePosition } from './usePosition';
 import { useSession } from './useSession';
 import { useSubmitForm } from './useSubmitForm';
 
 /** The Override note form. `guestId` preselects a guest; `alertId` prefills a change that synced too late. */
 export function useNoteForm({ tourView, guestId, alertId, onSuccess }) {
   const { createOverrideNote, dismissAlerts } = useSession();
+  const position = usePosition();
   const { timeZone } = useAccount();
   const alert = useAlerts().find(({ id }) => id === alertId);
   // A retry reuses the id and creates no duplicate. Edited input needs a new id, or the server would ignore it.
@@ -23,7 +25,8 @@ export function useNoteForm({ tourView, guestId, alertId, onSuccess }) {
     if (!noteIdByInput.has(input)) noteIdByInput.set(input, randomUUID());
 
     const base_version = findGuest(values.guest_id)?.version;
-    await createOverrideNote(tourView.manifest, { id: noteIdByInput.get(input), base_version, ...values });
+    const note = { id: noteIdByInput.get(input), base_version, ...values };
+    await createOverrideNote(tourView.manifest, note, position);
     if (alert?.guest_id === values.guest_id) await dismissAlerts([alert.id]).catch(showErrorToast);
   }
 

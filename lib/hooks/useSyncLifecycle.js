@@ -7,7 +7,7 @@ import { useSession } from './useSession';
 
 /** Syncs while the app is in the foreground. A network change or a new day restarts the sync. */
 export function useSyncLifecycle() {
-  const { resumeSync, pauseSync, setOnline } = useSession();
+  const { resumeSync, pauseSync } = useSession();
   const isAppActive = useIsAppActive();
   const { today } = useClock();
 
@@ -21,13 +21,12 @@ export function useSyncLifecycle() {
       const network = `${isConnected} ${type}`;
       if (network === previousNetwork) return;
       previousNetwork = network;
-
-      if (isConnected) resumeSync();
-      else setOnline(false);
+      // Without a network the requests fail at once, which marks the session as offline.
+      resumeSync();
     });
     return () => {
       subscription.remove();
       pauseSync();
     };
-  }, [resumeSync, pauseSync, setOnline, isAppActive, today]);
+  }, [resumeSync, pauseSync, isAppActive, today]);
 }

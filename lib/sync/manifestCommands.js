@@ -1,11 +1,11 @@
 import { AppError } from '../domain/errors';
 
 /** Closing, reopening and override notes. They need the network, and change nothing locally when they fail. */
-export function createManifestCommands({ api, tourStore, flushAllActions, getPosition, runTourCommand }) {
-  /** `noShowGuestIds` are the booked guests that the user was shown. */
-  async function closeTour(tourId, noShowGuestIds) {
+export function createManifestCommands({ api, tourStore, flushAllActions, runTourCommand }) {
+  /** `noShowGuestIds` are the booked guests that the user was shown. `position` may be null. */
+  async function closeTour(tourId, noShowGuestIds, position) {
     const { tour } = tourStore.getRecord(tourId);
-    const [position, unsentActions] = await Promise.all([getPosition(), flushAllActions()]);
+    const unsentActions = await flushAllActions();
     if (unsentActions.some((action) => action.payload.tour_id === tourId)) {
       throw new AppError('actions_pending', `tour_id=${tourId} has pending actions`);
     }
@@ -26,10 +26,11 @@ export function createManifestCommands({ api, tourStore, flushAllActions, getPos
     }
   }
 
-  async function createOverrideNote(manifest, note) {
-    const position = note.new_status ? await getPosition() : null;
+  async function createOverrideNote(manifest, note, position) {
+    // The position belongs to the status event, so a note without a new status sends none.
+    const request = note.new_status ? { ...note, ...position } : note;
     await runTourCommand(manifest.tour_id, async () => ({
-      notes: [await api.createOverrideNote(manifest.id, { ...note, ...position })],
+      notes: [await api.createOverrideNote(manifest.id, request)],
     }));
   }
 

@@ -43,7 +43,7 @@ it('prefers a recent known position', async () => {
 it('stamps the no-shows of a close', async () => {
   const guestIds = guests.map((guest) => guest.id);
 
-  await device.session.closeTour(tour.id, guestIds);
+  await device.session.closeTour(tour.id, guestIds, CURRENT_POSITION);
 
   expect(server.database.events[0]).toMatchObject({ method: 'close', ...CURRENT_POSITION });
 });
@@ -51,7 +51,7 @@ it('stamps the no-shows of a close', async () => {
 it('stamps an override', async () => {
   const note = { id: randomUUID(), text: 'Boarded late', guest_id: guests[0].id, new_status: 'checked_in' };
 
-  await device.session.createOverrideNote(server.closeTour(tour), note);
+  await device.session.createOverrideNote(server.closeTour(tour), note, CURRENT_POSITION);
 
   expect(server.database.events.at(-1)).toMatchObject({ method: 'override', ...CURRENT_POSITION });
 });

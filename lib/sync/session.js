@@ -115,7 +115,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     flushAllActions,
     dismissAlerts,
     refreshAccount,
-    setOnline,
+    getPosition,
     closeSession,
   };
 }

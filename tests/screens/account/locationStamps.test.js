@@ -106,3 +106,14 @@ it('shows the position in the status history', async () => {
 
   expect(await screen.findByText(/38\.7139, -9\.1394/)).toBeOnTheScreen();
 });
+
+it.each([
+  ['close', closeManifest],
+  ['override', overrideStatus],
+])('sends the method %s without waiting for a position', async (method, changeStatus) => {
+  withholdPosition();
+
+  await changeStatus();
+
+  expect(server.database.events.at(-1)).toMatchObject({ method });
+});
