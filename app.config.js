@@ -44,7 +44,8 @@ module.exports = {
     ],
   },
   plugins: [
-    'expo-router',
+    // The sitemap route would list every screen without a sign-in.
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -30,6 +30,10 @@ export function openNewTour(date) {
   openScreen('/tours/new', { date });
 }
 
+export function openTourCopy(sourceTourId) {
+  openScreen('/tours/new', { sourceTourId });
+}
+
 export function openDaySearch(date) {
   openScreen('/tours/search', { date });
 }

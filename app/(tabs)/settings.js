@@ -1,6 +1,7 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 
+import { openSync } from '../../components/navigation';
 import { CheckInSettings } from '../../components/settings/CheckInSettings';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { ThemeSetting } from '../../components/settings/ThemeSetting';
@@ -34,7 +35,7 @@ export default function SettingsScreen() {
         </RowGroup>
         <SectionTitle>Sync</SectionTitle>
         <RowGroup>
-          <SyncStatusRow onPress={() => router.navigate('/sync')} />
+          <SyncStatusRow onPress={openSync} />
         </RowGroup>
         <SectionTitle>Appearance</SectionTitle>
         <ThemeSetting />

@@ -1,15 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
 import { SPACING } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** A form control with its label above, and its error or hint and its character counter below. */
 export function Field({ label, hint, errorMessage, counter, children }) {
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(`${label}: ${errorMessage}`);
-  }, [label, errorMessage]);
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   return (
     <View style={styles.field}>

@@ -25,7 +25,6 @@ export function TextField({
   errorMessages,
   formatValue,
   inputComponent: Input = TextInput,
-  onEdit,
   ...inputProps
 }) {
   const styles = useFieldStyles();
@@ -42,11 +41,6 @@ export function TextField({
     ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(nextName) }
     : { enterKeyHint: 'done', onSubmitEditing: () => form.submitForm() };
 
-  function handleChangeText(text) {
-    onChange(text);
-    onEdit?.();
-  }
-
   function handleBlur() {
     setIsFocused(false);
     if (formatValue && formatValue(value) !== value) onChange(formatValue(value));
@@ -61,7 +55,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           value={value}
-          onChangeText={handleChangeText}
+          onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           placeholderTextColor={colors.textMuted}

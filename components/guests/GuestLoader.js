@@ -12,7 +12,7 @@ function MissingGuest({ tour }) {
       <EmptyState
         icon="person-remove-outline"
         title="Guest not found"
-        message="This booking may have been deleted on another phone."
+        message="This booking may have been deleted."
       >
         <Button label="Back to guest list" onPress={() => returnToTour(tour.id)} />
       </EmptyState>

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { MAX_REJECT_REASON_LENGTH } from '../../lib/domain/fieldSchemas';
@@ -14,14 +15,18 @@ const REASON_OPTIONS = ['No valid ID', 'Unpaid booking', 'Safety concern', 'Wron
   label: reason,
 }));
 
-export function RejectForm({ onReject, onCancel }) {
+export function RejectForm({ initialReason, onReasonChange, onReject, onCancel }) {
   const form = useSubmitForm({
-    defaultValues: { reject_reason: '' },
+    defaultValues: { reject_reason: initialReason },
     onSubmit: ({ reject_reason }) => onReject(reject_reason),
   });
   const typedReason = useWatch({ control: form.control, name: 'reject_reason' });
   // Above the keyboard there is room only for the field and the buttons.
   const hasCommonReasons = useKeyboardHeight() === 0;
+
+  useEffect(() => {
+    onReasonChange(typedReason);
+  }, [onReasonChange, typedReason]);
 
   return (
     <>

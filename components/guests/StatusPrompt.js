@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { formatPeople } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -8,6 +10,8 @@ import { StatusButtons } from './StatusButtons';
 /** Renders the current prompt of `statusFlow`, a result of useStatusFlow. */
 export function StatusPrompt({ statusFlow, guests }) {
   const { prompt, closePrompt, requestStatus, applyStatus } = statusFlow;
+  // A swipe closes the sheet without a question, so the typed reason is kept for the next time.
+  const [reasonByGuestId] = useState(() => new Map());
   const guest = prompt && guests.find(({ id }) => id === prompt.guestId);
   if (!guest) return null;
 
@@ -29,7 +33,12 @@ export function StatusPrompt({ statusFlow, guests }) {
         subtitle="Their QR code will no longer check them in."
         onClose={closePrompt}
       >
-        <RejectForm onReject={(reason) => applyStatus(guest, 'rejected', reason)} onCancel={closePrompt} />
+        <RejectForm
+          initialReason={reasonByGuestId.get(guest.id) ?? ''}
+          onReasonChange={(reason) => reasonByGuestId.set(guest.id, reason)}
+          onReject={(reason) => applyStatus(guest, 'rejected', reason)}
+          onCancel={closePrompt}
+        />
       </Sheet>
     );
   }

@@ -50,7 +50,12 @@ export function CloseManifest({ tourView }) {
 
   return (
     <Screen>
-      <ScreenHeader title="Close manifest" subtitle={formatTourWithDeparture(tour, clock)} isModal />
+      <ScreenHeader
+        title="Close manifest"
+        subtitle={formatTourWithDeparture(tour, clock)}
+        isModal
+        dismissLabel="Back to guest list"
+      />
       <CardList
         items={bookedGuests}
         renderRow={renderBookedGuest}

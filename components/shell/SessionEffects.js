@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -10,6 +9,7 @@ import { useSession } from '../../lib/hooks/useSession';
 import { useSyncLifecycle } from '../../lib/hooks/useSyncLifecycle';
 import { summarizeAlerts } from '../../lib/text/alerts';
 import { ROLE_LABELS } from '../../lib/text/staff';
+import { openSync } from '../navigation';
 
 /** Explains why tabs and buttons appear or disappear. */
 function announceRoleChange({ user }, { user: previousUser }) {
@@ -27,7 +27,7 @@ export function SessionEffects() {
       playHaptic('warning');
       showToast({
         message: summarizeAlerts(alerts, timeZone),
-        action: { label: 'Review', onPress: () => router.navigate('/sync') },
+        action: { label: 'Review', onPress: openSync },
         isError: true,
       });
     }),

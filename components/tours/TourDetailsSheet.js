@@ -1,7 +1,7 @@
 import { useAccount } from '../../lib/hooks/useAccount';
 import { formatPeople, formatSeatsLeft } from '../../lib/text/counts';
 import { formatFullTimestamp, formatTimeZone } from '../../lib/text/dates';
-import { openTour } from '../navigation';
+import { openTour, openTourCopy } from '../navigation';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -15,6 +15,11 @@ export function TourDetailsSheet({ tour, totals, onClose }) {
   function handleEdit() {
     onClose();
     openTour(tour.id, 'edit');
+  }
+
+  function handleCopy() {
+    onClose();
+    openTourCopy(tour.id);
   }
 
   return (
@@ -40,6 +45,9 @@ export function TourDetailsSheet({ tour, totals, onClose }) {
       </RowGroup>
       {isSupervisor && tour.status === 'open' && (
         <Button label="Edit tour" icon="create-outline" onPress={handleEdit} />
+      )}
+      {isSupervisor && tour.status === 'closed' && (
+        <Button label="Copy to another date" icon="copy-outline" onPress={handleCopy} />
       )}
     </Sheet>
   );

@@ -15,11 +15,7 @@ function MissingTour({ tourId, refresh }) {
 
   if (isDeleted) {
     return (
-      <EmptyState
-        icon="trail-sign-outline"
-        title="Tour not found"
-        message="It may have been deleted on another phone."
-      >
+      <EmptyState icon="trail-sign-outline" title="Tour not found" message="It may have been deleted.">
         <Button label="Back to tours" onPress={returnToTourList} />
       </EmptyState>
     );

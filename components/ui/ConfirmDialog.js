@@ -3,6 +3,7 @@ import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useCommand } from '../../lib/hooks/useCommand';
+import { useModalOverlay } from '../../lib/hooks/useModalOverlay';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
@@ -24,6 +25,7 @@ export function ConfirmDialog({
     onClose();
   });
 
+  useModalOverlay();
   useEffect(() => {
     Keyboard.dismiss();
   }, []);

@@ -1,18 +1,21 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { OverlayCountContext } from '../../lib/hooks/useModalOverlay';
 import { createStylesHook } from '../../lib/theme';
 
 /** `hasDarkHeader` keeps the status bar light while the screen is in front. */
 export function Screen({ hasDarkHeader = false, children }) {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const [overlayCount, setOverlayCount] = useState(0);
 
   return (
-    <View style={styles.screen}>
+    <View importantForAccessibility={overlayCount > 0 ? 'no-hide-descendants' : 'auto'} style={styles.screen}>
       {hasDarkHeader && isFocused && <StatusBar style="light" />}
-      {children}
+      <OverlayCountContext value={setOverlayCount}>{children}</OverlayCountContext>
     </View>
   );
 }

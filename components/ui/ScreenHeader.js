@@ -7,12 +7,19 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** `isModal` shows a close button instead of a back button. */
-export function TitleBar({ title, subtitle, actions, isHero = false, isModal = false }) {
+export function TitleBar({
+  title,
+  subtitle,
+  actions,
+  isHero = false,
+  isModal = false,
+  dismissLabel = isModal ? 'Close' : 'Back',
+}) {
   return (
     <View style={styles.bar}>
       <IconButton
         icon={isModal ? 'close' : 'arrow-back'}
-        label={isModal ? 'Close' : 'Back'}
+        label={dismissLabel}
         isOnHero={isHero}
         onPress={goBack}
       />

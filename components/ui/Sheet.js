@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
 import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
+import { useModalOverlay } from '../../lib/hooks/useModalOverlay';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
 import { Text } from './Text';
@@ -61,6 +62,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
   const isScreenFocused = useIsFocused();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
+  useModalOverlay();
 
   // The library also reports a dismissal after the unmount, when another sheet may already be open.
   const handleClose = useLatestCallback(() => {

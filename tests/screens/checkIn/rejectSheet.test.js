@@ -73,3 +73,19 @@ it('closes on the Android back button and consumes the event', async () => {
   expect(isEventConsumed).toBe(true);
   expect(screen.queryByLabelText('Reason')).not.toBeOnTheScreen();
 });
+
+it('restores a typed reason when the sheet is opened again', async () => {
+  await pressButton('Rejected');
+  await fillField('Reason', 'Voucher already used');
+  await pressButton('Cancel');
+
+  await pressButton('Rejected');
+
+  expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Voucher already used');
+});
+
+it('hides the screen behind the sheet from screen readers', async () => {
+  await pressButton('Rejected');
+
+  expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen();
+});

@@ -60,8 +60,9 @@ describe('saving', () => {
 describe('copying', () => {
   it('creates an open tour with the details of a closed one on the next day', async () => {
     server.closeTour(tour);
-    await openTourEditor();
-    await pressButton(/^Copy to another date/);
+    await renderApp(server, { user: server.supervisor, initialUrl: `/tours/${tour.id}` });
+    await pressButton('Tour details');
+    await pressButton('Copy to another date');
 
     await pressButton('Save tour');
 

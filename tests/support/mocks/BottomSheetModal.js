@@ -1,4 +1,5 @@
 import { useImperativeHandle, useState } from 'react';
+import { Portal } from 'react-native-paper';
 
 /** The packaged mock always shows its children, and the real modal never dismisses without native layout. */
 export function BottomSheetModal({ ref, onDismiss, children }) {
@@ -12,5 +13,6 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
     },
   }));
 
-  return isPresented ? children : null;
+  // Like the real modal, it renders outside the screen.
+  return isPresented && <Portal>{children}</Portal>;
 }
