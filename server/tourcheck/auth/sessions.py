@@ -5,7 +5,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import ColumnElement, delete, select, true
+from sqlalchemy import ColumnElement, bindparam, delete, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -18,6 +18,11 @@ from tourcheck.staff.models import StaffUser
 
 SESSION_LIFETIME = timedelta(days=14)
 JWT_ALGORITHM = "HS256"
+SESSION_QUERY = (
+    select(StaffSession)
+    .options(joinedload(StaffSession.user).joinedload(StaffUser.partner))
+    .where(StaffSession.id == bindparam("session_id"), StaffSession.expires_at > bindparam("now"))
+)
 
 
 def load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
@@ -58,11 +63,8 @@ async def authenticate_token(
     except jwt.InvalidTokenError as error:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "token is invalid or expired") from error
 
-    session = await db_session.scalar(
-        select(StaffSession)
-        .options(joinedload(StaffSession.user).joinedload(StaffUser.partner))
-        .where(StaffSession.id == UUID(claims["sid"]), StaffSession.expires_at > get_current_time())
-    )
+    parameters = {"session_id": UUID(claims["sid"]), "now": get_current_time()}
+    session = await db_session.scalar(SESSION_QUERY, parameters)
     if session is None:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "the token's session has ended")
     require_active_user(session.user)

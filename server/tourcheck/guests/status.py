@@ -1,11 +1,10 @@
 """The status moves, and the one function through which sync, close and override apply them."""
 
-from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
@@ -21,6 +20,12 @@ ALLOWED_TRANSITIONS = {
     GuestStatus.NO_SHOW: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
     GuestStatus.REJECTED: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
 }
+LATEST_EVENTS_QUERY = (
+    select(StatusEvent)
+    .ext(distinct_on(StatusEvent.guest_id))
+    .where(StatusEvent.guest_id.in_(bindparam("guest_ids")))
+    .order_by(StatusEvent.guest_id, StatusEvent.version.desc())
+)
 
 
 @dataclass(frozen=True)
@@ -77,13 +82,8 @@ def change_guest_status(
 
 
 async def load_latest_events(
-    db_session: AsyncSession, guest_ids: Collection[UUID]
+    db_session: AsyncSession, guest_ids: list[UUID]
 ) -> dict[UUID, StatusEvent]:
     """Return the latest event by guest id. A guest without events has no entry."""
-    events = await db_session.scalars(
-        select(StatusEvent)
-        .ext(distinct_on(StatusEvent.guest_id))
-        .where(StatusEvent.guest_id.in_(guest_ids))
-        .order_by(StatusEvent.guest_id, StatusEvent.version.desc())
-    )
+    events = await db_session.scalars(LATEST_EVENTS_QUERY, {"guest_ids": guest_ids})
     return {event.guest_id: event for event in events}

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
@@ -14,6 +14,18 @@ from tourcheck.sync.models import ProcessedAction
 from tourcheck.sync.schemas import SyncRequest, SyncResult
 from tourcheck.tours.access import lock_tours
 from tourcheck.tours.models import Tour
+
+PROCESSED_ACTIONS_QUERY = select(ProcessedAction).where(
+    ProcessedAction.actor_id == bindparam("actor_id"),
+    ProcessedAction.client_event_id.in_(bindparam("client_event_ids")),
+)
+# Includes deleted guests, so that the response can tell the device about the deletion.
+GUESTS_QUERY = (
+    select(Guest)
+    .join(Tour)
+    .where(Guest.id.in_(bindparam("guest_ids")), Tour.partner_id == bindparam("partner_id"))
+    .order_by(Guest.id)
+)
 
 
 @dataclass(frozen=True)
@@ -32,22 +44,16 @@ async def lock_and_load_batch(
 ) -> SyncBatch:
     partner_id = session.user.partner_id
     tour_ids = {action.payload.tour_id for action in request.actions}
-    guest_ids = {action.payload.guest_id for action in request.actions}
-    client_event_ids = {action.client_event_id for action in request.actions}
+    guest_ids = [action.payload.guest_id for action in request.actions]
+    client_event_ids = [action.client_event_id for action in request.actions]
 
     # The locks come first: a concurrent replay waits here, then reads the stored results.
     tours_by_id = await lock_tours(db_session, partner_id, tour_ids)
     processed_actions = await db_session.scalars(
-        select(ProcessedAction).where(
-            ProcessedAction.actor_id == session.user_id,
-            ProcessedAction.client_event_id.in_(client_event_ids),
-        )
+        PROCESSED_ACTIONS_QUERY, {"actor_id": session.user_id, "client_event_ids": client_event_ids}
     )
     guests = await db_session.scalars(
-        select(Guest)
-        .join(Tour)
-        .where(Guest.id.in_(guest_ids), Tour.partner_id == partner_id)
-        .order_by(Guest.id)
+        GUESTS_QUERY, {"partner_id": partner_id, "guest_ids": guest_ids}
     )
     guests_by_id = {guest.id: guest for guest in guests}
     return SyncBatch(
