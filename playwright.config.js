@@ -21,7 +21,11 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium') },
+    launchOptions: {
+      executablePath: which.sync(process.env.CHROMIUM_PATH ?? 'chromium'),
+      // Without a graphics card, Chromium's emulated GPU is several times slower than its software renderer.
+      args: ['--disable-gpu'],
+    },
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
