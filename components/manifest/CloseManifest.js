@@ -1,6 +1,6 @@
 import { useBookedGuests } from '../../lib/hooks/useBookedGuests';
 import { useClock } from '../../lib/hooks/useClock';
-import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useIsOnline } from '../../lib/hooks/useSyncStatus';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { ContactButton } from '../guests/ContactButton';
 import { GuestRow } from '../guests/GuestRow';
@@ -22,7 +22,7 @@ const OFFLINE_MESSAGE = 'You’re offline, so this list may be out of date. Clos
 export function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
 
   function renderBookedGuest(guest) {

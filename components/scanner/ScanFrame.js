@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -7,7 +8,7 @@ const CORNERS_PATH =
   'M1 22V13Q1 1 13 1H22 M78 1H87Q99 1 99 13V22 M99 78V87Q99 99 87 99H78 M22 99H13Q1 99 1 87V78';
 
 /** The aiming corners. They take the color of `severity` while a banner shows. */
-export function ScanFrame({ severity }) {
+export const ScanFrame = memo(function ScanFrame({ severity }) {
   const colors = useColors();
   const stroke = colors[severity ? SCAN_APPEARANCE[severity].background : 'onHero'];
 
@@ -18,7 +19,7 @@ export function ScanFrame({ severity }) {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: {

@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,7 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { ProgressBar } from '../ui/ProgressBar';
 import { TitleBar } from '../ui/ScreenHeader';
 
-export function ScannerHeader({ tour, totals }) {
+export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
   const [isSoundEnabled, setIsSoundEnabled] = usePreference('isSoundEnabled');
@@ -37,7 +38,7 @@ export function ScannerHeader({ tour, totals }) {
       </View>
     </LinearGradient>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },

@@ -3,17 +3,14 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { useScanner } from '../../lib/hooks/useScanner';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
-import { Button } from '../ui/Button';
-import { ButtonRow } from '../ui/ButtonRow';
 import { Text } from '../ui/Text';
 import { LastScanRow } from './LastScanRow';
-import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScanBanner } from './ScanBanner';
 import { ScanFrame } from './ScanFrame';
+import { ScannerButtons } from './ScannerButtons';
 import { ScannerCamera } from './ScannerCamera';
 import { ScannerHeader } from './ScannerHeader';
 
@@ -34,23 +31,11 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const isNarrow = useIsNarrowScreen();
   const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   // Stopping the camera turns the torch off.
   if (isTorchOn && !isCameraActive) setIsTorchOn(false);
-
-  const torchButton = (
-    <Button
-      role="switch"
-      aria-checked={isTorchOn}
-      label="Torch"
-      icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-      variant={isTorchOn ? 'cameraSelected' : 'camera'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
 
   return (
     <View style={styles.viewfinder}>
@@ -72,9 +57,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
           style={[styles.controls, { paddingBottom: Math.max(bottom, SPACING.lg) }]}
         >
           <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
-          <ButtonRow secondary={torchButton}>
-            <ManualCheckInButton tourId={tour.id} icon={isNarrow ? undefined : 'search'} variant="camera" />
-          </ButtonRow>
+          <ScannerButtons tourId={tour.id} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
         </View>
       </LinearGradient>
     </View>

@@ -1,10 +1,10 @@
-import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useIsOnline } from '../../lib/hooks/useSyncStatus';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 
 /** Says why the loaded staff list may be out of date, or renders nothing. */
 export function StaleListNotice({ refresh }) {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isOffline = refresh.error ? refresh.error.code === 'network_unavailable' : !isOnline;
 
   if (isOffline) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useClock } from '../../lib/hooks/useClock';
-import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useIsOnline } from '../../lib/hooks/useSyncStatus';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { SIZE, SPACING } from '../../lib/theme';
 import { Text } from '../ui/Text';
@@ -10,7 +10,7 @@ import { SyncChip } from './SyncChip';
 /** The line above a list: its title, its age while offline, and the sync chip. */
 export function ListStatusBar({ title, refreshedAt }) {
   const clock = useClock();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   return (
     <View style={styles.bar}>

@@ -1,6 +1,14 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { BUTTON_APPEARANCE, RADIUS, SIZE, SPACING, useColors } from '../../lib/theme';
+import {
+  BUTTON_APPEARANCE,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useBackgroundStyles,
+  useBorderColorStyles,
+  useColors,
+} from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,6 +27,8 @@ export function Button({
   ...touchableProps
 }) {
   const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
+  const borderStyles = useBorderColorStyles();
   const { color, background, border = 'transparent' } = appearance;
 
   return (
@@ -30,7 +40,8 @@ export function Button({
       style={[
         styles.button,
         isSmall && styles.smallButton,
-        { backgroundColor: colors[background], borderColor: colors[border] },
+        backgroundStyles[background],
+        borderStyles[border],
         style,
       ]}
       {...touchableProps}

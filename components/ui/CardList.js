@@ -11,6 +11,9 @@ import { useRefreshControl } from './ScreenBody';
 // The default follows the first visible row, which would scroll the list when a search changes the rows.
 const SCROLL_ANCHORING = { disabled: true };
 
+// Each row drawn beyond the viewport is rendered again on every search keystroke.
+const DRAW_DISTANCE = 2 * SIZE.row;
+
 function getItemId(item) {
   return item.id;
 }
@@ -49,6 +52,7 @@ export function CardList({
     <FlashList
       ref={listRef}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       renderItem={renderItem}
       ListHeaderComponent={<View style={styles.section}>{header}</View>}

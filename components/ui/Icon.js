@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import { useColors } from '../../lib/theme';
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }) {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE, TONES, useColors } from '../../lib/theme';
+import { RADIUS, SIZE, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -8,7 +8,7 @@ const HIT_SLOP = (SIZE.touchTarget - SIZE.tile) / 2;
 const SURFACE_TONE = { color: 'text', background: 'surfaceVariant' };
 
 export function IconButton({ icon, label, isOnHero = false, disabled = false, onPress }) {
-  const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   const { color, background } = isOnHero ? TONES.hero : SURFACE_TONE;
 
   return (
@@ -17,7 +17,7 @@ export function IconButton({ icon, label, isOnHero = false, disabled = false, on
       hitSlop={HIT_SLOP}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: colors[background] }]}
+      style={[styles.button, backgroundStyles[background]]}
     >
       <Icon name={icon} size={22} color={disabled ? 'outline' : color} />
     </Touchable>

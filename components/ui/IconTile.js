@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE, TONES, useColors } from '../../lib/theme';
+import { RADIUS, SIZE, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 
 export function IconTile({ icon, tone = 'primary' }) {
-  const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   const { color, background } = TONES[tone];
 
   return (
-    <View style={[styles.tile, { backgroundColor: colors[background] }]}>
+    <View style={[styles.tile, backgroundStyles[background]]}>
       <Icon name={icon} color={color} />
     </View>
   );

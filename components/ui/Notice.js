@@ -1,21 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE, SPACING, TONES, useColors } from '../../lib/theme';
+import { RADIUS, SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** An inline message. `actions` are `{ label, onPress }`, with the main one last. */
 export function Notice({ tone = 'info', icon, title, message, actions = [] }) {
-  const colors = useColors();
+  const backgroundStyles = useBackgroundStyles();
   const { color, background } = TONES[tone];
   const isAlert = tone === 'error' || tone === 'warning';
 
   return (
-    <View
-      role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
+    <View role={isAlert ? 'alert' : undefined} style={[styles.notice, backgroundStyles[background]]}>
       <View style={[styles.content, actions.length > 0 && styles.contentAboveActions]}>
         <Icon name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')} size={22} color={color} />
         <View style={styles.texts}>

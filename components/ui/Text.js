@@ -1,6 +1,6 @@
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { MAX_CHROME_FONT_SCALE, TYPOGRAPHY, useColors } from '../../lib/theme';
+import { MAX_CHROME_FONT_SCALE, TYPOGRAPHY, useTextColorStyles } from '../../lib/theme';
 
 /** `color` is a theme color name. `isScaleCapped` is for text inside headers and fixed grids. */
 export function Text({
@@ -11,12 +11,18 @@ export function Text({
   style,
   ...textProps
 }) {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={isScaleCapped ? MAX_CHROME_FONT_SCALE : undefined}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles[variant], colorStyles[color], styles[align], style]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

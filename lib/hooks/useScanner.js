@@ -7,13 +7,13 @@ import { describeScanResult } from '../text/scanResults';
 import { useClock } from './useClock';
 import { useScanFeedback } from './useScanFeedback';
 import { useSession } from './useSession';
-import { useSyncStatus } from './useSyncStatus';
+import { useIsOnline } from './useSyncStatus';
 
 /** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
 export function useScanner(tourId, isCameraActive) {
   const { scanPayload, refreshTour } = useSession();
   const clock = useClock();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const playScanFeedback = useScanFeedback();
   const [debouncer] = useState(createScanDebouncer);
   const [lastResult, setLastResult] = useState(null);

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
+import { useFocusedStore } from './useFocusedStore';
 import { useSession } from './useSession';
 
 const SYNC_DELAY_THRESHOLD_MS = 1500;
 
+export function useIsOnline() {
+  return useFocusedStore(useSession().syncStatusStore, (status) => status.isOnline);
+}
+
 export function useSyncStatus() {
-  const { syncStatusStore, queueStore } = useSession();
-  return {
-    isOnline: useStore(syncStatusStore, (status) => status.isOnline),
-    pendingActionCount: useStore(queueStore, (queue) => queue.actions.length),
-  };
+  const pendingActionCount = useFocusedStore(useSession().queueStore, (queue) => queue.actions.length);
+  return { isOnline: useIsOnline(), pendingActionCount };
 }
 
 /**
@@ -34,9 +35,9 @@ export function useIsSyncDelayed() {
 }
 
 export function useLastSyncedAt() {
-  return useStore(useSession().tourStore, (cache) => cache.lastSyncedAt);
+  return useFocusedStore(useSession().tourStore, (cache) => cache.lastSyncedAt);
 }
 
 export function usePendingActions() {
-  return useStore(useSession().queueStore, (queue) => queue.actions);
+  return useFocusedStore(useSession().queueStore, (queue) => queue.actions);
 }

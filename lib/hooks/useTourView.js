@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { buildTourView } from '../domain/tourRecord';
+import { useFocusedStore } from './useFocusedStore';
 import { useSession } from './useSession';
 
 export function useTourRecord(tourId) {
-  return useStore(useSession().tourStore, (cache) => cache.recordsByTourId.get(tourId));
+  return useFocusedStore(useSession().tourStore, (cache) => cache.recordsByTourId.get(tourId));
 }
 
 /** Returns the cached tour with its pending actions applied, or null when it is not cached. */
 export function useTourView(tourId) {
   const record = useTourRecord(tourId);
-  const pendingActions = useStore(
+  const pendingActions = useFocusedStore(
     useSession().queueStore,
     useShallow((queue) => queue.actions.filter((action) => action.payload.tour_id === tourId)),
   );
@@ -20,5 +20,5 @@ export function useTourView(tourId) {
 }
 
 export function useIsTourDeleted(tourId) {
-  return useStore(useSession().tourStore, (cache) => cache.deletedTourIds.has(tourId));
+  return useFocusedStore(useSession().tourStore, (cache) => cache.deletedTourIds.has(tourId));
 }

@@ -15,3 +15,14 @@ export function createStylesHook(buildStyles) {
     return useTheme().dark ? darkStyles : lightStyles;
   };
 }
+
+function createColorStylesHook(property) {
+  return createStylesHook((colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { [property]: color }])),
+  );
+}
+
+// One style per theme color name, so that list rows allocate no style objects when they render.
+export const useTextColorStyles = createColorStylesHook('color');
+export const useBackgroundStyles = createColorStylesHook('backgroundColor');
+export const useBorderColorStyles = createColorStylesHook('borderColor');
