@@ -21,9 +21,9 @@ export function useStatusFlow({ onStatusChanged } = {}) {
   const lastChangeRef = useRef(null);
 
   /** Resolves to true when an action was stored. A failure leaves the guest's prompt open. */
-  async function storeChange(guest, toStatus, rejectReason) {
+  async function storeChange(guest, changeFields) {
     try {
-      const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', toStatus, rejectReason };
+      const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', ...changeFields };
       const action = await changeGuestStatus(change);
       setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
       if (action) playHaptic('success');
@@ -35,16 +35,17 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     }
   }
 
-  async function undoChange(previousGuest) {
+  /** `fromStatus` is the status to undo, so that Undo cannot erase a later scan or another phone's change. */
+  async function undoChange(previousGuest, fromStatus) {
     const { status, reject_reason, full_name } = previousGuest;
-    if (await storeChange(previousGuest, status, reject_reason)) {
+    if (await storeChange(previousGuest, { fromStatus, toStatus: status, rejectReason: reject_reason })) {
       showToast({ subject: full_name, message: STATUS_TEXT[status].historyTitle });
     }
   }
 
   async function applyStatus(guest, toStatus, rejectReason) {
     lastChangeRef.current = { guestId: guest.id, timeMs: Date.now() };
-    if (!(await storeChange(guest, toStatus, rejectReason))) return;
+    if (!(await storeChange(guest, { toStatus, rejectReason }))) return;
 
     showToast({
       subject: guest.full_name,
@@ -53,7 +54,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
         toStatus === 'checked_in' && formatPeople(guest.party_size),
       ),
       action: isTransitionAllowed(toStatus, guest.status)
-        ? { label: 'Undo', onPress: () => undoChange(guest) }
+        ? { label: 'Undo', onPress: () => undoChange(guest, toStatus) }
         : null,
     });
     onStatusChanged?.();

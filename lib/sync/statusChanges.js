@@ -19,6 +19,9 @@ export function createStatusChanges({ queueStore, tourStore, queueSender, getPos
   function buildAction(clientEventId, change, pendingActions) {
     const guest = getChangeableGuest(change, pendingActions);
     if (guest.status === change.toStatus) return null;
+    if (change.fromStatus && guest.status !== change.fromStatus) {
+      throw new AppError('invalid_transition', `status is ${guest.status}, expected ${change.fromStatus}`);
+    }
     if (!isTransitionAllowed(guest.status, change.toStatus)) {
       throw new AppError('invalid_transition', `status ${guest.status} cannot change to ${change.toStatus}`);
     }
@@ -36,7 +39,8 @@ export function createStatusChanges({ queueStore, tourStore, queueSender, getPos
   }
 
   /**
-   * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason? }`, and sends it later.
+   * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason?, fromStatus? }`, and sends it
+   * later. With `fromStatus`, it refuses the change when the guest has another status.
    * Resolves to the stored action, or to null when the guest already has `toStatus`, as after a double tap.
    */
   async function changeGuestStatus(change) {

@@ -44,6 +44,17 @@ describe('row of a booked guest', () => {
     expect(server.database.events).toMatchObject([{ to_status: 'checked_in' }, { to_status: 'booked' }]);
   });
 
+  it('refuses Undo after another phone has changed the guest', async () => {
+    await pressButton('Check in José Díaz');
+    server.changeGuestStatus(jose, 'rejected');
+    await advanceTime(0);
+
+    await pressButton('Undo');
+
+    expect(jose.status).toBe('rejected');
+    expect(screen.getByText(/^This guest’s status has just changed/)).toBeOnTheScreen();
+  });
+
   it('sends one action for a double tap', async () => {
     const button = screen.getByLabelText('Check in José Díaz');
 
