@@ -18,3 +18,10 @@ export function resolveScan(payload, { tourView, findTour, actorName }) {
   const [latestEvent] = buildGuestHistory(tourView, guest.id, actorName);
   return { kind: 'duplicate', guest, actorName: latestEvent?.actor_name ?? null };
 }
+
+/** False once the guest's status differs from the reported one, as after the server has refused the scan. */
+export function isScanResultCurrent({ kind, guest }, guests) {
+  if (!guest) return true;
+  const reportedStatus = kind === 'valid' ? 'checked_in' : guest.status;
+  return guests.some(({ id, status }) => id === guest.id && status === reportedStatus);
+}

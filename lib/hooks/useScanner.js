@@ -3,15 +3,18 @@ import useLatestCallback from 'use-latest-callback';
 
 import { assertAppError } from '../domain/errors';
 import { createScanDebouncer, SCAN_PAUSE_MS } from '../domain/scanDebouncer';
+import { isScanResultCurrent } from '../domain/scanResult';
 import { describeScanResult } from '../text/scanResults';
 import { useClock } from './useClock';
 import { useScanFeedback } from './useScanFeedback';
 import { useSession } from './useSession';
 import { useIsOnline } from './useSyncStatus';
+import { useTourView } from './useTourView';
 
 /** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
 export function useScanner(tourId, isCameraActive) {
   const { scanPayload, refreshTour } = useSession();
+  const guests = useTourView(tourId)?.guests ?? [];
   const clock = useClock();
   const isOnline = useIsOnline();
   const playScanFeedback = useScanFeedback();
@@ -34,7 +37,7 @@ export function useScanner(tourId, isCameraActive) {
 
   function showResult(scanResult) {
     const banner = describeScanResult(scanResult, { clock, isOnline });
-    setLastResult({ ...banner, guest: scanResult.guest });
+    setLastResult({ ...banner, kind: scanResult.kind, guest: scanResult.guest });
     playScanFeedback(banner);
   }
 
@@ -55,5 +58,10 @@ export function useScanner(tourId, isCameraActive) {
     if (unknownPayloadRef.current) await rescanAfterRefresh(payload).catch(assertAppError);
   });
 
-  return { lastResult, isBannerVisible: lastResult !== expiredResult, handleBarcodeScanned };
+  const isResultCurrent = lastResult !== null && isScanResultCurrent(lastResult, guests);
+  return {
+    lastResult: isResultCurrent ? lastResult : null,
+    isBannerVisible: isResultCurrent && lastResult !== expiredResult,
+    handleBarcodeScanned,
+  };
 }

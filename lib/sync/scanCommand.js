@@ -17,8 +17,10 @@ export function createScanCommand({ tourStore, queueStore, accountStore, changeG
     if (scanResult.kind !== 'valid') return scanResult;
 
     try {
-      await changeGuestStatus({ tourId, guestId: scanResult.guest.id, kind: 'scan', toStatus: 'checked_in' });
-      return scanResult;
+      const change = { tourId, guestId: scanResult.guest.id, kind: 'scan', toStatus: 'checked_in' };
+      const action = await changeGuestStatus(change);
+      // Without an action, the guest was checked in while this scan waited for the queue's lock.
+      return action ? scanResult : scanPayload(tourId, payload);
     } catch (error) {
       assertAppError(error);
       return { kind: 'save_failed', guest: scanResult.guest, errorCode: error.code };

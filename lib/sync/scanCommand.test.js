@@ -31,6 +31,12 @@ it('returns the first check-in time for a second scan', async () => {
   expect(await scanGuest()).toMatchObject({ kind: 'duplicate', guest: { checked_in_at: NOW } });
 });
 
+it('returns one valid result for two scans that start before the first is stored', async () => {
+  const scanResults = await Promise.all([scanGuest(), scanGuest()]);
+
+  expect(scanResults).toMatchObject([{ kind: 'valid' }, { kind: 'duplicate' }]);
+});
+
 it('does not check in a rejected guest', async () => {
   await device.changeStatus(guest, 'rejected', { rejectReason: 'No ID' });
 

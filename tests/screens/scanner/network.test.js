@@ -28,16 +28,23 @@ it('updates the progress without waiting for the server', async () => {
   expect(screen.getByText('4 of 6 people · 66%')).toBeOnTheScreen();
 });
 
-it('reverts with an alert when the server refuses a scan', async () => {
-  await renderScanner(server, tour);
-  server.dropSocketMessages();
-  server.changeGuestStatus(guests[0], 'rejected');
+describe('a scan that the server refuses', () => {
+  beforeEach(async () => {
+    await renderScanner(server, tour);
+    server.dropSocketMessages();
+    server.changeGuestStatus(guests[0], 'rejected');
+    await scanPass(guests[0]);
+    await advanceTime(1500);
+  });
 
-  await scanPass(guests[0]);
-  await advanceTime(1500);
+  it('is reverted with an alert', () => {
+    expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
+    expect(screen.getByText('0 of 6 people · 0%')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('button', { name: 'Review' })).toBeOnTheScreen();
-  expect(screen.getByText('0 of 6 people · 0%')).toBeOnTheScreen();
+  it('is no longer shown as checked in', () => {
+    expect(screen.queryByText('Checked in · Party of 4')).not.toBeOnTheScreen();
+  });
 });
 
 describe('in airplane mode', () => {
