@@ -1,11 +1,18 @@
 export const MS_PER_MINUTE = 60_000;
 
+// Hermes takes its zone names from the phone's system, which may know a renamed zone only by its former name.
+const FORMER_NAME_BY_TIME_ZONE = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
 const formatterByTimeZone = new Map();
 
-function getFormatter(timeZone) {
-  if (!formatterByTimeZone.has(timeZone)) {
-    const formatter = new Intl.DateTimeFormat('en-GB', {
+function createFormatter(timeZone) {
+  try {
+    return new Intl.DateTimeFormat('en-GB', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
@@ -14,8 +21,14 @@ function getFormatter(timeZone) {
       minute: '2-digit',
       hourCycle: 'h23',
     });
-    formatterByTimeZone.set(timeZone, formatter);
+  } catch (error) {
+    if (!FORMER_NAME_BY_TIME_ZONE[timeZone]) throw error;
+    return createFormatter(FORMER_NAME_BY_TIME_ZONE[timeZone]);
   }
+}
+
+function getFormatter(timeZone) {
+  if (!formatterByTimeZone.has(timeZone)) formatterByTimeZone.set(timeZone, createFormatter(timeZone));
   return formatterByTimeZone.get(timeZone);
 }
 

@@ -19,6 +19,29 @@ it.each([
   expect(convertToTimeZone(instant, 'Europe/Lisbon').time).toBe(expectedTime);
 });
 
+describe('on a phone that does not know the name of a zone', () => {
+  let constructorSpy;
+
+  beforeEach(() => {
+    constructorSpy = jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+      throw new RangeError('Invalid timezone name!');
+    });
+  });
+
+  afterEach(() => constructorSpy.mockRestore());
+
+  it.each([
+    ['Asia/Kolkata', '17:30'],
+    ['Europe/Kyiv', '14:00'],
+  ])('converts to %s by its former name', (timeZone, expectedTime) => {
+    expect(convertToTimeZone('2027-01-08T12:00:00Z', timeZone).time).toBe(expectedTime);
+  });
+
+  it('throws for a zone without a former name', () => {
+    expect(() => convertToTimeZone('2027-01-08T12:00:00Z', 'America/Coyhaique')).toThrow(RangeError);
+  });
+});
+
 describe('on a phone in New York in January', () => {
   let offsetSpy;
 
