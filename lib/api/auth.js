@@ -1,4 +1,4 @@
-import { isAccount } from './responseChecks';
+import { isAccount, isEmptyBody } from './responseChecks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -23,7 +23,7 @@ export function createAuthApi(sendRequest) {
     getAccount: () => sendRequest('GET', '/auth/me', { isExpectedBody: isAccount }),
 
     /** @type {(data: Schemas['PasswordChange']) => Promise<void>} */
-    changePassword: (data) => sendRequest('POST', '/auth/password', { data }),
+    changePassword: (data) => sendRequest('POST', '/auth/password', { data, isExpectedBody: isEmptyBody }),
 
     /** @type {() => Promise<Schemas['Passkey'][]>} */
     listPasskeys: () => sendRequest('GET', '/auth/passkeys', { isExpectedBody: Array.isArray }),
@@ -34,6 +34,7 @@ export function createAuthApi(sendRequest) {
     /** @type {(data: object) => Promise<Schemas['Passkey']>} */
     createPasskey: (data) => sendRequest('POST', '/auth/passkeys', { data }),
 
-    deletePasskey: (passkeyId) => sendRequest('DELETE', `/auth/passkeys/${passkeyId}`),
+    deletePasskey: (passkeyId) =>
+      sendRequest('DELETE', `/auth/passkeys/${passkeyId}`, { isExpectedBody: isEmptyBody }),
   };
 }

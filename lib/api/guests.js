@@ -1,4 +1,4 @@
-import { isRow } from './responseChecks';
+import { isEmptyBody, isRow } from './responseChecks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -11,6 +11,6 @@ export function createGuestsApi(sendRequest) {
     updateGuest: (guestId, data) =>
       sendRequest('PATCH', `/guests/${guestId}`, { data, isExpectedBody: isRow }),
 
-    deleteGuest: (guestId) => sendRequest('DELETE', `/guests/${guestId}`),
+    deleteGuest: (guestId) => sendRequest('DELETE', `/guests/${guestId}`, { isExpectedBody: isEmptyBody }),
   };
 }

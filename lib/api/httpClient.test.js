@@ -79,6 +79,10 @@ it.each([
   'createOverrideNote',
   'listConflictNotices',
   'listStaffUsers',
+  'deleteTour',
+  'deleteGuest',
+  'deletePasskey',
+  'changePassword',
 ])('%s treats foreign JSON as a network failure', async (functionName) => {
   server.interceptRequests('*', { status: 200, data: '{"captive":true}' });
 

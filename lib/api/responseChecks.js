@@ -7,3 +7,7 @@ export function isRow(body) {
 export function isAccount(body) {
   return Boolean(body.user && body.partner);
 }
+
+export function isEmptyBody(body) {
+  return !body;
+}

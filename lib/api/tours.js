@@ -1,4 +1,4 @@
-import { isRow } from './responseChecks';
+import { isEmptyBody, isRow } from './responseChecks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -30,6 +30,6 @@ export function createToursApi(sendRequest) {
     /** @type {(tourId: string, data: Schemas['TourUpdate']) => Promise<Schemas['Tour']>} */
     updateTour: (tourId, data) => sendRequest('PATCH', `/tours/${tourId}`, { data, isExpectedBody: isRow }),
 
-    deleteTour: (tourId) => sendRequest('DELETE', `/tours/${tourId}`),
+    deleteTour: (tourId) => sendRequest('DELETE', `/tours/${tourId}`, { isExpectedBody: isEmptyBody }),
   };
 }
