@@ -12,3 +12,10 @@ export class AppError extends Error {
 export function assertAppError(error) {
   if (!(error instanceof AppError)) throw error;
 }
+
+/** Returns a rejection handler that rethrows every error but the one with `code`. */
+export function ignoreErrorCode(code) {
+  return (error) => {
+    if (error.code !== code) throw error;
+  };
+}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { ignoreErrorCode } from '../domain/errors';
 import { showToast } from '../feedback/toasts';
 import { coalesceCalls } from '../sync/coalesceCalls';
 import { enrollPasskey } from '../sync/passkeys';
@@ -26,12 +27,8 @@ export function usePasskeys() {
   }
 
   async function removePasskey(passkeyId) {
-    try {
-      await api.deletePasskey(passkeyId);
-    } catch (error) {
-      // not_found means that an earlier attempt or another phone has already removed it.
-      if (error.code !== 'not_found') throw error;
-    }
+    // not_found means that an earlier attempt or another phone has already removed it.
+    await api.deletePasskey(passkeyId).catch(ignoreErrorCode('not_found'));
     setPasskeys((previous) => previous.filter(({ id }) => id !== passkeyId));
     showToast({ message: 'Passkey removed' });
   }

@@ -1,3 +1,8 @@
+import { ignoreErrorCode } from '../domain/errors';
+
+// not_found means that an earlier attempt or another supervisor has already deleted the row.
+const ignoreNotFound = ignoreErrorCode('not_found');
+
 /** Writes to tours and guests. They need the network, and change nothing locally when they fail. */
 export function createEditorCommands({ api, tourStore, runTourCommand }) {
   const submittedIds = new Set();
@@ -24,11 +29,6 @@ export function createEditorCommands({ api, tourStore, runTourCommand }) {
 
   function updateTour(tourId, changes) {
     return runTourCommand(tourId, async () => ({ tour: await api.updateTour(tourId, changes) }));
-  }
-
-  /** not_found means that an earlier attempt or another supervisor has already deleted the row. */
-  function ignoreNotFound(error) {
-    if (error.code !== 'not_found') throw error;
   }
 
   async function deleteTour(tourId) {

@@ -1,4 +1,4 @@
-import { AppError } from '../domain/errors';
+import { AppError, ignoreErrorCode } from '../domain/errors';
 
 /** Closing, reopening and override notes. They need the network, and change nothing locally when they fail. */
 export function createManifestCommands({ api, tourStore, flushAllActions, runTourCommand }) {
@@ -18,12 +18,9 @@ export function createManifestCommands({ api, tourStore, flushAllActions, runTou
   }
 
   async function reopenTour(tourId) {
-    try {
-      await runTourCommand(tourId, async () => ({ tour: await api.reopenTour(tourId) }));
-    } catch (error) {
-      // tour_not_closed means that an earlier attempt or another supervisor has already reopened it.
-      if (error.code !== 'tour_not_closed') throw error;
-    }
+    const sendReopen = async () => ({ tour: await api.reopenTour(tourId) });
+    // tour_not_closed means that an earlier attempt or another supervisor has already reopened it.
+    await runTourCommand(tourId, sendReopen).catch(ignoreErrorCode('tour_not_closed'));
   }
 
   async function createOverrideNote(manifest, note, position) {
