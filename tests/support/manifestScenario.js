@@ -4,7 +4,7 @@ import { createFakeServer } from './fakeServer';
 import { fillField, pressButton } from './userActions';
 
 /** A server with one open tour: `bookedGuest`, a party of 2, and `checkedInGuest`, a party of 4. */
-export function createOpenTourScenario() {
+export function arrangePartlyBoardedTour() {
   const server = createFakeServer();
   const tour = server.addTour({ name: 'Sintra Palaces' });
   const checkedInGuest = server.addGuest(tour, {
@@ -23,8 +23,8 @@ export function createOpenTourScenario() {
 }
 
 /** The same tour after the second guide has closed it. `addNote` and `reopenTour` act as another phone. */
-export function createClosedTourScenario() {
-  const { server, tour, tourPath, bookedGuest } = createOpenTourScenario();
+export function arrangeClosedTour() {
+  const { server, tour, tourPath, bookedGuest } = arrangePartlyBoardedTour();
   const manifest = server.closeTour(tour);
 
   function addNote(fields) {

@@ -1,13 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressRadio } from '../../support/accountActions';
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { submitCloseForm } from '../../support/manifestScenario';
 import { getCurrentPositionAsync, locationPermission } from '../../support/mocks/expoLocation';
 import { renderApp } from '../../support/renderApp';
 import { scanPass } from '../../support/scannerActions';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
 let server;
 let tour;

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressDialogButton } from '../../support/accountActions';
 import { advanceTime, setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import {
@@ -9,7 +8,7 @@ import {
   PASSKEY_CREDENTIAL,
 } from '../../support/mocks/passkeys';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressDialogButton } from '../../support/userActions';
 
 let server;
 

@@ -2,12 +2,11 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { Appearance, useColorScheme } from 'react-native';
 
 import { DARK_THEME, LIGHT_THEME } from '../../../lib/theme';
-import { pressRadio } from '../../support/accountActions';
 import { setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { locationPermission } from '../../support/mocks/expoLocation';
 import { renderApp } from '../../support/renderApp';
-import { pressButton } from '../../support/userActions';
+import { pressButton, pressRadio } from '../../support/userActions';
 
 function renderSettings(preferences) {
   return renderApp(createFakeServer(), { initialUrl: '/settings', preferences });

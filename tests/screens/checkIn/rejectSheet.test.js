@@ -1,10 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { arrangeOpenTour, renderGuestDetail } from '../../support/checkInScenario';
 import { advanceTime } from '../../support/deviceEvents';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
 let server, ana, keyboardState;
 
@@ -19,7 +19,7 @@ beforeEach(async () => {
 it('rejects with a common reason', async () => {
   await pressButton('Rejected');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Safety concern' }));
+  await pressRadio('Safety concern');
   await pressButton('Reject guest');
 
   expect(ana).toMatchObject({ status: 'rejected', reject_reason: 'Safety concern' });

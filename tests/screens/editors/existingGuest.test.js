@@ -1,10 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { pressDialogButton } from '../../support/accountActions';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressDialogButton } from '../../support/userActions';
 
 let server, tour, guest;
 

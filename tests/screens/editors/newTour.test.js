@@ -1,10 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
 let server;
 
@@ -39,7 +39,7 @@ it('takes the date from the month view', async () => {
   await renderEmptyForm();
   await pressButton('Date: Fri, 8 Jan');
 
-  await userEvent.press(await screen.findByRole('radio', { name: /21 January/ }));
+  await pressRadio(/21 January/);
 
   expect(screen.getByRole('button', { name: 'Date: Thu, 21 Jan' })).toBeOnTheScreen();
 });

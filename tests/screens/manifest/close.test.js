@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
-import { createOpenTourScenario, submitCloseForm } from '../../support/manifestScenario';
+import { arrangePartlyBoardedTour, submitCloseForm } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -11,7 +11,7 @@ const CLOSE_ROUTE = 'POST /tours/{tour_id}/close';
 let server, tour, tourPath, bookedGuest;
 
 beforeEach(async () => {
-  ({ server, tour, tourPath, bookedGuest } = createOpenTourScenario());
+  ({ server, tour, tourPath, bookedGuest } = arrangePartlyBoardedTour());
   await renderApp(server, { initialUrl: tourPath });
 });
 

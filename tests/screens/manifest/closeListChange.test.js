@@ -2,14 +2,14 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../support/deviceEvents';
-import { createOpenTourScenario, submitCloseForm } from '../../support/manifestScenario';
+import { arrangePartlyBoardedTour, submitCloseForm } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 let server, tour, tourPath, bookedGuest, checkedInGuest;
 
 beforeEach(async () => {
-  ({ server, tour, tourPath, bookedGuest, checkedInGuest } = createOpenTourScenario());
+  ({ server, tour, tourPath, bookedGuest, checkedInGuest } = arrangePartlyBoardedTour());
   await renderApp(server, { initialUrl: `${tourPath}/close` });
   await fillField('Type CLOSE to confirm', 'CLOSE');
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryCameraView } from '../../support/deviceEvents';
-import { createOpenTourScenario } from '../../support/manifestScenario';
+import { arrangePartlyBoardedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 let server, tour, tourPath, bookedGuest;
 
 beforeEach(() => {
-  ({ server, tour, tourPath, bookedGuest } = createOpenTourScenario());
+  ({ server, tour, tourPath, bookedGuest } = arrangePartlyBoardedTour());
 });
 
 describe('a close on another phone', () => {

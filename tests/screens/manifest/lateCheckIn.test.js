@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { setAirplaneMode } from '../../support/deviceEvents';
-import { createOpenTourScenario } from '../../support/manifestScenario';
+import { arrangePartlyBoardedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 const ALERT_MESSAGE = 'Tiago Melo closed the manifest before Amara Okafor’s 08:14 check-in could sync.';
 
 beforeEach(async () => {
-  const { server, tour, tourPath } = createOpenTourScenario();
+  const { server, tour, tourPath } = arrangePartlyBoardedTour();
   await renderApp(server, { initialUrl: tourPath });
   await setAirplaneMode(server, true);
   await pressButton('Check in Amara Okafor');

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { setAirplaneMode } from '../../support/deviceEvents';
-import { createClosedTourScenario } from '../../support/manifestScenario';
+import { arrangeClosedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 let server, tourPath, noShowGuest, addNote, adapters, restartApp;
 
 beforeEach(async () => {
-  ({ server, tourPath, noShowGuest, addNote } = createClosedTourScenario());
+  ({ server, tourPath, noShowGuest, addNote } = arrangeClosedTour());
   ({ adapters, restartApp } = await renderApp(server, { initialUrl: `${tourPath}/manifest` }));
 });
 

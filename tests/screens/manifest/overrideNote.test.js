@@ -1,9 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { setAirplaneMode } from '../../support/deviceEvents';
-import { createClosedTourScenario } from '../../support/manifestScenario';
+import { arrangeClosedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
 const NOTES_ROUTE = 'POST /manifests/{manifest_id}/notes';
 
@@ -15,7 +15,7 @@ async function submitNote(text = 'Joined at the Queluz stop.') {
 }
 
 beforeEach(async () => {
-  ({ server, tourPath, noShowGuest, addNote, reopenTour } = createClosedTourScenario());
+  ({ server, tourPath, noShowGuest, addNote, reopenTour } = arrangeClosedTour());
   await renderApp(server, { initialUrl: `${tourPath}/manifest` });
   await pressButton('Add override note');
 });
@@ -90,7 +90,7 @@ describe('with a guest and a new status', () => {
   beforeEach(async () => {
     await fillField('Guest (optional)', 'okafor');
     await pressButton(/Amara Okafor/);
-    await userEvent.press(screen.getByRole('radio', { name: 'Checked-in' }));
+    await pressRadio('Checked-in');
   });
 
   it('offers every status but the current one', () => {

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { setAirplaneMode } from '../../support/deviceEvents';
-import { createClosedTourScenario } from '../../support/manifestScenario';
+import { arrangeClosedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 let server, tour, tourPath, reopenTour;
 
 beforeEach(async () => {
-  ({ server, tour, tourPath, reopenTour } = createClosedTourScenario());
+  ({ server, tour, tourPath, reopenTour } = arrangeClosedTour());
   await renderApp(server, { user: server.supervisor, initialUrl: `${tourPath}/manifest` });
   await pressButton('Reopen');
 });

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressRadio } from '../../support/accountActions';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton } from '../../support/userActions';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
 let server;
 

@@ -2,15 +2,14 @@ import { createPermissionHook } from 'expo';
 
 import { createFakePermission } from './permission';
 
-export const Accuracy = { High: 4 };
+export const Accuracy = { Balanced: 3, High: 4 };
 
 export const locationPermission = createFakePermission();
 
 export const getForegroundPermissionsAsync = jest.fn(locationPermission.getPermission);
-export const requestForegroundPermissionsAsync = jest.fn(locationPermission.requestPermission);
 export const useForegroundPermissions = createPermissionHook({
   getMethod: getForegroundPermissionsAsync,
-  requestMethod: requestForegroundPermissionsAsync,
+  requestMethod: locationPermission.requestPermission,
 });
 export const getLastKnownPositionAsync = jest.fn();
 export const getCurrentPositionAsync = jest.fn();
