@@ -78,6 +78,18 @@ def server_url(settings, all_sent_mails):
 
 
 @pytest.fixture
+def start_server(settings):
+    """Starts another server with the given settings replaced, and returns its URL."""
+
+    def start_thread(send_invitation=print, **setting_values):
+        app = create_app(settings.model_copy(update=setting_values), send_invitation)
+        return exit_stack.enter_context(run_server_thread(app))
+
+    with ExitStack() as exit_stack:
+        yield start_thread
+
+
+@pytest.fixture
 def closed_port():
     """A port that refuses connections. It stays bound, so that no other process can take it."""
     with socket.socket() as bound_socket:

@@ -6,9 +6,7 @@ import pytest
 from dev.migrate import SERVER_DIRECTORY
 from tests.support.builders import PASSWORD, build_activation, build_guest, build_scan
 from tests.support.client import extract_invitation_code, read_error, read_json
-from tests.support.server_thread import run_server_thread
 from tourcheck.api.errors import STATUS_BY_CODE
-from tourcheck.app import create_app
 from tourcheck.errors import ErrorCode
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -19,12 +17,10 @@ def test_health_returns_ok(anonymous_client):
     assert read_json(anonymous_client.get("/health")) == {"status": "ok"}
 
 
-def test_health_returns_503_when_database_is_unreachable(settings, closed_port, create_client):
-    database_url = f"postgresql://127.0.0.1:{closed_port}/tourcheck"
-    app = create_app(settings.model_copy(update={"database_url": database_url}), print)
+def test_health_returns_503_when_database_is_unreachable(start_server, closed_port, create_client):
+    server_url = start_server(database_url=f"postgresql://127.0.0.1:{closed_port}/tourcheck")
 
-    with run_server_thread(app) as server_url:
-        response = create_client(server_url).get("/health")
+    response = create_client(server_url).get("/health")
 
     assert read_error(response) == (503, "service_unavailable")
 

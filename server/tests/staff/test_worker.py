@@ -1,7 +1,6 @@
 """Invitations through a Celery worker. The broker is REDIS_URL if set, else in memory."""
 
 import socket
-from contextlib import ExitStack
 from functools import partial
 
 import pytest
@@ -10,8 +9,6 @@ from celery.contrib.testing.worker import start_worker
 from dev.server_process import LOOPBACK_HOST, wait_until
 from tests.support.builders import build_activation, build_scan, generate_id
 from tests.support.client import extract_invitation_code
-from tests.support.server_thread import run_server_thread
-from tourcheck.app import create_app
 from tourcheck.invitations import tasks
 
 
@@ -21,16 +18,14 @@ def worker_settings(start_smtp_server, tls_context):
 
 
 @pytest.fixture
-def start_api(settings, create_client, partner, supervisor):
+def start_api(start_server, create_client, partner, supervisor):
     """Starts a server that publishes to a Celery app, and returns a supervisor's client."""
 
     def start_and_sign_in(celery_app):
-        app = create_app(settings, partial(tasks.enqueue_invitation, celery_app))
-        server_url = exit_stack.enter_context(run_server_thread(app))
+        server_url = start_server(partial(tasks.enqueue_invitation, celery_app))
         return create_client(server_url).sign_in(partner, "sara")
 
-    with ExitStack() as exit_stack:
-        yield start_and_sign_in
+    return start_and_sign_in
 
 
 @pytest.fixture
