@@ -4,10 +4,12 @@ from datetime import datetime
 from enum import StrEnum
 
 import psycopg
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from tourcheck.errors import DomainError
 
@@ -19,6 +21,18 @@ CONNECTION_PARAMETERS = {
     "keepalives_idle": 10,
     "keepalives_interval": 5,
     "keepalives_count": 3,
+}
+# PostgreSQL settings of every pooled connection.
+POSTGRES_SETTINGS = {
+    # psycopg returns timestamps in this zone.
+    "timezone": "UTC",
+    # Requests that wait for one locked tour would otherwise hold the whole pool without limit.
+    "lock_timeout": "8s",
+    # PostgreSQL's side of the keepalives, which releases the locks of an unreachable API host.
+    "tcp_keepalives_idle": "10",
+    "tcp_keepalives_interval": "5",
+    "tcp_keepalives_count": "3",
+    "tcp_user_timeout": "25s",
 }
 
 DbSessionFactory = async_sessionmaker[AsyncSession]
@@ -53,6 +67,14 @@ def build_conninfo(database_url: str) -> str:
     return psycopg.conninfo.make_conninfo(libpq_url, **CONNECTION_PARAMETERS)
 
 
+def apply_postgres_settings(connection: DBAPIConnection, _: ConnectionPoolEntry) -> None:
+    """libpq's `options` is not used, because connection poolers refuse it."""
+    cursor = connection.cursor()
+    cursor.executemany("SELECT set_config(%s, %s, false)", list(POSTGRES_SETTINGS.items()))
+    cursor.close()
+    connection.commit()
+
+
 @asynccontextmanager
 async def open_database(database_url: str) -> AsyncIterator[DbSessionFactory]:
     engine = create_async_engine(
@@ -65,6 +87,7 @@ async def open_database(database_url: str) -> AsyncIterator[DbSessionFactory]:
         # Keeps guest names, phone numbers and hashes out of logged exceptions.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "connect", apply_postgres_settings)
     try:
         yield async_sessionmaker(engine, expire_on_commit=False)
     finally:
