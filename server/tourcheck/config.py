@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
@@ -31,6 +31,14 @@ class WorkerSettings(DatabaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
+
+    @field_validator("smtp_username", "smtp_password", mode="before")
+    @classmethod
+    def require_ascii(cls, value: object) -> object:
+        """smtplib raises a UnicodeEncodeError whose logged repr contains the password."""
+        if isinstance(value, str) and not value.isascii():
+            raise ValueError("expected only ASCII characters")
+        return value
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

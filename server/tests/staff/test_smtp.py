@@ -2,6 +2,7 @@ import pytest
 from aiosmtpd.smtp import AuthResult
 from pydantic import SecretStr
 
+from tourcheck.config import WorkerSettings, load_settings
 from tourcheck.invitations.delivery import Mail
 from tourcheck.invitations.service import InvitationNotSentError
 from tourcheck.invitations.smtp import send_smtp_mail
@@ -42,6 +43,14 @@ def test_configured_credentials_are_sent(start_smtp_server, tls_context):
     send_smtp_mail(settings, MAIL)
 
     assert logins == [(b"mailer", b"smtp password")]
+
+
+@pytest.mark.parametrize("variable_name", ["SMTP_USERNAME", "SMTP_PASSWORD"])
+def test_non_ascii_credential_is_refused_at_start(monkeypatch, variable_name):
+    monkeypatch.setenv(variable_name, "blåbær")
+
+    with pytest.raises(SystemExit, match=f"{variable_name}: Value error, expected only ASCII"):
+        load_settings(WorkerSettings)
 
 
 def test_untrusted_certificate_is_refused(start_smtp_server, tls_context, monkeypatch):
