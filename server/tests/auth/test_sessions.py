@@ -1,8 +1,12 @@
+from datetime import timedelta
+
 import jwt
+from sqlalchemy import select
 
 from tests.support.builders import NEW_PASSWORD, build_login, build_password_change
 from tests.support.client import read_error, read_field_error, read_json
 from tourcheck.auth.models import StaffSession
+from tourcheck.clock import get_current_time
 
 
 def test_me_returns_user_and_partner(guide, partner):
@@ -18,6 +22,14 @@ def test_token_signed_with_other_secret_returns_401(guide):
     response = guide.get("/auth/me", headers={"Authorization": f"Bearer {token}"})
 
     assert read_error(response) == (401, "session_expired")
+
+
+def test_session_lasts_14_days(guide, database):
+    query = select(StaffSession.expires_at).where(StaffSession.user_id == guide.user_id)
+
+    remaining_lifetime = database.select_value(query) - get_current_time()
+
+    assert timedelta(days=14, minutes=-1) < remaining_lifetime <= timedelta(days=14)
 
 
 def test_expired_session_returns_401(guide, database):
@@ -65,6 +77,15 @@ def test_wrong_current_password_returns_422(guide):
     response = guide.post("/auth/password", json=build_password_change(current_password="wrong"))
 
     assert read_field_error(response) == (422, "wrong_password", "current_password")
+
+
+def test_password_change_returns_429_after_ten_failures(guide):
+    for _ in range(10):
+        guide.post("/auth/password", json=build_password_change(current_password="wrong"))
+
+    response = guide.post("/auth/password", json=build_password_change())
+
+    assert read_error(response) == (429, "too_many_attempts")
 
 
 def test_short_new_password_returns_422(guide):

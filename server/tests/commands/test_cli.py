@@ -92,6 +92,16 @@ def test_reset_ends_sessions(run_cli, reset_command, guide):
     assert guide.get("/auth/me").status_code == 401
 
 
+def test_reset_clears_sign_in_failures(run_cli, reset_command, anonymous_client, partner):
+    login = build_login(partner, "gina", password=NEW_PASSWORD)
+    for _ in range(10):
+        anonymous_client.post("/auth/login", json=login)
+
+    run_cli(f"{reset_command} --password-stdin", stdin=NEW_PASSWORD)
+
+    assert anonymous_client.post("/auth/login", json=login).status_code == 200
+
+
 def test_unreachable_database_exits_with_remedy(run_cli, monkeypatch, closed_port):
     monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{closed_port}/tourcheck")
 

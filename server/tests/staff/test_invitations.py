@@ -96,6 +96,13 @@ def test_code_is_refused_for_other_username(code, redeem_code):
     assert read_error(redeem_code(code, "sara")) == (401, "invalid_credentials")
 
 
+def test_code_returns_429_after_ten_failures(code, redeem_code):
+    for _ in range(10):
+        redeem_code("WRONG")
+
+    assert read_error(redeem_code(code)) == (429, "too_many_attempts")
+
+
 def test_redeemed_invitation_is_null(supervisor, account, code, redeem_code):
     redeem_code(code)
 
