@@ -14,6 +14,7 @@ from tourcheck.realtime.messages import Handshake, ListenerDisconnected, Ready, 
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 SESSION_ENDED_CLOSE_CODE = 4401
+BATCH_INTERVAL_SECONDS = 0.1
 
 router = APIRouter()
 
@@ -42,6 +43,10 @@ async def forward_messages(websocket: WebSocket, resources: ProcessResources, to
                 await verify_token(resources, token)
             else:
                 await websocket.send_text(message.json_text)
+            # An idle socket sends at once. A busy one sends its messages in batches, which
+            # costs one wake-up per interval instead of one per message.
+            if queue.empty():
+                await asyncio.sleep(BATCH_INTERVAL_SECONDS)
 
 
 async def serve_client(websocket: WebSocket, resources: ProcessResources, handshake: str) -> None:
