@@ -14,7 +14,7 @@ export default async function setUpRun() {
   const serverProcesses = [];
 
   async function tearDownRun() {
-    await Promise.all([preview, ...serverProcesses].map((service) => service.stop()));
+    await Promise.all([preview, ...serverProcesses].map((service) => service.stopServer()));
     // The first server process creates the database.
     if (serverProcesses.length > 0) runServerModule('dev.drop_database');
   }

@@ -17,11 +17,11 @@ export async function startPreview() {
   const httpServer = createServer(sirv(existingDirectory || newDirectory, { single: true }));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
-  async function stop() {
+  async function stopServer() {
     await once(httpServer.close(), 'close');
     fs.rmSync(newDirectory, { recursive: true, force: true });
   }
 
   // WebAuthn accepts the name localhost as a relying party, but no IP address.
-  return { url: `http://localhost:${httpServer.address().port}`, stop };
+  return { url: `http://localhost:${httpServer.address().port}`, stopServer };
 }

@@ -53,7 +53,7 @@ export async function startServerProcess({ previewUrl }) {
   });
   const exitEvent = once(childProcess, 'exit');
 
-  async function stop() {
+  async function stopServer() {
     childProcess.kill('SIGKILL');
     await exitEvent;
   }
@@ -61,10 +61,10 @@ export async function startServerProcess({ previewUrl }) {
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (!(await isHealthy(url))) {
     if (childProcess.exitCode !== null || Date.now() > deadlineMs) {
-      await stop();
+      await stopServer();
       throw new Error(`The server did not start on port ${port}:\n${readServerLog()}`);
     }
     await timers.setTimeout(POLL_INTERVAL_MS);
   }
-  return { url, stop };
+  return { url, stopServer };
 }

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { runServerModule } from '../../e2e/support/server';
 
 export default async function stopServer() {
-  await globalThis.serverProcess.stop();
+  await globalThis.serverProcess.stopServer();
   runServerModule('dev.drop_database');
   fs.rmSync(process.env.E2E_RUN_DIRECTORY, { recursive: true });
 }
