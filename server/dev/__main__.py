@@ -2,6 +2,7 @@
 
 import asyncio
 from argparse import ArgumentParser
+from types import FrameType
 
 import uvicorn
 
@@ -11,6 +12,13 @@ from dev.migrate import migrate_database
 from dev.sample_data.accounts import format_test_logins
 from dev.sample_data.seed import seed_database
 from tourcheck.clock import get_current_time
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # Ctrl-C arrives twice, from the terminal and from the process manager. uvicorn would
+        # take the second SIGINT as a forced exit and print a traceback.
+        self.should_exit = True
 
 
 def main() -> None:
@@ -28,7 +36,7 @@ def main() -> None:
         if not arguments.no_sample_data:
             asyncio.run(seed_database(database_url, get_current_time()))
             print(format_test_logins(), flush=True)
-    uvicorn.run(
+    config = uvicorn.Config(
         create_dev_app(database_url),
         host=arguments.host,
         port=arguments.port,
@@ -37,6 +45,7 @@ def main() -> None:
         # Socket messages are about 120 bytes, so compressing them only costs CPU time.
         ws_per_message_deflate=False,
     )
+    DevServer(config).run()
 
 
 main()

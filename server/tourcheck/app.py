@@ -6,6 +6,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from tourcheck.api.body_limit import BodyLimitMiddleware
+from tourcheck.api.cache_control import NoStoreMiddleware
 from tourcheck.api.dependencies import ProcessResources
 from tourcheck.api.errors import declare_errors, register_error_handlers
 from tourcheck.api.health import router as health_router
@@ -70,6 +71,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
         redirect_slashes=False,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=5)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -96,3 +96,9 @@ def test_logs_contain_no_secret_or_guest_data(
     private_values = [client.token, PASSWORD, code, guest["qr_token"], "Díaz", "+447700900412"]
     assert "POST /sync" in caplog.text
     assert [value for value in private_values if value in caplog.text] == []
+
+
+def test_response_forbids_http_caching(guide_client):
+    response = guide_client.get("/auth/me")
+
+    assert response.headers["Cache-Control"] == "no-store"
