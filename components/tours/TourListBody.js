@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useAlerts } from '../../lib/hooks/useAlerts';
@@ -8,20 +8,18 @@ import { useSession } from '../../lib/hooks/useSession';
 import { useStorageError } from '../../lib/hooks/useStorageError';
 import { useTourList } from '../../lib/hooks/useTourList';
 import { formatCount } from '../../lib/text/counts';
-import { createStylesHook, SIZE, SPACING } from '../../lib/theme';
-import { openNewTour } from '../navigation';
+import { SIZE, SPACING } from '../../lib/theme';
 import { AlertSummary } from '../sync/AlertSummary';
 import { ListStatusBar } from '../sync/ListStatusBar';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
-import { Button } from '../ui/Button';
 import { ScreenBody } from '../ui/ScreenBody';
 import { EmptyDate } from './EmptyDate';
+import { NewTourButton } from './NewTourButton';
 import { TourCards } from './TourCards';
 import { UncachedDate } from './UncachedDate';
 
 /** The tours of `date`. It opens at the next departure, unless that would scroll a notice out of view. */
 export function TourListBody({ date, onSelectDate }) {
-  const styles = useStyles();
   const { isSupervisor } = useAccount();
   const tourList = useTourList(date);
   const refresh = useRefresh(useSession().refreshDate, date);
@@ -53,22 +51,13 @@ export function TourListBody({ date, onSelectDate }) {
         {!hasTours && refreshedAt && <EmptyDate date={date} onSelectDate={onSelectDate} />}
         {!refreshedAt && <UncachedDate refresh={refresh} onSelectDate={onSelectDate} />}
       </ScreenBody>
-      {hasNewTourButton && (
-        <Button label="New tour" icon="add" onPress={() => openNewTour(date)} style={styles.newTourButton} />
-      )}
+      {hasNewTourButton && <NewTourButton date={date} />}
     </>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   statusBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   content: { paddingTop: 0 },
   contentAboveButton: { paddingBottom: SIZE.button + SPACING.xxl },
-  newTourButton: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.lg,
-    paddingHorizontal: 20,
-    boxShadow: `0 6px 16px ${colors.shadow}`,
-  },
-}));
+});

@@ -1,3 +1,4 @@
+import { useSegments } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,9 +9,6 @@ import { useToastAnchorHeight } from '../../lib/hooks/useToastAnchor';
 import { MOTION_DURATION_MS, SIZE, SPACING } from '../../lib/theme';
 import { ToastCard } from './ToastCard';
 
-// Clears the tab bar and the floating button above it.
-const DEFAULT_OFFSET = SIZE.tabBar + SPACING.lg + SIZE.button;
-
 const TOAST_CONFIG = {
   message: ({ props, isVisible, hide }) => isVisible && <ToastCard {...props} onHide={hide} />,
 };
@@ -18,10 +16,11 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const anchorHeight = useToastAnchorHeight();
   const { bottom } = useSafeAreaInsets();
+  const tabBarHeight = useSegments()[0] === '(tabs)' ? SIZE.tabBar : 0;
   // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardHeight();
   const duration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
-  const offset = Math.max(anchorHeight || bottom + DEFAULT_OFFSET, keyboardHeight);
+  const offset = Math.max(anchorHeight, bottom + tabBarHeight, keyboardHeight);
 
   return (
     <View style={[styles.host, { bottom: offset }]}>
