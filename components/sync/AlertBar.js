@@ -1,7 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useAlerts } from '../../lib/hooks/useAlerts';
-import { summarizeAlerts } from '../../lib/text/alerts';
-import { createStylesHook, SIZE, SPACING } from '../../lib/theme';
+import { selectAlertTone, summarizeAlerts } from '../../lib/text/alerts';
+import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { openSync } from '../navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -9,24 +11,25 @@ import { Touchable } from '../ui/Touchable';
 
 /** One tour's alerts in a bar below its guest list, where a new alert moves no row and cannot scroll away. */
 export function AlertBar({ tourId }) {
-  const styles = useStyles();
+  const backgroundStyles = useBackgroundStyles();
   const { timeZone } = useAccount();
   const alerts = useAlerts(tourId);
   if (alerts.length === 0) return null;
 
   const summary = summarizeAlerts(alerts, timeZone);
+  const { color, background } = TONES[selectAlertTone(alerts)];
   return (
-    <Touchable aria-label={summary} onPress={openSync} style={styles.bar}>
-      <Icon name="alert-circle" size={22} color="rejected" />
-      <Text variant="action" color="rejected" numberOfLines={2} isScaleCapped style={styles.summary}>
+    <Touchable aria-label={summary} onPress={openSync} style={[styles.bar, backgroundStyles[background]]}>
+      <Icon name="alert-circle" size={22} color={color} />
+      <Text variant="action" color={color} numberOfLines={2} isScaleCapped style={styles.summary}>
         {summary}
       </Text>
-      <Icon name="chevron-forward" color="rejected" />
+      <Icon name="chevron-forward" color={color} />
     </Touchable>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   bar: {
     minHeight: SIZE.touchTarget,
     flexDirection: 'row',
@@ -34,7 +37,6 @@ const useStyles = createStylesHook((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
-    backgroundColor: colors.rejectedContainer,
   },
   summary: { flex: 1 },
-}));
+});

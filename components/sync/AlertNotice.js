@@ -1,8 +1,8 @@
-import { showErrorToast } from '../../lib/feedback/toasts';
+import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
 import { useAccount } from '../../lib/hooks/useAccount';
 import { useSession } from '../../lib/hooks/useSession';
 import { useTourRecord } from '../../lib/hooks/useTourView';
-import { describeAlert } from '../../lib/text/alerts';
+import { describeAlert, selectAlertTone } from '../../lib/text/alerts';
 import { openGuest, openTour } from '../navigation';
 import { Notice } from '../ui/Notice';
 
@@ -16,7 +16,13 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     closedByName: record?.manifest?.closed_by_name,
   });
 
-  const actions = [{ label: 'Dismiss', onPress: () => dismissAlerts([alert.id]).catch(showErrorToast) }];
+  function handleDismiss() {
+    // The toast that announced this alert may still offer to review it.
+    hideToast();
+    dismissAlerts([alert.id]).catch(showErrorToast);
+  }
+
+  const actions = [{ label: 'Dismiss', onPress: handleDismiss }];
   if (alert.reason === 'tour_closed' && record?.tour.status !== 'open') {
     actions.push({
       label: 'Record as override',
@@ -29,12 +35,5 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     });
   }
 
-  return (
-    <Notice
-      tone={alert.reason === 'duplicate_check_in' ? 'warning' : 'error'}
-      title={title}
-      message={message}
-      actions={actions}
-    />
-  );
+  return <Notice tone={selectAlertTone([alert])} title={title} message={message} actions={actions} />;
 }

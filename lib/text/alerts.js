@@ -60,6 +60,11 @@ export function describeLateChange(alert, timeZone) {
   return `${historyTitle} at ${formatTime(alert.created_at, timeZone)}${reason}. The manifest was closed before this could sync.`;
 }
 
+/** A duplicate check-in is a warning, because the guest has the requested status. Other alerts are errors. */
+export function selectAlertTone(alerts) {
+  return alerts.every((alert) => alert.reason === 'duplicate_check_in') ? 'warning' : 'error';
+}
+
 export function formatAlertCount(alertCount) {
   return `${formatCount(alertCount, 'change needs', 'changes need')} your attention`;
 }
