@@ -10,7 +10,7 @@ import { CheckInListFooter } from './CheckInListFooter';
 import { CheckInRow } from './CheckInRow';
 
 /** The guest list of Tour overview. `guestList` comes from useGuestList, `statusFlow` from useStatusFlow. */
-export function CheckInList({ tourView, guestList, statusFlow, refresh, onAddGuest }) {
+export function CheckInList({ tourView, guestList, statusFlow, refresh, canAddGuest }) {
   const { tour, guests, notes, refreshedAt } = tourView;
   const { query, visibleGuests, criteria } = guestList;
   const { requestStatus, openStatusSheet } = statusFlow;
@@ -46,7 +46,7 @@ export function CheckInList({ tourView, guestList, statusFlow, refresh, onAddGue
         </>
       }
       footer={
-        <CheckInListFooter guestList={guestList} hasGuests={guests.length > 0} onAddGuest={onAddGuest} />
+        <CheckInListFooter guestList={guestList} hasGuests={guests.length > 0} canAddGuest={canAddGuest} />
       }
     />
   );

@@ -4,7 +4,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { NoMatches } from './NoMatches';
 
 /** Offers the matches that the filter hides, or says why the list is empty. */
-export function CheckInListFooter({ guestList, hasGuests, onAddGuest }) {
+export function CheckInListFooter({ guestList, hasGuests, canAddGuest }) {
   const { criteria, query, visibleGuests, hiddenMatches, updateCriteria } = guestList;
   const clearFilter = () => updateCriteria({ statuses: [] });
 
@@ -13,18 +13,9 @@ export function CheckInListFooter({ guestList, hasGuests, onAddGuest }) {
       <EmptyState
         icon="people-outline"
         title="No guests yet"
-        message={onAddGuest ? 'Add a booking to issue its QR pass.' : 'This tour has no bookings.'}
+        message={canAddGuest ? 'Add a guest to issue their QR pass.' : 'This tour has no bookings.'}
         isInline
-      >
-        {onAddGuest && (
-          <Button
-            label="Add the first guest"
-            icon="person-add-outline"
-            variant="tonal"
-            onPress={onAddGuest}
-          />
-        )}
-      </EmptyState>
+      />
     );
   }
   if (hiddenMatches.length > 0) {

@@ -6,7 +6,8 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { Footer } from '../ui/Footer';
 
-export const OverviewFooter = memo(function OverviewFooter({ tourId, isOpen }) {
+/** With `needsFirstGuest`, there is no pass to scan yet, so the main button adds a guest. */
+export const OverviewFooter = memo(function OverviewFooter({ tourId, isOpen, needsFirstGuest }) {
   return (
     <Footer>
       {isOpen ? (
@@ -15,7 +16,11 @@ export const OverviewFooter = memo(function OverviewFooter({ tourId, isOpen }) {
             <Button label="Close manifest" variant="outlined" onPress={() => openTour(tourId, 'close')} />
           }
         >
-          <Button label="Scan" icon="scan" onPress={() => openTour(tourId, 'scan')} />
+          {needsFirstGuest ? (
+            <Button label="Add guest" onPress={() => openTour(tourId, 'guests/new')} />
+          ) : (
+            <Button label="Scan" icon="scan" onPress={() => openTour(tourId, 'scan')} />
+          )}
         </ButtonRow>
       ) : (
         <ButtonRow

@@ -41,7 +41,8 @@ export function TourOverview({ tourView, refresh }) {
   });
 
   const isOpen = tour.status === 'open';
-  const handleAddGuest = isSupervisor && isOpen ? () => openTour(tour.id, 'guests/new') : null;
+  const canAddGuest = isSupervisor && isOpen;
+  const handleAddGuest = canAddGuest ? () => openTour(tour.id, 'guests/new') : null;
 
   return (
     <Screen hasDarkHeader>
@@ -59,10 +60,10 @@ export function TourOverview({ tourView, refresh }) {
         guestList={guestList}
         statusFlow={statusFlow}
         refresh={refresh}
-        onAddGuest={handleAddGuest}
+        canAddGuest={canAddGuest}
       />
       {isOpen && <AlertBar tourId={tour.id} />}
-      <OverviewFooter tourId={tour.id} isOpen={isOpen} />
+      <OverviewFooter tourId={tour.id} isOpen={isOpen} needsFirstGuest={canAddGuest && guests.length === 0} />
       {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
     </Screen>
   );
