@@ -19,7 +19,8 @@ import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { PassTicket } from './PassTicket';
 
-export function GuestPass({ guest, tour }) {
+export function GuestPass({ guest, tourView }) {
+  const { tour, totals } = tourView;
   const { shareImage } = useServices().adapters;
   // Stacked buttons would cover part of the QR code.
   const shareLabel = useIsNarrowScreen() ? 'Share' : 'Share image';
@@ -30,7 +31,8 @@ export function GuestPass({ guest, tour }) {
     ),
   );
 
-  const addAnotherButton = tour.status === 'open' && (
+  const hasFreeSeat = totals.pax_expected < tour.capacity;
+  const addAnotherButton = tour.status === 'open' && hasFreeSeat && (
     <Button
       label="Add another"
       variant="outlined"
