@@ -9,12 +9,12 @@ import { Text } from '../ui/Text';
 const CLOSED_HINT = 'The manifest is closed. Statuses change only by override note.';
 
 function getCurrentStatusProps(status) {
+  const accessibilityHint = 'Current status';
+  // "Back to booked" names an action, so a highlight would make it look enabled.
+  if (status === 'booked') return { accessibilityHint };
+
   const { tone, icon } = STATUS_APPEARANCE[status];
-  return {
-    icon,
-    appearance: { ...TONES[tone], border: TONES[tone].color },
-    accessibilityHint: 'Current status',
-  };
+  return { icon, appearance: { ...TONES[tone], border: TONES[tone].color }, accessibilityHint };
 }
 
 /** The four status buttons in fixed positions, under the line that explains the disabled ones. */
