@@ -1,5 +1,6 @@
 import { useBookedGuests } from '../../lib/hooks/useBookedGuests';
 import { useClock } from '../../lib/hooks/useClock';
+import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { useIsOnline } from '../../lib/hooks/useSyncStatus';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { ContactButton } from '../guests/ContactButton';
@@ -23,6 +24,7 @@ export function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
   const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
 
   function renderBookedGuest(guest) {
@@ -39,7 +41,7 @@ export function CloseManifest({ tourView }) {
   const header = (
     <>
       <Card>
-        <HeadCount totals={totals} />
+        <HeadCount totals={totals} suffix={isNarrowScreen ? '' : ' checked in'} />
         <StatusCounters totals={totals} />
       </Card>
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}

@@ -7,7 +7,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 /** People checked in, of those expected, with the progress bar. */
-export function HeadCount({ totals, trailing, isOnHero = false }) {
+export function HeadCount({ totals, suffix = '', trailing, isOnHero = false }) {
   const percent = calculateProgressPercent(totals);
   const color = isOnHero ? 'onHero' : 'text';
 
@@ -15,9 +15,9 @@ export function HeadCount({ totals, trailing, isOnHero = false }) {
     <View style={styles.headCount}>
       <View style={styles.line}>
         <Text variant="title" color={color} isScaleCapped style={styles.text}>
-          {totals.pax_checked_in}
+          {`${totals.pax_checked_in} `}
           <Text color={isOnHero ? 'onHeroMuted' : 'textMuted'} style={styles.detail}>
-            {` of ${formatPeople(totals.pax_expected)} · `}
+            {`of ${formatPeople(totals.pax_expected)}${suffix} · `}
             <Text variant="rowTitle" color={color}>{`${percent}%`}</Text>
           </Text>
         </Text>
@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
   headCount: { gap: SPACING.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   text: { flex: 1, fontVariant: ['tabular-nums'] },
-  detail: { letterSpacing: 0 },
+  detail: { letterSpacing: 0, fontVariant: ['proportional-nums'] },
 });
