@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { NoMatches } from '../../components/guests/NoMatches';
 import { ListStatusBar } from '../../components/sync/ListStatusBar';
@@ -15,6 +16,7 @@ import { useDateParam } from '../../lib/hooks/useDateParam';
 import { useDaySearch } from '../../lib/hooks/useDaySearch';
 import { formatDateTitle } from '../../lib/text/dates';
 import { formatMatchCount } from '../../lib/text/guestList';
+import { SPACING } from '../../lib/theme';
 
 function EmptyResults({ daySearch, searchText }) {
   if (!daySearch.query) {
@@ -59,13 +61,15 @@ export default function DaySearchScreen() {
   return (
     <Screen>
       <ScreenHeader title="Find a guest" subtitle={formatDateTitle(date, today)}>
-        <SearchField
-          label="Search guests and tours"
-          placeholder="Name, reference, phone or tour"
-          value={searchText}
-          autoFocus
-          onChangeText={setSearchText}
-        />
+        <View style={styles.search}>
+          <SearchField
+            label="Search guests and tours"
+            placeholder="Name, reference, phone or tour"
+            value={searchText}
+            autoFocus
+            onChangeText={setSearchText}
+          />
+        </View>
       </ScreenHeader>
       <CardList
         items={matches}
@@ -77,3 +81,5 @@ export default function DaySearchScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ search: { marginTop: SPACING.xs } });

@@ -7,7 +7,7 @@ import { HighlightedText } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
 /** A guest's party size, name and booking reference, then the phone if `query` matches it, and `detail`. */
-export function GuestRow({ guest, query, detail, ...rowProps }) {
+export function GuestRow({ guest, query, detail, secondLine, ...rowProps }) {
   // A narrow screen gives the tile's width to the name.
   const isNarrowScreen = useIsNarrowScreen();
   const details = joinDetails(isNarrowScreen && formatPeople(guest.party_size), detail);
@@ -23,6 +23,7 @@ export function GuestRow({ guest, query, detail, ...rowProps }) {
             <HighlightedText text={` · ${guest.phone}`} query={query} />
           )}
           {details && ` · ${details}`}
+          {secondLine && `\n${secondLine}`}
         </>
       }
       subtitleLineCount={1}

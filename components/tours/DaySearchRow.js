@@ -17,7 +17,7 @@ export function DaySearchRow({ tour, guest, query }) {
       <GuestRow
         guest={guest}
         query={query}
-        detail={`${departureTime}\n${tour.name}`}
+        secondLine={`${departureTime} ${tour.name}`}
         subtitleLineCount={3}
         trailing={<StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />}
         onPress={() => openGuest(guest)}

@@ -25,8 +25,8 @@ it('names the tour of each matching guest', async () => {
 
   await searchDay('diaz');
 
-  expect(screen.getByText('T8CV4G · 09:30 Sintra Palaces')).toBeOnTheScreen();
-  expect(screen.getByText('F4NJ7U · 14:15 Alfama Food Walk')).toBeOnTheScreen();
+  expect(screen.getByText('T8CV4G 09:30 Sintra Palaces')).toBeOnTheScreen();
+  expect(screen.getByText('F4NJ7U 14:15 Alfama Food Walk')).toBeOnTheScreen();
 });
 
 it('opens Guest detail from a matching guest', async () => {
