@@ -3,6 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import appIcon from '../../assets/icon.png';
+import { useIsShortScreen } from '../../lib/hooks/useIsShortScreen';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { HeroGradient } from '../ui/HeaderSurface';
 import { Screen } from '../ui/Screen';
@@ -15,6 +16,7 @@ const FOCUSED_FIELD_MARGIN = 2 * SIZE.button + SPACING.lg;
 export function AuthScreen({ title, subtitle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <Screen hasDarkHeader>
@@ -25,9 +27,9 @@ export function AuthScreen({ title, subtitle, children }) {
         bounces={false}
         contentContainerStyle={styles.scrollContent}
       >
-        <HeroGradient style={styles.hero}>
-          <View style={styles.brand}>
-            <Image source={appIcon} aria-hidden style={styles.logo} />
+        <HeroGradient style={[styles.hero, isShortScreen && styles.shortHero]}>
+          <View style={[styles.brand, isShortScreen && styles.shortBrand]}>
+            <Image source={appIcon} aria-hidden style={[styles.logo, isShortScreen && styles.smallLogo]} />
             <Text variant="heading" color="onHero" isScaleCapped>
               Tour Check
             </Text>
@@ -49,6 +51,9 @@ const useStyles = createStylesHook((colors) => ({
   hero: { gap: SPACING.xs, padding: SPACING.xl, paddingBottom: RADIUS.sheet + SPACING.xl },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.lg },
   logo: { width: 52, height: 52, borderRadius: RADIUS.field },
+  shortHero: { paddingTop: SPACING.sm, paddingBottom: RADIUS.sheet + SPACING.lg },
+  shortBrand: { marginBottom: SPACING.xs },
+  smallLogo: { width: 36, height: 36, borderRadius: 11 },
   card: {
     flexGrow: 1,
     gap: SPACING.md,
