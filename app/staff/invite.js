@@ -13,7 +13,7 @@ export default function InviteScreen() {
     onSubmit: inviteStaffUser,
     onSuccess() {
       goBack();
-      showToast({ message: 'Account created' });
+      showToast({ message: 'Invited. Their code is being emailed.' });
     },
   });
 

@@ -21,7 +21,7 @@ export function OwnAccountActions({ userId }) {
         dialog={{
           title: 'Become a guide?',
           message:
-            'You can no longer manage tours, guests or staff. Only another supervisor can give you the role back.',
+            'You won’t be able to manage tours, guests or staff. Only another supervisor can give you the role back.',
         }}
         onConfirm={() => updateOwnAccount({ role: 'guide' })}
       />

@@ -21,7 +21,7 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
       return {
         severity: 'error',
         title: 'Guest is rejected',
-        detail: joinDetails(guest.reject_reason, guest.full_name),
+        detail: [guest.reject_reason, guest.full_name].filter(Boolean).join('\n'),
       };
     case 'other_tour':
       return {

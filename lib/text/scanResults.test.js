@@ -33,7 +33,7 @@ it.each([
 it('shows the reason of a rejected guest as an error', () => {
   const banner = describeScanResult({ kind: 'rejected', guest: buildGuest({ status: 'rejected' }) }, CONTEXT);
 
-  expect(banner).toMatchObject({ severity: 'error', detail: 'No valid ticket · José Díaz' });
+  expect(banner).toMatchObject({ severity: 'error', detail: 'No valid ticket\nJosé Díaz' });
 });
 
 it('names the right tour when it is cached', () => {
