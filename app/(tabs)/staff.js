@@ -4,7 +4,7 @@ import { StaffRow } from '../../components/staff/StaffRow';
 import { StaleListNotice } from '../../components/staff/StaleListNotice';
 import { UnloadedStaff } from '../../components/staff/UnloadedStaff';
 import { Button } from '../../components/ui/Button';
-import { RowGroup } from '../../components/ui/Card';
+import { Card, RowGroup } from '../../components/ui/Card';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenBody } from '../../components/ui/ScreenBody';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -14,7 +14,13 @@ import { listStaffByRole } from '../../lib/domain/staffList';
 import { useStaffUsers } from '../../lib/hooks/useStaffUsers';
 
 function StaffGroup({ staffUsers }) {
-  if (staffUsers.length === 0) return <Text color="textMuted">Nobody yet. Tap Invite to add someone.</Text>;
+  if (staffUsers.length === 0) {
+    return (
+      <Card>
+        <Text color="textMuted">Nobody yet. Tap Invite to add someone.</Text>
+      </Card>
+    );
+  }
   return (
     <RowGroup>
       {staffUsers.map((staffUser) => (

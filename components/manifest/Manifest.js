@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { listManifestGuests } from '../../lib/domain/manifestGuests';
 import { calculateOverriddenHeadCount } from '../../lib/domain/overrides';
@@ -9,6 +10,7 @@ import { useServices } from '../../lib/hooks/useServices';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { describeOverride, formatManifestText } from '../../lib/text/manifest';
+import { SPACING } from '../../lib/theme';
 import { GuestRow } from '../guests/GuestRow';
 import { StatusChip } from '../guests/StatusChip';
 import { openGuest } from '../navigation';
@@ -57,10 +59,12 @@ export function Manifest({ tourView, refresh }) {
       <AlertSummary tourId={tour.id} />
       <SectionTitle>Override notes</SectionTitle>
       <NoteList notes={notes} emptyMessage="None yet. Add one if a guest joins late." />
-      <ListStatusBar
-        title={`${formatCount(manifest.guests.length, 'booking')} at close`}
-        refreshedAt={refreshedAt}
-      />
+      <View style={styles.listTitle}>
+        <ListStatusBar
+          title={`${formatCount(manifest.guests.length, 'booking')} at close`}
+          refreshedAt={refreshedAt}
+        />
+      </View>
     </>
   );
 
@@ -80,3 +84,5 @@ export function Manifest({ tourView, refresh }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ listTitle: { marginTop: SPACING.sm } });

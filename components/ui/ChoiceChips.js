@@ -4,6 +4,7 @@ import { BUTTON_APPEARANCE, SPACING, TONES } from '../../lib/theme';
 import { Button } from './Button';
 
 const SELECTED_APPEARANCE = { ...TONES.primary, border: 'primary' };
+const UNSELECTED_APPEARANCE = { ...BUTTON_APPEARANCE.outlined, background: 'surface' };
 
 /** `options` are `{ value, label, icon? }`. With `isMultiple`, `onSelect` reports the toggled value. */
 export function ChoiceChips({
@@ -27,7 +28,7 @@ export function ChoiceChips({
             aria-checked={isSelected}
             label={option.label}
             icon={isMultiple ? checkboxIcon : option.icon}
-            appearance={isSelected ? SELECTED_APPEARANCE : BUTTON_APPEARANCE.outlined}
+            appearance={isSelected ? SELECTED_APPEARANCE : UNSELECTED_APPEARANCE}
             isSmall
             onPress={() => onSelect(option.value)}
             style={[isStretched && styles.stretchedChip, hasTwoColumns && styles.halfWidthChip]}
