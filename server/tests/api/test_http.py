@@ -98,7 +98,7 @@ def test_logs_contain_no_secret_or_guest_data(
     assert [value for value in private_values if value in caplog.text] == []
 
 
-def test_response_forbids_http_caching(guide_client):
-    response = guide_client.get("/auth/me")
+def test_response_forbids_http_caching(guide):
+    response = guide.get("/auth/me")
 
     assert response.headers["Cache-Control"] == "no-store"
