@@ -38,12 +38,14 @@ export function createTourStore(storage) {
   }
 
   function setRecord(record) {
-    const { recordsByTourId, deletedTourIds } = store.getState();
+    const { recordsByTourId, tourDates, deletedTourIds } = store.getState();
     if (deletedTourIds.has(record.tour.id)) return;
     store.setState({
       recordsByTourId: new Map(recordsByTourId).set(record.tour.id, record),
       lastSyncedAt: new Date().toISOString(),
     });
+    const { tour_date } = record.tour;
+    if (!tourDates.has(tour_date)) store.setState({ tourDates: new Set(tourDates).add(tour_date) });
   }
 
   async function storeDelta(delta) {

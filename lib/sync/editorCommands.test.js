@@ -28,6 +28,12 @@ describe('when no delta follows the response', () => {
     expect(device.getTourView(NEW_TOUR_ID)).toMatchObject({ tour: { name: 'Belém Walk' }, guests: [] });
   });
 
+  it('marks the date of a created tour as having tours', async () => {
+    await device.session.createTour(NEW_TOUR_ID, { ...TOUR_VALUES, tour_date: '2027-02-03' });
+
+    expect(device.session.tourStore.getState().tourDates).toContain('2027-02-03');
+  });
+
   it('caches an updated tour', async () => {
     await device.session.updateTour(guest.tour_id, { capacity: 10 });
 
