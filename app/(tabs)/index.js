@@ -1,7 +1,7 @@
 import { TourListBody } from '../../components/tours/TourListBody';
 import { TourListHeader } from '../../components/tours/TourListHeader';
 import { Screen } from '../../components/ui/Screen';
-import { useSelectedDate } from '../../lib/hooks/useTourList';
+import { useSelectedDate } from '../../lib/hooks/useSelectedDate';
 
 export default function TourListScreen() {
   const [date, selectDate] = useSelectedDate();

@@ -1,16 +1,15 @@
 import { isPhoneMatch } from '../../lib/domain/search';
 import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
-import { joinDetails } from '../../lib/text/details';
 import { Row } from '../ui/Row';
 import { HighlightedText } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
 /** A guest's party size, name and booking reference, then the phone if `query` matches it, and `detail`. */
 export function GuestRow({ guest, query, detail, secondLine, ...rowProps }) {
-  // A narrow screen gives the tile's width to the name.
+  // A narrow screen gives the tile's width to the name, and has room for one detail.
   const isNarrowScreen = useIsNarrowScreen();
-  const details = joinDetails(isNarrowScreen && formatPeople(guest.party_size), detail);
+  const details = detail || (isNarrowScreen && formatPeople(guest.party_size));
 
   return (
     <Row

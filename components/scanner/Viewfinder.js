@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScanner } from '../../lib/hooks/useScanner';
 import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
-import { createStylesHook, SPACING, useColors } from '../../lib/theme';
+import { createStylesHook, RADIUS, SPACING, useColors } from '../../lib/theme';
+import { AlertBar } from '../sync/AlertBar';
 import { Text } from '../ui/Text';
 import { LastScanRow } from './LastScanRow';
 import { ScanBanner } from './ScanBanner';
@@ -27,7 +28,7 @@ function ScanOutcome({ lastResult, isBannerVisible }) {
 /** The camera and its controls. The controls stay while the camera is stopped, for screen transitions. */
 export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   const { tour, totals } = tourView;
-  const { lastResult, isBannerVisible, handleBarcodeScanned } = useScanner(tour.id, isCameraActive);
+  const { lastResult, isBannerVisible, handleBarcodeScanned } = useScanner(tourView, isCameraActive);
   const styles = useStyles();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
@@ -56,6 +57,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
           onLayout={handleControlsLayout}
           style={[styles.controls, { paddingBottom: Math.max(bottom, SPACING.lg) }]}
         >
+          <AlertBar tourId={tour.id} style={styles.alertBar} />
           <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
           <ScannerButtons tourId={tour.id} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
         </View>
@@ -67,5 +69,6 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
 const useStyles = createStylesHook((colors) => ({
   viewfinder: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.camera },
   scrim: { paddingTop: 56 },
+  alertBar: { borderRadius: RADIUS.card },
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

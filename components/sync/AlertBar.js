@@ -9,8 +9,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** One tour's alerts in a bar below its guest list, where a new alert moves no row and cannot scroll away. */
-export function AlertBar({ tourId }) {
+/** One tour's alerts in a bar at the bottom of a screen, where a new alert moves no row and cannot scroll away. */
+export function AlertBar({ tourId, style }) {
   const backgroundStyles = useBackgroundStyles();
   const { timeZone } = useAccount();
   const alerts = useAlerts(tourId);
@@ -19,7 +19,11 @@ export function AlertBar({ tourId }) {
   const summary = summarizeAlerts(alerts, timeZone);
   const { color, background } = TONES[selectAlertTone(alerts)];
   return (
-    <Touchable aria-label={summary} onPress={openSync} style={[styles.bar, backgroundStyles[background]]}>
+    <Touchable
+      aria-label={summary}
+      onPress={openSync}
+      style={[styles.bar, backgroundStyles[background], style]}
+    >
       <Icon name="alert-circle" size={22} color={color} />
       <Text variant="action" color={color} numberOfLines={2} isScaleCapped style={styles.summary}>
         {summary}

@@ -1,5 +1,6 @@
 import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
 import { useAccount } from '../../lib/hooks/useAccount';
+import { useAlerts } from '../../lib/hooks/useAlerts';
 import { useSession } from '../../lib/hooks/useSession';
 import { useTourRecord } from '../../lib/hooks/useTourView';
 import { describeAlert, selectAlertTone } from '../../lib/text/alerts';
@@ -16,6 +17,9 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     closedByName: record?.manifest?.closed_by_name,
   });
 
+  // An earlier change of the same guest was undone or replaced, so it is not offered as an override.
+  const isLatestChange = useAlerts().findLast(({ guest_id }) => guest_id === alert.guest_id) === alert;
+
   function handleDismiss() {
     // The toast that announced this alert may still offer to review it.
     hideToast();
@@ -23,7 +27,7 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
   }
 
   const actions = [{ label: 'Dismiss', onPress: handleDismiss }];
-  if (alert.reason === 'tour_closed' && record?.tour.status !== 'open') {
+  if (alert.reason === 'tour_closed' && record?.tour.status !== 'open' && isLatestChange) {
     actions.push({
       label: 'Record as override',
       onPress: () => openTour(alert.tour_id, 'note', { alertId: alert.id }),

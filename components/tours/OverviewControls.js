@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
@@ -9,15 +9,38 @@ import { IconButton } from '../ui/IconButton';
 import { SearchField } from '../ui/SearchField';
 import { StatusCounters } from './StatusCounters';
 
-/** The counters, search field and filter of Tour overview. `guestList` comes from useGuestList. */
-export function OverviewControls({
-  totals,
-  guestList,
+const SearchLine = memo(function SearchLine({
   searchRef,
+  searchText,
   isSearching,
   onSearchingChange,
+  onCriteriaChange,
+  onFilterOpenChange,
   onAddGuest,
 }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.searchLine}>
+      <SearchField
+        ref={searchRef}
+        label="Search guests"
+        value={searchText}
+        onChangeText={(text) => onCriteriaChange({ searchText: text })}
+        onFocus={() => onSearchingChange(true)}
+        onClose={isSearching ? () => onSearchingChange(false) : null}
+      />
+      {!isSearching && (
+        <IconButton icon="options-outline" label="Filter and sort" onPress={() => onFilterOpenChange(true)} />
+      )}
+      {!isSearching && onAddGuest && (
+        <IconButton icon="person-add-outline" label="Add guest" onPress={onAddGuest} />
+      )}
+    </View>
+  );
+});
+
+/** The counters, search field and filter of Tour overview. `guestList` comes from useGuestList. */
+export function OverviewControls({ totals, guestList, isSearching, ...searchLineProps }) {
   const styles = useStyles();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const { criteria, updateCriteria } = guestList;
@@ -36,22 +59,13 @@ export function OverviewControls({
       {!areCountersHidden && (
         <StatusCounters totals={totals} selectedStatuses={criteria.statuses} onSelect={handleCounterSelect} />
       )}
-      <View style={styles.searchLine}>
-        <SearchField
-          ref={searchRef}
-          label="Search guests"
-          value={criteria.searchText}
-          onChangeText={(searchText) => updateCriteria({ searchText })}
-          onFocus={() => onSearchingChange(true)}
-          onClose={isSearching ? () => onSearchingChange(false) : null}
-        />
-        {!isSearching && (
-          <IconButton icon="options-outline" label="Filter and sort" onPress={() => setIsFilterOpen(true)} />
-        )}
-        {!isSearching && onAddGuest && (
-          <IconButton icon="person-add-outline" label="Add guest" onPress={onAddGuest} />
-        )}
-      </View>
+      <SearchLine
+        searchText={criteria.searchText}
+        isSearching={isSearching}
+        onCriteriaChange={updateCriteria}
+        onFilterOpenChange={setIsFilterOpen}
+        {...searchLineProps}
+      />
       {isFilterOpen && <FilterSheet guestList={guestList} onClose={() => setIsFilterOpen(false)} />}
     </View>
   );

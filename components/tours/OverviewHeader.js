@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 
 import { useClock } from '../../lib/hooks/useClock';
 import { formatProgress } from '../../lib/text/counts';
@@ -14,20 +14,25 @@ import { TourStatusChip } from './TourStatusChip';
 export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCompact }) {
   const clock = useClock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // A stable element lets the title bar skip the render of each check-in.
+  const detailsButton = useMemo(
+    () => (
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Tour details"
+        isOnHero
+        onPress={() => setIsSheetOpen(true)}
+      />
+    ),
+    [],
+  );
 
   if (isCompact) return <ScreenHeader title={tour.name} subtitle={formatProgress(totals)} isHero />;
   return (
     <ScreenHeader
       title={tour.name}
       subtitle={joinDetails(formatDeparture(tour, clock), tour.meeting_point)}
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="Tour details"
-          isOnHero
-          onPress={() => setIsSheetOpen(true)}
-        />
-      }
+      actions={detailsButton}
       isHero
     >
       <HeadCount totals={totals} trailing={<TourStatusChip status={tour.status} isOnHero />} isOnHero />

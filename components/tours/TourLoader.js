@@ -10,7 +10,7 @@ import { LoadFailure } from '../ui/LoadFailure';
 import { SimpleScreen } from '../ui/SimpleScreen';
 import { RowsSkeleton } from '../ui/Skeleton';
 
-function MissingTour({ tourId, refresh }) {
+function MissingTour({ tourId, refresh, skeleton }) {
   const isDeleted = useIsTourDeleted(tourId);
 
   if (isDeleted) {
@@ -20,7 +20,7 @@ function MissingTour({ tourId, refresh }) {
       </EmptyState>
     );
   }
-  if (!refresh.error) return <RowsSkeleton />;
+  if (!refresh.error) return skeleton;
   return (
     <LoadFailure
       refresh={refresh}
@@ -31,7 +31,7 @@ function MissingTour({ tourId, refresh }) {
 }
 
 /** Renders `children(tourView)` for the route's tour from the cache, and refreshes it in the background. */
-export function TourLoader({ children }) {
+export function TourLoader({ skeleton = <RowsSkeleton />, children }) {
   const { tourId } = useLocalSearchParams();
   const { refreshTour, tourStore } = useSession();
   const tourView = useTourView(tourId);
@@ -40,7 +40,7 @@ export function TourLoader({ children }) {
   if (tourView) return children(tourView, refresh);
   return (
     <SimpleScreen title={tourStore.findTour(tourId)?.name ?? 'Tour'} isHero>
-      <MissingTour tourId={tourId} refresh={refresh} />
+      <MissingTour tourId={tourId} refresh={refresh} skeleton={skeleton} />
     </SimpleScreen>
   );
 }

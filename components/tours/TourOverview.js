@@ -7,7 +7,6 @@ import { useStatusFlow } from '../../lib/hooks/useStatusFlow';
 import { CheckInList } from '../guests/CheckInList';
 import { StatusPrompt } from '../guests/StatusPrompt';
 import { openTour } from '../navigation';
-import { AlertBar } from '../sync/AlertBar';
 import { Screen } from '../ui/Screen';
 import { OverviewControls } from './OverviewControls';
 import { OverviewFooter } from './OverviewFooter';
@@ -42,7 +41,7 @@ export function TourOverview({ tourView, refresh }) {
 
   const isOpen = tour.status === 'open';
   const canAddGuest = isSupervisor && isOpen;
-  const handleAddGuest = canAddGuest ? () => openTour(tour.id, 'guests/new') : null;
+  const handleAddGuest = useCallback(() => openTour(tour.id, 'guests/new'), [tour.id]);
 
   return (
     <Screen hasDarkHeader>
@@ -53,7 +52,7 @@ export function TourOverview({ tourView, refresh }) {
         searchRef={searchRef}
         isSearching={isSearching}
         onSearchingChange={setIsSearching}
-        onAddGuest={handleAddGuest}
+        onAddGuest={canAddGuest ? handleAddGuest : null}
       />
       <CheckInList
         tourView={tourView}
@@ -62,7 +61,6 @@ export function TourOverview({ tourView, refresh }) {
         refresh={refresh}
         canAddGuest={canAddGuest}
       />
-      {isOpen && <AlertBar tourId={tour.id} />}
       <OverviewFooter tourId={tour.id} isOpen={isOpen} needsFirstGuest={canAddGuest && guests.length === 0} />
       {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
     </Screen>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme';
@@ -7,7 +8,7 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 /** `isModal` shows a close button instead of a back button. */
-export function TitleBar({
+export const TitleBar = memo(function TitleBar({
   title,
   subtitle,
   actions,
@@ -49,7 +50,7 @@ export function TitleBar({
       {actions}
     </View>
   );
-}
+});
 
 export function ScreenHeader({ children, ...titleBarProps }) {
   return (

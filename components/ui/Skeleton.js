@@ -31,10 +31,11 @@ function Block({ width, height = 12 }) {
   return <View style={[styles.block, { width, height }]} />;
 }
 
-export function RowsSkeleton({ rowCount = 6 }) {
+export function RowsSkeleton({ rowCount = 6, children }) {
   const styles = useStyles();
   return (
     <Skeleton>
+      {children}
       <RowGroup>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -47,6 +48,21 @@ export function RowsSkeleton({ rowCount = 6 }) {
         ))}
       </RowGroup>
     </Skeleton>
+  );
+}
+
+/** Four counters and a search field above the rows. */
+export function OverviewSkeleton() {
+  const styles = useStyles();
+  return (
+    <RowsSkeleton>
+      <View style={styles.counters}>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Block key={index} width="23%" height={60} />
+        ))}
+      </View>
+      <Block width="100%" height={SIZE.touchTarget} />
+    </RowsSkeleton>
   );
 }
 
@@ -69,6 +85,7 @@ export function CardsSkeleton() {
 const useStyles = createStylesHook((colors) => ({
   skeleton: { gap: SPACING.md },
   block: { borderRadius: RADIUS.tile, backgroundColor: colors.border },
+  counters: { flexDirection: 'row', justifyContent: 'space-between' },
   row: {
     height: SIZE.row,
     flexDirection: 'row',

@@ -84,6 +84,11 @@ test('scanner between scans', async ({ partner, openPhone }) => {
   await getTorchSwitch(phone).click();
   await scanPass(phone, guestsByName['Søren Lindqvist']);
   await captureScreen(phone, 'scanner-offline');
+
+  await partner.secondGuide.api.changeGuestStatus(guestsByName['Søren Lindqvist'], 'checked_in');
+  await phone.setAirplaneMode(false);
+  await expect(phone.getByRole('button', { name: /^Checked in twice/ })).toBeVisible();
+  await captureScreen(phone, 'scanner-alert');
 });
 
 test('scanner without a camera', async ({ partner, openPhone }) => {

@@ -8,7 +8,7 @@ const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const STABILITY_INTERVAL_MS = 100;
 
 // The last variant is the page's initial one, so a test continues in it.
-export const SCREEN_VARIANTS = [
+const SCREEN_VARIANTS = [
   { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 }, isAudited: false },
   { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, isAudited: true },
   { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
@@ -34,9 +34,11 @@ async function listSeriousViolations(page) {
 }
 
 /** Writes screenshots/<stateName>-<variant>.png for each variant, and audits both themes with axe. */
-export async function captureScreen(page, stateName, variants = SCREEN_VARIANTS) {
+export async function captureScreen(page, stateName) {
   fs.mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-  for (const { name, colorScheme, viewport, isAudited } of variants) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+  for (const { name, colorScheme, viewport, isAudited } of SCREEN_VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
 

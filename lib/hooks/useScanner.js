@@ -9,12 +9,10 @@ import { useClock } from './useClock';
 import { useScanFeedback } from './useScanFeedback';
 import { useSession } from './useSession';
 import { useIsOnline } from './useSyncStatus';
-import { useTourView } from './useTourView';
 
 /** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
-export function useScanner(tourId, isCameraActive) {
+export function useScanner({ tour, guests }, isCameraActive) {
   const { scanPayload, refreshTour } = useSession();
-  const guests = useTourView(tourId)?.guests ?? [];
   const clock = useClock();
   const isOnline = useIsOnline();
   const playScanFeedback = useScanFeedback();
@@ -43,16 +41,16 @@ export function useScanner(tourId, isCameraActive) {
 
   /** Finds a booking made a moment ago. It checks in only while `payload` is the running camera's last scan. */
   async function rescanAfterRefresh(payload) {
-    await refreshTour(tourId);
+    await refreshTour(tour.id);
     if (unknownPayloadRef.current !== payload) return;
-    const scanResult = await scanPayload(tourId, payload);
+    const scanResult = await scanPayload(tour.id, payload);
     if (scanResult.kind !== 'unknown_guest') showResult(scanResult);
   }
 
   const handleBarcodeScanned = useLatestCallback(async ({ data: payload }) => {
     if (!debouncer.acceptPayload(payload, performance.now())) return;
 
-    const scanResult = await scanPayload(tourId, payload);
+    const scanResult = await scanPayload(tour.id, payload);
     showResult(scanResult);
     unknownPayloadRef.current = scanResult.kind === 'unknown_guest' ? payload : null;
     if (unknownPayloadRef.current) await rescanAfterRefresh(payload).catch(assertAppError);

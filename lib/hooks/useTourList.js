@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -6,14 +5,6 @@ import { shiftDate } from '../domain/calendar';
 import { selectToursOnDate } from '../domain/tourList';
 import { useClock } from './useClock';
 import { useSession } from './useSession';
-
-/** "Today" is stored as null, so an app left on it overnight follows the date. */
-export function useSelectedDate() {
-  const { today } = useClock();
-  const [otherDate, setOtherDate] = useState(null);
-  if (otherDate === today) setOtherDate(null);
-  return [otherDate ?? today, setOtherDate];
-}
 
 function useToursOnDate(date) {
   return useStore(

@@ -133,3 +133,14 @@ describe('an unknown token of this tour', () => {
     expect(uncachedGuest.status).toBe('booked');
   });
 });
+
+it('keeps the alert for a refused scan after its toast has gone', async () => {
+  await renderScanner(server, tour);
+  server.dropSocketMessages();
+  server.changeGuestStatus(guests[0], 'rejected');
+
+  await scanPass(guests[0]);
+  await advanceTime(10_000);
+
+  expect(screen.getByRole('button', { name: /wasn’t saved: Chloé Dubois/ })).toBeOnTheScreen();
+});
