@@ -23,6 +23,9 @@ function createScreenProject(platform) {
 module.exports = {
   // The first screen test of a run transforms the whole app.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  // A worker's heap grows with each screen test file, and one worker may run half of them.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...sharedProjectConfig,
