@@ -8,12 +8,12 @@ from typing import Any
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.database import get_database_url
+from tourcheck.accounts.schemas import UserProvision
+from tourcheck.accounts.service import provision_user
 from tourcheck.database import open_transaction
 from tourcheck.partners.models import Partner
 from tourcheck.partners.schemas import PartnerCreate
 from tourcheck.partners.service import create_partner
-from tourcheck.staff.schemas import UserProvision
-from tourcheck.staff.service import provision_user
 
 PartnerEntry = dict[str, Any]
 

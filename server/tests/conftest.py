@@ -15,6 +15,7 @@ from tests.support.database import Database, build_row_lock
 from tests.support.server_thread import run_server_thread
 from tourcheck.app import create_app
 from tourcheck.config import ApiSettings
+from tourcheck.hashing import crypt_context
 from tourcheck.invitations.delivery import deliver_invitation
 from tourcheck.tours.models import Tour
 
@@ -25,6 +26,12 @@ def pytest_sessionstart():
         connect_to_server(get_database_url()).close()
     except SystemExit as error:
         raise pytest.UsageError(error) from None
+
+
+@pytest.fixture(scope="session", autouse=True)
+def minimum_hashing_cost():
+    """Argon2's production cost would dominate the CPU time of every test that signs in."""
+    crypt_context.update(argon2__memory_cost=8, argon2__rounds=1)
 
 
 @pytest.fixture(scope="session")
@@ -91,7 +98,7 @@ def start_server(settings):
 
 @pytest.fixture
 def closed_port():
-    """A port that refuses connections. It stays bound, so that no other process can take it."""
+    """A port that refuses connections. It stays bound, so that no other process can bind it."""
     with socket.socket() as bound_socket:
         bound_socket.bind((LOOPBACK_HOST, 0))
         yield bound_socket.getsockname()[1]

@@ -5,40 +5,40 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
+from tourcheck.accounts.router import router as accounts_router
 from tourcheck.api.body_limit import BodyLimitMiddleware
 from tourcheck.api.cache_control import NoStoreMiddleware
 from tourcheck.api.dependencies import ProcessResources
 from tourcheck.api.errors import declare_errors, register_error_handlers
 from tourcheck.api.health import router as health_router
-from tourcheck.auth.hashing import MAX_CONCURRENT_HASHES
 from tourcheck.auth.router import router as auth_router
 from tourcheck.config import ApiSettings
 from tourcheck.conflicts.router import router as conflicts_router
 from tourcheck.database import open_database
 from tourcheck.deltas.router import router as deltas_router
 from tourcheck.guests.router import router as guests_router
+from tourcheck.hashing import MAX_CONCURRENT_HASHES
 from tourcheck.invitations.service import InvitationSender
 from tourcheck.manifests.router import router as manifests_router
 from tourcheck.passkeys.association_router import router as association_router
 from tourcheck.passkeys.router import router as passkeys_router
 from tourcheck.realtime.listener import open_hub
-from tourcheck.realtime.router import router as realtime_router
-from tourcheck.staff.router import router as staff_router
+from tourcheck.schedule.router import router as schedule_router
+from tourcheck.sockets.router import router as sockets_router
 from tourcheck.sync.router import router as sync_router
-from tourcheck.tours.router import router as tours_router
 
 ROUTERS = [
     auth_router,
     passkeys_router,
     association_router,
-    tours_router,
+    schedule_router,
     deltas_router,
     guests_router,
     sync_router,
     conflicts_router,
     manifests_router,
-    staff_router,
-    realtime_router,
+    accounts_router,
+    sockets_router,
     health_router,
 ]
 

@@ -10,6 +10,8 @@ from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tourcheck.accounts.schemas import UserProvision
+from tourcheck.accounts.service import provision_user
 from tourcheck.auth.schemas import PasswordReset
 from tourcheck.auth.service import reset_password
 from tourcheck.config import DatabaseSettings, load_settings
@@ -18,8 +20,6 @@ from tourcheck.errors import DomainError
 from tourcheck.partners.schemas import PartnerCreate
 from tourcheck.partners.service import create_partner
 from tourcheck.staff.models import StaffRole
-from tourcheck.staff.schemas import UserProvision
-from tourcheck.staff.service import provision_user
 
 
 async def run_create_partner(db_session: AsyncSession, arguments: Namespace) -> str:

@@ -1,6 +1,6 @@
 import secrets
 
-# Excludes the look-alike characters 0/O, 1/I/L and 5/S.
+# Excludes the ambiguous characters 0/O, 1/I/L and 5/S.
 CODE_ALPHABET = "2346789ABCDEFGHJKMNPQRTUVWXYZ"
 
 

@@ -49,5 +49,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     try:
         return settings_class()
     except ValidationError as error:
-        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        raise SystemExit(f"Invalid environment variables. {'; '.join(problems)}") from None
+        messages = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit(f"Invalid environment variables. {'; '.join(messages)}") from None

@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.migrate import SERVER_DIRECTORY
 from dev.provision import PartnerEntry
+from tourcheck.accounts.schemas import StaffCreate
+from tourcheck.accounts.service import create_staff_user
 from tourcheck.invitations.models import DeliveryStatus
 from tourcheck.invitations.service import INVITATION_LIFETIME, create_invitation
 from tourcheck.partners.models import Partner
 from tourcheck.staff.models import StaffRole
-from tourcheck.staff.schemas import StaffCreate
-from tourcheck.staff.service import create_staff_user
 
 ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev" / "accounts.json"
 

@@ -16,27 +16,27 @@ from tourcheck.manifests.notes import create_override_note
 from tourcheck.manifests.schemas import CloseRequest, OverrideNoteCreate
 from tourcheck.tours.models import Tour
 
-BOARDING_DURATION = timedelta(minutes=25)
+CHECK_IN_DURATION = timedelta(minutes=25)
 CLOSE_DELAY = timedelta(minutes=3)
 NOTE_DELAY = timedelta(minutes=20)
 # The guests at all remaining indexes check in.
-STATUS_BY_BOARDING_INDEX = {8: GuestStatus.NO_SHOW, 11: GuestStatus.REJECTED}
+STATUS_BY_GUEST_INDEX = {8: GuestStatus.NO_SHOW, 11: GuestStatus.REJECTED}
 
 
-async def board_guests(
+async def check_in_guests(
     db_session: AsyncSession,
     tour: Tour,
     sessions: list[StaffSession],
-    boarded_fraction: float,
+    checked_in_fraction: float,
     end_time: datetime,
 ) -> None:
     random = Random(tour.id.int)
     guests = await list_guests(db_session, tour)
-    arrived_guests = random.sample(guests, int(len(guests) * boarded_fraction))
-    for index, guest in enumerate(arrived_guests):
-        to_status = STATUS_BY_BOARDING_INDEX.get(index, GuestStatus.CHECKED_IN)
+    selected_guests = random.sample(guests, int(len(guests) * checked_in_fraction))
+    for index, guest in enumerate(selected_guests):
+        to_status = STATUS_BY_GUEST_INDEX.get(index, GuestStatus.CHECKED_IN)
         is_scan = to_status is GuestStatus.CHECKED_IN and random.random() < 0.75
-        event_time = end_time - BOARDING_DURATION * (1 - index / len(arrived_guests))
+        event_time = end_time - CHECK_IN_DURATION * (1 - index / len(selected_guests))
         change = StatusChange(
             to_status=to_status,
             method=EventMethod.SCAN if is_scan else EventMethod.MANUAL,

@@ -74,12 +74,12 @@ def generate_booking_refs(booking_count: int) -> set[str]:
 def build_guests(tour: Tour, booking_count: int, created_at: datetime) -> list[Guest]:
     """Build booked guests that fit into the tour's capacity."""
     random = Random(tour.id.int)
-    companion_seat_count = max(tour.capacity - booking_count - FREE_SEAT_COUNT, 0)
+    remaining_seat_count = max(tour.capacity - booking_count - FREE_SEAT_COUNT, 0)
     booking_refs = generate_booking_refs(booking_count)
     guests = []
     for full_name in generate_names(random, booking_count):
-        party_size = min(random.choice(PARTY_SIZES), 1 + companion_seat_count)
-        companion_seat_count -= party_size - 1
+        party_size = min(random.choice(PARTY_SIZES), 1 + remaining_seat_count)
+        remaining_seat_count -= party_size - 1
         guests.append(
             Guest(
                 id=uuid4(),

@@ -14,8 +14,8 @@ class TourTemplate:
     meeting_point: str
     capacity: int
     booking_count: int
-    # Today's departure moves to shortly after the time of seeding, and is half boarded.
-    is_boarding_now: bool = False
+    # Today's departure moves to shortly after the time of seeding, with 60% checked in.
+    is_check_in_active: bool = False
     # The manifest is still open on the day after the departure.
     is_closed_late: bool = False
     has_notes: bool = False
@@ -33,7 +33,7 @@ TEMPLATES_BY_PARTNER_CODE = {
             "Praça dos Restauradores",
             54,
             21,
-            is_boarding_now=True,
+            is_check_in_active=True,
         ),
         TourTemplate("Alfama Food Walk", "14:15", "Largo das Portas do Sol", 20, 7),
         TourTemplate(
@@ -48,7 +48,7 @@ TEMPLATES_BY_PARTNER_CODE = {
         TourTemplate("Lisbon by Night", "23:50", "Cais do Sodré", 28, 10, is_closed_late=True),
     ],
     "PACIFIC": [
-        TourTemplate("Monterey Whale Watch", "08:30", "Old Wharf", 44, 16, is_boarding_now=True),
+        TourTemplate("Monterey Whale Watch", "08:30", "Old Wharf", 44, 16, is_check_in_active=True),
         TourTemplate("Big Sur Sunset Drive", "16:00", "Custom House Plaza", 18, 6),
     ],
 }

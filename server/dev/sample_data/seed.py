@@ -10,16 +10,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.provision import create_partner_with_users
 from dev.sample_data.accounts import create_invited_guides, read_partner_entries
-from dev.sample_data.activity import NOTE_DELAY, board_guests, close_sample_tour
+from dev.sample_data.activity import NOTE_DELAY, check_in_guests, close_sample_tour
 from dev.sample_data.guests import build_guests
 from dev.sample_data.schedule import TourTemplate, list_departures
 from tourcheck.auth.models import StaffSession
 from tourcheck.database import open_transaction
 from tourcheck.partners.models import Partner
+from tourcheck.schedule.schemas import TourCreate
+from tourcheck.schedule.service import create_tour
 from tourcheck.staff.models import StaffUser
 from tourcheck.tours.models import Tour
-from tourcheck.tours.schemas import TourCreate
-from tourcheck.tours.service import create_tour
 
 BOOKING_AGE = timedelta(days=14)
 
@@ -71,14 +71,16 @@ async def add_activity(
     sessions: list[StaffSession],
     local_now: datetime,
 ) -> None:
-    """Bring a tour with only booked guests to the state that it would have at local_now."""
+    """Write the events that a tour with only booked guests would have by local_now."""
     age_in_days = (local_now.date() - tour.tour_date).days
-    if template.is_boarding_now and age_in_days == 0:
+    if template.is_check_in_active and age_in_days == 0:
         tour.departure_at = calculate_next_departure(local_now)
-        await board_guests(db_session, tour, sessions, boarded_fraction=0.6, end_time=local_now)
+        await check_in_guests(
+            db_session, tour, sessions, checked_in_fraction=0.6, end_time=local_now
+        )
     elif tour.departure_at + NOTE_DELAY <= local_now:
-        await board_guests(
-            db_session, tour, sessions, boarded_fraction=0.9, end_time=tour.departure_at
+        await check_in_guests(
+            db_session, tour, sessions, checked_in_fraction=0.9, end_time=tour.departure_at
         )
         if not template.is_closed_late or age_in_days > 1:
             await close_sample_tour(db_session, tour, sessions[-1], template.has_notes)

@@ -43,15 +43,13 @@ def build_actions(guests, statuses):
     return [build_action(guest, status) for guest, status in zip(guests, cycle(statuses))]
 
 
-def test_sync_of_one_scan(guide, guest):
+def test_sync_of_one_scan_executes_10_statements(guide, guest):
     batch = build_batch(build_scan(guest))
 
     assert count_statements(lambda: guide.post("/sync", json=batch)) == 10
 
 
-def test_sync_of_500_actions_with_duplicates_rejections_and_conflicts(
-    guide, supervisor, database, tour
-):
+def test_sync_of_500_mixed_actions_executes_11_statements(guide, supervisor, database, tour):
     guests = database.insert_guests(tour, 500)
     supervisor.sync_batch(*build_actions(guests[:400], ["checked_in", "no_show", "rejected"]))
     batch = build_batch(*build_actions(guests, ["checked_in", "no_show", "rejected", "booked"]))
@@ -59,14 +57,14 @@ def test_sync_of_500_actions_with_duplicates_rejections_and_conflicts(
     assert count_statements(lambda: guide.post("/sync", json=batch)) == 11
 
 
-def test_tour_list(supervisor, database, row_count):
+def test_tour_list_executes_3_statements(supervisor, database, row_count):
     for _ in range(row_count):
         database.insert_guests(supervisor.create_tour(), 1)
 
     assert count_statements(lambda: supervisor.get("/tours", params={"date": TOUR_DATE})) == 3
 
 
-def test_calendar(supervisor, row_count):
+def test_calendar_executes_2_statements(supervisor, row_count):
     for _ in range(row_count):
         supervisor.create_tour()
     params = {"start_date": TOUR_DATE, "end_date": TOUR_DATE}
@@ -74,7 +72,9 @@ def test_calendar(supervisor, row_count):
     assert count_statements(lambda: supervisor.get("/tours/calendar", params=params)) == 2
 
 
-def test_delta_with_events_manifest_and_notes(supervisor, guide, tour, guests):
+def test_delta_with_events_manifest_and_notes_executes_7_statements(
+    supervisor, guide, tour, guests
+):
     manifest = supervisor.close_tour(tour, guests)
     for guest in guests[:5]:
         supervisor.create_note(manifest, guest_id=guest["id"], new_status="checked_in")
@@ -82,62 +82,62 @@ def test_delta_with_events_manifest_and_notes(supervisor, guide, tour, guests):
     assert count_statements(lambda: guide.get(f"/tours/{tour['id']}/guests")) == 7
 
 
-def test_update_tour(supervisor, tour, guests):
+def test_update_tour_executes_6_statements(supervisor, tour, guests):
     path = f"/tours/{tour['id']}"
 
     assert count_statements(lambda: supervisor.patch(path, json={"capacity": 99})) == 6
 
 
-def test_delete_tour(supervisor, tour, guests):
+def test_delete_tour_executes_5_statements(supervisor, tour, guests):
     assert count_statements(lambda: supervisor.delete(f"/tours/{tour['id']}")) == 5
 
 
-def test_create_guest(supervisor, tour, guests):
+def test_create_guest_executes_8_statements(supervisor, tour, guests):
     assert count_statements(lambda: supervisor.post("/guests", json=build_guest(tour))) == 8
 
 
-def test_update_guest(supervisor, guests):
+def test_update_guest_executes_8_statements(supervisor, guests):
     path = f"/guests/{guests[0]['id']}"
 
     assert count_statements(lambda: supervisor.patch(path, json={"party_size": 2})) == 8
 
 
-def test_delete_guest(supervisor, guests):
+def test_delete_guest_executes_8_statements(supervisor, guests):
     assert count_statements(lambda: supervisor.delete(f"/guests/{guests[0]['id']}")) == 8
 
 
-def test_close(supervisor, tour, guests):
+def test_close_executes_10_statements(supervisor, tour, guests):
     assert count_statements(lambda: supervisor.request_close(tour, guests)) == 10
 
 
-def test_reopen(supervisor, tour, guests):
+def test_reopen_executes_5_statements(supervisor, tour, guests):
     supervisor.close_tour(tour, guests)
 
     assert count_statements(lambda: supervisor.post(f"/tours/{tour['id']}/reopen")) == 5
 
 
-def test_override_note(supervisor, tour, guests):
+def test_override_note_executes_11_statements(supervisor, tour, guests):
     manifest = supervisor.close_tour(tour, guests)
     fields = {"guest_id": guests[0]["id"], "new_status": "checked_in"}
 
     assert count_statements(lambda: supervisor.request_note(manifest, **fields)) == 11
 
 
-def test_conflict_notice_list(supervisor, guide, guests):
+def test_conflict_notice_list_executes_2_statements(supervisor, guide, guests):
     guide.sync_batch(*build_actions(guests, ["no_show"]))
     supervisor.sync_batch(*build_actions(guests, ["checked_in"]))
 
     assert count_statements(lambda: guide.get("/conflict-notices")) == 2
 
 
-def test_staff_list(supervisor, database, partner, row_count):
+def test_staff_list_executes_2_statements(supervisor, database, partner, row_count):
     for index in range(row_count):
         database.insert_user(partner, f"guide{index}")
 
     assert count_statements(lambda: supervisor.get("/staff")) == 2
 
 
-def test_passkey_list(guide, row_count):
+def test_passkey_list_executes_2_statements(guide, row_count):
     for _ in range(row_count):
         guide.request_enrollment(FakeAuthenticator())
 

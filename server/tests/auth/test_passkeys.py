@@ -20,7 +20,7 @@ def passkey(guide, authenticator):
 
 @pytest.fixture
 def build_assertion(anonymous_client, authenticator):
-    def answer_new_challenge():
+    def sign_new_challenge():
         challenge = read_json(anonymous_client.post("/auth/passkey/challenge"))
         return {
             "challenge_id": challenge["challenge_id"],
@@ -28,7 +28,7 @@ def build_assertion(anonymous_client, authenticator):
             "device_id": generate_id(),
         }
 
-    return answer_new_challenge
+    return sign_new_challenge
 
 
 @pytest.fixture
@@ -87,10 +87,13 @@ def test_sign_in_ignores_user_handle(
     assert read_json(send_assertion(build_assertion()))["user"]["username"] == "gina"
 
 
+def test_new_passkey_has_no_last_used_at(passkey):
+    assert passkey["last_used_at"] is None
+
+
 def test_sign_in_sets_last_used_at(guide, passkey, build_assertion, send_assertion):
     send_assertion(build_assertion())
 
-    assert passkey["last_used_at"] is None
     assert read_json(guide.get("/auth/passkeys"))[0]["last_used_at"] is not None
 
 

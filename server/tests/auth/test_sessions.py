@@ -24,7 +24,7 @@ def test_token_signed_with_other_secret_returns_401(guide):
     assert read_error(response) == (401, "session_expired")
 
 
-def test_session_lasts_14_days(guide, database):
+def test_session_expires_after_14_days(guide, database):
     query = select(StaffSession.expires_at).where(StaffSession.user_id == guide.user_id)
 
     remaining_lifetime = database.select_value(query) - get_current_time()
@@ -64,13 +64,18 @@ def test_previous_password_is_refused_after_change(guide, partner):
     assert guide.post("/auth/login", json=build_login(partner, "gina")).status_code == 401
 
 
-def test_password_change_ends_only_other_sessions(guide, create_client, partner):
+def test_password_change_ends_other_sessions(guide, create_client, partner):
     other_device = create_client().sign_in(partner, "gina")
 
     guide.post("/auth/password", json=build_password_change())
 
-    assert guide.get("/auth/me").status_code == 200
     assert other_device.get("/auth/me").status_code == 401
+
+
+def test_password_change_keeps_current_session(guide):
+    guide.post("/auth/password", json=build_password_change()).raise_for_status()
+
+    assert guide.get("/auth/me").status_code == 200
 
 
 def test_wrong_current_password_returns_422(guide):

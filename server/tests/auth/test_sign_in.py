@@ -22,7 +22,7 @@ def request_login(anonymous_client, database, partner):
     return post_login
 
 
-def fail_logins(request_login, failure_count, **fields):
+def send_failed_logins(request_login, failure_count, **fields):
     for _ in range(failure_count):
         assert request_login(password="wrong", **fields).status_code == 401
 
@@ -72,26 +72,26 @@ def test_failed_login_runs_one_argon2_verification(request_login, username):
 
 
 def test_login_succeeds_after_nine_failures(request_login):
-    fail_logins(request_login, 9)
+    send_failed_logins(request_login, 9)
 
     assert request_login().status_code == 200
 
 
 @pytest.mark.parametrize("username", ["inês", "unknown"])
 def test_login_returns_429_after_ten_failures(request_login, username):
-    fail_logins(request_login, 10, username=username)
+    send_failed_logins(request_login, 10, username=username)
 
     assert read_error(request_login(username.upper())) == (429, "too_many_attempts")
 
 
 def test_failures_of_one_username_do_not_throttle_another(request_login):
-    fail_logins(request_login, 10, username="unknown")
+    send_failed_logins(request_login, 10, username="unknown")
 
     assert request_login().status_code == 200
 
 
 def test_wrong_invitation_code_counts_as_failure(request_login, anonymous_client, partner):
-    fail_logins(request_login, 9)
+    send_failed_logins(request_login, 9)
 
     anonymous_client.post("/auth/activate", json=build_activation(partner, "WRONG", "inês"))
 
@@ -99,7 +99,7 @@ def test_wrong_invitation_code_counts_as_failure(request_login, anonymous_client
 
 
 def test_failures_expire_after_15_minutes(request_login, database):
-    fail_logins(request_login, 10)
+    send_failed_logins(request_login, 10)
 
     earlier_time = SignInFailure.failed_at - timedelta(minutes=15)
     database.update_rows(SignInFailure, true(), failed_at=earlier_time)
@@ -108,9 +108,9 @@ def test_failures_expire_after_15_minutes(request_login, database):
 
 
 def test_successful_login_resets_failure_count(request_login):
-    fail_logins(request_login, 9)
+    send_failed_logins(request_login, 9)
     request_login()
-    fail_logins(request_login, 1)
+    send_failed_logins(request_login, 1)
 
     assert request_login().status_code == 200
 

@@ -5,6 +5,8 @@ from datetime import UTC, date, datetime, timedelta
 import pytest
 from sqlalchemy import func, select
 
+from dev.database import create_temporary_database
+from dev.migrate import migrate_database
 from dev.sample_data.seed import seed_database
 from tests.support.database import Database
 from tourcheck.guests.models import Guest, StatusEvent
@@ -47,19 +49,31 @@ def test_seed_on_later_day_duplicates_no_tour(run_seed, database):
     assert database.count_rows(Tour, Tour.tour_date == date(2027, 1, 8)) == 7
 
 
-@pytest.mark.parametrize("timestamp", ["2027-01-10T00:01:00Z", "2027-01-08T23:58:00Z"])
-def test_tour_is_boarding_with_no_activity_in_future(run_seed, database, timestamp):
-    now = datetime.fromisoformat(timestamp)
+@pytest.fixture(scope="module", params=["2027-01-10T00:01:00Z", "2027-01-08T23:58:00Z"])
+def seed_time(request):
+    return datetime.fromisoformat(request.param)
 
-    run_seed(now)
 
-    is_boarding = (Guest.tour_id == Tour.id) & (Tour.departure_at > now)
-    latest_times = [
-        database.select_value(select(func.max(column)))
-        for column in (StatusEvent.at, Manifest.closed_at, OverrideNote.at)
-    ]
-    assert database.count_rows(Guest, is_boarding, Guest.status == "checked_in") == 18
-    assert max(latest_times) <= now
+@pytest.fixture(scope="module")
+def seeded_database(seed_time):
+    with (
+        create_temporary_database("tourcheck_test") as database_url,
+        closing(Database(database_url)) as database,
+    ):
+        migrate_database(database_url)
+        asyncio.run(seed_database(database_url, seed_time))
+        yield database
+
+
+def test_upcoming_tours_have_checked_in_guests(seeded_database, seed_time):
+    upcoming_filter = (Guest.tour_id == Tour.id) & (Tour.departure_at > seed_time)
+
+    assert seeded_database.count_rows(Guest, upcoming_filter, Guest.status == "checked_in") == 18
+
+
+@pytest.mark.parametrize("column", [StatusEvent.at, Manifest.closed_at, OverrideNote.at], ids=str)
+def test_no_timestamp_is_after_seed_time(seeded_database, seed_time, column):
+    assert seeded_database.select_value(select(func.max(column))) <= seed_time
 
 
 def test_seed_refuses_database_with_other_partners(run_seed, database):

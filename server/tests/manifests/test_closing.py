@@ -15,7 +15,7 @@ def test_close_records_who_closed_tour(guide, tour):
     assert pick_fields(closed_tour, "status", "closed_by") == ("closed", guide.user_id)
 
 
-def test_close_turns_booked_guest_into_no_show(guide, tour, guest):
+def test_close_sets_booked_guest_to_no_show(guide, tour, guest):
     guide.close_tour(tour, [guest])
 
     delta = guide.get_delta(tour)
@@ -29,17 +29,25 @@ def test_close_event_stores_position(guide, tour, guest):
     assert pick_fields(guide.get_delta(tour)["events"][0], "lat", "lng") == (38.7, -9.1)
 
 
-def test_snapshot_holds_guests_by_name_and_totals(supervisor, tour):
+def test_snapshot_lists_guests_ordered_by_name(supervisor, tour):
     booked_guest = supervisor.create_guest(tour, full_name="Zoe", party_size=2)
-    boarded_guest = supervisor.create_guest(tour, full_name="Amara", party_size=4)
-    supervisor.set_status(boarded_guest, "checked_in")
+    checked_in_guest = supervisor.create_guest(tour, full_name="Amara", party_size=4)
+    supervisor.set_status(checked_in_guest, "checked_in")
 
     manifest = supervisor.close_tour(tour, [booked_guest])
 
     assert manifest["guests"] == [
-        {"id": boarded_guest["id"], "name": "Amara", "status": "checked_in", "party_size": 4},
+        {"id": checked_in_guest["id"], "name": "Amara", "status": "checked_in", "party_size": 4},
         {"id": booked_guest["id"], "name": "Zoe", "status": "no_show", "party_size": 2},
     ]
+
+
+def test_snapshot_totals_include_new_no_shows(supervisor, tour):
+    booked_guest = supervisor.create_guest(tour, party_size=2)
+    supervisor.set_status(supervisor.create_guest(tour, party_size=4), "checked_in")
+
+    manifest = supervisor.close_tour(tour, [booked_guest])
+
     assert manifest["totals"] == {
         "booked": 0,
         "checked_in": 1,
@@ -56,7 +64,7 @@ def test_snapshot_omits_deleted_guest(supervisor, tour, guest):
     assert supervisor.close_tour(tour)["guests"] == []
 
 
-def test_delta_holds_manifest(guide, tour, guest, manifest):
+def test_delta_contains_manifest(guide, tour, guest, manifest):
     assert guide.get_delta(tour, since_version=guest["version"])["manifest"] == manifest
 
 

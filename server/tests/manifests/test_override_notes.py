@@ -4,17 +4,27 @@ from tests.support.builders import generate_id
 from tests.support.client import list_values, pick_fields, read_error, read_field_error
 
 
-def test_note_needs_no_guest(guide, manifest):
+def test_note_stores_trimmed_text_and_actor(guide, manifest):
     note = guide.create_note(manifest, text=" Coach left late.\nTraffic. ")
 
     assert pick_fields(note, "text", "actor_name") == ("Coach left late.\nTraffic.", "Gina")
+
+
+def test_note_requires_no_guest(guide, manifest):
+    note = guide.create_note(manifest)
+
     assert pick_fields(note, "guest_id", "guest_name", "new_status") == (None, None, None)
 
 
-def test_note_without_new_status_keeps_guest_status(guide, tour, guest, manifest):
+def test_note_without_new_status_names_guest(guide, guest, manifest):
     note = guide.create_note(manifest, guest_id=guest["id"])
 
     assert pick_fields(note, "guest_name", "from_status") == ("José Díaz", None)
+
+
+def test_note_without_new_status_keeps_guest_status(guide, tour, guest, manifest):
+    guide.create_note(manifest, guest_id=guest["id"])
+
     assert list_values(guide.get_delta(tour)["guests"], "status") == ["no_show"]
 
 

@@ -61,6 +61,12 @@ def test_last_supervisor_cannot_be_removed(supervisor, changes):
     response = supervisor.patch(f"/staff/{supervisor.user_id}", json=changes)
 
     assert read_error(response) == (409, "last_supervisor")
+
+
+@pytest.mark.parametrize("changes", SUPERVISOR_REMOVALS)
+def test_removal_of_last_supervisor_is_rolled_back(supervisor, changes):
+    supervisor.patch(f"/staff/{supervisor.user_id}", json=changes)
+
     assert supervisor.get("/staff").status_code == 200
 
 

@@ -35,8 +35,11 @@ def redeem_code(anonymous_client, partner):
     return post_activation
 
 
-def test_response_reports_delivery_without_code(account, code):
+def test_response_reports_delivery_status(account):
     assert account["invitation"]["status"] == "sent"
+
+
+def test_response_omits_code(account, code):
     assert code not in str(account)
 
 
@@ -58,7 +61,7 @@ def test_code_is_stored_as_argon2_hash(invitation):
     assert invitation.code_hash.startswith("$argon2id$")
 
 
-def test_invitation_lasts_seven_days(invitation):
+def test_invitation_expires_after_seven_days(invitation):
     assert invitation.expires_at - invitation.created_at == timedelta(days=7)
 
 
@@ -78,13 +81,13 @@ def test_code_ignores_case_spaces_and_dashes(code, redeem_code, separator):
     assert redeem_code(f" {code.lower().replace('-', separator)} ").status_code == 200
 
 
-def test_code_works_once(code, redeem_code):
+def test_redeemed_code_returns_401(code, redeem_code):
     redeem_code(code)
 
     assert read_error(redeem_code(code)) == (401, "invalid_credentials")
 
 
-def test_code_works_once_for_concurrent_requests(account, code, redeem_code, database):
+def test_concurrent_requests_redeem_code_once(account, code, redeem_code, database):
     user_lock = build_row_lock(StaffUser, account["id"])
 
     responses = database.race_requests(user_lock, [lambda: redeem_code(code)] * 2)
@@ -134,10 +137,15 @@ def test_undelivered_invitation_becomes_not_sent_after_one_minute(
     assert supervisor.get_invitation(account["id"])["status"] == expected_status
 
 
-def test_new_code_replaces_previous_code(supervisor, account, code, redeem_code, sent_mails):
+def test_new_code_revokes_previous_code(supervisor, account, code, redeem_code):
     supervisor.post(f"/staff/{account['id']}/invitation")
 
     assert redeem_code(code).status_code == 401
+
+
+def test_new_code_signs_in(supervisor, account, redeem_code, sent_mails):
+    supervisor.post(f"/staff/{account['id']}/invitation")
+
     assert redeem_code(extract_invitation_code(sent_mails[1].body)).status_code == 200
 
 
@@ -148,13 +156,18 @@ def test_redelivered_task_sends_no_second_mail(invitation, database_url, sent_ma
 
 
 def test_email_correction_revokes_code(supervisor, account, code, redeem_code):
-    updated_account = supervisor.update_user(account["id"], email="lena.f@example.com")
+    supervisor.update_user(account["id"], email="lena.f@example.com")
 
-    assert updated_account["invitation"]["status"] == "not_sent"
     assert redeem_code(code).status_code == 401
 
 
-def test_new_code_goes_to_corrected_email(supervisor, account, sent_mails):
+def test_email_correction_sets_invitation_to_not_sent(supervisor, account):
+    updated_account = supervisor.update_user(account["id"], email="lena.f@example.com")
+
+    assert updated_account["invitation"]["status"] == "not_sent"
+
+
+def test_new_code_is_mailed_to_corrected_email(supervisor, account, sent_mails):
     supervisor.update_user(account["id"], email=" lena.f@EXAMPLE.com ")
 
     supervisor.post(f"/staff/{account['id']}/invitation")

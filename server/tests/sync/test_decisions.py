@@ -41,7 +41,7 @@ def test_decision_matches_shared_case(supervisor, case, case_action):
 
 
 @pytest.mark.parametrize("case", TRANSITION_CASES, ids="{0[from_status]}-{0[to_status]}".format)
-def test_status_move_matches_shared_case(supervisor, guest, case):
+def test_transition_matches_shared_case(supervisor, guest, case):
     supervisor.set_status(guest, case["from_status"])
 
     result = supervisor.sync_action(build_action(guest, case["to_status"]))
@@ -61,11 +61,14 @@ def test_guest_of_other_tour_is_rejected(supervisor, guest):
     assert get_decision(result) == ("rejected", "guest_not_found")
 
 
-def test_guest_of_other_partner_is_rejected_and_not_returned(other_partner_supervisor, guest):
+def test_guest_of_other_partner_is_rejected(other_partner_supervisor, guest):
     response = other_partner_supervisor.sync_batch(build_scan(guest))
 
     assert get_decision(response["results"][0]) == ("rejected", "guest_not_found")
-    assert response["guests"] == []
+
+
+def test_guest_of_other_partner_is_not_returned(other_partner_supervisor, guest):
+    assert other_partner_supervisor.sync_batch(build_scan(guest))["guests"] == []
 
 
 def test_deleted_guest_is_returned_as_deleted(supervisor, guest):

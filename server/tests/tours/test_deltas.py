@@ -3,7 +3,7 @@ from sqlalchemy import text
 from tests.support.client import list_values, pick_fields, read_error
 
 
-def test_delta_at_current_version_holds_only_tour(supervisor, tour, manifest):
+def test_delta_at_current_version_contains_only_tour(supervisor, tour, manifest):
     supervisor.create_note(manifest)
     current_tour = supervisor.get_delta(tour)["tour"]
 
@@ -17,7 +17,7 @@ def test_delta_at_current_version_holds_only_tour(supervisor, tour, manifest):
     }
 
 
-def test_delta_holds_only_rows_changed_since_cursor(guide, database, tour):
+def test_delta_contains_only_rows_changed_since_cursor(guide, database, tour):
     first_guest, second_guest = database.insert_guests(tour, 2)
     guide.set_status(first_guest, "checked_in")
     guide.set_status(second_guest, "no_show")

@@ -30,7 +30,7 @@ def test_sql_and_markup_in_name_are_stored_as_text(supervisor, tour):
 
 
 @pytest.mark.parametrize("booking_ref", [None, " "])
-def test_blank_booking_ref_is_generated_without_look_alikes(supervisor, tour, booking_ref):
+def test_blank_booking_ref_is_generated_without_ambiguous_characters(supervisor, tour, booking_ref):
     guest = supervisor.create_guest(tour, booking_ref=booking_ref)
 
     assert re.fullmatch(r"[2-46-9A-HJKMNP-RT-Z]{6}", guest["booking_ref"])
@@ -90,18 +90,23 @@ def test_create_returns_409_for_id_of_guest_on_other_tour(supervisor, guest):
     assert read_field_error(supervisor.post("/guests", json=body)) == (409, "id_conflict", "id")
 
 
-def test_party_over_capacity_is_not_created(supervisor, tour):
+def test_create_returns_409_for_party_over_capacity(supervisor, tour):
     response = supervisor.post("/guests", json=build_guest(tour, party_size=6))
 
     assert read_field_error(response) == (409, "capacity_exceeded", "party_size")
+
+
+def test_create_over_capacity_is_rolled_back(supervisor, tour):
+    supervisor.post("/guests", json=build_guest(tour, party_size=6))
+
     assert supervisor.get_delta(tour)["guests"] == []
 
 
-def test_party_can_grow_to_capacity(supervisor, guest):
+def test_party_size_can_increase_to_capacity(supervisor, guest):
     assert read_json(patch_guest(supervisor, guest, party_size=5))["party_size"] == 5
 
 
-def test_party_cannot_grow_over_capacity(supervisor, guest):
+def test_party_size_over_capacity_returns_409(supervisor, guest):
     response = patch_guest(supervisor, guest, party_size=6)
 
     assert read_field_error(response) == (409, "capacity_exceeded", "party_size")
@@ -115,7 +120,7 @@ def test_concurrent_creates_do_not_exceed_capacity(supervisor, database, tour, t
     assert sorted(response.status_code for response in responses) == [201, 201, 409, 409, 409]
 
 
-def test_concurrent_party_growth_and_capacity_reduction_conflict(
+def test_concurrent_party_size_increase_and_capacity_decrease_conflict(
     supervisor, database, tour, tour_lock, guest
 ):
     responses = database.race_requests(
@@ -151,11 +156,12 @@ def test_null_generates_new_booking_ref(supervisor, tour):
     assert len(read_json(patch_guest(supervisor, guest, booking_ref=None))["booking_ref"]) == 6
 
 
-def test_deleted_guest_frees_seats_and_booking_ref(supervisor, tour):
-    deleted_guest = supervisor.create_guest(tour, party_size=5, booking_ref="A1")
+@pytest.mark.parametrize(("field", "value"), [("party_size", 5), ("booking_ref", "A1")])
+def test_value_of_deleted_guest_does_not_block_new_guest(supervisor, tour, field, value):
+    deleted_guest = supervisor.create_guest(tour, **{field: value})
     supervisor.delete(f"/guests/{deleted_guest['id']}")
 
-    guest = supervisor.create_guest(tour, party_size=5, booking_ref="A1")
+    guest = supervisor.create_guest(tour, **{field: value})
 
     assert list_values(supervisor.get_delta(tour)["guests"], "id") == [guest["id"]]
 

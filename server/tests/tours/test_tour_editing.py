@@ -84,19 +84,19 @@ def test_null_or_blank_clears_meeting_point(supervisor, value):
 
 
 @pytest.mark.parametrize(("field", "value"), [("name", None), ("status", "closed")])
-def test_update_refuses_null_name_and_read_only_field(supervisor, tour, field, value):
+def test_invalid_update_returns_422(supervisor, tour, field, value):
     response = patch_tour(supervisor, tour, **{field: value})
 
     assert read_field_error(response) == (422, "invalid_input", field)
 
 
-def test_capacity_can_be_lowered_to_head_count(supervisor, tour):
+def test_capacity_can_be_lowered_to_pax_expected(supervisor, tour):
     supervisor.create_guest(tour, party_size=14)
 
     assert read_json(patch_tour(supervisor, tour, capacity=14))["capacity"] == 14
 
 
-def test_capacity_below_head_count_returns_409(supervisor, tour):
+def test_capacity_below_pax_expected_returns_409(supervisor, tour):
     supervisor.create_guest(tour, party_size=14)
 
     response = patch_tour(supervisor, tour, capacity=13)

@@ -7,7 +7,7 @@ MAX_BODY_BYTES = 1024 * 1024
 class BodyLimitMiddleware:
     """Stops reading a request body at MAX_BODY_BYTES.
 
-    FastAPI's max_body_size is not used, because it answers in plain text, not ErrorResponse.
+    FastAPI's max_body_size is not used, because it responds in plain text, not ErrorResponse.
     """
 
     def __init__(self, app: ASGIApp) -> None:

@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tourcheck.clock import get_current_time
 from tourcheck.database import Base
 from tourcheck.staff.models import StaffUser
 
@@ -15,6 +16,21 @@ class StaffSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
     device_id: Mapped[UUID]
     expires_at: Mapped[datetime]
+
+    user: Mapped[StaffUser] = relationship(lazy="raise")
+
+
+class Passkey(Base):
+    __tablename__ = "passkeys"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
+    name: Mapped[str] = mapped_column(String(80))
+    credential_id: Mapped[bytes] = mapped_column(unique=True)
+    public_key: Mapped[bytes]
+    sign_count: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    last_used_at: Mapped[datetime | None]
 
     user: Mapped[StaffUser] = relationship(lazy="raise")
 

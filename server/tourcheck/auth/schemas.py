@@ -4,13 +4,15 @@ from uuid import UUID
 from pydantic import BaseModel, BeforeValidator, Field
 
 from tourcheck.fields import ResponseModel, require_text
-from tourcheck.invitations.codes import normalize_invitation_code
+from tourcheck.invitations.schemas import normalize_invitation_code
 from tourcheck.partners.schemas import Partner, PartnerCodeLookup
 from tourcheck.staff.schemas import NewPassword, StaffUser, UsernameLookup
 
-# A typed secret has no minimum length: a short one is a wrong credential, not invalid input.
-TypedPassword = Annotated[str, Field(max_length=128), BeforeValidator(require_text)]
-TypedCode = Annotated[str, Field(max_length=128), BeforeValidator(normalize_invitation_code)]
+# An entered secret has no minimum length: a short one is a wrong credential, not invalid input.
+PasswordInput = Annotated[str, Field(max_length=128), BeforeValidator(require_text)]
+InvitationCodeInput = Annotated[
+    str, Field(max_length=128), BeforeValidator(normalize_invitation_code)
+]
 
 
 class AccountLookup(BaseModel):
@@ -19,12 +21,12 @@ class AccountLookup(BaseModel):
 
 
 class LoginRequest(AccountLookup):
-    password: TypedPassword
+    password: PasswordInput
     device_id: UUID
 
 
 class ActivateRequest(AccountLookup):
-    invitation_code: TypedCode
+    invitation_code: InvitationCodeInput
     password: NewPassword
     device_id: UUID
 
@@ -34,7 +36,7 @@ class PasswordReset(AccountLookup):
 
 
 class PasswordChange(BaseModel):
-    current_password: TypedPassword
+    current_password: PasswordInput
     new_password: NewPassword
 
 

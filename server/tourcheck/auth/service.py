@@ -4,8 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
-from tourcheck.auth.hashing import hash_secret, verify_secret
-from tourcheck.auth.models import StaffSession
+from tourcheck.auth.models import Passkey, StaffSession
 from tourcheck.auth.schemas import (
     AccountLookup,
     ActivateRequest,
@@ -16,9 +15,9 @@ from tourcheck.auth.schemas import (
 from tourcheck.auth.sessions import end_all_sessions, end_other_sessions
 from tourcheck.auth.throttle import clear_failures, throttle_attempt
 from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.hashing import hash_secret, verify_secret
 from tourcheck.invitations.service import delete_invitation, find_valid_code_hash
 from tourcheck.partners.models import Partner
-from tourcheck.passkeys.models import Passkey
 from tourcheck.realtime.publisher import publish_user_change
 from tourcheck.staff.models import StaffUser
 

@@ -1,4 +1,4 @@
-"""Session rows, and the JWTs that name them."""
+"""Session rows, and the JWTs that reference them by sid."""
 
 from datetime import timedelta
 from uuid import UUID

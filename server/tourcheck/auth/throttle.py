@@ -37,9 +37,9 @@ async def throttle_attempt(db_session: AsyncSession, account: AccountLookup) -> 
     await db_session.execute(select(func.pg_advisory_xact_lock(literal(account_key, BigInteger))))
 
     now = get_current_time()
-    is_in_window = SignInFailure.failed_at > now - timedelta(minutes=FAILURE_WINDOW_MINUTES)
+    window_filter = SignInFailure.failed_at > now - timedelta(minutes=FAILURE_WINDOW_MINUTES)
     failure_counts = await db_session.scalars(
-        select(func.count()).where(SignInFailure.account_key == account_key, is_in_window)
+        select(func.count()).where(SignInFailure.account_key == account_key, window_filter)
     )
     if failure_counts.one() >= MAX_FAILURE_COUNT:
         raise DomainError(
@@ -50,7 +50,7 @@ async def throttle_attempt(db_session: AsyncSession, account: AccountLookup) -> 
     try:
         yield
     except DomainError:
-        await db_session.execute(delete(SignInFailure).where(~is_in_window))
+        await db_session.execute(delete(SignInFailure).where(~window_filter))
         db_session.add(SignInFailure(account_key=account_key, failed_at=now))
         # The request's transaction is rolled back when the error propagates.
         await db_session.commit()

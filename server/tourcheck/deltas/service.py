@@ -8,8 +8,8 @@ from tourcheck.deltas.schemas import TourDelta
 from tourcheck.errors import NotFoundError
 from tourcheck.guests.models import Guest, StatusEvent
 from tourcheck.manifests.models import Manifest, OverrideNote
+from tourcheck.schedule.queries import build_tour_response
 from tourcheck.tours.access import find_tour
-from tourcheck.tours.queries import describe_tour
 
 RowT = TypeVar("RowT", Guest, StatusEvent, Manifest, OverrideNote)
 
@@ -41,7 +41,7 @@ async def get_tour_delta(
     notes = await list_changed_rows(db_session, OverrideNote, tour_id, since_version)
     deleted_guest_ids = {guest.id for guest in guests if guest.deleted_at is not None}
     return TourDelta(
-        tour=await describe_tour(db_session, tour),
+        tour=await build_tour_response(db_session, tour),
         guests=[guest for guest in guests if guest.id not in deleted_guest_ids],
         deleted_guest_ids=sorted(deleted_guest_ids),
         events=[event for event in events if event.guest_id not in deleted_guest_ids],

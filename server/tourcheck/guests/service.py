@@ -9,10 +9,10 @@ from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.models import Guest, GuestStatus
 from tourcheck.guests.schemas import GuestCreate, GuestUpdate
+from tourcheck.guests.totals import require_capacity
 from tourcheck.realtime.publisher import publish_tour_change
-from tourcheck.tours.access import is_tour_visible, lock_tour, require_open_tour
+from tourcheck.tours.access import build_partner_tour_filter, lock_tour, require_open_tour
 from tourcheck.tours.models import Tour
-from tourcheck.tours.totals import require_capacity
 
 BOOKING_REF_LENGTH = 6
 
@@ -38,7 +38,9 @@ async def lock_editable_guest(
 ) -> tuple[Tour, Guest]:
     # Only tour_id is read before the lock: the ORM would keep a loaded guest's stale values.
     tour_id = await db_session.scalar(
-        select(Guest.tour_id).join(Tour).where(Guest.id == guest_id, is_tour_visible(partner_id))
+        select(Guest.tour_id)
+        .join(Tour)
+        .where(Guest.id == guest_id, build_partner_tour_filter(partner_id))
     )
     if tour_id is None:
         raise NotFoundError("guest_id", guest_id)

@@ -1,4 +1,4 @@
-"""The status moves, and the one function through which sync, close and override apply them."""
+"""The status transitions, and the one function that applies them."""
 
 from dataclasses import dataclass
 from datetime import datetime

@@ -10,14 +10,16 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from tourcheck.auth.hashing import hash_secret
 from tourcheck.clock import get_current_time
+from tourcheck.codes import generate_code
 from tourcheck.database import open_transaction
-from tourcheck.invitations.codes import generate_invitation_code, normalize_invitation_code
+from tourcheck.hashing import hash_secret
 from tourcheck.invitations.models import DeliveryStatus, Invitation
+from tourcheck.invitations.schemas import normalize_invitation_code
 from tourcheck.invitations.service import set_delivery_status
 from tourcheck.staff.models import StaffUser
 
+CODE_GROUP_LENGTH = 5
 MAIL_SUBJECT = "Your Tour Check invitation code"
 MAIL_TEMPLATE = """\
 Hello {user.display_name},
@@ -43,6 +45,10 @@ class Mail:
 
 # Sends the mail, or raises InvitationNotSentError.
 MailSender = Callable[[Mail], None]
+
+
+def generate_invitation_code() -> str:
+    return f"{generate_code(CODE_GROUP_LENGTH)}-{generate_code(CODE_GROUP_LENGTH)}"
 
 
 def build_invitation_mail(invitation: Invitation, code: str) -> Mail:

@@ -1,7 +1,15 @@
+import re
 from datetime import datetime
 from enum import StrEnum, auto
 
-from tourcheck.fields import ResponseModel
+from tourcheck.fields import ResponseModel, require_text
+
+# Whitespace, the hyphen, and the dashes that keyboards and mail clients substitute for it.
+SEPARATOR = re.compile(r"[\s\-\u2010-\u2015\u2212]")
+
+
+def normalize_invitation_code(value: object) -> str:
+    return SEPARATOR.sub("", require_text(value)).upper()
 
 
 class InvitationStatus(StrEnum):

@@ -28,7 +28,7 @@ class InvitationNotSentError(Exception):
     """The message broker or the SMTP server did not accept an invitation."""
 
 
-def describe_invitation(invitation: Invitation) -> schemas.Invitation:
+def build_invitation_response(invitation: Invitation) -> schemas.Invitation:
     now = get_current_time()
     status = schemas.InvitationStatus(invitation.delivery_status)
     is_overdue = now >= invitation.created_at + SENDING_TIMEOUT
@@ -63,7 +63,7 @@ async def delete_invitation(db_session: AsyncSession, user: StaffUser) -> bool:
 
 
 async def revoke_invitation_code(db_session: AsyncSession, user: StaffUser) -> None:
-    """Invalidate a code that went to a previous email address. The account shows not_sent."""
+    """Invalidate a code that was mailed to a previous email address. The account shows not_sent."""
     if await delete_invitation(db_session, user):
         await create_invitation(db_session, user, DeliveryStatus.NOT_SENT)
 

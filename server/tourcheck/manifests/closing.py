@@ -9,12 +9,12 @@ from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.guests.models import EventMethod, Guest, GuestStatus
 from tourcheck.guests.service import list_guests
 from tourcheck.guests.status import StatusChange, change_guest_status
+from tourcheck.guests.totals import calculate_totals
 from tourcheck.manifests.models import ArchivedSnapshot, Manifest
 from tourcheck.manifests.schemas import CloseRequest, ManifestGuest
 from tourcheck.realtime.publisher import publish_tour_change
 from tourcheck.tours.access import lock_tour, require_closed_tour, require_open_tour
 from tourcheck.tours.models import Tour, TourStatus
-from tourcheck.tours.totals import calculate_totals
 
 
 def require_listed_guests(booked_guests: list[Guest], no_show_guest_ids: list[UUID]) -> None:

@@ -15,7 +15,7 @@ from tourcheck.guests.status import StatusChange, change_guest_status, load_late
 from tourcheck.manifests.models import Manifest, OverrideNote
 from tourcheck.manifests.schemas import OverrideNoteCreate
 from tourcheck.realtime.publisher import publish_tour_change
-from tourcheck.tours.access import is_tour_visible, lock_tour, require_closed_tour
+from tourcheck.tours.access import build_partner_tour_filter, lock_tour, require_closed_tour
 from tourcheck.tours.models import Tour
 
 
@@ -23,7 +23,7 @@ async def lock_manifest_tour(db_session: AsyncSession, partner_id: UUID, manifes
     tour_id = await db_session.scalar(
         select(Manifest.tour_id)
         .join(Tour)
-        .where(Manifest.id == manifest_id, is_tour_visible(partner_id))
+        .where(Manifest.id == manifest_id, build_partner_tour_filter(partner_id))
     )
     if tour_id is None:
         raise NotFoundError("manifest_id", manifest_id)

@@ -7,7 +7,7 @@ from tourcheck.api.errors import declare_errors
 from tourcheck.auth.dependencies import CurrentSession, Supervisor
 from tourcheck.manifests import closing, notes
 from tourcheck.manifests.schemas import CloseRequest, Manifest, OverrideNote, OverrideNoteCreate
-from tourcheck.tours.queries import describe_tour
+from tourcheck.schedule.queries import build_tour_response
 from tourcheck.tours.schemas import Tour
 
 router = APIRouter(tags=["manifests"], responses=declare_errors(401, 403, 404, 409))
@@ -28,7 +28,7 @@ async def close_tour(
 @router.post("/tours/{tour_id}/reopen")
 async def reopen_tour(db_session: DbSession, supervisor: Supervisor, tour_id: UUID) -> Tour:
     tour = await closing.reopen_tour(db_session, supervisor.partner_id, tour_id)
-    return await describe_tour(db_session, tour)
+    return await build_tour_response(db_session, tour)
 
 
 @router.post("/manifests/{manifest_id}/notes", status_code=201)

@@ -6,11 +6,11 @@ from webauthn.helpers import parse_authentication_credential_json
 from webauthn.helpers.exceptions import WebAuthnException
 from webauthn.helpers.structs import UserVerificationRequirement
 
+from tourcheck.auth.models import Passkey
 from tourcheck.clock import get_current_time
 from tourcheck.config import ApiSettings
 from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.passkeys import ceremony
-from tourcheck.passkeys.models import Passkey
 from tourcheck.passkeys.schemas import PasskeyChallenge, PasskeyVerifyRequest
 from tourcheck.staff.models import StaffUser
 

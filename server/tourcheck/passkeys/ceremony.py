@@ -1,4 +1,4 @@
-"""What WebAuthn's registration and authentication ceremonies share."""
+"""Challenge storage and origin checks for WebAuthn registration and authentication."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -18,7 +18,7 @@ from tourcheck.passkeys import schemas
 from tourcheck.passkeys.models import PasskeyChallenge
 
 CHALLENGE_LIFETIME = timedelta(minutes=5)
-# py_webauthn lets built-in errors escape when it parses malformed base64, JSON or CBOR.
+# py_webauthn raises built-in errors when it parses malformed base64, JSON or CBOR.
 VERIFICATION_ERRORS = (WebAuthnException, ValueError, LookupError, TypeError, RecursionError)
 
 
@@ -51,7 +51,7 @@ async def store_challenge(
 async def consume_challenge(
     db_session: AsyncSession, challenge_id: UUID, user_id: UUID | None
 ) -> bytes:
-    """Delete the challenge and commit, so that it is used up even if verification fails."""
+    """Delete the challenge and commit, so that it cannot be reused even if verification fails."""
     nonce = await db_session.scalar(
         delete(PasskeyChallenge)
         .where(

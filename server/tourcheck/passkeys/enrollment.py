@@ -11,11 +11,11 @@ from webauthn.helpers.structs import (
     UserVerificationRequirement,
 )
 
+from tourcheck.auth.models import Passkey
 from tourcheck.config import ApiSettings
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.passkeys import ceremony
-from tourcheck.passkeys.models import Passkey
 from tourcheck.passkeys.schemas import PasskeyChallenge, PasskeyCreate
 from tourcheck.staff.models import StaffUser
 

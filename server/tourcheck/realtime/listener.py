@@ -1,4 +1,4 @@
-"""Feeds the hub with heartbeats, and with notifications from one dedicated connection."""
+"""Sends the hub heartbeats, and the notifications of one dedicated LISTEN connection."""
 
 import asyncio
 import logging

@@ -38,7 +38,7 @@ def publish_on_commit(db_session: AsyncSession, notification: Notification) -> N
 def publish_tour_change(
     db_session: AsyncSession, tour: Tour, previous_date: date | None = None
 ) -> None:
-    """A tour that moved from previous_date is announced for both dates."""
+    """A tour that moved from previous_date is published for both dates."""
     for tour_date in sorted({tour.tour_date, previous_date or tour.tour_date}):
         message = TourChanged(tour_id=tour.id, tour_date=tour_date, version=tour.version)
         publish_on_commit(db_session, Notification(partner_id=tour.partner_id, message=message))

@@ -14,13 +14,13 @@ from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.tours.models import Tour, TourStatus
 
 
-def is_tour_visible(partner_id: UUID) -> ColumnElement[bool]:
+def build_partner_tour_filter(partner_id: UUID) -> ColumnElement[bool]:
     return and_(Tour.partner_id == partner_id, Tour.deleted_at.is_(None))
 
 
 async def find_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> Tour | None:
     return await db_session.scalar(
-        select(Tour).where(is_tour_visible(partner_id), Tour.id == tour_id)
+        select(Tour).where(build_partner_tour_filter(partner_id), Tour.id == tour_id)
     )
 
 
@@ -30,7 +30,7 @@ async def lock_tours(
     """Lock in id order, so that two transactions with overlapping tours cannot deadlock."""
     tours = await db_session.scalars(
         select(Tour)
-        .where(is_tour_visible(partner_id), Tour.id.in_(tour_ids))
+        .where(build_partner_tour_filter(partner_id), Tour.id.in_(tour_ids))
         .order_by(Tour.id)
         .with_for_update(key_share=True)
     )

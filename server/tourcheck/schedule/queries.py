@@ -5,10 +5,11 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.guests.totals import calculate_totals, calculate_totals_by_tour
+from tourcheck.schedule.schemas import CalendarDay
 from tourcheck.tours import schemas
-from tourcheck.tours.access import is_tour_visible
+from tourcheck.tours.access import build_partner_tour_filter
 from tourcheck.tours.models import Tour
-from tourcheck.tours.totals import calculate_totals, calculate_totals_by_tour
 
 MAX_CALENDAR_DAY_COUNT = 100
 
@@ -17,7 +18,7 @@ def attach_totals(tour: Tour, totals: schemas.Totals) -> schemas.Tour:
     return schemas.Tour(**schemas.TourColumns.model_validate(tour).model_dump(), totals=totals)
 
 
-async def describe_tour(db_session: AsyncSession, tour: Tour) -> schemas.Tour:
+async def build_tour_response(db_session: AsyncSession, tour: Tour) -> schemas.Tour:
     return attach_totals(tour, await calculate_totals(db_session, tour))
 
 
@@ -26,7 +27,7 @@ async def list_tours(
 ) -> list[schemas.Tour]:
     query = (
         select(Tour)
-        .where(is_tour_visible(partner_id), Tour.tour_date == tour_date)
+        .where(build_partner_tour_filter(partner_id), Tour.tour_date == tour_date)
         .order_by(Tour.departure_at, Tour.name, Tour.id)
     )
     tours = list(await db_session.scalars(query))
@@ -36,7 +37,7 @@ async def list_tours(
 
 async def list_calendar_days(
     db_session: AsyncSession, partner_id: UUID, start_date: date, end_date: date
-) -> list[schemas.CalendarDay]:
+) -> list[CalendarDay]:
     day_count = (end_date - start_date).days + 1
     if not 1 <= day_count <= MAX_CALENDAR_DAY_COUNT:
         raise DomainError(
@@ -47,8 +48,8 @@ async def list_calendar_days(
         )
     rows = await db_session.execute(
         select(Tour.tour_date, func.count().label("tour_count"))
-        .where(is_tour_visible(partner_id), Tour.tour_date.between(start_date, end_date))
+        .where(build_partner_tour_filter(partner_id), Tour.tour_date.between(start_date, end_date))
         .group_by(Tour.tour_date)
         .order_by(Tour.tour_date)
     )
-    return [schemas.CalendarDay.model_validate(row) for row in rows]
+    return [CalendarDay.model_validate(row) for row in rows]

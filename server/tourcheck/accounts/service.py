@@ -3,16 +3,16 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tourcheck.auth.hashing import hash_secret
+from tourcheck.accounts.schemas import StaffProfile, StaffUpdate, UserProvision
 from tourcheck.auth.sessions import end_all_sessions
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
+from tourcheck.hashing import hash_secret
 from tourcheck.invitations.service import revoke_invitation_code
 from tourcheck.partners.models import Partner
 from tourcheck.partners.service import get_partner_by_code
 from tourcheck.realtime.publisher import publish_session_change, publish_user_change
 from tourcheck.staff.models import StaffRole, StaffUser
-from tourcheck.staff.schemas import StaffProfile, StaffUpdate, UserProvision
 
 
 async def create_staff_user(
@@ -53,13 +53,13 @@ async def lock_staff_user(db_session: AsyncSession, partner_id: UUID, user_id: U
 
 async def require_active_supervisor(db_session: AsyncSession, partner_id: UUID) -> None:
     # An invited supervisor without a password cannot sign in, and therefore does not count.
-    has_supervisor = exists().where(
+    supervisor_exists_clause = exists().where(
         StaffUser.partner_id == partner_id,
         StaffUser.role == StaffRole.SUPERVISOR,
         StaffUser.active,
         StaffUser.password_hash.is_not(None),
     )
-    if not await db_session.scalar(select(has_supervisor)):
+    if not await db_session.scalar(select(supervisor_exists_clause)):
         raise DomainError(
             ErrorCode.LAST_SUPERVISOR, f"partner_id={partner_id} must keep one active supervisor"
         )

@@ -5,15 +5,16 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tourcheck.accounts.schemas import StaffAccount
 from tourcheck.invitations.models import Invitation
-from tourcheck.invitations.service import describe_invitation
+from tourcheck.invitations.service import build_invitation_response
 from tourcheck.staff import schemas
 from tourcheck.staff.models import StaffUser
 
 
 async def load_staff_accounts(
     db_session: AsyncSession, condition: ColumnElement[bool]
-) -> list[schemas.StaffAccount]:
+) -> list[StaffAccount]:
     rows = await db_session.execute(
         select(StaffUser, Invitation)
         .outerjoin(Invitation)
@@ -23,20 +24,18 @@ async def load_staff_accounts(
         .execution_options(populate_existing=True)
     )
     return [
-        schemas.StaffAccount(
+        StaffAccount(
             **schemas.StaffUser.model_validate(user).model_dump(),
-            invitation=describe_invitation(invitation) if invitation else None,
+            invitation=build_invitation_response(invitation) if invitation else None,
         )
         for user, invitation in rows
     ]
 
 
-async def list_staff_accounts(
-    db_session: AsyncSession, partner_id: UUID
-) -> list[schemas.StaffAccount]:
+async def list_staff_accounts(db_session: AsyncSession, partner_id: UUID) -> list[StaffAccount]:
     return await load_staff_accounts(db_session, StaffUser.partner_id == partner_id)
 
 
-async def get_staff_account(db_session: AsyncSession, user: StaffUser) -> schemas.StaffAccount:
+async def get_staff_account(db_session: AsyncSession, user: StaffUser) -> StaffAccount:
     [account] = await load_staff_accounts(db_session, StaffUser.id == user.id)
     return account

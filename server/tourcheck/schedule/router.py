@@ -7,8 +7,9 @@ from fastapi import APIRouter, Query
 from tourcheck.api.dependencies import DbSession
 from tourcheck.api.errors import declare_errors
 from tourcheck.auth.dependencies import CurrentUser, Supervisor
-from tourcheck.tours import queries, service
-from tourcheck.tours.schemas import CalendarDay, Tour, TourCreate, TourUpdate
+from tourcheck.schedule import queries, service
+from tourcheck.schedule.schemas import CalendarDay, TourCreate, TourUpdate
+from tourcheck.tours.schemas import Tour
 
 router = APIRouter(prefix="/tours", tags=["tours"], responses=declare_errors(401, 403))
 
@@ -31,7 +32,7 @@ async def list_calendar_days(
 @router.post("", status_code=201, responses=declare_errors(409))
 async def create_tour(db_session: DbSession, supervisor: Supervisor, body: TourCreate) -> Tour:
     tour = await service.create_tour(db_session, supervisor.partner, body)
-    return await queries.describe_tour(db_session, tour)
+    return await queries.build_tour_response(db_session, tour)
 
 
 @router.patch("/{tour_id}", responses=declare_errors(404, 409))
@@ -39,7 +40,7 @@ async def update_tour(
     db_session: DbSession, supervisor: Supervisor, tour_id: UUID, body: TourUpdate
 ) -> Tour:
     tour = await service.update_tour(db_session, supervisor.partner, tour_id, body)
-    return await queries.describe_tour(db_session, tour)
+    return await queries.build_tour_response(db_session, tour)
 
 
 @router.delete("/{tour_id}", status_code=204, responses=declare_errors(404, 409))

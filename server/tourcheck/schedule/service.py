@@ -5,13 +5,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError
+from tourcheck.guests.totals import calculate_totals, require_capacity
 from tourcheck.partners.models import Partner
 from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.schedule.departure import calculate_departure_at, format_departure_time
+from tourcheck.schedule.schemas import TourCreate, TourUpdate
 from tourcheck.tours.access import find_tour, lock_tour, require_open_tour
-from tourcheck.tours.departure import calculate_departure_at, format_departure_time
 from tourcheck.tours.models import Tour
-from tourcheck.tours.schemas import TourCreate, TourUpdate
-from tourcheck.tours.totals import calculate_totals, require_capacity
 
 
 async def create_tour(db_session: AsyncSession, partner: Partner, request: TourCreate) -> Tour:
@@ -19,7 +19,7 @@ async def create_tour(db_session: AsyncSession, partner: Partner, request: TourC
     departure_at = calculate_departure_at(
         request.tour_date, request.departure_time, partner.time_zone
     )
-    # No row exists to lock yet, so the primary key settles concurrent retries.
+    # No row exists to lock yet, so the primary key deduplicates concurrent retries.
     await db_session.execute(
         insert(Tour)
         .values(

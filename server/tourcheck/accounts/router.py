@@ -2,19 +2,19 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from tourcheck.accounts import queries, service
+from tourcheck.accounts.schemas import StaffAccount, StaffCreate, StaffUpdate
 from tourcheck.api.dependencies import DbSession, Resources
 from tourcheck.api.errors import declare_errors
 from tourcheck.auth.dependencies import Supervisor
 from tourcheck.invitations.service import invite_user
-from tourcheck.staff import accounts, service
-from tourcheck.staff.schemas import StaffAccount, StaffCreate, StaffUpdate
 
 router = APIRouter(prefix="/staff", tags=["staff"], responses=declare_errors(401, 403))
 
 
 @router.get("")
 async def list_staff_accounts(db_session: DbSession, supervisor: Supervisor) -> list[StaffAccount]:
-    return await accounts.list_staff_accounts(db_session, supervisor.partner_id)
+    return await queries.list_staff_accounts(db_session, supervisor.partner_id)
 
 
 @router.post("", status_code=201, responses=declare_errors(409))
@@ -23,7 +23,7 @@ async def create_staff_account(
 ) -> StaffAccount:
     user = await service.create_staff_user(db_session, supervisor.partner, body)
     await invite_user(db_session, user, resources.send_invitation)
-    return await accounts.get_staff_account(db_session, user)
+    return await queries.get_staff_account(db_session, user)
 
 
 @router.patch("/{user_id}", responses=declare_errors(404, 409))
@@ -31,7 +31,7 @@ async def update_staff_account(
     db_session: DbSession, supervisor: Supervisor, user_id: UUID, body: StaffUpdate
 ) -> StaffAccount:
     user = await service.update_staff_user(db_session, supervisor.partner_id, user_id, body)
-    return await accounts.get_staff_account(db_session, user)
+    return await queries.get_staff_account(db_session, user)
 
 
 @router.post("/{user_id}/invitation", responses=declare_errors(404, 409))
@@ -40,4 +40,4 @@ async def send_new_invitation(
 ) -> StaffAccount:
     user = await service.lock_staff_user(db_session, supervisor.partner_id, user_id)
     await invite_user(db_session, user, resources.send_invitation)
-    return await accounts.get_staff_account(db_session, user)
+    return await queries.get_staff_account(db_session, user)
