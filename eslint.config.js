@@ -7,11 +7,30 @@ const PRODUCT_FILES = ['index.js', 'registerApp.js', 'app/**/*.js', 'components/
 // From the highest layer to the lowest. A directory may import only from the layers below its own.
 const LAYERS = [
   ['app'],
-  ['components'],
-  ['lib/hooks'],
-  ['lib/sync', 'lib/feedback'],
+  ['components/shell'],
+  [
+    'components/auth',
+    'components/guests',
+    'components/overview',
+    'components/scanner',
+    'components/settings',
+    'components/tours',
+  ],
+  ['components/checkIn', 'components/manifest', 'components/staff'],
+  ['components/sync'],
+  ['components/calendar', 'components/forms', 'components/guestParts', 'components/tourParts'],
+  ['components/ui'],
+  ['components/navigation.js'],
+  ['lib/hooks/checkIn', 'lib/hooks/forms'],
+  ['lib/hooks/tours'],
+  ['lib/hooks/session'],
+  ['lib/hooks/ui'],
+  ['lib/session', 'lib/feedback'],
+  ['lib/commands'],
+  ['lib/sync'],
   ['lib/stores'],
   ['lib/api', 'lib/storage', 'lib/text'],
+  ['lib/logging'],
   ['lib/domain', 'lib/theme'],
 ];
 
@@ -25,6 +44,11 @@ const layerZones = LAYERS.flatMap((layer, layerIndex) =>
 
 const importZones = [
   ...layerZones,
+  {
+    target: ['app', 'components', 'lib/hooks'],
+    from: ['lib/api', 'lib/commands', 'lib/storage', 'lib/stores', 'lib/sync'],
+    message: 'React code reaches commands and stores only through useSession or useServices.',
+  },
   { target: 'lib/text', from: 'lib/theme', message: 'lib/text may import only from lib/domain.' },
   { target: 'lib/device', from: LAYERS.flat(), message: 'lib/device may import only native modules.' },
   { target: '.', from: ['dev', 'tests', 'e2e'], message: 'The product must not import development code.' },
@@ -59,6 +83,12 @@ const PACKAGE_INDEXES = [
   },
 ];
 
+const ROUTER_EXPORTS = {
+  name: 'expo-router',
+  importNames: ['Link', 'Redirect', 'router', 'useRouter'],
+  message: 'Navigate through components/navigation.js.',
+};
+
 module.exports = defineConfig([
   globalIgnores([
     'android',
@@ -77,7 +107,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: importZones }],
       'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
-      'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES }],
+      'no-restricted-imports': ['error', { paths: [...PACKAGE_INDEXES, ROUTER_EXPORTS] }],
       'no-restricted-properties': [
         'error',
         ...PROPERTIES_MISSING_IN_HERMES.map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
@@ -90,6 +120,10 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['components/navigation.js'],
+    rules: { 'no-restricted-imports': ['error', { paths: PACKAGE_INDEXES }] },
   },
   {
     files: ['**/*.config.js', 'e2e/**/*.js', 'plugins/**/*.js', 'scripts/**/*.js'],

@@ -14,7 +14,7 @@ import { AppThemeProvider } from '../components/shell/AppThemeProvider';
 import { RootStack } from '../components/shell/RootStack';
 import { SessionEffects } from '../components/shell/SessionEffects';
 import { ToastHost } from '../components/ui/ToastHost';
-import { useServices } from '../lib/hooks/useServices';
+import { useServices } from '../lib/hooks/session/useServices';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
@@ -22,7 +22,7 @@ const FONT_ASSETS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, 
 
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const sessionStatus = useStore(useServices().sessionStore, (state) => state.status);
+  const sessionStatus = useStore(useServices().sessionManager.sessionStore, (state) => state.status);
   const isReady = (areFontsLoaded || fontError !== null) && sessionStatus !== 'loading';
 
   useEffect(() => {

@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
+// The only module that knows the routes' paths and calls the router.
+import { Redirect, router } from 'expo-router';
 import { Keyboard } from 'react-native';
 
 /** `screenName` selects a screen of the tour, such as 'scan'. Without it, the path is Tour overview. */
-export function getTourPath(tourId, screenName) {
+function getTourPath(tourId, screenName) {
   return screenName ? `/tours/${tourId}/${screenName}` : `/tours/${tourId}`;
 }
 
-export function getGuestPath(guest, screenName) {
+function getGuestPath(guest, screenName) {
   const guestPath = getTourPath(guest.tour_id, `guests/${guest.id}`);
   return screenName ? `${guestPath}/${screenName}` : guestPath;
 }
@@ -42,6 +43,47 @@ export function openSync() {
   openScreen('/sync');
 }
 
+export function openAccount() {
+  openScreen('/account');
+}
+
+export function openChangePassword() {
+  openScreen('/account/password');
+}
+
+export function openStaffAccount(userId) {
+  openScreen(`/staff/${userId}`);
+}
+
+export function openInvite() {
+  openScreen('/staff/invite');
+}
+
+export function openActivation() {
+  openScreen('/auth/activate');
+}
+
+export function replaceWithTour(tourId, screenName) {
+  router.replace(getTourPath(tourId, screenName));
+}
+
+export function replaceWithGuest(guest, screenName) {
+  router.replace(getGuestPath(guest, screenName));
+}
+
+export function replaceWithTourCopy(sourceTourId) {
+  router.replace({ pathname: '/tours/new', params: { sourceTourId } });
+}
+
+export function replaceWithTourList() {
+  router.replace('/');
+}
+
+/** Replaces its screen with a screen of the tour, once it is focused. */
+export function TourRedirect({ tourId, screenName }) {
+  return <Redirect href={getTourPath(tourId, screenName)} />;
+}
+
 export function returnToTour(tourId, params) {
   router.dismissTo({ pathname: getTourPath(tourId), params });
 }
@@ -50,8 +92,16 @@ export function returnToTourList() {
   router.dismissTo('/');
 }
 
+export function returnToSignIn() {
+  router.dismissTo('/auth/sign-in');
+}
+
+export function clearRouteParam(name) {
+  router.setParams({ [name]: undefined });
+}
+
 /** A screen opened by a deep link has no screen behind it. */
 export function goBack() {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else replaceWithTourList();
 }

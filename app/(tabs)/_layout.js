@@ -2,7 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/ui/Icon';
-import { useAccount } from '../../lib/hooks/useAccount';
+import { useAccount } from '../../lib/hooks/session/useAccount';
 import { SIZE, TYPOGRAPHY, useColors } from '../../lib/theme';
 
 function createTabOptions(title, icon) {

@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import appIcon from '../../assets/icon.png';
-import { useIsShortScreen } from '../../lib/hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { HeroGradient } from '../ui/HeaderSurface';
 import { Screen } from '../ui/Screen';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getMonthStart, listMonthWeeks, shiftMonth } from '../../lib/domain/calendar';
-import { useClock } from '../../lib/hooks/useClock';
-import { useTourDates } from '../../lib/hooks/useTourDates';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useTourDates } from '../../lib/hooks/tours/useTourDates';
 import { formatDate } from '../../lib/text/dates';
 import { SIZE, SPACING } from '../../lib/theme';
 import { Button } from '../ui/Button';

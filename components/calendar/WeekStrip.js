@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { calculateWeekOffset, DAYS_PER_WEEK, listWeekDates, shiftDate } from '../../lib/domain/calendar';
-import { useTourDates } from '../../lib/hooks/useTourDates';
+import { useTourDates } from '../../lib/hooks/tours/useTourDates';
 import { MOTION_DURATION_MS, SPACING } from '../../lib/theme';
 import { WeekRow } from './WeekRow';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { SPACING } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MIN_PASSWORD_LENGTH } from '../../lib/domain/fieldSchemas';
+import { MIN_PASSWORD_LENGTH } from '../../lib/domain/formSchemas/accountForms';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 import { useFieldStyles } from './fieldStyles';

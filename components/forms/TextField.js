@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
-import { countCodePoints } from '../../lib/domain/fieldSchemas';
+import { countCodePoints } from '../../lib/domain/formSchemas/textFields';
 import { useColors } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Field } from './Field';

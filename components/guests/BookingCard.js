@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { formatPhone } from '../../lib/domain/phone';
 import { formatPeople } from '../../lib/text/counts';
 import { SIZE, SPACING } from '../../lib/theme';
+import { ContactButton } from '../guestParts/ContactButton';
 import { RowGroup } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { ContactButton } from './ContactButton';
 
 function LabeledValue({ label, value }) {
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { showToast } from '../../lib/feedback/toasts';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { formatPeople } from '../../lib/text/counts';
 import { goBack, openGuest } from '../navigation';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 
 /** The supervisor's buttons in the header of Guest detail. */
 export function GuestActions({ guest, isTourOpen }) {
-  const { deleteGuest } = useSession();
+  const { deleteGuest } = useSession().tours;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleDelete() {

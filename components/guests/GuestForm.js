@@ -1,10 +1,11 @@
+import { GUEST_FORM_SCHEMA } from '../../lib/domain/formSchemas/guestForms';
 import { formatPhone, parsePhoneInput } from '../../lib/domain/phone';
-import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
-import { describeSeatShortage, formatSeatsLeft } from '../../lib/text/counts';
+import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { ClosedTourNotice } from '../tours/ClosedTourNotice';
+import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
 import { PartySizeField } from './PartySizeField';
 
 function formatPhoneInput(text) {
@@ -17,10 +18,11 @@ export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps
   const { tour, totals } = tourView;
   const freeSeatCount = tour.capacity - totals.pax_expected;
   const availableSeatCount = freeSeatCount + (guest?.party_size ?? 0);
-  const shortageMessage = guest
+  const capacityErrorMessage = guest
     ? `This tour has room for a party of ${availableSeatCount} at most.`
-    : describeSeatShortage(freeSeatCount);
+    : formatCapacityError(freeSeatCount);
   const form = useSubmitForm({
+    schema: GUEST_FORM_SCHEMA,
     defaultValues: {
       full_name: guest?.full_name ?? '',
       phone: formatPhoneInput(guest?.phone ?? ''),
@@ -56,7 +58,11 @@ export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps
         inputMode="tel"
         formatValue={formatPhoneInput}
       />
-      <PartySizeField form={form} availableSeatCount={availableSeatCount} shortageMessage={shortageMessage} />
+      <PartySizeField
+        form={form}
+        availableSeatCount={availableSeatCount}
+        capacityErrorMessage={capacityErrorMessage}
+      />
       <TextField
         form={form}
         name="booking_ref"

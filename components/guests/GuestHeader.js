@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useClock } from '../../lib/hooks/useClock';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
+import { StatusChip } from '../guestParts/StatusChip';
 import { SyncChip } from '../sync/SyncChip';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { GuestActions } from './GuestActions';
-import { StatusChip } from './StatusChip';
 
 // A longer name uses the smaller heading, so that it shows in full and leaves room for the content.
 const MAX_TITLE_NAME_LENGTH = 32;

@@ -1,12 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { returnToTour } from '../navigation';
-import { TourLoader } from '../tours/TourLoader';
+import { TourLoader } from '../tourParts/TourLoader';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SimpleScreen } from '../ui/SimpleScreen';
 
-function MissingGuest({ tour }) {
+function GuestFallback({ tour }) {
   return (
     <SimpleScreen title={tour.name} isHero>
       <EmptyState
@@ -20,14 +18,12 @@ function MissingGuest({ tour }) {
   );
 }
 
-/** Renders `children(guest, tourView)` for the route's guest. */
-export function GuestLoader({ children }) {
-  const { guestId } = useLocalSearchParams();
-
+/** Renders `children(guest, tourView)` from the tour cache. */
+export function GuestLoader({ tourId, guestId, children }) {
   function renderGuest(tourView) {
     const guest = tourView.guests.find(({ id }) => id === guestId);
-    return guest ? children(guest, tourView) : <MissingGuest tour={tourView.tour} />;
+    return guest ? children(guest, tourView) : <GuestFallback tour={tourView.tour} />;
   }
 
-  return <TourLoader>{renderGuest}</TourLoader>;
+  return <TourLoader tourId={tourId}>{renderGuest}</TourLoader>;
 }

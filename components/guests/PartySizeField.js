@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { convertToAsciiDigits } from '../../lib/domain/digits';
-import { MAX_PARTY_SIZE } from '../../lib/domain/fieldSchemas';
+import { MAX_PARTY_SIZE } from '../../lib/domain/formSchemas/guestForms';
 import { formatPeople } from '../../lib/text/counts';
 import { createStylesHook, MAX_CHROME_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Field } from '../forms/Field';
@@ -13,9 +13,9 @@ import { Text } from '../ui/Text';
 
 /**
  * A stepper whose number can also be typed, for large parties. Above `availableSeatCount`, which comes from
- * the tour cache, `shortageMessage` is a hint. It becomes an error when the server refuses the party.
+ * the tour cache, `capacityErrorMessage` is a hint. It becomes an error when the server refuses the party.
  */
-export function PartySizeField({ form, availableSeatCount, shortageMessage }) {
+export function PartySizeField({ form, availableSeatCount, capacityErrorMessage }) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -33,8 +33,8 @@ export function PartySizeField({ form, availableSeatCount, shortageMessage }) {
   return (
     <Field
       label="Party size"
-      hint={partySize > availableSeatCount ? shortageMessage : undefined}
-      errorMessage={error?.type === 'capacity_exceeded' ? shortageMessage : error?.message}
+      hint={partySize > availableSeatCount ? capacityErrorMessage : undefined}
+      errorMessage={error?.type === 'capacity_exceeded' ? capacityErrorMessage : error?.message}
     >
       <View
         style={[

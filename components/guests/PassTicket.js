@@ -2,7 +2,7 @@ import { useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { formatQrPayload } from '../../lib/domain/qrPayload';
-import { useAccount } from '../../lib/hooks/useAccount';
+import { useAccount } from '../../lib/hooks/session/useAccount';
 import { formatFullTimestamp } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
@@ -48,8 +48,8 @@ export function PassTicket({ ref, guest, tour }) {
           backgroundColor={colors.passPaper}
         />
       </View>
-      <View style={styles.perforation} />
-      <View style={styles.stub}>
+      <View style={styles.divider} />
+      <View style={styles.footer}>
         <View style={styles.guest}>
           <Text variant="heading" color="passText" isScaleCapped>
             {guest.full_name}
@@ -69,13 +69,19 @@ const useStyles = createStylesHook((colors) => ({
   header: { gap: SPACING.xs, padding: 20 },
   code: { alignSelf: 'center', marginVertical: SPACING.sm },
   // iOS draws a dashed border only when all four sides have one.
-  perforation: {
+  divider: {
     marginHorizontal: -2,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.passBorder,
   },
-  stub: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md, padding: 20 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    padding: 20,
+  },
   guest: { flexGrow: 1, flexShrink: 1 },
   reference: { flexShrink: 1, letterSpacing: 1 },
 }));

@@ -1,10 +1,10 @@
 import { buildGuestHistory } from '../../lib/domain/pendingActions';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useIsSyncDelayed } from '../../lib/hooks/useSyncStatus';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { describeEventDetails, STATUS_TEXT } from '../../lib/text/statuses';
+import { StatusChangeRow } from '../guestParts/StatusChangeRow';
 import { Card, RowGroup } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { StatusChangeRow } from './StatusChangeRow';
 
 export function StatusHistory({ guestId, tourView }) {
   const { user } = useAccount();

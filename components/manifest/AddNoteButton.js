@@ -1,4 +1,4 @@
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { openTour } from '../navigation';
 import { Button } from '../ui/Button';
 

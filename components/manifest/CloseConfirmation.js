@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 
-import { useCloseForm } from '../../lib/hooks/useCloseForm';
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useCloseForm } from '../../lib/hooks/forms/useCloseForm';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { TextField } from '../forms/TextField';
 import { goBack } from '../navigation';
 import { Button } from '../ui/Button';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatPeople } from '../../lib/text/counts';
 import { describeClose } from '../../lib/text/manifest';
 import { SPACING } from '../../lib/theme';
-import { StatusCounters } from '../tours/StatusCounters';
+import { StatusCounters } from '../tourParts/StatusCounters';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

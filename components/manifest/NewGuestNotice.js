@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { describeNewGuests } from '../../lib/text/manifest';
 import { Notice } from '../ui/Notice';
 

@@ -1,9 +1,9 @@
-import { useGuestList } from '../../lib/hooks/useGuestList';
+import { useGuestList } from '../../lib/hooks/checkIn/useGuestList';
 import { formatMatchCount } from '../../lib/text/guestList';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { Field } from '../forms/Field';
-import { GuestRow } from '../guests/GuestRow';
-import { StatusChip } from '../guests/StatusChip';
+import { GuestRow } from '../guestParts/GuestRow';
+import { StatusChip } from '../guestParts/StatusChip';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatTimestamp } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { SPACING } from '../../lib/theme';
-import { StatusChip } from '../guests/StatusChip';
+import { StatusChip } from '../guestParts/StatusChip';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

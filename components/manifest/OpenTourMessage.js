@@ -3,7 +3,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { SimpleScreen } from '../ui/SimpleScreen';
 
-/** Stands for the Manifest and Override note screens while the tour is open. */
+/** Replaces the Manifest and Override note screens while the tour is open. */
 export function OpenTourMessage({ title, tour }) {
   return (
     <SimpleScreen title={title} subtitle={tour.name}>

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { showToast } from '../../lib/feedback/toasts';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { returnToTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 export function ReopenButton({ tour }) {
-  const { reopenTour } = useSession();
+  const { reopenTour } = useSession().manifests;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleReopen() {

@@ -1,4 +1,4 @@
-import { useServices } from '../../lib/hooks/useServices';
+import { useServices } from '../../lib/hooks/session/useServices';
 import { Button } from '../ui/Button';
 import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScannerMessage } from './ScannerMessage';

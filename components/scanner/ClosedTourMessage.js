@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { playHaptic } from '../../lib/feedback/haptics';
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { describeClose } from '../../lib/text/manifest';
-import { getTourPath, returnToTour } from '../navigation';
+import { replaceWithTour, returnToTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { ScannerMessage } from './ScannerMessage';
 
@@ -12,7 +11,9 @@ export function ClosedTourMessage({ tourView }) {
   const { tour, manifest } = tourView;
   const clock = useClock();
 
-  useEffect(() => playHaptic('warning'), []);
+  useEffect(() => {
+    playHaptic('warning');
+  }, []);
 
   return (
     <ScannerMessage
@@ -24,7 +25,7 @@ export function ClosedTourMessage({ tourView }) {
       <Button
         label="Add override note"
         icon="create-outline"
-        onPress={() => router.replace(getTourPath(tour.id, 'note'))}
+        onPress={() => replaceWithTour(tour.id, 'note')}
       />
       <Button label="Back to guest list" variant="outlined" onPress={() => returnToTour(tour.id)} />
     </ScannerMessage>

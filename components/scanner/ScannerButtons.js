@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ManualCheckInButton } from './ManualCheckInButton';

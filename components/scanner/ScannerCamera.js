@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { useServices } from '../../lib/hooks/useServices';
+import { useServices } from '../../lib/hooks/session/useServices';
+import { logError } from '../../lib/logging/logger';
 
 const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
 
@@ -17,9 +18,9 @@ export function ScannerCamera({ isTorchOn, onBarcodeScanned, onFailure }) {
   const handleFailure = useLatestCallback(onFailure);
 
   useEffect(() => {
-    activateKeepAwake();
+    activateKeepAwake().catch((error) => logError('activateKeepAwake', error));
     return () => {
-      deactivateKeepAwake();
+      deactivateKeepAwake().catch((error) => logError('deactivateKeepAwake', error));
     };
   }, [activateKeepAwake, deactivateKeepAwake]);
 

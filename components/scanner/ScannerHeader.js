@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
-import { usePreference } from '../../lib/hooks/usePreference';
+import { usePreference } from '../../lib/hooks/session/usePreference';
 import { formatProgress } from '../../lib/text/counts';
 import { SPACING, useColors } from '../../lib/theme';
 import { SyncChip } from '../sync/SyncChip';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useScanner } from '../../lib/hooks/useScanner';
-import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
+import { useScanner } from '../../lib/hooks/checkIn/useScanner';
+import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, RADIUS, SPACING, useColors } from '../../lib/theme';
 import { AlertBar } from '../sync/AlertBar';
 import { Text } from '../ui/Text';

@@ -1,10 +1,21 @@
-import { useCommand } from '../../lib/hooks/useCommand';
+import { Platform } from 'react-native';
+
+import { showToast } from '../../lib/feedback/toasts';
+import { useSession } from '../../lib/hooks/session/useSession';
+import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Footer } from '../ui/Footer';
 
-export function AddPasskeyFooter({ onAdd }) {
-  const { runCommand, isRunning, error } = useCommand(onAdd);
+const PASSKEY_NAME = Platform.OS === 'ios' ? 'iPhone passkey' : 'Android passkey';
+
+export function AddPasskeyFooter() {
+  const { createPasskey } = useSession().account;
+  const { runCommand, isRunning, error } = useCommand(async () => {
+    const passkey = await createPasskey(PASSKEY_NAME);
+    if (passkey) showToast({ message: 'Passkey added' });
+  });
+
   return (
     <Footer>
       <ErrorNotice error={error} />

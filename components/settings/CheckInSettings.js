@@ -1,4 +1,4 @@
-import { usePreference } from '../../lib/hooks/usePreference';
+import { usePreference } from '../../lib/hooks/session/usePreference';
 import { RowGroup } from '../ui/Card';
 import { SwitchRow } from '../ui/SwitchRow';
 import { LocationSetting } from './LocationSetting';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
-import { useLocationSetting } from '../../lib/hooks/useLocationSetting';
-import { useServices } from '../../lib/hooks/useServices';
+import { useLocationSetting } from '../../lib/hooks/session/useLocationSetting';
+import { useServices } from '../../lib/hooks/session/useServices';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { SPACING } from '../../lib/theme';
 import { Notice } from '../ui/Notice';
 import { SwitchRow } from '../ui/SwitchRow';

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
-import { useClock } from '../../lib/hooks/useClock';
+import { showToast } from '../../lib/feedback/toasts';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { RowGroup } from '../ui/Card';
@@ -11,10 +13,16 @@ import { LoadFailure } from '../ui/LoadFailure';
 import { Row } from '../ui/Row';
 import { RowsSkeleton } from '../ui/Skeleton';
 
-function PasskeyRow({ passkey, onRemove }) {
+function PasskeyRow({ passkey }) {
+  const { deletePasskey } = useSession().account;
   const clock = useClock();
   const [isConfirming, setIsConfirming] = useState(false);
   const { name, created_at, last_used_at } = passkey;
+
+  async function handleRemove() {
+    await deletePasskey(passkey.id);
+    showToast({ message: 'Passkey removed' });
+  }
 
   return (
     <>
@@ -35,7 +43,7 @@ function PasskeyRow({ passkey, onRemove }) {
           message="It will no longer sign you in. Your password keeps working."
           confirmLabel="Remove passkey"
           isDestructive
-          onConfirm={onRemove}
+          onConfirm={handleRemove}
           onClose={() => setIsConfirming(false)}
         />
       )}
@@ -43,7 +51,7 @@ function PasskeyRow({ passkey, onRemove }) {
   );
 }
 
-export function PasskeyList({ passkeys, refresh, onRemove }) {
+export function PasskeyList({ passkeys, refresh }) {
   if (!passkeys && !refresh.error) return <RowsSkeleton rowCount={1} />;
   if (!passkeys)
     return (
@@ -64,7 +72,7 @@ export function PasskeyList({ passkeys, refresh, onRemove }) {
         />
       )}
       {passkeys.map((passkey) => (
-        <PasskeyRow key={passkey.id} passkey={passkey} onRemove={() => onRemove(passkey.id)} />
+        <PasskeyRow key={passkey.id} passkey={passkey} />
       ))}
     </RowGroup>
   );

@@ -1,5 +1,5 @@
-import { useSignOut } from '../../lib/hooks/useSignOut';
-import { useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useSignOut } from '../../lib/hooks/session/useSignOut';
+import { useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
 import { formatCount } from '../../lib/text/counts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';

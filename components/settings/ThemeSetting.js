@@ -1,5 +1,5 @@
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
-import { usePreference } from '../../lib/hooks/usePreference';
+import { usePreference } from '../../lib/hooks/session/usePreference';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { ChoiceChips } from '../ui/ChoiceChips';
 
 const THEME_OPTIONS = [

@@ -6,7 +6,8 @@ import { useEffect } from 'react';
 import { Appearance, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { usePreference } from '../../lib/hooks/usePreference';
+import { usePreference } from '../../lib/hooks/session/usePreference';
+import { logError } from '../../lib/logging/logger';
 import { DARK_THEME, LIGHT_THEME } from '../../lib/theme';
 
 const PAPER_SETTINGS = { icon: (iconProps) => <Ionicons {...iconProps} /> };
@@ -32,7 +33,7 @@ export function AppThemeProvider({ children }) {
   }, [themeMode]);
 
   useEffect(() => {
-    setBackgroundColorAsync(theme.colors.background);
+    setBackgroundColorAsync(theme.colors.background).catch((error) => logError('setBackgroundColor', error));
   }, [theme]);
 
   return (

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 
-import { useAccessLevel } from '../../lib/hooks/useAccessLevel';
+import { useAccessLevel } from '../../lib/hooks/session/useAccessLevel';
 import { MOTION_DURATION_MS } from '../../lib/theme';
 
 // Not a native modal: iOS would present that above the app's sheets, dialogs and toasts.

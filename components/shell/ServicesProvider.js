@@ -1,16 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 
-import { ServicesContext } from '../../lib/hooks/useServices';
-import { createServices } from '../../lib/sync/services';
+import { ServicesContext } from '../../lib/hooks/session/useServices';
+import { logError } from '../../lib/logging/logger';
+import { createServices } from '../../lib/session/services';
 
 export function ServicesProvider({ adapters, children }) {
   const [services] = useState(() => createServices(adapters, AsyncStorage));
 
   useEffect(() => {
-    services.restoreSession();
+    services.sessionManager.restoreSession().catch((error) => logError('restoreSession', error));
     return () => {
-      services.sessionStore.getState().session?.closeSession();
+      services.sessionManager.suspendSession();
     };
   }, [services]);
 

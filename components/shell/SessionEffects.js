@@ -3,10 +3,10 @@ import useLatestCallback from 'use-latest-callback';
 
 import { playHaptic } from '../../lib/feedback/haptics';
 import { hideToast, showToast } from '../../lib/feedback/toasts';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useNewAlertListener } from '../../lib/hooks/useAlerts';
-import { useSession } from '../../lib/hooks/useSession';
-import { useSyncLifecycle } from '../../lib/hooks/useSyncLifecycle';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useNewAlertListener } from '../../lib/hooks/session/useAlerts';
+import { useSession } from '../../lib/hooks/session/useSession';
+import { useSyncLifecycle } from '../../lib/hooks/session/useSyncLifecycle';
 import { summarizeAlerts } from '../../lib/text/alerts';
 import { ROLE_LABELS } from '../../lib/text/staff';
 import { openSync } from '../navigation';
@@ -19,7 +19,7 @@ function announceRoleChange({ user }, { user: previousUser }) {
 /** Mounted while a user is signed in. It runs the sync, and reports new alerts and role changes. */
 export function SessionEffects() {
   const { timeZone } = useAccount();
-  const { accountStore } = useSession();
+  const { accountStore } = useSession().stores;
   useSyncLifecycle();
 
   useNewAlertListener(

@@ -1,15 +1,15 @@
-import { useSession } from '../../lib/hooks/useSession';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { RowGroup } from '../ui/Card';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 /** A supervisor's changes to their own access. Only another supervisor can undo them. */
 export function OwnAccountActions({ userId }) {
-  const { updateStaffUser, refreshAccount } = useSession();
+  const { staff, account } = useSession();
 
   async function updateOwnAccount(changes) {
-    await updateStaffUser(userId, changes);
+    await staff.updateStaffUser(userId, changes);
     // Applies the change on this phone even while the WebSocket is down.
-    await refreshAccount();
+    await account.refreshAccount();
   }
 
   return (

@@ -1,10 +1,10 @@
 import { showToast } from '../../lib/feedback/toasts';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { RowGroup } from '../ui/Card';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
 
 function SendCodeRow({ staffUser, hasUnsavedChanges }) {
-  const { createInvitation } = useSession();
+  const { createInvitation } = useSession().staff;
   const restriction =
     (hasUnsavedChanges && 'Save your changes first') || (!staffUser.email && 'Add an email address first');
 
@@ -29,7 +29,7 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
 }
 
 export function StaffActions({ staffUser, hasUnsavedChanges }) {
-  const { updateStaffUser } = useSession();
+  const { updateStaffUser } = useSession().staff;
   const { id, display_name, active } = staffUser;
 
   async function toggleActive() {

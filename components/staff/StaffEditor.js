@@ -1,7 +1,8 @@
+import { STAFF_FORM_SCHEMA, STAFF_WITHOUT_EMAIL_FORM_SCHEMA } from '../../lib/domain/formSchemas/staffForms';
 import { showToast } from '../../lib/feedback/toasts';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useSession } from '../../lib/hooks/useSession';
-import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { FormScreen } from '../forms/FormScreen';
 import { goBack } from '../navigation';
 import { RowGroup } from '../ui/Card';
@@ -11,7 +12,7 @@ import { EmailField, RoleField } from './StaffFields';
 import { StaffRow } from './StaffRow';
 
 export function StaffEditor({ staffUser }) {
-  const { updateStaffUser, createInvitation } = useSession();
+  const { updateStaffUser, createInvitation } = useSession().staff;
   const isOwnAccount = useAccount().user.id === staffUser.id;
   const hasInvitation = staffUser.active && staffUser.invitation !== null;
 
@@ -22,9 +23,8 @@ export function StaffEditor({ staffUser }) {
   }
 
   const form = useSubmitForm({
+    schema: staffUser.email ? STAFF_FORM_SCHEMA : STAFF_WITHOUT_EMAIL_FORM_SCHEMA,
     defaultValues: { email: staffUser.email ?? '', role: staffUser.role },
-    // An account made by the administrator's CLI has no email address.
-    optionalFieldNames: staffUser.email ? [] : ['email'],
     onSubmit: (_, changedValues) => saveChanges(changedValues),
     onSuccess() {
       goBack();

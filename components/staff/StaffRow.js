@@ -1,5 +1,5 @@
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { joinDetails } from '../../lib/text/details';
 import { describeAccountState } from '../../lib/text/staff';
 import { Chip } from '../ui/Chip';

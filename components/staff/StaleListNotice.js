@@ -1,4 +1,4 @@
-import { useIsOnline } from '../../lib/hooks/useSyncStatus';
+import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Notice } from '../ui/Notice';
 

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useAlerts } from '../../lib/hooks/useAlerts';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { selectAlertTone, summarizeAlerts } from '../../lib/text/alerts';
 import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { openSync } from '../navigation';

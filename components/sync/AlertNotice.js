@@ -1,15 +1,15 @@
 import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useAlerts } from '../../lib/hooks/useAlerts';
-import { useSession } from '../../lib/hooks/useSession';
-import { useTourRecord } from '../../lib/hooks/useTourView';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useAlerts } from '../../lib/hooks/session/useAlerts';
+import { useSession } from '../../lib/hooks/session/useSession';
+import { useTourRecord } from '../../lib/hooks/tours/useTourView';
 import { describeAlert, selectAlertTone } from '../../lib/text/alerts';
 import { openGuest, openTour } from '../navigation';
 import { Notice } from '../ui/Notice';
 
 /** One alert, with Dismiss and the step that resolves it. */
 export function AlertNotice({ alert, hasGuestLink = true }) {
-  const { dismissAlerts } = useSession();
+  const { dismissAlerts } = useSession().sync;
   const { timeZone } = useAccount();
   const record = useTourRecord(alert.tour_id);
   const { title, message } = describeAlert(alert, {

@@ -1,4 +1,4 @@
-import { useAlerts } from '../../lib/hooks/useAlerts';
+import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { formatAlertCount, listAlertGuestNames } from '../../lib/text/alerts';
 import { openSync } from '../navigation';
 import { Notice } from '../ui/Notice';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useClock } from '../../lib/hooks/useClock';
-import { useIsOnline } from '../../lib/hooks/useSyncStatus';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { SIZE, SPACING } from '../../lib/theme';
 import { Text } from '../ui/Text';

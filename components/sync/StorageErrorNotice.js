@@ -1,4 +1,4 @@
-import { useStorageError } from '../../lib/hooks/useStorageError';
+import { useStorageError } from '../../lib/hooks/session/useStorageError';
 import { ErrorNotice } from '../ui/ErrorNotice';
 
 export function StorageErrorNotice() {

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { useIsSyncDelayed, useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useIsSyncDelayed, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
 import { joinDetails } from '../../lib/text/details';
 import { RADIUS } from '../../lib/theme';
 import { openSync } from '../navigation';

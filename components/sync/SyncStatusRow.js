@@ -1,7 +1,7 @@
-import { useClock } from '../../lib/hooks/useClock';
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
-import { useSyncNow } from '../../lib/hooks/useSyncNow';
-import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/useSyncStatus';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useSyncNow } from '../../lib/hooks/session/useSyncNow';
+import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { Button } from '../ui/Button';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatShortDate } from '../../lib/text/dates';
 import { MonthSheet } from '../calendar/MonthSheet';
 import { Field } from '../forms/Field';

@@ -1,9 +1,9 @@
-import { useAccount } from '../../lib/hooks/useAccount';
+import { useAccount } from '../../lib/hooks/session/useAccount';
 import { formatTime } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
-import { GuestRow } from '../guests/GuestRow';
-import { HighlightedText } from '../guests/HighlightedText';
-import { StatusChip } from '../guests/StatusChip';
+import { GuestRow } from '../guestParts/GuestRow';
+import { HighlightedText } from '../guestParts/HighlightedText';
+import { StatusChip } from '../guestParts/StatusChip';
 import { openGuest, openTour } from '../navigation';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';

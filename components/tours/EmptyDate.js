@@ -1,5 +1,5 @@
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useNextTourDate } from '../../lib/hooks/useTourDates';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useNextTourDate } from '../../lib/hooks/tours/useTourDates';
 import { formatDate } from '../../lib/text/dates';
 import { openNewTour } from '../navigation';
 import { Button } from '../ui/Button';

@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
+import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, SIZE, SPACING } from '../../lib/theme';
 import { openNewTour } from '../navigation';
 import { Button } from '../ui/Button';

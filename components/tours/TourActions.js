@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { showToast } from '../../lib/feedback/toasts';
-import { useSession } from '../../lib/hooks/useSession';
+import { useSession } from '../../lib/hooks/session/useSession';
 import { formatCount } from '../../lib/text/counts';
-import { returnToTourList } from '../navigation';
+import { replaceWithTourCopy, returnToTourList } from '../navigation';
 import { RowGroup } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconTile } from '../ui/IconTile';
@@ -16,7 +15,7 @@ function describeDeleteRestriction({ tour, totals }) {
   return `Not possible while ${formatCount(totals.checked_in, 'booking is', 'bookings are')} checked in`;
 }
 
-function describeDeleteLoss(bookingCount) {
+function formatDeleteConfirmation(bookingCount) {
   if (bookingCount === 0) return 'The tour is removed from every phone. This can’t be undone.';
   return `The tour and its ${formatCount(bookingCount, 'booking')} are removed, and every QR pass for it stops working. This can’t be undone.`;
 }
@@ -24,7 +23,7 @@ function describeDeleteLoss(bookingCount) {
 /** Copy and Delete, under the fields of the Tour editor. */
 export function TourActions({ tourView }) {
   const { tour, guests } = tourView;
-  const { deleteTour } = useSession();
+  const { deleteTour } = useSession().tours;
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteRestriction = describeDeleteRestriction(tourView);
   const deleteEffect =
@@ -44,7 +43,7 @@ export function TourActions({ tourView }) {
           title="Copy to another date"
           subtitle="Same details, no guests"
           hasChevron
-          onPress={() => router.replace({ pathname: '/tours/new', params: { sourceTourId: tour.id } })}
+          onPress={() => replaceWithTourCopy(tour.id)}
         />
         <Row
           leading={<IconTile icon="trash-outline" tone={deleteRestriction ? 'neutral' : 'error'} />}
@@ -57,7 +56,7 @@ export function TourActions({ tourView }) {
       {isConfirming && (
         <ConfirmDialog
           title={`Delete ${tour.name}?`}
-          message={describeDeleteLoss(guests.length)}
+          message={formatDeleteConfirmation(guests.length)}
           confirmLabel="Delete tour"
           isDestructive
           onConfirm={handleDelete}

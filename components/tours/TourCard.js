@@ -3,19 +3,19 @@ import { View } from 'react-native';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
-import { useTourView } from '../../lib/hooks/useTourView';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTourView } from '../../lib/hooks/tours/useTourView';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
 import { formatTime } from '../../lib/text/dates';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { createStylesHook, RADIUS, SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { openTour } from '../navigation';
+import { TourStatusChip } from '../tourParts/TourStatusChip';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { TourStatusChip } from './TourStatusChip';
 
 function CountText({ count, color, label, style }) {
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { findNextDeparture } from '../../lib/domain/tourList';
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatCountdown } from '../../lib/text/dates';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -10,20 +10,20 @@ import { TourCard } from './TourCard';
 /** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
 export function TourCards({ date, tourList, onNextTourLayout }) {
   const { today, nowMs } = useClock();
-  const { tours, overnightTours, refreshedAt } = tourList;
+  const { tours, previousDayOpenTours, refreshedAt } = tourList;
   const nextTour = date === today ? findNextDeparture(tours, nowMs) : null;
-  const hasOvernightTours = overnightTours.length > 0;
+  const hasPreviousDayOpenTours = previousDayOpenTours.length > 0;
   // An open tour of yesterday may still be boarding, so it must not scroll out of view.
-  const scrollTargetId = hasOvernightTours ? null : nextTour?.id;
+  const scrollTargetId = hasPreviousDayOpenTours ? null : nextTour?.id;
   const [initialTargetId] = useState(scrollTargetId);
 
   return (
     <>
-      {hasOvernightTours && <SectionTitle>Still open from yesterday</SectionTitle>}
-      {overnightTours.map((tour) => (
+      {hasPreviousDayOpenTours && <SectionTitle>Still open from yesterday</SectionTitle>}
+      {previousDayOpenTours.map((tour) => (
         <TourCard key={tour.id} tour={tour} />
       ))}
-      {hasOvernightTours && <SectionTitle>Today’s tours</SectionTitle>}
+      {hasPreviousDayOpenTours && <SectionTitle>Today’s tours</SectionTitle>}
       {tours.map((tour) => (
         <TourCard
           key={tour.id}

@@ -1,8 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { TOUR_FORM_SCHEMA } from '../../lib/domain/formSchemas/tourForm';
 import { parseTimeInput } from '../../lib/domain/timeInput';
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useSubmitForm } from '../../lib/hooks/useSubmitForm';
+import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { useAccount } from '../../lib/hooks/session/useAccount';
 import { describeCapacityMinimum } from '../../lib/text/counts';
 import { formatTime, formatTimeZone } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
@@ -30,6 +31,7 @@ export function TourForm({
     maxWidth: '100%',
   };
   const form = useSubmitForm({
+    schema: TOUR_FORM_SCHEMA,
     defaultValues: {
       name: sourceTour?.name ?? '',
       tour_date: date,

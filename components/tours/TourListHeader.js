@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { isDeviceOffsetDifferent } from '../../lib/domain/timeZone';
-import { useClock } from '../../lib/hooks/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatDateTitle, formatTimeZone } from '../../lib/text/dates';
 import { MonthSheet } from '../calendar/MonthSheet';
 import { WeekStrip } from '../calendar/WeekStrip';

@@ -3,7 +3,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
+import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { SIZE, SPACING } from '../../lib/theme';
 import { CardSegment } from './Card';
 import { useRefreshControl } from './ScreenBody';

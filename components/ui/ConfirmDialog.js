@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { useCommand } from '../../lib/hooks/useCommand';
-import { useModalOverlay } from '../../lib/hooks/useModalOverlay';
+import { useCommand } from '../../lib/hooks/ui/useCommand';
+import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useIsShortScreen } from '../../lib/hooks/useIsShortScreen';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,14 +12,14 @@ import { Text } from './Text';
 export function EmptyState({ icon, title, message, isInline = false, children }) {
   const styles = useStyles();
   const isShortScreen = useIsShortScreen();
-  const isEmblemSmall = isInline || isShortScreen;
+  const isIconSmall = isInline || isShortScreen;
 
   return (
     <View style={[styles.content, isInline && styles.inlineContent, isShortScreen && styles.shortContent]}>
-      <View style={[styles.emblem, isEmblemSmall && styles.smallEmblem]}>
+      <View style={[styles.iconContainer, isIconSmall && styles.smallIconContainer]}>
         <View style={styles.outerCircle} />
         <View style={styles.innerCircle}>
-          <Icon name={icon} size={isEmblemSmall ? 28 : 48} color="primary" />
+          <Icon name={icon} size={isIconSmall ? 28 : 48} color="primary" />
         </View>
       </View>
       <Text role="heading" aria-level={2} variant="heading" align="center">
@@ -45,8 +45,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   inlineContent: { flexGrow: 0 },
   shortContent: { paddingVertical: 0 },
-  emblem: { width: 132, height: 132, padding: 14, marginBottom: SPACING.sm },
-  smallEmblem: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
+  iconContainer: { width: 132, height: 132, padding: 14, marginBottom: SPACING.sm },
+  smallIconContainer: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
   outerCircle: {
     position: 'absolute',
     inset: 0,

@@ -1,4 +1,4 @@
-import { useAnnouncement } from '../../lib/hooks/useAnnouncement';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { describeErrorCode } from '../../lib/text/errors';
 import { Notice } from './Notice';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
+import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, SPACING } from '../../lib/theme';
 
 /** The bar at the bottom of a screen that holds its main button. */

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../lib/theme';
 import { Footer } from './Footer';
 
-/** A footer that rides on top of the keyboard, which then covers its safe-area padding. */
+/** A footer that stays above the keyboard, which then covers its safe-area padding. */
 export function KeyboardFooter({ onLayout, children }) {
   const { bottom } = useSafeAreaInsets();
   return (

@@ -2,7 +2,7 @@ import { describeErrorCode } from '../../lib/text/errors';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-/** Stands for data that is not on the device and could not be fetched. `refresh` comes from useRefresh. */
+/** The fallback for data that is not on the device and could not be fetched. `refresh` comes from useRefresh. */
 export function LoadFailure({ refresh, offlineTitle, offlineMessage, isInline, children }) {
   const isOffline = refresh.error.code === 'network_unavailable';
   return (

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import { createStylesHook, RADIUS } from '../../lib/theme';
-import { TransitionView } from './TransitionView';
+import { createStylesHook, MOTION_DURATION_MS, RADIUS } from '../../lib/theme';
 
 export function ProgressBar({ percent, isOnHero = false }) {
   const styles = useStyles();
+  const transitionDuration = useReducedMotion() ? 0 : MOTION_DURATION_MS;
   return (
     <View
       accessible
@@ -15,9 +16,12 @@ export function ProgressBar({ percent, isOnHero = false }) {
       aria-valuenow={percent}
       style={[styles.track, isOnHero && styles.heroTrack]}
     >
-      <TransitionView
-        property="width"
-        style={[styles.fill, isOnHero && styles.heroFill, { width: `${percent}%` }]}
+      <Animated.View
+        style={[
+          styles.fill,
+          isOnHero && styles.heroFill,
+          { width: `${percent}%`, transitionProperty: 'width', transitionDuration },
+        ]}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { OverlayCountContext } from '../../lib/hooks/useModalOverlay';
+import { OverlayCountContext } from '../../lib/hooks/ui/useModalOverlay';
 import { createStylesHook } from '../../lib/theme';
 
 /** `hasDarkHeader` keeps the status bar light while the screen is in front. */

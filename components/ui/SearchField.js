@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import {
   createStylesHook,
   MAX_CHROME_FONT_SCALE,

@@ -5,9 +5,9 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
-import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
-import { useModalOverlay } from '../../lib/hooks/useModalOverlay';
-import { useToastAnchor } from '../../lib/hooks/useToastAnchor';
+import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
+import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
+import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
 import { Text } from './Text';
 

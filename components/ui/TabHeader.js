@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useAccount } from '../../lib/hooks/useAccount';
-import { useIsNarrowScreen } from '../../lib/hooks/useIsNarrowScreen';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { joinDetails } from '../../lib/text/details';
 import { SPACING } from '../../lib/theme';
 import { HeaderSurface } from './HeaderSurface';

@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
-import { useKeyboardHeight } from '../../lib/hooks/useKeyboardHeight';
-import { useToastAnchorHeight } from '../../lib/hooks/useToastAnchor';
+import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
+import { useToastAnchorHeight } from '../../lib/hooks/ui/useToastAnchor';
 import { MOTION_DURATION_MS, SIZE, SPACING } from '../../lib/theme';
 import { ToastCard } from './ToastCard';
 

@@ -14,14 +14,14 @@ axios.defaults.httpAgent = new Agent({ keepAlive: false });
 /** Signs in as a device of its own. `api` is the app's API client, with defaults for arranging test data. */
 export async function createUserClient(credentials, today) {
   const apiUrl = getApiUrl(0);
-  const { token, user } = await createApiClient({ apiUrl }).signInWithPassword({
+  const { token, user } = await createApiClient({ apiUrl }).auth.signInWithPassword({
     ...credentials,
     device_id: randomUUID(),
   });
   const client = createApiClient({ apiUrl, token });
 
   function createTour(fields) {
-    return client.createTour({
+    return client.tours.createTour({
       id: randomUUID(),
       name: 'Sintra Palaces',
       tour_date: today,
@@ -33,7 +33,7 @@ export async function createUserClient(credentials, today) {
   }
 
   function createGuest(tour, fields) {
-    return client.createGuest({
+    return client.guests.createGuest({
       id: randomUUID(),
       tour_id: tour.id,
       full_name: 'José Díaz',
@@ -52,20 +52,42 @@ export async function createUserClient(credentials, today) {
       change: { kind, toStatus, rejectReason },
       pendingActions: [],
     });
-    const { results } = await client.syncActions([action]);
+    const { results } = await client.sync.syncActions([action]);
     return results[0];
   }
 
   /** Closes the tour, with every booked guest as a no-show. */
   async function closeTour(tourId) {
-    const { guests } = await client.getTourDelta(tourId);
+    const { guests } = await client.tours.getTourDelta(tourId);
     const bookedGuests = guests.filter((guest) => guest.status === 'booked');
-    return client.closeTour(tourId, { no_show_guest_ids: bookedGuests.map((guest) => guest.id) });
+    return client.manifests.closeTour(tourId, { no_show_guest_ids: bookedGuests.map((guest) => guest.id) });
   }
 
   function disableUser(userId) {
-    return client.updateStaffUser(userId, { active: false });
+    return client.staff.updateStaffUser(userId, { active: false });
   }
 
-  return { user, api: { ...client, createTour, createGuest, changeGuestStatus, closeTour, disableUser } };
+  return {
+    user,
+    api: {
+      changePassword: client.auth.changePassword,
+      getAccount: client.auth.getAccount,
+      getTourDelta: client.tours.getTourDelta,
+      updateTour: client.tours.updateTour,
+      deleteTour: client.tours.deleteTour,
+      updateGuest: client.guests.updateGuest,
+      deleteGuest: client.guests.deleteGuest,
+      reopenTour: client.manifests.reopenTour,
+      createOverrideNote: client.manifests.createOverrideNote,
+      listStaffUsers: client.staff.listStaffUsers,
+      inviteStaffUser: client.staff.inviteStaffUser,
+      updateStaffUser: client.staff.updateStaffUser,
+      createInvitation: client.staff.createInvitation,
+      createTour,
+      createGuest,
+      changeGuestStatus,
+      closeTour,
+      disableUser,
+    },
+  };
 }

@@ -10,12 +10,12 @@ import { createToursApi } from './tours';
 export function createApiClient(options) {
   const { sendRequest, abortRequests } = createHttpClient(options);
   return {
-    ...createAuthApi(sendRequest),
-    ...createGuestsApi(sendRequest),
-    ...createManifestsApi(sendRequest),
-    ...createStaffApi(sendRequest),
-    ...createSyncApi(sendRequest),
-    ...createToursApi(sendRequest),
+    auth: createAuthApi(sendRequest),
+    guests: createGuestsApi(sendRequest),
+    manifests: createManifestsApi(sendRequest),
+    staff: createStaffApi(sendRequest),
+    sync: createSyncApi(sendRequest),
+    tours: createToursApi(sendRequest),
     abortRequests,
   };
 }

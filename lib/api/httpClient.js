@@ -23,21 +23,22 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     validateStatus: null,
   });
 
-  function createNetworkError(message, cause) {
+  function createNetworkError(endpoint, message, cause) {
     onReachabilityChange?.(false);
-    return new AppError('network_unavailable', message, { cause });
+    return new AppError('network_unavailable', `${endpoint} ${message}`, { endpoint, cause });
   }
 
   /** `isExpectedBody` tells the API's success response from foreign JSON. */
   async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
+    const endpoint = `${method} ${url}`;
     const timeout = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
     const response = await axiosInstance.request({ method, url, data, params, timeout }).catch((cause) => {
-      throw createNetworkError(`${method} ${url} failed: ${cause.message}`, cause);
+      throw createNetworkError(endpoint, `failed: ${cause.message}`, cause);
     });
 
     const isSuccess = response.status < 300;
     if (!isApiResponse(response) || (isSuccess && !isExpectedBody(response.data))) {
-      throw createNetworkError(`${method} ${url} returned status ${response.status} with an unexpected body`);
+      throw createNetworkError(endpoint, `returned status ${response.status} with an unexpected body`);
     }
 
     onReachabilityChange?.(response.status < 500);
@@ -45,7 +46,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
 
     const { code, message, field } = response.data;
     if (SESSION_END_CODES.includes(code)) onSessionEnd?.(code);
-    throw new AppError(code, message, { field });
+    throw new AppError(code, message, { field, endpoint });
   }
 
   return { sendRequest, abortRequests: () => abortController.abort() };

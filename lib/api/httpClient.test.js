@@ -24,7 +24,7 @@ it.each([
   const onSettled = jest.fn();
   server.delayResponses('GET /tours', delayMs);
 
-  api.listTours(TODAY).then(onSettled, (error) => onSettled(error.code));
+  api.tours.listTours(TODAY).then(onSettled, (error) => onSettled(error.code));
   await jest.advanceTimersByTimeAsync(10_000);
 
   expect(onSettled).toHaveBeenCalledWith(expectedOutcome);
@@ -33,7 +33,7 @@ it.each([
 it('rejects with the code and field of a refusal', async () => {
   server.refuseRequests('GET /tours', 'invalid_input', { field: 'date' });
 
-  await expect(api.listTours('never')).rejects.toMatchObject({ code: 'invalid_input', field: 'date' });
+  await expect(api.tours.listTours('never')).rejects.toMatchObject({ code: 'invalid_input', field: 'date' });
 });
 
 it.each([
@@ -44,7 +44,7 @@ it.each([
 ])('answers the code %s with the onSessionEnd calls %j', async (code, expectedCalls) => {
   server.refuseRequests('POST /auth/password', code);
 
-  await Promise.allSettled([api.changePassword({})]);
+  await Promise.allSettled([api.auth.changePassword({})]);
 
   expect(onSessionEnd.mock.calls).toEqual(expectedCalls);
 });
@@ -55,7 +55,7 @@ it.each([
 ])('reports the server as reachable after %s: %s', async (code, isReachable) => {
   server.refuseRequests('GET /tours', code);
 
-  await Promise.allSettled([api.listTours(TODAY)]);
+  await Promise.allSettled([api.tours.listTours(TODAY)]);
 
   expect(onReachabilityChange).toHaveBeenCalledWith(isReachable);
 });
@@ -63,35 +63,35 @@ it.each([
 it('does not end the session for the 401 page of a captive portal', async () => {
   server.interceptRequests('*', { status: 401, data: '<html>Sign in to Wi-Fi</html>' });
 
-  await expect(api.getAccount()).rejects.toMatchObject({ code: 'network_unavailable' });
+  await expect(api.auth.getAccount()).rejects.toMatchObject({ code: 'network_unavailable' });
   expect(onSessionEnd).not.toHaveBeenCalled();
 });
 
 it.each([
-  'signInWithPassword',
-  'getAccount',
-  'listTours',
-  'getTourDelta',
-  'createTour',
-  'createGuest',
-  'closeTour',
-  'reopenTour',
-  'createOverrideNote',
-  'listConflictNotices',
-  'listStaffUsers',
-  'deleteTour',
-  'deleteGuest',
-  'deletePasskey',
-  'changePassword',
-])('%s treats foreign JSON as a network failure', async (functionName) => {
+  ['auth', 'signInWithPassword'],
+  ['auth', 'getAccount'],
+  ['tours', 'listTours'],
+  ['tours', 'getTourDelta'],
+  ['tours', 'createTour'],
+  ['guests', 'createGuest'],
+  ['manifests', 'closeTour'],
+  ['manifests', 'reopenTour'],
+  ['manifests', 'createOverrideNote'],
+  ['sync', 'listConflictNotices'],
+  ['staff', 'listStaffUsers'],
+  ['tours', 'deleteTour'],
+  ['guests', 'deleteGuest'],
+  ['auth', 'deletePasskey'],
+  ['auth', 'changePassword'],
+])('%s.%s treats foreign JSON as a network failure', async (resourceName, functionName) => {
   server.interceptRequests('*', { status: 200, data: '{"captive":true}' });
 
-  await expect(api[functionName]()).rejects.toMatchObject({ code: 'network_unavailable' });
+  await expect(api[resourceName][functionName]()).rejects.toMatchObject({ code: 'network_unavailable' });
 });
 
 it('rejects a request in flight when it is aborted', async () => {
   server.delayResponses('GET /tours', 5000);
-  const request = api.listTours(TODAY);
+  const request = api.tours.listTours(TODAY);
   await jest.advanceTimersByTimeAsync(1000);
 
   api.abortRequests();

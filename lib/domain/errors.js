@@ -1,15 +1,16 @@
 /** An expected failure. `code` is a server error code or a device one, and selects the text for the user. */
 export class AppError extends Error {
-  constructor(code, message, { field = null, cause } = {}) {
+  constructor(code, message, { field = null, endpoint, cause } = {}) {
     super(message, { cause });
     this.name = 'AppError';
     this.code = code;
     this.field = field;
+    this.endpoint = endpoint;
   }
 }
 
 /** Rethrows programming errors, so that a handler for expected failures cannot hide them. */
-export function assertAppError(error) {
+export function rethrowUnexpectedError(error) {
   if (!(error instanceof AppError)) throw error;
 }
 

@@ -41,6 +41,10 @@ export function convertToTimeZone(instant, timeZone) {
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
+export function getCurrentDate(timeZone) {
+  return convertToTimeZone(Date.now(), timeZone).date;
+}
+
 export function isDeviceOffsetDifferent(instant, timeZone) {
   const { date, time } = convertToTimeZone(instant, timeZone);
   const deviceDate = new Date(instant);

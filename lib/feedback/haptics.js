@@ -1,11 +1,17 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
+import { logError } from '../logging/logger';
+
 const FEEDBACK_TYPE_BY_SEVERITY = {
   success: NotificationFeedbackType.Success,
   warning: NotificationFeedbackType.Warning,
   error: NotificationFeedbackType.Error,
 };
 
-export function playHaptic(severity) {
-  notificationAsync(FEEDBACK_TYPE_BY_SEVERITY[severity]);
+export async function playHaptic(severity) {
+  try {
+    await notificationAsync(FEEDBACK_TYPE_BY_SEVERITY[severity]);
+  } catch (error) {
+    logError('playHaptic', error);
+  }
 }

@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { assertAppError } from '../domain/errors';
+import { rethrowUnexpectedError } from '../domain/errors';
+import { logError } from '../logging/logger';
 import { describeErrorCode } from '../text/errors';
 
 const TOAST_DURATION_MS = 3000;
@@ -17,7 +18,8 @@ export function showToast({ subject, message, action, isError = false }) {
 }
 
 export function showErrorToast(error) {
-  assertAppError(error);
+  logError('userCommand', error);
+  rethrowUnexpectedError(error);
   showToast({ message: describeErrorCode(error.code), isError: true });
 }
 

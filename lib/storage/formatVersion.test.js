@@ -38,7 +38,7 @@ it('restores the preferences', () => {
 });
 
 it('restores the tour list', () => {
-  const { tourListsByDate } = device.session.tourStore.getState();
+  const { tourListsByDate } = device.session.stores.tourStore.getState();
 
   expect(tourListsByDate.get(TODAY).tours).toMatchObject([{ name: 'Sintra Palaces' }]);
 });
@@ -60,7 +60,7 @@ it('restores the alerts', () => {
 it('sends the pending action', async () => {
   server.addGuest(server.addTour({ id: TOUR_ID }), SCANNED_GUEST);
 
-  await device.session.flushAllActions();
+  await device.session.sync.flushAllActions();
 
   expect(server.database.events).toMatchObject([{ method: 'scan', to_status: 'checked_in', lat: 38.7139 }]);
 });

@@ -25,5 +25,11 @@ export function createPreferencesStore(storage) {
     store.setState(preferences ?? { deviceId: randomUUID() });
   }
 
-  return { ...store, loadPreferences, updatePreferences };
+  return {
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
+    loadPreferences,
+    updatePreferences,
+  };
 }

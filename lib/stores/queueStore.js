@@ -110,7 +110,9 @@ export function createQueueStore(storage, userId) {
   }
 
   return {
-    ...store,
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
     loadQueue,
     enqueueAction,
     updateActions,

@@ -109,7 +109,9 @@ export function createTourStore(storage) {
   }
 
   return {
-    ...store,
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
     loadTourCache,
     getRecord,
     findTour,

@@ -1,22 +1,32 @@
 import { Mutex } from 'async-mutex';
 
 /**
- * Wraps `runTask(key)` so that each key has at most one run in progress and one scheduled.
+ * Wraps `runTask()` so that at most one run is in progress and one is scheduled.
  * A caller gets the result of a run that started after its call, and runs finish in call order.
  */
 export function coalesceCalls(runTask) {
-  const mutexByKey = new Map();
-  const scheduledRunByKey = new Map();
+  const mutex = new Mutex();
+  let scheduledRun = null;
 
-  return function scheduleRun(key) {
-    if (!mutexByKey.has(key)) mutexByKey.set(key, new Mutex());
-    if (!scheduledRunByKey.has(key)) {
-      const scheduledRun = mutexByKey.get(key).runExclusive(() => {
-        scheduledRunByKey.delete(key);
-        return runTask(key);
-      });
-      scheduledRunByKey.set(key, scheduledRun);
-    }
-    return scheduledRunByKey.get(key);
+  return function scheduleRun() {
+    scheduledRun ??= mutex.runExclusive(() => {
+      scheduledRun = null;
+      return runTask();
+    });
+    return scheduledRun;
+  };
+}
+
+/** Like coalesceCalls, for `runTask(key)`. Runs with different keys are independent. */
+export function coalesceCallsByKey(runTask) {
+  const schedulerByKey = new Map();
+
+  return function scheduleRunForKey(key) {
+    if (!schedulerByKey.has(key))
+      schedulerByKey.set(
+        key,
+        coalesceCalls(() => runTask(key)),
+      );
+    return schedulerByKey.get(key)();
   };
 }

@@ -1,4 +1,4 @@
-import { coalesceCalls } from './coalesceCalls';
+import { coalesceCalls, coalesceCallsByKey } from './coalesceCalls';
 
 const TASK_DURATION_MS = 100;
 
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 it('serves the calls made during a run with one later run', async () => {
-  const scheduleRun = coalesceCalls(runTask);
+  const scheduleRun = coalesceCallsByKey(runTask);
   scheduleRun('A');
   await jest.advanceTimersByTimeAsync(50);
 
@@ -27,7 +27,7 @@ it('serves the calls made during a run with one later run', async () => {
 });
 
 it('runs different keys at the same time', async () => {
-  const scheduleRun = coalesceCalls(runTask);
+  const scheduleRun = coalesceCallsByKey(runTask);
 
   scheduleRun('A');
   scheduleRun('B');

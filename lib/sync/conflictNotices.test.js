@@ -8,7 +8,7 @@ beforeEach(async () => {
   const scenario = await arrangeCachedTour();
   ({ server, device } = scenario);
   const staleDevice = await startSyncedDevice(server, server.secondGuide);
-  device.session.resumeSync();
+  device.session.sync.resumeSync();
   await device.changeStatus(scenario.guest, 'no_show');
   await settleTasks();
   await staleDevice.changeStatus(scenario.guest, 'checked_in');
@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 async function dismissAlert() {
-  await device.session.dismissAlerts([device.queue.alerts[0].id]);
+  await device.session.sync.dismissAlerts([device.queue.alerts[0].id]);
   await settleTasks();
 }
 
@@ -32,7 +32,7 @@ it('alerts the user whose change another phone has overwritten', () => {
 });
 
 it('adds no second alert when the notice is fetched again', async () => {
-  await device.session.syncAll();
+  await device.session.sync.syncAll();
 
   expect(device.queue.alerts).toHaveLength(1);
 });
@@ -47,7 +47,7 @@ it('does not show a dismissed notice again while its deletion fails', async () =
   server.dropRequests('DELETE /conflict-notices/{notice_id}');
   await dismissAlert();
 
-  await device.session.syncAll();
+  await device.session.sync.syncAll();
 
   expect(device.queue.alerts).toEqual([]);
 });
@@ -58,7 +58,7 @@ it('deletes a notice that was dismissed offline before a restart', async () => {
   await device.restartApp();
   server.setReachable(true);
 
-  await device.session.syncAll();
+  await device.session.sync.syncAll();
 
   expect(server.database.conflictNotices).toEqual([]);
 });
@@ -66,7 +66,7 @@ it('deletes a notice that was dismissed offline before a restart', async () => {
 it('forgets a dismissed id once the server no longer lists it', async () => {
   await dismissAlert();
 
-  await device.session.syncAll();
+  await device.session.sync.syncAll();
 
   expect(device.queue.dismissedNoticeIds).toEqual([]);
 });

@@ -5,7 +5,7 @@ async function syncLateAction(toStatus, changeServer) {
   const scenario = await arrangeCachedTour();
   await queueOffline(scenario, [scenario.guest], toStatus);
   changeServer(scenario);
-  await scenario.device.session.flushAllActions();
+  await scenario.device.session.sync.flushAllActions();
   await settleTasks();
   return scenario;
 }
@@ -67,7 +67,7 @@ it('keeps an alert through a restart', async () => {
 it('does not restore a dismissed alert at a restart', async () => {
   const { device } = await syncLateAction('checked_in', closeTour);
 
-  await device.session.dismissAlerts([device.queue.alerts[0].id]);
+  await device.session.sync.dismissAlerts([device.queue.alerts[0].id]);
   await device.restartApp();
 
   expect(device.queue.alerts).toEqual([]);

@@ -1,6 +1,6 @@
 import { buildSyncAlert } from '../domain/alerts';
-import { assertAppError } from '../domain/errors';
 import { calculateRetryDelayMs, MAX_RETRY_DELAY_MS } from '../domain/retryDelay';
+import { logError } from '../logging/logger';
 import { coalesceCalls } from './coalesceCalls';
 
 // Below the server's limit of 500, so that a batch uploads within the timeout on a weak signal.
@@ -9,13 +9,13 @@ const INVALID_BATCH_CODES = ['invalid_input', 'payload_too_large'];
 
 /** Replays the queue in order, with one /sync request in flight. */
 export function createQueueSender({ api, queueStore, tourStore, deviceId, onStaleTour }) {
-  const deferredActionIds = new Set();
+  const deferralByActionId = new Map();
   let retryTimer = null;
   let isStopped = false;
 
   function selectNextBatch() {
     const actions = queueStore.getState().actions.slice(0, BATCH_SIZE);
-    const deferredIndex = actions.findIndex((action) => deferredActionIds.has(action.client_event_id));
+    const deferredIndex = actions.findIndex((action) => deferralByActionId.has(action.client_event_id));
     return deferredIndex === -1 ? actions : actions.slice(0, deferredIndex);
   }
 
@@ -40,9 +40,10 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
 
   async function sendBatch(batch) {
     try {
-      await storeResponse(batch, await api.syncActions(batch));
+      await storeResponse(batch, await api.sync.syncActions(batch));
     } catch (error) {
       if (!INVALID_BATCH_CODES.includes(error.code)) throw error;
+      logError('sendBatch', error);
       await isolateInvalidAction(batch);
     }
   }
@@ -66,10 +67,10 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
         attempts: action.attempts + 1,
       }));
     } catch (error) {
-      assertAppError(error);
+      logError('scheduleRetry', error);
       retryDelayMs = MAX_RETRY_DELAY_MS;
     }
-    if (!isStopped) retryTimer = setTimeout(() => flushQueue(), retryDelayMs);
+    if (!isStopped) retryTimer = setTimeout(flushQueue, retryDelayMs);
   }
 
   /** Resolves when every sendable action has its result, or when a retry has been scheduled. */
@@ -79,8 +80,8 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
       try {
         await sendBatch(batch);
       } catch (error) {
+        logError('flushQueue', error);
         await scheduleRetry(batch);
-        assertAppError(error);
         return;
       }
     }
@@ -88,11 +89,21 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
 
   /** Keeps an action, and every later one, unsent until the returned function is called. */
   function deferAction(clientEventId) {
-    deferredActionIds.add(clientEventId);
+    let resolveDeferral;
+    deferralByActionId.set(clientEventId, new Promise((resolve) => (resolveDeferral = resolve)));
+
     return function releaseAction() {
-      deferredActionIds.delete(clientEventId);
+      deferralByActionId.delete(clientEventId);
+      resolveDeferral();
       flushQueue();
     };
+  }
+
+  /** Like flushQueue, but first waits for the deferred actions. Resolves to the actions left unsent. */
+  async function flushAllActions() {
+    await Promise.all(deferralByActionId.values());
+    await flushQueue();
+    return queueStore.getState().actions;
   }
 
   function stopSending() {
@@ -100,5 +111,5 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
     clearTimeout(retryTimer);
   }
 
-  return { flushQueue, deferAction, stopSending };
+  return { flushQueue, flushAllActions, deferAction, stopSending };
 }

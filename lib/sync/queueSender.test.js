@@ -21,8 +21,8 @@ describe('order', () => {
     await queueOffline({ server, device }, [guest], 'booked');
     await queueOffline({ server, device }, [guest], 'checked_in');
 
-    await device.session.flushAllActions();
-    await device.session.syncAll();
+    await device.session.sync.flushAllActions();
+    await device.session.sync.syncAll();
 
     expect(server.database.events.map((event) => event.to_status)).toEqual([
       'checked_in',
@@ -49,10 +49,10 @@ describe('order', () => {
 
   it('splits a long queue into batches of 100', async () => {
     const addedGuests = Array.from({ length: 101 }, () => server.addGuest(tour));
-    await device.session.refreshTour(tour.id);
+    await device.session.sync.refreshTour(tour.id);
     await queueOffline({ server, device }, addedGuests);
 
-    await device.session.flushAllActions();
+    await device.session.sync.flushAllActions();
 
     expect(listBatchSizes()).toEqual([100, 1]);
   });
@@ -108,7 +108,7 @@ describe('retries', () => {
     await queueOffline({ server, device }, [guest]);
     jest.setSystemTime(new Date('2027-01-08T09:00:00Z'));
 
-    await device.session.flushAllActions();
+    await device.session.sync.flushAllActions();
 
     expect(server.listRequests('POST /sync')[0].body).toMatchObject({
       sent_at: '2027-01-08T09:00:00.000Z',
@@ -123,7 +123,7 @@ describe('after a 422', () => {
   it('turns the invalid action into an alert and applies the others', async () => {
     server.refuseRequests('POST /sync', 'invalid_input', { times: 2 });
 
-    await device.session.flushAllActions();
+    await device.session.sync.flushAllActions();
 
     expect(device.queue.alerts).toMatchObject([{ reason: 'invalid_input', guest_name: 'Ana de la Cruz' }]);
     expect(guests.map(device.getGuest).map(({ status }) => status)).toEqual([
@@ -137,7 +137,7 @@ describe('after a 422', () => {
     server.refuseRequests('POST /sync', 'invalid_input', { times: 1 });
     server.dropRequests('POST /sync');
 
-    const unsentActions = await device.session.flushAllActions();
+    const unsentActions = await device.session.sync.flushAllActions();
 
     expect(unsentActions).toHaveLength(3);
   });
@@ -147,9 +147,9 @@ it('stores the tour cache before it removes the action', async () => {
   await queueOffline({ server, device }, [guest]);
   failStorageCalls(device.asyncStorage, 'setItem', 'queue/');
 
-  await device.session.flushAllActions();
+  await device.session.sync.flushAllActions();
   await device.restartApp();
 
-  expect(device.session.tourStore.getRecord(tour.id).guests[0].status).toBe('checked_in');
+  expect(device.session.stores.tourStore.getRecord(tour.id).guests[0].status).toBe('checked_in');
   expect(device.queue.actions).toHaveLength(1);
 });

@@ -3,7 +3,18 @@ import { createLiveSocket } from './liveSocket';
 const POLL_INTERVAL_MS = 30_000;
 
 /** Decides when to sync: on start, on socket messages, on reconnect, and by polling while anything fails. */
-export function createSyncScheduler({ apiUrl, token, syncStatusStore, tasks, runInBackground }) {
+export function createSyncScheduler({
+  apiUrl,
+  token,
+  syncStatusStore,
+  flushQueue,
+  refreshAccount,
+  refreshConflictNotices,
+  prefetchTours,
+  handleTourChanged,
+  handleUserChanged,
+  recordTaskFailure,
+}) {
   let pollTimer = null;
 
   /** Never rejects on an expected failure; `syncStatusStore` holds the outcome. */
@@ -12,33 +23,30 @@ export function createSyncScheduler({ apiUrl, token, syncStatusStore, tasks, run
       hasFailedTask: false,
       syncRevision: syncRevision + 1,
     }));
-    await Promise.all(
-      [tasks.flushQueue(), tasks.refreshAccount(), tasks.refreshConflictNotices(), tasks.prefetchTours()].map(
-        runInBackground,
-      ),
-    );
+    const tasks = [flushQueue(), refreshAccount(), refreshConflictNotices(), prefetchTours()];
+    await Promise.all(tasks.map((task) => task.catch(recordTaskFailure)));
   }
 
   async function handleMessage(message) {
     if (message.type === 'ready') await syncAll();
-    if (message.type === 'tour_changed') await tasks.handleTourChanged(message);
-    if (message.type === 'conflict_notice_created') await tasks.refreshConflictNotices();
-    if (message.type === 'user_changed') await tasks.handleUserChanged();
+    if (message.type === 'tour_changed') await handleTourChanged(message);
+    if (message.type === 'conflict_notice_created') await refreshConflictNotices();
+    if (message.type === 'user_changed') await handleUserChanged();
   }
 
   const liveSocket = createLiveSocket({
     apiUrl,
     token,
-    onMessage: (message) => runInBackground(handleMessage(message)),
-    // One request tells a lost network from an ended session.
-    onDisconnect: () => runInBackground(tasks.refreshAccount()),
+    onMessage: (message) => handleMessage(message).catch(recordTaskFailure),
+    // One request distinguishes a lost network from an ended session.
+    onDisconnect: () => refreshAccount().catch(recordTaskFailure),
   });
 
   function pollServer() {
     const { isOnline, hasFailedTask } = syncStatusStore.getState();
     if (!liveSocket.isConnected() || !isOnline || hasFailedTask) syncAll();
     // Sends a queue that was loaded late, after a failed read.
-    else tasks.flushQueue();
+    else flushQueue();
   }
 
   function pauseSync() {

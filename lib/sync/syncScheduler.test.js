@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 function resumeSync() {
-  device.session.resumeSync();
+  device.session.sync.resumeSync();
   return settleTasks();
 }
 
@@ -38,7 +38,7 @@ describe('with an open socket', () => {
     const newTour = server.addTour({ name: 'Belém Walk', tour_date: '2027-01-20' });
     await settleTasks();
 
-    expect(device.session.tourStore.findTour(newTour.id).name).toBe('Belém Walk');
+    expect(device.session.stores.tourStore.findTour(newTour.id).name).toBe('Belém Walk');
   });
 
   it('stores a role change without a new sign-in', async () => {
@@ -46,7 +46,7 @@ describe('with an open socket', () => {
     await settleTasks();
     await device.restartApp();
 
-    expect(device.session.accountStore.getState().user.role).toBe('supervisor');
+    expect(device.session.stores.accountStore.getState().user.role).toBe('supervisor');
   });
 
   it('signs a disabled user out at once', async () => {
@@ -67,7 +67,7 @@ describe('with an open socket', () => {
     server.dropRequests('GET /tours/{tour_id}/guests', { times: 1 });
     server.changeGuestStatus(guest, 'checked_in');
     await settleTasks();
-    await device.session.refreshAccount();
+    await device.session.account.refreshAccount();
 
     expect(await getStatusAfter(30_000)).toBe('checked_in');
   });
@@ -76,7 +76,7 @@ describe('with an open socket', () => {
     server.setReachable(false);
     await settleTasks();
 
-    expect(device.session.syncStatusStore.getState().isOnline).toBe(false);
+    expect(device.session.stores.syncStatusStore.getState().isOnline).toBe(false);
   });
 
   it('fetches the changes that it missed when it reconnects', async () => {
@@ -88,7 +88,7 @@ describe('with an open socket', () => {
   });
 
   it('fetches nothing while paused', async () => {
-    device.session.pauseSync();
+    device.session.sync.pauseSync();
     server.changeGuestStatus(guest, 'checked_in');
 
     expect(await getStatusAfter(120_000)).toBe('booked');
@@ -102,7 +102,7 @@ describe('with an open socket', () => {
       addedGuests.slice(5).map((addedGuest) => device.changeStatus(addedGuest, 'checked_in')),
     );
 
-    offlineDevice.session.resumeSync();
+    offlineDevice.session.sync.resumeSync();
     await jest.advanceTimersByTimeAsync(1000);
 
     expect(device.getTourView(tour.id).totals.checked_in).toBe(10);

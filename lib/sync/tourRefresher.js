@@ -1,15 +1,15 @@
 import { shiftDate } from '../domain/calendar';
 import { findNextTourDate, selectToursOnDate } from '../domain/tourList';
-import { coalesceCalls } from './coalesceCalls';
+import { coalesceCallsByKey } from './coalesceCalls';
 
 const CALENDAR_RANGE_DAY_COUNT = 100;
 const NEXT_TOUR_SEARCH_DAY_COUNT = 400;
 
 /** Fetches tour lists, deltas and calendar ranges into the tour cache. */
-export function createTourRefresher({ api, tourStore, getToday, runInBackground }) {
-  const refreshTour = coalesceCalls(async (tourId) => {
+export function createTourRefresher({ api, tourStore, getToday, recordTaskFailure }) {
+  const refreshTour = coalesceCallsByKey(async (tourId) => {
     try {
-      await tourStore.storeDelta(await api.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor));
+      await tourStore.storeDelta(await api.tours.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor));
     } catch (error) {
       // invalid_input means a malformed tourId from a deep link.
       if (error.code !== 'not_found' && error.code !== 'invalid_input') throw error;
@@ -34,19 +34,19 @@ export function createTourRefresher({ api, tourStore, getToday, runInBackground 
     return tour.version > record.cursor || !listedTours.some((listedTour) => listedTour.id === tour.id);
   }
 
-  const refreshDate = coalesceCalls(async (date) => {
-    const listedTours = await api.listTours(date);
+  const refreshDate = coalesceCallsByKey(async (date) => {
+    const listedTours = await api.tours.listTours(date);
     await tourStore.storeTourList(date, listedTours);
 
     const staleTours = selectToursOnDate(tourStore.getState(), date).filter((tour) =>
       isDeltaNeeded(tour, listedTours),
     );
-    await Promise.all(staleTours.map((tour) => runInBackground(refreshTour(tour.id))));
+    await Promise.all(staleTours.map((tour) => refreshTour(tour.id).catch(recordTaskFailure)));
   });
 
-  const refreshCalendar = coalesceCalls(async (startDate) => {
+  const refreshCalendar = coalesceCallsByKey(async (startDate) => {
     const endDate = shiftDate(startDate, CALENDAR_RANGE_DAY_COUNT - 1);
-    const tourDates = (await api.listCalendarDays(startDate, endDate)).map((day) => day.tour_date);
+    const tourDates = (await api.tours.listCalendarDays(startDate, endDate)).map((day) => day.tour_date);
     await tourStore.storeTourDates(startDate, endDate, tourDates);
   });
 

@@ -16,11 +16,11 @@ beforeEach(async () => {
 });
 
 function listTourNames(date) {
-  return selectToursOnDate(session.tourStore.getState(), date).map(({ name }) => name);
+  return selectToursOnDate(session.stores.tourStore.getState(), date).map(({ name }) => name);
 }
 
 function hasRecord({ id }) {
-  return session.tourStore.getState().recordsByTourId.has(id);
+  return session.stores.tourStore.getState().recordsByTourId.has(id);
 }
 
 function editTour(method, { id }, changes) {
@@ -37,7 +37,7 @@ describe('prefetchTours', () => {
   ])('caches the guests of an open tour on %s: %s', async (tour_date, isCached) => {
     const newTour = server.addTour({ tour_date });
 
-    await session.prefetchTours();
+    await session.sync.syncAll();
 
     expect(hasRecord(newTour)).toBe(isCached);
   });
@@ -46,17 +46,17 @@ describe('prefetchTours', () => {
     const closedTour = server.addTour({ tour_date: '2027-01-07' });
     server.closeTour(closedTour);
 
-    await session.prefetchTours();
+    await session.sync.syncAll();
 
     expect(hasRecord(closedTour)).toBe(false);
   });
 
   it('takes today from the partner’s time zone', async () => {
     server.partner.time_zone = 'Pacific/Honolulu';
-    await session.refreshAccount();
+    await session.account.refreshAccount();
     const previousDayTour = server.addTour({ tour_date: '2027-01-06' });
 
-    await session.prefetchTours();
+    await session.sync.syncAll();
 
     expect(hasRecord(previousDayTour)).toBe(true);
   });
@@ -64,7 +64,7 @@ describe('prefetchTours', () => {
 
 describe('refreshDate', () => {
   it('requests no second delta for an unchanged tour', async () => {
-    await session.refreshDate(TODAY);
+    await session.sync.refreshDate(TODAY);
 
     expect(server.listRequests(DELTA_ROUTE)).toHaveLength(1);
   });
@@ -72,7 +72,7 @@ describe('refreshDate', () => {
   it('requests the rows above the cursor of a changed tour', async () => {
     server.addGuest(tour);
 
-    await session.refreshDate(TODAY);
+    await session.sync.refreshDate(TODAY);
 
     expect(server.listRequests(DELTA_ROUTE).at(-1).query).toEqual({ since_version: 5 });
   });
@@ -80,7 +80,7 @@ describe('refreshDate', () => {
   it('removes a cached tour that was deleted', async () => {
     editTour('DELETE', tour);
 
-    await session.refreshDate(TODAY);
+    await session.sync.refreshDate(TODAY);
 
     expect(listTourNames(TODAY)).toEqual([]);
   });
@@ -88,7 +88,7 @@ describe('refreshDate', () => {
   it('moves a cached tour to its new date', async () => {
     editTour('PATCH', tour, { tour_date: LATER_DATE });
 
-    await session.refreshDate(TODAY);
+    await session.sync.refreshDate(TODAY);
 
     expect([TODAY, LATER_DATE].map(listTourNames)).toEqual([[], ['Sintra Palaces']]);
   });
@@ -96,7 +96,7 @@ describe('refreshDate', () => {
   it('keeps the cached list when the request fails', async () => {
     server.setReachable(false);
 
-    await expect(session.refreshDate(TODAY)).rejects.toMatchObject({ code: 'network_unavailable' });
+    await expect(session.sync.refreshDate(TODAY)).rejects.toMatchObject({ code: 'network_unavailable' });
     expect(listTourNames(TODAY)).toEqual(['Sintra Palaces']);
   });
 });
@@ -107,21 +107,21 @@ describe('with a slow list response', () => {
   beforeEach(async () => {
     laterTour = server.addTour({ name: 'Belém Walk', tour_date: LATER_DATE });
     server.delayResponses('GET /tours', 5000, { times: 1 });
-    session.refreshDate(LATER_DATE);
+    session.sync.refreshDate(LATER_DATE);
     await settleTasks();
   });
 
   it('ends with the list of the latest request', async () => {
     editTour('PATCH', laterTour, { name: 'Belém Ferry' });
 
-    session.refreshDate(LATER_DATE);
+    session.sync.refreshDate(LATER_DATE);
     await jest.advanceTimersByTimeAsync(5000);
 
     expect(listTourNames(LATER_DATE)).toEqual(['Belém Ferry']);
   });
 
   it('stores it under its own date', async () => {
-    await session.refreshDate(TODAY);
+    await session.sync.refreshDate(TODAY);
     await jest.advanceTimersByTimeAsync(5000);
 
     expect([TODAY, LATER_DATE].map(listTourNames)).toEqual([['Sintra Palaces'], ['Belém Walk']]);
@@ -134,7 +134,7 @@ it.each([
 ])('%s caches the guests of a later date: %s', async (functionName, isCached) => {
   const laterTour = server.addTour({ tour_date: LATER_DATE });
 
-  await session[functionName](LATER_DATE);
+  await session.sync[functionName](LATER_DATE);
 
   expect(hasRecord(laterTour)).toBe(isCached);
 });
@@ -143,7 +143,7 @@ it('does not let a late delta revert a synced check-in', async () => {
   const [guest] = server.database.guests;
   server.changeGuestStatus(guest, 'no_show');
   server.delayResponses(DELTA_ROUTE, 5000);
-  session.refreshTour(tour.id);
+  session.sync.refreshTour(tour.id);
   await settleTasks();
 
   await device.changeStatus(guest, 'checked_in');
@@ -155,11 +155,11 @@ it('does not let a late delta revert a synced check-in', async () => {
 it('searches calendar ranges of 100 days until one has a later tour', async () => {
   server.addTour({ tour_date: '2027-06-01' });
 
-  await session.refreshNextTourDate(TODAY);
+  await session.sync.refreshNextTourDate(TODAY);
 
   expect(server.listRequests('GET /tours/calendar').map(({ query }) => query)).toEqual([
     { start_date: '2027-01-08', end_date: '2027-04-17' },
     { start_date: '2027-04-18', end_date: '2027-07-26' },
   ]);
-  expect(session.tourStore.getState().tourDates).toContain('2027-06-01');
+  expect(session.stores.tourStore.getState().tourDates).toContain('2027-06-01');
 });

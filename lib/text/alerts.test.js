@@ -10,7 +10,7 @@ const ALERT = {
   winning_event: null,
 };
 
-function buildLostAlert(reason, to_status, winningStatus) {
+function buildConflictAlert(reason, to_status, winningStatus) {
   const winning_event = { actor_name: 'Tiago', to_status: winningStatus, at: '2027-01-08T16:40:00Z' };
   return { ...ALERT, reason, to_status, winning_event };
 }
@@ -21,7 +21,7 @@ it.each([
   ['invalid_transition', 'no_show', 'checked_in', 'Ana was checked in by Tiago at 08:40'],
   ['guest_rejected', 'checked_in', 'rejected', 'Ana was rejected by Tiago at 08:40'],
 ])('names the winning change of a %s alert', (reason, toStatus, winningStatus, expectedText) => {
-  const { message } = describeAlert(buildLostAlert(reason, toStatus, winningStatus), { timeZone });
+  const { message } = describeAlert(buildConflictAlert(reason, toStatus, winningStatus), { timeZone });
 
   expect(message).toContain(expectedText);
 });

@@ -12,7 +12,7 @@ export function formatProgress(totals) {
   return `${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)} · ${calculateProgressPercent(totals)}%`;
 }
 
-export function describeSeatShortage(freeSeatCount) {
+export function formatCapacityError(freeSeatCount) {
   if (freeSeatCount <= 0) return 'This tour is full. Raise its capacity to add more people.';
   return `Only ${formatCount(freeSeatCount, 'seat is', 'seats are')} left on this tour.`;
 }

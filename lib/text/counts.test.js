@@ -1,4 +1,4 @@
-import { describeCapacityMinimum, describeSeatShortage, formatProgress, formatSeatsLeft } from './counts';
+import { describeCapacityMinimum, formatCapacityError, formatProgress, formatSeatsLeft } from './counts';
 
 it.each([
   [4, 6, '4 of 6 people · 66%'],
@@ -13,7 +13,7 @@ it.each([
   [1, 'Only 1 seat is left on this tour.'],
   [0, 'This tour is full. Raise its capacity to add more people.'],
 ])('describes a shortage with %i free seats', (freeSeatCount, expectedText) => {
-  expect(describeSeatShortage(freeSeatCount)).toBe(expectedText);
+  expect(formatCapacityError(freeSeatCount)).toBe(expectedText);
 });
 
 it.each([

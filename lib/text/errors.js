@@ -29,6 +29,8 @@ const ERROR_TEXT_BY_CODE = {
   actions_pending: 'Your latest changes haven’t reached the server. Check your signal, then try again.',
   invalid_transition: 'This guest’s status has just changed. Check it, then try again.',
   network_unavailable: 'Can’t reach the server. Check your signal, then try again.',
+  note_already_saved:
+    'This note was saved before your latest edit, and notes can’t be changed. Close this form to see it.',
   passkey_biometrics_required: 'Passkeys need Face ID or Touch ID. Turn it on, or use your password.',
   passkey_exists: 'This phone already has a passkey for your account.',
   passkey_failed: 'This phone couldn’t use a passkey. Check that it has a screen lock, or use your password.',

@@ -5,8 +5,11 @@ import axios from 'axios';
 import { DeviceDate, sendDeviceRequest } from './deviceEnvironment';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
-// Location stamps stay off, and the module imports native code.
-jest.mock('../../lib/sync/position', () => ({}));
+// No simulated device uses location stamps or passkeys, and both modules import native code.
+jest.mock('../../lib/session/position', () => ({}));
+jest.mock('../../lib/session/passkeys', () => ({}));
+// The logger reports every simulated fault at this level.
+jest.spyOn(console, 'info').mockImplementation();
 
 globalThis.Date = DeviceDate;
 axios.defaults.adapter = sendDeviceRequest;

@@ -45,10 +45,10 @@ async function readPhoneOutcome({ device, tour, user, storedActions, environment
 }
 
 /**
- * Creates a tour and a phone each for the partner's supervisor and two guides, and calls `drivePhones(phones)`.
+ * Creates a tour and a phone each for the partner's supervisor and two guides, and calls `runScenario(phones)`.
  * It then restores the network, and returns the final state of the server and of each phone.
  */
-export async function runSimulation(partner, drivePhones, clockOffsetsInHours = [0, 0, 0]) {
+export async function runSimulation(partner, runScenario, clockOffsetsInHours = [0, 0, 0]) {
   const { api } = partner.supervisor;
   const tour = await api.createTour();
   const guests = await Promise.all(Array.from({ length: GUEST_COUNT }, () => api.createGuest(tour)));
@@ -59,7 +59,7 @@ export async function runSimulation(partner, drivePhones, clockOffsetsInHours = 
   );
 
   try {
-    await drivePhones(phones);
+    await runScenario(phones);
     for (let passIndex = 0; passIndex < RECOVERY_PASS_COUNT; passIndex += 1) {
       await Promise.all(phones.map(reconnectPhone));
     }

@@ -2,14 +2,17 @@
 import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '../../lib/api/client';
-import { assertAppError } from '../../lib/domain/errors';
+import { rethrowUnexpectedError } from '../../lib/domain/errors';
 import { GUEST_STATUSES, isTransitionAllowed } from '../../lib/domain/transitions';
 import { failStorageCalls } from '../support/memoryStorage';
 import { runInEnvironment } from './deviceEnvironment';
 
 /** What the app does on foreground with the tour's screen open. */
 async function syncTour({ device, tour }) {
-  await Promise.all([device.session.syncAll(), device.session.refreshTour(tour.id).catch(assertAppError)]);
+  await Promise.all([
+    device.session.sync.syncAll(),
+    device.session.sync.refreshTour(tour.id).catch(rethrowUnexpectedError),
+  ]);
 }
 
 /** Records each stored action, with the newest version of its guest that the phone had received. */
@@ -30,14 +33,14 @@ function makeAllowedChange(phone, { guestIndex, choiceIndex, isScanPreferred }) 
 function closeTour({ device, tour }) {
   const bookedGuests = device.getTourView(tour.id).guests.filter(({ status }) => status === 'booked');
   const bookedGuestIds = bookedGuests.map(({ id }) => id);
-  return device.session.closeTour(tour.id, bookedGuestIds);
+  return device.session.manifests.closeTour(tour.id, bookedGuestIds);
 }
 
 async function overrideStatus({ device, tour, guests }, { guestIndex, toStatus }) {
   const { manifest } = device.getTourView(tour.id);
   if (!manifest) return;
   const guest = device.getGuest(guests[guestIndex]);
-  await device.session.createOverrideNote(manifest, {
+  await device.session.manifests.createOverrideNote(manifest, {
     id: randomUUID(),
     text: 'Corrected after departure',
     guest_id: guest.id,
@@ -49,7 +52,7 @@ async function overrideStatus({ device, tour, guests }, { guestIndex, toStatus }
 /** The app exits after the server has answered, before the records under `keyPrefix` are written. */
 async function crashDuringSync({ device }, { keyPrefix }) {
   const restoreStorage = failStorageCalls(device.asyncStorage, 'setItem', keyPrefix);
-  await device.session.flushAllActions();
+  await device.session.sync.flushAllActions();
   await device.stopApp();
   restoreStorage();
   await device.startApp();
@@ -57,7 +60,7 @@ async function crashDuringSync({ device }, { keyPrefix }) {
 
 async function expireSession({ device }) {
   const { apiUrl, tokenStore } = device.adapters;
-  await createApiClient({ apiUrl, token: await tokenStore.readToken() }).signOut();
+  await createApiClient({ apiUrl, token: await tokenStore.readToken() }).auth.signOut();
 }
 
 function setNetwork({ environment }, { network }) {
@@ -76,8 +79,8 @@ function requireSession(runStep) {
 /** A user opens the tour first, and can do nothing on it until it is cached. */
 function requireTour(runStep) {
   return requireSession(async (phone, step) => {
-    const { tourStore, refreshTour } = phone.device.session;
-    if (!tourStore.getRecord(phone.tour.id)) await refreshTour(phone.tour.id);
+    const { stores, sync } = phone.device.session;
+    if (!stores.tourStore.getRecord(phone.tour.id)) await sync.refreshTour(phone.tour.id);
     await runStep(phone, step);
   });
 }
@@ -87,12 +90,12 @@ const HANDLER_BY_STEP_TYPE = {
   expireSession,
   restartApp: ({ device }) => device.restartApp(),
   crashDuringSync: requireSession(crashDuringSync),
-  flushQueue: requireSession(({ device }) => device.session.flushAllActions()),
+  flushQueue: requireSession(({ device }) => device.session.sync.flushAllActions()),
   syncTour: requireSession(syncTour),
   changeStatus: requireTour(changeStatus),
   makeAllowedChange: requireTour(makeAllowedChange),
   closeTour: requireTour(closeTour),
-  reopenTour: requireTour(({ device, tour }) => device.session.reopenTour(tour.id)),
+  reopenTour: requireTour(({ device, tour }) => device.session.manifests.reopenTour(tour.id)),
   overrideStatus: requireTour(overrideStatus),
 };
 
@@ -103,7 +106,7 @@ export function runSteps(phone, steps) {
       try {
         await HANDLER_BY_STEP_TYPE[step.type](phone, step);
       } catch (error) {
-        assertAppError(error);
+        rethrowUnexpectedError(error);
       }
     }
   });

@@ -16,12 +16,12 @@ beforeAll(async () => {
   partner = await createPartner('Europe/Lisbon');
 });
 
-function runPhonesInTurn(firstSteps, secondSteps, clockOffsetsInHours) {
-  async function drivePhones([firstPhone, secondPhone]) {
+function runPhonesSequentially(firstSteps, secondSteps, clockOffsetsInHours) {
+  async function runScenario([firstPhone, secondPhone]) {
     await runSteps(firstPhone, firstSteps);
     await runSteps(secondPhone, secondSteps);
   }
-  return runSimulation(partner, drivePhones, clockOffsetsInHours);
+  return runSimulation(partner, runScenario, clockOffsetsInHours);
 }
 
 function listAlertReasons({ phones }) {
@@ -29,7 +29,7 @@ function listAlertReasons({ phones }) {
 }
 
 it('applies an action once when its response is lost and the session then expires', async () => {
-  const outcome = await runPhonesInTurn(
+  const outcome = await runPhonesSequentially(
     [DROP_RESPONSES, CHECK_IN, UNDO, FLUSH, { type: 'expireSession' }],
     [],
   );
@@ -39,7 +39,7 @@ it('applies an action once when its response is lost and the session then expire
 });
 
 it('does not repeat a check-in with a lost response after another phone has undone it', async () => {
-  const outcome = await runPhonesInTurn(
+  const outcome = await runPhonesSequentially(
     [DROP_RESPONSES, CHECK_IN, FLUSH],
     [{ type: 'syncTour' }, UNDO, FLUSH],
   );
@@ -49,7 +49,7 @@ it('does not repeat a check-in with a lost response after another phone has undo
 });
 
 it('writes one event and alerts the later phone when two phones sync one code at once', async () => {
-  const outcome = await runPhonesInTurn([DROP_REQUESTS, CHECK_IN], [DROP_REQUESTS, CHECK_IN]);
+  const outcome = await runPhonesSequentially([DROP_REQUESTS, CHECK_IN], [DROP_REQUESTS, CHECK_IN]);
 
   expect(outcome.server.events).toHaveLength(1);
   expect(outcome.phones.flatMap((phone) => phone.alerts)).toMatchObject([
@@ -58,21 +58,21 @@ it('writes one event and alerts the later phone when two phones sync one code at
 });
 
 it('keeps a check-in and alerts the sender of a late no-show', async () => {
-  const outcome = await runPhonesInTurn([DROP_REQUESTS, NO_SHOW], [CHECK_IN, FLUSH]);
+  const outcome = await runPhonesSequentially([DROP_REQUESTS, NO_SHOW], [CHECK_IN, FLUSH]);
 
   expect(outcome.server.events).toMatchObject([{ to_status: 'checked_in' }]);
   expect(listAlertReasons(outcome)).toEqual([['invalid_transition'], [], []]);
 });
 
 it('alerts the phone whose check-in a late rejection overwrites', async () => {
-  const outcome = await runPhonesInTurn([DROP_REQUESTS, REJECT], [CHECK_IN, FLUSH]);
+  const outcome = await runPhonesSequentially([DROP_REQUESTS, REJECT], [CHECK_IN, FLUSH]);
 
   expect(listAlertReasons(outcome)).toEqual([[], ['overwritten'], []]);
 });
 
 it.each([2, -2])('records true event times for a phone whose clock is off by %i h', async (offsetHours) => {
   const timesMs = {};
-  async function drivePhones([firstPhone, secondPhone]) {
+  async function runScenario([firstPhone, secondPhone]) {
     timesMs.beforeCheckIn = Date.now();
     await runSteps(firstPhone, [CHECK_IN, FLUSH]);
     await runSteps(secondPhone, [{ type: 'syncTour' }]);
@@ -80,7 +80,7 @@ it.each([2, -2])('records true event times for a phone whose clock is off by %i 
     await runSteps(secondPhone, [UNDO, FLUSH]);
   }
 
-  const { server } = await runSimulation(partner, drivePhones, [offsetHours, 0, 0]);
+  const { server } = await runSimulation(partner, runScenario, [offsetHours, 0, 0]);
 
   const [checkInMs, undoMs] = server.events.map((event) => Date.parse(event.at));
   expect(checkInMs).toBeGreaterThanOrEqual(timesMs.beforeCheckIn);

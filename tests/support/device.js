@@ -1,5 +1,5 @@
 import { buildTourView } from '../../lib/domain/tourRecord';
-import { createServices } from '../../lib/sync/services';
+import { createServices } from '../../lib/session/services';
 import { createFakeAdapters } from './fakeAdapters';
 import { createMemoryStorage } from './memoryStorage';
 
@@ -11,13 +11,13 @@ export function createDevice(adapterFields) {
     services: null,
 
     get sessionState() {
-      return device.services.sessionStore.getState();
+      return device.services.sessionManager.sessionStore.getState();
     },
     get session() {
       return device.sessionState.session;
     },
     get queue() {
-      return device.session.queueStore.getState();
+      return device.session.stores.queueStore.getState();
     },
     get storageErrorCode() {
       return device.services.storageErrorStore.getState().error?.code ?? null;
@@ -25,11 +25,11 @@ export function createDevice(adapterFields) {
 
     async startApp() {
       device.services = createServices(device.adapters, device.asyncStorage);
-      await device.services.restoreSession();
+      await device.services.sessionManager.restoreSession();
     },
 
     async stopApp() {
-      await device.session?.closeSession();
+      await device.services.sessionManager.suspendSession();
     },
 
     async restartApp() {
@@ -38,12 +38,15 @@ export function createDevice(adapterFields) {
     },
 
     signIn(partner, { username, password }) {
-      const { signIn, publicApi } = device.services;
-      return signIn(publicApi.signInWithPassword, { partner_code: partner.code, username, password });
+      return device.services.sessionManager.signInWithPassword({
+        partner_code: partner.code,
+        username,
+        password,
+      });
     },
 
     getTourView(tourId) {
-      return buildTourView(device.session.tourStore.getRecord(tourId), device.queue.actions);
+      return buildTourView(device.session.stores.tourStore.getRecord(tourId), device.queue.actions);
     },
 
     /** Returns `guest` as this phone shows it. */
@@ -53,7 +56,7 @@ export function createDevice(adapterFields) {
 
     changeStatus(guest, toStatus, changeFields) {
       const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', toStatus };
-      return device.session.changeGuestStatus({ ...change, ...changeFields });
+      return device.session.checkIn.changeGuestStatus({ ...change, ...changeFields });
     },
   };
   return device;

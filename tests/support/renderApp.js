@@ -3,20 +3,20 @@ import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '../../components/shell/ServicesProvider';
-import { createServices } from '../../lib/sync/services';
+import { createServices } from '../../lib/session/services';
 import { advanceTime } from './deviceEvents';
 import { createFakeAdapters } from './fakeAdapters';
 
 /** Leaves the token store and AsyncStorage as an earlier run of the app would, without cached tours. */
 async function prepareDevice(adapters, { partner, user, preferences }) {
   const services = createServices(adapters, AsyncStorage);
-  await services.restoreSession();
+  await services.sessionManager.restoreSession();
   await services.preferencesStore.updatePreferences(preferences);
   if (!user) return;
 
   const credentials = { partner_code: partner.code, username: user.username, password: user.password };
-  await services.signIn(services.publicApi.signInWithPassword, credentials);
-  await services.sessionStore.getState().session.closeSession();
+  await services.sessionManager.signInWithPassword(credentials);
+  await services.sessionManager.suspendSession();
 }
 
 async function launchApp(adapters, initialUrl) {

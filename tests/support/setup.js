@@ -14,6 +14,8 @@ jest.mock('expo-network', () => require('./mocks/expoNetwork'));
 jest.mock('react-native-passkeys', () => require('./mocks/passkeys'));
 
 failOnConsole();
+// The logger reports expected failures at this level. Its unexpected ones fail the test.
+jest.spyOn(console, 'info').mockImplementation();
 
 beforeEach(async () => {
   resetLocation();

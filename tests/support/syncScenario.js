@@ -12,7 +12,7 @@ export async function startSyncedDevice(server, user) {
   const device = createDevice();
   await device.startApp();
   await device.signIn(server.partner, user);
-  await device.session.syncAll();
+  await device.session.sync.syncAll();
   return device;
 }
 

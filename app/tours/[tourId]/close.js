@@ -1,15 +1,8 @@
-import { Redirect } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
-import { CloseManifest } from '../../../components/manifest/CloseManifest';
-import { getTourPath } from '../../../components/navigation';
-import { TourLoader } from '../../../components/tours/TourLoader';
+import { CloseManifestScreen } from '../../../components/manifest/CloseManifestScreen';
 
-/** Ends on the manifest however the close arrives: this phone's response, a later delta, or another guide. */
-function renderCloseManifest(tourView) {
-  if (tourView.tour.status === 'closed') return <Redirect href={getTourPath(tourView.tour.id, 'manifest')} />;
-  return <CloseManifest tourView={tourView} />;
-}
-
-export default function CloseManifestScreen() {
-  return <TourLoader>{renderCloseManifest}</TourLoader>;
+export default function CloseManifestRoute() {
+  const { tourId } = useLocalSearchParams();
+  return <CloseManifestScreen tourId={tourId} />;
 }

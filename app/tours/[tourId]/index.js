@@ -1,11 +1,8 @@
-import { TourLoader } from '../../../components/tours/TourLoader';
-import { TourOverview } from '../../../components/tours/TourOverview';
-import { OverviewSkeleton } from '../../../components/ui/Skeleton';
+import { useLocalSearchParams } from 'expo-router';
 
-export default function TourOverviewScreen() {
-  return (
-    <TourLoader skeleton={<OverviewSkeleton />}>
-      {(tourView, refresh) => <TourOverview tourView={tourView} refresh={refresh} />}
-    </TourLoader>
-  );
+import { TourOverviewScreen } from '../../../components/overview/TourOverviewScreen';
+
+export default function TourOverviewRoute() {
+  const { tourId, focus } = useLocalSearchParams();
+  return <TourOverviewScreen tourId={tourId} focus={focus} />;
 }

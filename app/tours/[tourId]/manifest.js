@@ -1,12 +1,8 @@
-import { Manifest } from '../../../components/manifest/Manifest';
-import { OpenTourMessage } from '../../../components/manifest/OpenTourMessage';
-import { TourLoader } from '../../../components/tours/TourLoader';
+import { useLocalSearchParams } from 'expo-router';
 
-function renderManifest(tourView, refresh) {
-  if (tourView.tour.status === 'open') return <OpenTourMessage title="Manifest" tour={tourView.tour} />;
-  return <Manifest tourView={tourView} refresh={refresh} />;
-}
+import { ManifestScreen } from '../../../components/manifest/ManifestScreen';
 
-export default function ManifestScreen() {
-  return <TourLoader>{renderManifest}</TourLoader>;
+export default function ManifestRoute() {
+  const { tourId } = useLocalSearchParams();
+  return <ManifestScreen tourId={tourId} />;
 }

@@ -1,17 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { NoteForm } from '../../../components/manifest/NoteForm';
-import { OpenTourMessage } from '../../../components/manifest/OpenTourMessage';
-import { TourLoader } from '../../../components/tours/TourLoader';
+import { OverrideNoteScreen } from '../../../components/manifest/OverrideNoteScreen';
 
-export default function OverrideNoteScreen() {
-  const { guestId, alertId } = useLocalSearchParams();
-
-  // A reopened tour keeps its manifest, so the form and its text stay, and the server's refusal explains.
-  function renderNoteForm(tourView) {
-    if (!tourView.manifest) return <OpenTourMessage title="Override note" tour={tourView.tour} />;
-    return <NoteForm tourView={tourView} guestId={guestId} alertId={alertId} />;
-  }
-
-  return <TourLoader>{renderNoteForm}</TourLoader>;
+export default function OverrideNoteRoute() {
+  const { tourId, guestId, alertId } = useLocalSearchParams();
+  return <OverrideNoteScreen tourId={tourId} guestId={guestId} alertId={alertId} />;
 }

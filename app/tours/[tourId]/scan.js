@@ -1,12 +1,8 @@
-import { ClosedTourMessage } from '../../../components/scanner/ClosedTourMessage';
-import { Scanner } from '../../../components/scanner/Scanner';
-import { TourLoader } from '../../../components/tours/TourLoader';
+import { useLocalSearchParams } from 'expo-router';
 
-function renderScanner(tourView) {
-  if (tourView.tour.status === 'closed') return <ClosedTourMessage tourView={tourView} />;
-  return <Scanner tourView={tourView} />;
-}
+import { ScannerScreen } from '../../../components/scanner/ScannerScreen';
 
-export default function ScannerScreen() {
-  return <TourLoader>{renderScanner}</TourLoader>;
+export default function ScannerRoute() {
+  const { tourId } = useLocalSearchParams();
+  return <ScannerScreen tourId={tourId} />;
 }

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 
 import { arrangeOpenTour, renderGuestDetail } from '../../support/checkInScenario';
 import { setAirplaneMode } from '../../support/deviceEvents';
+import { spyOnErrorLog } from '../../support/errorLog';
 import { pressButton } from '../../support/userActions';
 
 const STATUS_BUTTON_NAME = /^(Checked-in|No-show|Rejected|Back to booked)$/;
@@ -96,6 +97,7 @@ it.each([
 });
 
 it('reports a call that the device cannot start', async () => {
+  spyOnErrorLog();
   Linking.openURL.mockRejectedValueOnce(new Error('no handler for scheme tel'));
   await renderGuestDetail(server, ana);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { GuestRow } from '../../../components/guests/GuestRow';
+import { GuestRow } from '../../../components/guestParts/GuestRow';
 import { SIZE } from '../../../lib/theme';
 import { checkInOffline, renderTourOverview } from '../../support/checkInScenario';
 import { advanceTime } from '../../support/deviceEvents';

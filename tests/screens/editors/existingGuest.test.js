@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { spyOnErrorLog } from '../../support/errorLog';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressDialogButton } from '../../support/userActions';
@@ -106,6 +107,7 @@ describe('pass', () => {
 
   it('reports a failure to share', async () => {
     const { adapters } = await openGuestPass();
+    spyOnErrorLog();
     adapters.shareImage.mockRejectedValue(new Error('Failed to capture view snapshot'));
 
     await pressButton('Share image');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { setAirplaneMode } from '../../support/deviceEvents';
+import { spyOnErrorLog } from '../../support/errorLog';
 import { arrangeClosedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -96,6 +97,7 @@ it('leaves overrides out of the shared text when there is no note', async () => 
 });
 
 it('reports a failure of the share sheet', async () => {
+  spyOnErrorLog();
   adapters.shareText.mockRejectedValue(new Error('Share.share failed'));
 
   await pressButton('Share manifest');

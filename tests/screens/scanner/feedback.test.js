@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { formatQrPayload } from '../../../lib/domain/qrPayload';
 import { advanceTime, scanCode } from '../../support/deviceEvents';
+import { spyOnErrorLog } from '../../support/errorLog';
 import { createFakeServer } from '../../support/fakeServer';
 import { playSound } from '../../support/mocks/expoAudio';
 import { renderScanner, scanPass } from '../../support/scannerActions';
@@ -66,7 +67,7 @@ it('is only haptic when sounds are off', async () => {
 
 it('logs a refused audio session instead of throwing', async () => {
   const audioError = new Error('Session activation failed');
-  const logWarning = jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const errorLog = spyOnErrorLog();
   playSound.mockImplementationOnce(() => {
     throw audioError;
   });
@@ -74,5 +75,5 @@ it('logs a refused audio session instead of throwing', async () => {
 
   await scanPass(guest);
 
-  expect(logWarning).toHaveBeenCalledWith('Scan tone playback failed', audioError);
+  expect(errorLog).toHaveBeenCalledWith('Scan tone playback failed', audioError);
 });

@@ -30,7 +30,7 @@ beforeEach(async () => {
   guest = server.addGuest(tour);
   const { username, password } = server.supervisor;
   const credentials = { partner_code: server.partner.code, username, password, device_id: randomUUID() };
-  const { token } = await createApiClient({ apiUrl: API_URL }).signInWithPassword(credentials);
+  const { token } = await createApiClient({ apiUrl: API_URL }).auth.signInWithPassword(credentials);
   api = createApiClient({ apiUrl: API_URL, token });
 });
 
@@ -38,7 +38,7 @@ describe('faults', () => {
   it('does not apply a dropped request', async () => {
     server.dropRequests('POST /sync');
 
-    await expect(api.syncActions([buildAction('checked_in')])).rejects.toThrow('Network Error');
+    await expect(api.sync.syncActions([buildAction('checked_in')])).rejects.toThrow('Network Error');
 
     expect(guest.status).toBe('booked');
   });
@@ -46,7 +46,7 @@ describe('faults', () => {
   it('applies a request whose response is dropped', async () => {
     server.dropResponses('POST /sync');
 
-    await expect(api.syncActions([buildAction('checked_in')])).rejects.toThrow('Network Error');
+    await expect(api.sync.syncActions([buildAction('checked_in')])).rejects.toThrow('Network Error');
 
     expect(guest.status).toBe('checked_in');
   });
@@ -54,14 +54,14 @@ describe('faults', () => {
   it('refuses only the given number of requests', async () => {
     server.refuseRequests('*', 'service_unavailable', { times: 1 });
 
-    await expect(api.listTours(TODAY)).rejects.toMatchObject({ code: 'service_unavailable' });
+    await expect(api.tours.listTours(TODAY)).rejects.toMatchObject({ code: 'service_unavailable' });
 
-    expect(await api.listTours(TODAY)).toHaveLength(1);
+    expect(await api.tours.listTours(TODAY)).toHaveLength(1);
   });
 
   it('times out a read that is delayed beyond its timeout', async () => {
     server.delayResponses('GET /tours', 60_000);
-    const outcome = api.listTours(TODAY).catch((error) => error.message);
+    const outcome = api.tours.listTours(TODAY).catch((error) => error.message);
 
     await jest.advanceTimersByTimeAsync(10_000);
 
@@ -73,19 +73,19 @@ describe('routes', () => {
   it('writes one event for a replayed action', async () => {
     const action = buildAction('checked_in');
 
-    await api.syncActions([action, buildAction('booked')]);
-    await api.syncActions([action]);
+    await api.sync.syncActions([action, buildAction('booked')]);
+    await api.sync.syncActions([action]);
 
     expect(server.database.events.map((event) => event.to_status)).toEqual(['checked_in', 'booked']);
   });
 
   it('stores a conflict notice for the user whose change is overwritten', async () => {
     const staleGuest = { ...guest };
-    await api.syncActions([buildAction('no_show')]);
+    await api.sync.syncActions([buildAction('no_show')]);
 
     server.changeGuestStatus(staleGuest, 'checked_in');
 
-    expect(await api.listConflictNotices()).toMatchObject([
+    expect(await api.sync.listConflictNotices()).toMatchObject([
       { overwritten_status: 'no_show', actor_name: 'Tiago Melo' },
     ]);
   });
@@ -93,16 +93,16 @@ describe('routes', () => {
   it('reports a deleted guest in the delta', async () => {
     const cursor = tour.version;
 
-    await api.deleteGuest(guest.id);
+    await api.guests.deleteGuest(guest.id);
 
-    expect(await api.getTourDelta(tour.id, cursor)).toMatchObject({
+    expect(await api.tours.getTourDelta(tour.id, cursor)).toMatchObject({
       guests: [],
       deleted_guest_ids: [guest.id],
     });
   });
 
   it('converts departure_time from the time zone of the partner', async () => {
-    const updatedTour = await api.updateTour(tour.id, { departure_time: '08:42' });
+    const updatedTour = await api.tours.updateTour(tour.id, { departure_time: '08:42' });
 
     expect(updatedTour.departure_at).toBe('2027-01-08T16:42:00.000Z');
   });
@@ -110,7 +110,7 @@ describe('routes', () => {
   it('refuses a guest above the capacity', async () => {
     const { id, full_name, qr_token } = buildGuest();
 
-    const response = api.createGuest({ id, tour_id: tour.id, full_name, qr_token, party_size: 2 });
+    const response = api.guests.createGuest({ id, tour_id: tour.id, full_name, qr_token, party_size: 2 });
 
     await expect(response).rejects.toMatchObject({ code: 'capacity_exceeded', field: 'party_size' });
   });
@@ -118,23 +118,23 @@ describe('routes', () => {
   it('keeps the snapshot when an override note changes a guest', async () => {
     const manifest = server.closeTour(tour);
 
-    await api.createOverrideNote(manifest.id, {
+    await api.manifests.createOverrideNote(manifest.id, {
       id: randomUUID(),
       text: 'Joined at the first stop',
       guest_id: guest.id,
       new_status: 'checked_in',
     });
 
-    expect(await api.getTourDelta(tour.id)).toMatchObject({
+    expect(await api.tours.getTourDelta(tour.id)).toMatchObject({
       guests: [{ status: 'checked_in' }],
       manifest: { guests: [{ status: 'no_show' }] },
     });
   });
 
   it('activates an invited user with its invitation code', async () => {
-    await api.createInvitation(server.guide.id);
+    await api.staff.createInvitation(server.guide.id);
 
-    const { user } = await api.activateAccount({
+    const { user } = await api.auth.activateAccount({
       partner_code: server.partner.code,
       username: 'marta',
       invitation_code: server.guide.invitationCode,
@@ -146,11 +146,11 @@ describe('routes', () => {
   });
 
   it('signs in the user who enrolled a passkey', async () => {
-    const { challenge_id } = await api.createEnrollmentChallenge();
+    const { challenge_id } = await api.auth.createEnrollmentChallenge();
     const credential = { id: 'credential-1' };
-    await api.createPasskey({ challenge_id, credential, name: 'iPhone' });
+    await api.auth.createPasskey({ challenge_id, credential, name: 'iPhone' });
 
-    const { user } = await api.signInWithPasskey({ challenge_id, credential, device_id: randomUUID() });
+    const { user } = await api.auth.signInWithPasskey({ challenge_id, credential, device_id: randomUUID() });
 
     expect(user.display_name).toBe('Inês Carvalho');
   });

@@ -1,29 +1,8 @@
-import { GuestForm } from '../../../../../components/guests/GuestForm';
-import { GuestLoader } from '../../../../../components/guests/GuestLoader';
-import { goBack } from '../../../../../components/navigation';
-import { showToast } from '../../../../../lib/feedback/toasts';
-import { useSession } from '../../../../../lib/hooks/useSession';
+import { useLocalSearchParams } from 'expo-router';
 
-function handleGuestSaved() {
-  goBack();
-  showToast({ message: 'Guest saved. Their QR pass still works.' });
-}
+import { EditGuestScreen } from '../../../../../components/guests/EditGuestScreen';
 
-export default function EditGuestScreen() {
-  const { updateGuest } = useSession();
-
-  return (
-    <GuestLoader>
-      {(guest, tourView) => (
-        <GuestForm
-          tourView={tourView}
-          guest={guest}
-          title="Edit guest"
-          submitLabel="Save guest"
-          onSubmit={(_, changedValues) => updateGuest(guest, changedValues)}
-          onSuccess={handleGuestSaved}
-        />
-      )}
-    </GuestLoader>
-  );
+export default function EditGuestRoute() {
+  const { tourId, guestId } = useLocalSearchParams();
+  return <EditGuestScreen tourId={tourId} guestId={guestId} />;
 }

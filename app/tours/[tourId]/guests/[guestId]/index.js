@@ -1,6 +1,8 @@
-import { GuestDetail } from '../../../../../components/guests/GuestDetail';
-import { GuestLoader } from '../../../../../components/guests/GuestLoader';
+import { useLocalSearchParams } from 'expo-router';
 
-export default function GuestDetailScreen() {
-  return <GuestLoader>{(guest, tourView) => <GuestDetail guest={guest} tourView={tourView} />}</GuestLoader>;
+import { GuestDetailScreen } from '../../../../../components/guests/GuestDetailScreen';
+
+export default function GuestDetailRoute() {
+  const { tourId, guestId } = useLocalSearchParams();
+  return <GuestDetailScreen tourId={tourId} guestId={guestId} />;
 }

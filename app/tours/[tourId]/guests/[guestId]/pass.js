@@ -1,6 +1,8 @@
-import { GuestLoader } from '../../../../../components/guests/GuestLoader';
-import { GuestPass } from '../../../../../components/guests/GuestPass';
+import { useLocalSearchParams } from 'expo-router';
 
-export default function GuestPassScreen() {
-  return <GuestLoader>{(guest, tourView) => <GuestPass guest={guest} tourView={tourView} />}</GuestLoader>;
+import { GuestPassScreen } from '../../../../../components/guests/GuestPassScreen';
+
+export default function GuestPassRoute() {
+  const { tourId, guestId } = useLocalSearchParams();
+  return <GuestPassScreen tourId={tourId} guestId={guestId} />;
 }

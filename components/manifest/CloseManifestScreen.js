@@ -1,0 +1,95 @@
+import { useBookedGuests } from '../../lib/hooks/checkIn/useBookedGuests';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
+import { formatTourWithDeparture } from '../../lib/text/dates';
+import { ContactButton } from '../guestParts/ContactButton';
+import { GuestRow } from '../guestParts/GuestRow';
+import { TourRedirect } from '../navigation';
+import { AlertSummary } from '../sync/AlertSummary';
+import { HeadCount } from '../tourParts/HeadCount';
+import { StatusCounters } from '../tourParts/StatusCounters';
+import { TourLoader } from '../tourParts/TourLoader';
+import { Card } from '../ui/Card';
+import { CardList } from '../ui/CardList';
+import { Chip } from '../ui/Chip';
+import { KeyboardFooter } from '../ui/KeyboardFooter';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { CloseConfirmation } from './CloseConfirmation';
+import { NoShowSummary } from './NoShowSummary';
+
+const OFFLINE_MESSAGE = 'You’re offline, so this list may be out of date. Closing needs a signal.';
+
+function CloseManifest({ tourView }) {
+  const { tour, totals, guests } = tourView;
+  const clock = useClock();
+  const isOnline = useIsOnline();
+  const isNarrowScreen = useIsNarrowScreen();
+  const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
+
+  function renderBookedGuest(guest) {
+    return (
+      <GuestRow
+        guest={guest}
+        trailing={newGuests.includes(guest) && <Chip label="New" tone="info" />}
+        control={guest.phone && <ContactButton guest={guest} method="call" />}
+        accessible
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <Card>
+        <HeadCount totals={totals} suffix={isNarrowScreen ? '' : ' checked in'} />
+        <StatusCounters totals={totals} />
+      </Card>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+      <AlertSummary tourId={tour.id} />
+      <NoShowSummary bookingCount={bookedGuests.length} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Close manifest"
+        subtitle={formatTourWithDeparture(tour, clock)}
+        isModal
+        dismissLabel="Back to guest list"
+      />
+      <CardList
+        items={bookedGuests}
+        renderRow={renderBookedGuest}
+        header={header}
+        scrollResetKey={listRevision}
+      />
+      <KeyboardFooter>
+        {/* The key resets the form, so that a typed CLOSE never confirms a guest who was listed later. */}
+        <CloseConfirmation
+          key={listRevision}
+          tourId={tour.id}
+          bookedGuests={bookedGuests}
+          newGuests={newGuests}
+        />
+      </KeyboardFooter>
+    </Screen>
+  );
+}
+
+/** Redirects to Manifest once the tour is closed, whether by this device's response or by a delta. */
+export function CloseManifestScreen({ tourId }) {
+  return (
+    <TourLoader tourId={tourId}>
+      {(tourView) =>
+        tourView.tour.status === 'closed' ? (
+          <TourRedirect tourId={tourId} screenName="manifest" />
+        ) : (
+          <CloseManifest tourView={tourView} />
+        )
+      }
+    </TourLoader>
+  );
+}

@@ -1,0 +1,101 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listManifestGuests } from '../../lib/domain/manifestGuests';
+import { calculateOverriddenHeadCount } from '../../lib/domain/overrides';
+import { showToast } from '../../lib/feedback/toasts';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useServices } from '../../lib/hooks/session/useServices';
+import { logError } from '../../lib/logging/logger';
+import { formatCount } from '../../lib/text/counts';
+import { formatTourWithDeparture } from '../../lib/text/dates';
+import { describeOverride, formatManifestText } from '../../lib/text/manifest';
+import { SPACING } from '../../lib/theme';
+import { GuestRow } from '../guestParts/GuestRow';
+import { StatusChip } from '../guestParts/StatusChip';
+import { openGuest } from '../navigation';
+import { AlertSummary } from '../sync/AlertSummary';
+import { ListStatusBar } from '../sync/ListStatusBar';
+import { TourLoader } from '../tourParts/TourLoader';
+import { ButtonRow } from '../ui/ButtonRow';
+import { CardList } from '../ui/CardList';
+import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionTitle } from '../ui/SectionTitle';
+import { AddNoteButton } from './AddNoteButton';
+import { ManifestSummary } from './ManifestSummary';
+import { NoteList } from './NoteList';
+import { OpenTourMessage } from './OpenTourMessage';
+import { ReopenButton } from './ReopenButton';
+
+function renderManifestGuest(guest) {
+  return (
+    <GuestRow
+      guest={guest}
+      detail={describeOverride(guest)}
+      subtitleLineCount={2}
+      trailing={<StatusChip status={guest.status} />}
+      onPress={() => openGuest(guest)}
+    />
+  );
+}
+
+function Manifest({ tourView, refresh }) {
+  const { tour, manifest, notes, refreshedAt } = tourView;
+  const { isSupervisor, timeZone } = useAccount();
+  const { shareText } = useServices().adapters;
+  const clock = useClock();
+  const manifestGuests = useMemo(() => listManifestGuests(tourView), [tourView]);
+
+  function handleShare() {
+    shareText(formatManifestText(tourView, timeZone)).catch((error) => {
+      logError('shareText', error);
+      showToast({ message: 'The manifest couldn’t be shared. Try again.', isError: true });
+    });
+  }
+
+  const header = (
+    <>
+      <ManifestSummary manifest={manifest} overriddenHeadCount={calculateOverriddenHeadCount(tourView)} />
+      <AlertSummary tourId={tour.id} />
+      <SectionTitle>Override notes</SectionTitle>
+      <NoteList notes={notes} emptyMessage="None yet. Add one if a guest joins late." />
+      <View style={styles.listTitle}>
+        <ListStatusBar
+          title={`${formatCount(manifest.guests.length, 'booking')} at close`}
+          refreshedAt={refreshedAt}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Manifest"
+        subtitle={formatTourWithDeparture(tour, clock)}
+        actions={<IconButton icon="share-outline" label="Share manifest" onPress={handleShare} />}
+      />
+      <CardList items={manifestGuests} renderRow={renderManifestGuest} header={header} refresh={refresh} />
+      <Footer>
+        <ButtonRow secondary={isSupervisor && <ReopenButton tour={tour} />}>
+          <AddNoteButton tourId={tour.id} />
+        </ButtonRow>
+      </Footer>
+    </Screen>
+  );
+}
+
+function renderManifest(tourView, refresh) {
+  if (tourView.tour.status === 'open') return <OpenTourMessage title="Manifest" tour={tourView.tour} />;
+  return <Manifest tourView={tourView} refresh={refresh} />;
+}
+
+export function ManifestScreen({ tourId }) {
+  return <TourLoader tourId={tourId}>{renderManifest}</TourLoader>;
+}
+
+const styles = StyleSheet.create({ listTitle: { marginTop: SPACING.sm } });

@@ -1,0 +1,77 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+
+import { useGuestList } from '../../lib/hooks/checkIn/useGuestList';
+import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { StatusPrompt } from '../checkIn/StatusPrompt';
+import { clearRouteParam, openTour } from '../navigation';
+import { TourLoader } from '../tourParts/TourLoader';
+import { Screen } from '../ui/Screen';
+import { OverviewSkeleton } from '../ui/Skeleton';
+import { CheckInList } from './CheckInList';
+import { OverviewControls } from './OverviewControls';
+import { OverviewFooter } from './OverviewFooter';
+import { OverviewHeader } from './OverviewHeader';
+
+/** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
+function useSearchFocusParam(focus, searchRef) {
+  useFocusEffect(
+    useCallback(() => {
+      if (focus !== 'search') return;
+      searchRef.current.selectText();
+      clearRouteParam('focus');
+    }, [focus, searchRef]),
+  );
+}
+
+function TourOverview({ tourView, refresh, focus }) {
+  const { tour, totals, guests } = tourView;
+  const { isSupervisor } = useAccount();
+  const guestList = useGuestList(guests);
+  const searchRef = useRef(null);
+  // The search outlasts the field's focus, so the rows stay in position when a scroll closes the keyboard.
+  const [isSearching, setIsSearching] = useState(false);
+  useSearchFocusParam(focus, searchRef);
+
+  const statusFlow = useStatusFlow({
+    onStatusChanged() {
+      if (guestList.query) searchRef.current?.selectText();
+    },
+  });
+
+  const isOpen = tour.status === 'open';
+  const canAddGuest = isSupervisor && isOpen;
+  const handleAddGuest = useCallback(() => openTour(tour.id, 'guests/new'), [tour.id]);
+
+  return (
+    <Screen hasDarkHeader>
+      <OverviewHeader tour={tour} totals={totals} isCompact={isSearching} />
+      <OverviewControls
+        totals={totals}
+        guestList={guestList}
+        searchRef={searchRef}
+        isSearching={isSearching}
+        onSearchingChange={setIsSearching}
+        onAddGuest={canAddGuest ? handleAddGuest : null}
+      />
+      <CheckInList
+        tourView={tourView}
+        guestList={guestList}
+        statusFlow={statusFlow}
+        refresh={refresh}
+        canAddGuest={canAddGuest}
+      />
+      <OverviewFooter tourId={tour.id} isOpen={isOpen} needsFirstGuest={canAddGuest && guests.length === 0} />
+      {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
+    </Screen>
+  );
+}
+
+export function TourOverviewScreen({ tourId, focus }) {
+  return (
+    <TourLoader tourId={tourId} skeleton={<OverviewSkeleton />}>
+      {(tourView, refresh) => <TourOverview tourView={tourView} refresh={refresh} focus={focus} />}
+    </TourLoader>
+  );
+}

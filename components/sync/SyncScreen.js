@@ -1,0 +1,67 @@
+import { useAlerts } from '../../lib/hooks/session/useAlerts';
+import { usePendingActions } from '../../lib/hooks/session/useSyncStatus';
+import { STATUS_TEXT } from '../../lib/text/statuses';
+import { StatusChangeRow } from '../guestParts/StatusChangeRow';
+import { RowGroup } from '../ui/Card';
+import { CardList } from '../ui/CardList';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionTitle } from '../ui/SectionTitle';
+import { AlertNotice } from './AlertNotice';
+import { StorageErrorNotice } from './StorageErrorNotice';
+import { SyncStatusRow } from './SyncStatusRow';
+
+function getActionId(action) {
+  return action.client_event_id;
+}
+
+function renderPendingAction({ guest_name, created_at, payload }) {
+  return (
+    <StatusChangeRow
+      status={payload.to_status}
+      title={guest_name}
+      subtitle={STATUS_TEXT[payload.to_status].historyTitle}
+      changedAt={created_at}
+    />
+  );
+}
+
+export function SyncScreen() {
+  const alerts = useAlerts();
+  const pendingActions = usePendingActions();
+
+  const header = (
+    <>
+      <RowGroup>
+        <SyncStatusRow />
+      </RowGroup>
+      <StorageErrorNotice />
+      {alerts.length > 0 && <SectionTitle>Needs your attention</SectionTitle>}
+      {alerts.map((alert) => (
+        <AlertNotice key={alert.id} alert={alert} />
+      ))}
+      {pendingActions.length > 0 && <SectionTitle>Waiting to sync</SectionTitle>}
+    </>
+  );
+  const footer = alerts.length + pendingActions.length === 0 && (
+    <EmptyState
+      icon="cloud-done-outline"
+      title="All caught up"
+      message="Changes made without a signal wait here, and sync by themselves."
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Sync" subtitle="Changes made on this phone" />
+      <CardList
+        items={pendingActions}
+        getItemKey={getActionId}
+        renderRow={renderPendingAction}
+        header={header}
+        footer={footer}
+      />
+    </Screen>
+  );
+}

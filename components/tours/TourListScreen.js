@@ -1,0 +1,15 @@
+import { useSelectedDate } from '../../lib/hooks/tours/useSelectedDate';
+import { Screen } from '../ui/Screen';
+import { TourListBody } from './TourListBody';
+import { TourListHeader } from './TourListHeader';
+
+export function TourListScreen() {
+  const [date, selectDate] = useSelectedDate();
+
+  return (
+    <Screen>
+      <TourListHeader date={date} onSelectDate={selectDate} />
+      <TourListBody key={date} date={date} onSelectDate={selectDate} />
+    </Screen>
+  );
+}

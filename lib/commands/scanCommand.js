@@ -1,0 +1,31 @@
+import { rethrowUnexpectedError } from '../domain/errors';
+import { resolveScan } from '../domain/scanResult';
+import { buildTourView } from '../domain/tourRecord';
+import { logError } from '../logging/logger';
+
+/** Returns the function that decides a scan from the tour cache and queues its check-in. */
+export function createScanCommand({ tourStore, queueStore, accountStore, changeGuestStatus }) {
+  /** Resolves to the scan result once a valid one is stored, so green always means saved. */
+  return async function scanPayload(tourId, payload) {
+    const record = tourStore.getRecord(tourId);
+    if (!record) return { kind: 'unknown_guest' };
+
+    const scanResult = resolveScan(payload, {
+      tourView: buildTourView(record, queueStore.getState().actions),
+      findTour: tourStore.findTour,
+      actorName: accountStore.getState().user.display_name,
+    });
+    if (scanResult.kind !== 'valid') return scanResult;
+
+    try {
+      const change = { tourId, guestId: scanResult.guest.id, kind: 'scan', toStatus: 'checked_in' };
+      const action = await changeGuestStatus(change);
+      // Without an action, the guest was checked in while this scan waited for the queue's lock.
+      return action ? scanResult : scanPayload(tourId, payload);
+    } catch (error) {
+      logError('scanPayload', error);
+      rethrowUnexpectedError(error);
+      return { kind: 'save_failed', guest: scanResult.guest, errorCode: error.code };
+    }
+  };
+}

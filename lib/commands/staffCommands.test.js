@@ -1,0 +1,43 @@
+import { arrangeCachedTour, settleTasks } from '../../tests/support/syncScenario';
+
+let server;
+let session;
+
+beforeEach(async () => {
+  const scenario = await arrangeCachedTour({ role: 'supervisor' });
+  server = scenario.server;
+  session = scenario.device.session;
+  await session.staff.refreshStaff();
+});
+
+function listActiveUsernames() {
+  const { rows: staffUsers } = session.stores.staffStore.getState();
+  return staffUsers.filter((user) => user.active).map((user) => user.username);
+}
+
+it('adds an invited user from the response alone', async () => {
+  const values = { username: 'rui', display_name: 'Rui Sá', email: 'rui@example.com', role: 'guide' };
+  server.dropRequests('GET /staff');
+
+  await session.staff.inviteStaffUser(values);
+
+  expect(listActiveUsernames()).toEqual(['ines', 'marta', 'tiago', 'rui']);
+});
+
+it('replaces an updated user from the response alone', async () => {
+  server.dropRequests('GET /staff');
+
+  await session.staff.updateStaffUser(server.guide.id, { active: false });
+
+  expect(listActiveUsernames()).toEqual(['ines', 'tiago']);
+});
+
+it('refreshes the list on a user_changed message', async () => {
+  session.sync.resumeSync();
+  await settleTasks();
+
+  server.disableUser(server.secondGuide);
+  await settleTasks();
+
+  expect(listActiveUsernames()).toEqual(['ines', 'marta']);
+});

@@ -1,0 +1,48 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
+
+import { describeErrorCode } from '../../text/errors';
+import { useCommand } from '../ui/useCommand';
+
+/**
+ * A form whose fields are the entries of `schema`. A failed submit keeps the input.
+ * `onSubmit(values, changedValues)` receives parsed values. A server error that names a field is shown
+ * under that field; any other is returned as `submitError`. `onSuccess` may leave the screen.
+ */
+export function useSubmitForm({ schema, defaultValues, onSubmit, onSuccess }) {
+  const fieldNames = Object.keys(schema.entries);
+  const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
+  const { isDirty, dirtyFields } = form.formState;
+  const [isSaved, setIsSaved] = useState(false);
+
+  async function saveValues(values) {
+    const changedValues = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+    await onSubmit(values, changedValues);
+    setIsSaved(true);
+  }
+
+  function showFieldError({ code, field }) {
+    if (!fieldNames.includes(field)) return;
+    form.setError(field, { type: code, message: describeErrorCode(code) }, { shouldFocus: true });
+  }
+
+  const { runCommand, isRunning, error } = useCommand(saveValues, { onError: showFieldError });
+
+  // An effect runs after the discard guard is off, and never for a screen that the user has already left.
+  const handleSuccess = useLatestCallback(() => onSuccess?.());
+  useEffect(() => {
+    if (isSaved) handleSuccess();
+  }, [isSaved, handleSuccess]);
+
+  return {
+    control: form.control,
+    setFocus: form.setFocus,
+    setValue: form.setValue,
+    submitForm: form.handleSubmit((values) => runCommand(values)),
+    submitError: error && !fieldNames.includes(error.field) ? error : null,
+    isSubmitting: isRunning,
+    hasUnsavedChanges: isDirty && !isSaved,
+  };
+}

@@ -1,0 +1,37 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { rethrowUnexpectedError } from '../../domain/errors';
+import { logError } from '../../logging/logger';
+import { useCommand } from '../ui/useCommand';
+import { useSession } from './useSession';
+
+/**
+ * Calls `refreshResource(key)` on mount, when `key` changes, and at every full sync.
+ * `isRetrying` is true only for `retryRefresh`, so a background refresh shows no spinner.
+ */
+export function useRefresh(refreshResource, key) {
+  const syncRevision = useStore(useSession().stores.syncStatusStore, (status) => status.syncRevision);
+  const latestKeyRef = useRef(key);
+  const [failure, setFailure] = useState(null);
+
+  const runRefresh = useCallback(() => {
+    latestKeyRef.current = key;
+    function clearFailure() {
+      if (latestKeyRef.current === key) setFailure(null);
+    }
+    function recordFailure(error) {
+      logError('refreshResource', error);
+      rethrowUnexpectedError(error);
+      if (latestKeyRef.current === key) setFailure({ key, error });
+    }
+    return refreshResource(key).then(clearFailure, recordFailure);
+  }, [refreshResource, key]);
+
+  useEffect(() => {
+    runRefresh();
+  }, [runRefresh, syncRevision]);
+
+  const { runCommand: retryRefresh, isRunning: isRetrying } = useCommand(runRefresh);
+  return { error: failure && failure.key === key ? failure.error : null, retryRefresh, isRetrying };
+}

@@ -1,0 +1,32 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { shiftDate } from '../../domain/calendar';
+import { selectToursOnDate } from '../../domain/tourList';
+import { useClock } from '../session/useClock';
+import { useSession } from '../session/useSession';
+
+function useToursOnDate(date) {
+  return useStore(
+    useSession().stores.tourStore,
+    useShallow((cache) => selectToursOnDate(cache, date)),
+  );
+}
+
+/**
+ * The cached tours of `date`. Today's list also has yesterday's open tours, as `previousDayOpenTours`.
+ * `refreshedAt` is null while the date's list is not cached.
+ */
+export function useTourList(date) {
+  const { today } = useClock();
+  const tours = useToursOnDate(date);
+  const previousDayTours = useToursOnDate(shiftDate(date, -1));
+  const refreshedAt = useStore(
+    useSession().stores.tourStore,
+    (cache) => cache.tourListsByDate.get(date)?.refreshedAt ?? null,
+  );
+
+  const previousDayOpenTours =
+    date === today ? previousDayTours.filter((tour) => tour.status === 'open') : [];
+  return { tours, previousDayOpenTours, refreshedAt };
+}

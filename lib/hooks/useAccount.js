@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import { useSession } from './useSession';
-
-export function useAccount() {
-  const { user, partner } = useStore(useSession().accountStore);
-  return { user, partner, timeZone: partner.time_zone, isSupervisor: user.role === 'supervisor' };
-}

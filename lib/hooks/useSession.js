@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import { useServices } from './useServices';
-
-/** Returns the result of `openSession`. Only for components behind the sign-in guard. */
-export function useSession() {
-  return useStore(useServices().sessionStore, (state) => state.session);
-}

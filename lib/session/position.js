@@ -1,0 +1,38 @@
+import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+import { logError } from '../logging/logger';
+
+const POSITION_TIMEOUT_MS = 3000;
+const MAX_POSITION_AGE_MS = 30_000;
+
+// iOS withholds a position until it reaches the accuracy, and High (10 m) often outlasts the timeout.
+// Android's Balanced relies on Wi-Fi and cell towers, so it finds nothing offline.
+const ACCURACY = Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
+
+async function requestPosition() {
+  const permission = await Location.getForegroundPermissionsAsync();
+  if (!permission.granted) return null;
+
+  // A satellite fix without a network can outlast the timeout. It then serves the next status change.
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+    (await Location.getCurrentPositionAsync({
+      accuracy: ACCURACY,
+      mayShowUserSettingsDialog: false,
+    }));
+  return { lat: coords.latitude, lng: coords.longitude };
+}
+
+/** Resolves to `{ lat, lng }`, or to null when the position is denied, unavailable or timed out. */
+export function getOptionalPosition() {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    requestPosition()
+      .then(resolve, (error) => {
+        logError('requestPosition', error);
+        resolve(null);
+      })
+      .finally(() => clearTimeout(timer));
+  });
+}

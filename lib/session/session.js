@@ -1,0 +1,117 @@
+import { createApiClient } from '../api/client';
+import { createAccountCommands } from '../commands/accountCommands';
+import { createEditorCommands } from '../commands/editorCommands';
+import { createManifestCommands } from '../commands/manifestCommands';
+import { createRowInserter } from '../commands/rowInserter';
+import { createScanCommand } from '../commands/scanCommand';
+import { createStaffCommands } from '../commands/staffCommands';
+import { createStatusCommands } from '../commands/statusCommands';
+import { createTourCommandRunner } from '../commands/tourCommandRunner';
+import { getCurrentDate } from '../domain/timeZone';
+import { logError } from '../logging/logger';
+import { createConflictNoticeSync } from '../sync/conflictNotices';
+import { createQueueSender } from '../sync/queueSender';
+import { createSyncScheduler } from '../sync/syncScheduler';
+import { createTourRefresher } from '../sync/tourRefresher';
+import { promptForNewPasskey } from './passkeys';
+import { loadSessionStores } from './sessionStores';
+
+/**
+ * Assembles the stores, sync tasks and commands of one signed-in user. Resolves to `{ session, closeSession }`.
+ * Sessions share nothing, so a late response for one user cannot reach the next user's state.
+ */
+export async function openSession({ apiUrl, token, account, deviceId, storage, getPosition, onSessionEnd }) {
+  const stores = await loadSessionStores(storage, account);
+  const { accountStore, syncStatusStore, queueStore, tourStore, staffStore, passkeyStore } = stores;
+  const api = createApiClient({
+    apiUrl,
+    token,
+    onSessionEnd,
+    onReachabilityChange: (isOnline) => syncStatusStore.setState({ isOnline }),
+  });
+
+  /** The rejection handler of every background task. The next poll repeats the work. */
+  function recordTaskFailure(error) {
+    logError('backgroundTask', error);
+    syncStatusStore.setState({ hasFailedTask: true });
+  }
+
+  const getToday = () => getCurrentDate(accountStore.getState().partner.time_zone);
+  const tourRefresher = createTourRefresher({ api, tourStore, getToday, recordTaskFailure });
+  const { refreshTour } = tourRefresher;
+  const { flushQueue, flushAllActions, deferAction, stopSending } = createQueueSender({
+    api,
+    queueStore,
+    tourStore,
+    deviceId,
+    onStaleTour: (tourId) => refreshTour(tourId).catch(recordTaskFailure),
+  });
+  const conflictNoticeSync = createConflictNoticeSync({ api, queueStore, recordTaskFailure });
+
+  const runTourCommand = createTourCommandRunner({ tourStore, refreshTour, recordTaskFailure });
+  const insertRow = createRowInserter();
+  const { changeGuestStatus } = createStatusCommands({
+    queueStore,
+    tourStore,
+    deferAction,
+    getPosition,
+    recordTaskFailure,
+  });
+  const scanPayload = createScanCommand({ tourStore, queueStore, accountStore, changeGuestStatus });
+  const staffCommands = createStaffCommands({ api, staffStore, recordTaskFailure });
+  const accountCommands = createAccountCommands({
+    api,
+    storage,
+    accountStore,
+    passkeyStore,
+    promptForNewPasskey,
+    recordTaskFailure,
+  });
+
+  async function handleUserChanged() {
+    await accountCommands.refreshAccount();
+    if (accountStore.getState().user.role === 'supervisor') await staffCommands.refreshStaff();
+  }
+
+  const syncScheduler = createSyncScheduler({
+    apiUrl,
+    token,
+    syncStatusStore,
+    flushQueue,
+    refreshAccount: accountCommands.refreshAccount,
+    refreshConflictNotices: conflictNoticeSync.refreshConflictNotices,
+    prefetchTours: tourRefresher.prefetchTours,
+    handleTourChanged: tourRefresher.handleTourChanged,
+    handleUserChanged,
+    recordTaskFailure,
+  });
+
+  async function closeSession() {
+    syncScheduler.pauseSync();
+    stopSending();
+    api.abortRequests();
+    await Promise.all([queueStore.closeStore(), tourStore.closeStore()]);
+  }
+
+  const session = {
+    stores,
+    sync: {
+      syncAll: syncScheduler.syncAll,
+      pauseSync: syncScheduler.pauseSync,
+      resumeSync: syncScheduler.resumeSync,
+      flushAllActions,
+      dismissAlerts: conflictNoticeSync.dismissAlerts,
+      refreshTour,
+      refreshDate: tourRefresher.refreshDate,
+      refreshDateWithGuests: tourRefresher.refreshDateWithGuests,
+      refreshCalendar: tourRefresher.refreshCalendar,
+      refreshNextTourDate: tourRefresher.refreshNextTourDate,
+    },
+    checkIn: { changeGuestStatus, scanPayload, getPosition },
+    tours: createEditorCommands({ api, tourStore, runTourCommand, insertRow }),
+    manifests: createManifestCommands({ api, tourStore, flushAllActions, runTourCommand, insertRow }),
+    staff: staffCommands,
+    account: accountCommands,
+  };
+  return { session, closeSession };
+}
