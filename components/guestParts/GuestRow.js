@@ -7,7 +7,7 @@ import { PartySizeTile } from './PartySizeTile';
 
 /** A guest's party size, name and booking reference, then the phone if `query` matches it, and `detail`. */
 export function GuestRow({ guest, query, detail, secondLine, ...rowProps }) {
-  // A narrow screen gives the tile's width to the name, and has room for one detail.
+  // A narrow screen omits the tile to widen the name, and fits one detail.
   const isNarrowScreen = useIsNarrowScreen();
   const details = detail || (isNarrowScreen && formatPeople(guest.party_size));
 

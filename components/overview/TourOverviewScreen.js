@@ -30,7 +30,7 @@ function TourOverview({ tourView, refresh, focus }) {
   const { isSupervisor } = useAccount();
   const guestList = useGuestList(guests);
   const searchRef = useRef(null);
-  // The search outlasts the field's focus, so the rows stay in position when a scroll closes the keyboard.
+  // `isSearching` stays true after a blur, so the rows keep their position when a scroll closes the keyboard.
   const [isSearching, setIsSearching] = useState(false);
   useSearchFocusParam(focus, searchRef);
 

@@ -14,7 +14,13 @@ export function SwitchRow({ icon, title, subtitle, isOn, onToggle }) {
       title={title}
       subtitle={subtitle}
       control={
-        <Switch aria-label={title} accessibilityHint={subtitle} value={isOn} onValueChange={onToggle} />
+        <Switch
+          accessible
+          accessibilityLabel={title}
+          accessibilityHint={subtitle}
+          value={isOn}
+          onValueChange={onToggle}
+        />
       }
       onPress={() => onToggle(!isOn)}
     />

@@ -28,7 +28,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     return new AppError('network_unavailable', `${endpoint} ${message}`, { endpoint, cause });
   }
 
-  /** `isExpectedBody` tells the API's success response from foreign JSON. */
+  /** `isExpectedBody` distinguishes the API's success response from foreign JSON. */
   async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
     const endpoint = `${method} ${url}`;
     const timeout = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;

@@ -6,7 +6,7 @@ import { logError } from '../logging/logger';
 const POSITION_TIMEOUT_MS = 3000;
 const MAX_POSITION_AGE_MS = 30_000;
 
-// iOS withholds a position until it reaches the accuracy, and High (10 m) often outlasts the timeout.
+// iOS returns no position until it reaches the accuracy, and High (10 m) often exceeds the timeout.
 // Android's Balanced relies on Wi-Fi and cell towers, so it finds nothing offline.
 const ACCURACY = Platform.OS === 'ios' ? Location.Accuracy.Balanced : Location.Accuracy.High;
 
@@ -14,7 +14,7 @@ async function requestPosition() {
   const permission = await Location.getForegroundPermissionsAsync();
   if (!permission.granted) return null;
 
-  // A satellite fix without a network can outlast the timeout. It then serves the next status change.
+  // A satellite fix without a network can exceed the timeout. The next status change then uses it.
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({

@@ -30,7 +30,7 @@ export function createTourRefresher({ api, tourStore, getToday, recordTaskFailur
   function isDeltaNeeded(tour, listedTours) {
     const record = tourStore.getRecord(tour.id);
     if (!record) return isPrefetchedTour(tour);
-    // A cached tour that left the list was moved or deleted, and its delta tells which.
+    // A cached tour that left the list was moved or deleted, and its delta distinguishes the two.
     return tour.version > record.cursor || !listedTours.some((listedTour) => listedTour.id === tour.id);
   }
 

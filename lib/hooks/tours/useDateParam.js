@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { isCalendarDate } from '../../domain/calendar';
 import { useClock } from '../session/useClock';
 
-/** The route parameter `date`, or today when a deep link gives none or a malformed one. */
+/** The route parameter `date`, or today when a deep link has none or a malformed one. */
 export function useDateParam() {
   const { date } = useLocalSearchParams();
   const { today } = useClock();
