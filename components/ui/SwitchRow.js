@@ -3,25 +3,17 @@ import { Switch } from 'react-native-paper';
 import { IconTile } from './IconTile';
 import { Row } from './Row';
 
-/** A press anywhere on the row toggles the switch. Screen readers get the switch alone. */
+/** A press anywhere on the row toggles the switch. For screen readers, the switch is the only control. */
 export function SwitchRow({ icon, title, subtitle, isOn, onToggle }) {
   return (
     <Row
       role="none"
-      aria-hidden
+      accessible={false}
       tabIndex={-1}
       leading={<IconTile icon={icon} />}
       title={title}
       subtitle={subtitle}
-      control={
-        <Switch
-          accessible
-          accessibilityLabel={title}
-          accessibilityHint={subtitle}
-          value={isOn}
-          onValueChange={onToggle}
-        />
-      }
+      control={<Switch accessibilityLabel={title} value={isOn} onValueChange={onToggle} />}
       onPress={() => onToggle(!isOn)}
     />
   );
