@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { AppError } from '../domain/errors';
-import { applyPendingActions, buildPendingAction } from '../domain/pendingActions';
+import { applyPendingActions, buildPendingAction, isLatestChange } from '../domain/pendingActions';
 import { isTransitionAllowed } from '../domain/transitions';
 
 /** Turns scans and manual changes into pending actions. */
@@ -14,12 +14,20 @@ export function createStatusCommands({ queueStore, tourStore, deferAction, getPo
     return applyPendingActions([cachedGuest], pendingActions)[0];
   }
 
+  function requireLatestChange(action, pendingActions) {
+    const { events } = tourStore.getRecord(action.payload.tour_id);
+    if (!isLatestChange({ events, pendingActions }, action)) {
+      throw new AppError(
+        'invalid_transition',
+        `client_event_id=${action.client_event_id} is not the guest's latest change`,
+      );
+    }
+  }
+
   function buildAction(clientEventId, change, pendingActions) {
     const guest = getChangeableGuest(change, pendingActions);
     if (guest.status === change.toStatus) return null;
-    if (change.fromStatus && guest.status !== change.fromStatus) {
-      throw new AppError('invalid_transition', `status is ${guest.status}, expected ${change.fromStatus}`);
-    }
+    if (change.revertedAction) requireLatestChange(change.revertedAction, pendingActions);
     if (!isTransitionAllowed(guest.status, change.toStatus)) {
       throw new AppError('invalid_transition', `status ${guest.status} cannot change to ${change.toStatus}`);
     }
@@ -38,8 +46,8 @@ export function createStatusCommands({ queueStore, tourStore, deferAction, getPo
   }
 
   /**
-   * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason?, fromStatus? }`, and sends it
-   * later. With `fromStatus`, it refuses the change when the guest has another status.
+   * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason?, baseVersion? }`, and sends it
+   * later. `baseVersion` is the guest's version when the user's sheet or dialog opened.
    * Resolves to the stored action, or to null when the guest already has `toStatus`, as after a double tap.
    */
   async function changeGuestStatus(change) {
@@ -54,5 +62,18 @@ export function createStatusCommands({ queueStore, tourStore, deferAction, getPo
     }
   }
 
-  return { changeGuestStatus };
+  /** Reverts `action`, unless another change has followed it. `previousGuest` is the guest before `action`. */
+  function undoStatusChange(action, previousGuest) {
+    return changeGuestStatus({
+      tourId: previousGuest.tour_id,
+      guestId: previousGuest.id,
+      kind: 'manual',
+      toStatus: previousGuest.status,
+      rejectReason: previousGuest.reject_reason,
+      baseVersion: action.payload.base_version,
+      revertedAction: action,
+    });
+  }
+
+  return { changeGuestStatus, undoStatusChange };
 }

@@ -1,6 +1,6 @@
-/** Builds the queue entry for a status change. `guest_name` stays on the device, for alerts. */
+/** Builds the queue entry for a status change. `guest_name` and `party_size` stay on the device, for alerts. */
 export function buildPendingAction({ clientEventId, createdAt, guest, change, pendingActions }) {
-  const { kind, toStatus, rejectReason } = change;
+  const { kind, toStatus, rejectReason, baseVersion = guest.version } = change;
   const oldestAction = pendingActions.find((action) => action.payload.guest_id === guest.id);
   return {
     client_event_id: clientEventId,
@@ -8,11 +8,12 @@ export function buildPendingAction({ clientEventId, createdAt, guest, change, pe
     created_at: createdAt,
     attempts: 0,
     guest_name: guest.full_name,
+    party_size: guest.party_size,
     payload: {
       tour_id: guest.tour_id,
       guest_id: guest.id,
       to_status: toStatus,
-      base_version: oldestAction?.payload.base_version ?? guest.version,
+      base_version: oldestAction?.payload.base_version ?? baseVersion,
       ...(toStatus === 'rejected' && { reject_reason: rejectReason }),
       ...(kind === 'scan' && { qr_token: guest.qr_token }),
     },
@@ -57,4 +58,10 @@ export function buildGuestHistory({ events, pendingActions }, guestId, actorName
       isPending: true,
     }));
   return [...guestEvents, ...pendingEvents].reverse();
+}
+
+/** Whether `action`, pending or synced, is still its guest's latest change. Only then can it be undone. */
+export function isLatestChange(tourView, action) {
+  const [latestChange] = buildGuestHistory(tourView, action.payload.guest_id);
+  return latestChange?.client_event_id === action.client_event_id;
 }

@@ -50,7 +50,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
 
   const runTourCommand = createTourCommandRunner({ tourStore, refreshTour, recordTaskFailure });
   const insertRow = createRowInserter();
-  const { changeGuestStatus } = createStatusCommands({
+  const { changeGuestStatus, undoStatusChange } = createStatusCommands({
     queueStore,
     tourStore,
     deferAction,
@@ -107,7 +107,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
       refreshCalendar: tourRefresher.refreshCalendar,
       refreshNextTourDate: tourRefresher.refreshNextTourDate,
     },
-    checkIn: { changeGuestStatus, scanPayload, getPosition },
+    checkIn: { changeGuestStatus, undoStatusChange, scanPayload, getPosition },
     tours: createEditorCommands({ api, tourStore, runTourCommand, insertRow }),
     manifests: createManifestCommands({ api, tourStore, flushAllActions, runTourCommand, insertRow }),
     staff: staffCommands,

@@ -35,7 +35,7 @@ export function formatDeparture(tour, { today, timeZone }) {
 }
 
 export function formatTourWithDeparture(tour, clock) {
-  return `${tour.name} · ${formatDeparture(tour, clock)}`;
+  return `${formatDeparture(tour, clock)} · ${tour.name}`;
 }
 
 /** "08:42" for an instant of today, otherwise "7 Jan, 08:42". */

@@ -13,39 +13,57 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /**
  * Manual status changes, with their prompts and Undo.
- * `prompt` is null or `{ kind, guestId }`, where `kind` is 'status', 'reject' or 'rejected_check_in'.
+ * `prompt` is null or `{ kind, guestId, baseVersion }`. `kind` is 'status', 'reject' or 'rejected_check_in'.
  */
 export function useStatusFlow({ onStatusChanged } = {}) {
-  const { changeGuestStatus } = useSession().checkIn;
+  const { changeGuestStatus, undoStatusChange } = useSession().checkIn;
   const [prompt, setPrompt] = useState(null);
   const lastChangeRef = useRef(null);
 
-  /** Resolves to true when an action was stored. A failure leaves the guest's prompt open. */
-  async function storeChange(guest, changeFields) {
+  /** Resolves to the action that `storeAction` stored, or to null. A failure leaves the guest's prompt open. */
+  async function storeChange(guest, storeAction) {
     try {
-      const change = { tourId: guest.tour_id, guestId: guest.id, kind: 'manual', ...changeFields };
-      const action = await changeGuestStatus(change);
+      const action = await storeAction();
       setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
       if (action) playHaptic('success');
-      return action !== null;
+      return action;
     } catch (error) {
       playHaptic('error');
       showErrorToast(error);
-      return false;
+      return null;
     }
   }
 
-  /** `fromStatus` is the status to undo, so that Undo cannot erase a later scan or another phone's change. */
-  async function undoChange(previousGuest, fromStatus) {
-    const { status, reject_reason, full_name } = previousGuest;
-    if (await storeChange(previousGuest, { fromStatus, toStatus: status, rejectReason: reject_reason })) {
-      showToast({ subject: full_name, message: STATUS_TEXT[status].historyTitle });
+  async function undoChange(action, previousGuest) {
+    if (await storeChange(previousGuest, () => undoStatusChange(action, previousGuest))) {
+      showToast({
+        subject: previousGuest.full_name,
+        message: STATUS_TEXT[previousGuest.status].historyTitle,
+      });
     }
+  }
+
+  /** A change that arrives while a prompt is open counts as unseen, because the prompt may hide it. */
+  function getBaseVersion(guest) {
+    return prompt?.guestId === guest.id ? prompt.baseVersion : guest.version;
+  }
+
+  function showPrompt(kind, guest) {
+    setPrompt({ kind, guestId: guest.id, baseVersion: getBaseVersion(guest) });
   }
 
   async function applyStatus(guest, toStatus, rejectReason) {
     lastChangeRef.current = { guestId: guest.id, timeMs: Date.now() };
-    if (!(await storeChange(guest, { toStatus, rejectReason }))) return;
+    const change = {
+      tourId: guest.tour_id,
+      guestId: guest.id,
+      kind: 'manual',
+      toStatus,
+      rejectReason,
+      baseVersion: getBaseVersion(guest),
+    };
+    const action = await storeChange(guest, () => changeGuestStatus(change));
+    if (!action) return;
 
     showToast({
       subject: guest.full_name,
@@ -54,7 +72,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
         toStatus === 'checked_in' && formatPeople(guest.party_size),
       ),
       action: isTransitionAllowed(toStatus, guest.status)
-        ? { label: 'Undo', onPress: () => undoChange(guest, toStatus) }
+        ? { label: 'Undo', onPress: () => undoChange(action, guest) }
         : null,
     });
     onStatusChanged?.();
@@ -62,8 +80,8 @@ export function useStatusFlow({ onStatusChanged } = {}) {
 
   const requestStatus = useLatestCallback((guest, toStatus) => {
     const isRejectedCheckIn = guest.status === 'rejected' && toStatus === 'checked_in';
-    if (toStatus === 'rejected') setPrompt({ kind: 'reject', guestId: guest.id });
-    else if (isRejectedCheckIn) setPrompt({ kind: 'rejected_check_in', guestId: guest.id });
+    if (toStatus === 'rejected') showPrompt('reject', guest);
+    else if (isRejectedCheckIn) showPrompt('rejected_check_in', guest);
     else applyStatus(guest, toStatus);
   });
 
@@ -71,7 +89,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     // The status chip replaces the Check in button, so it receives the second tap of a double tap.
     const lastChange = lastChangeRef.current;
     if (lastChange?.guestId === guest.id && Date.now() - lastChange.timeMs < DOUBLE_TAP_INTERVAL_MS) return;
-    setPrompt({ kind: 'status', guestId: guest.id });
+    showPrompt('status', guest);
   });
 
   return { prompt, closePrompt: () => setPrompt(null), openStatusSheet, requestStatus, applyStatus };
