@@ -11,6 +11,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AppThemeProvider } from '../components/shell/AppThemeProvider';
+import { CalendarSettingsProvider } from '../components/shell/CalendarSettingsProvider';
 import { RootStack } from '../components/shell/RootStack';
 import { SessionEffects } from '../components/shell/SessionEffects';
 import { ToastHost } from '../components/ui/ToastHost';
@@ -34,11 +35,13 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppThemeProvider>
-          <BottomSheetModalProvider>
-            <RootStack />
-          </BottomSheetModalProvider>
-          <ToastHost />
-          {sessionStatus === 'signed_in' && <SessionEffects />}
+          <CalendarSettingsProvider>
+            <BottomSheetModalProvider>
+              <RootStack />
+            </BottomSheetModalProvider>
+            <ToastHost />
+            {sessionStatus === 'signed_in' && <SessionEffects />}
+          </CalendarSettingsProvider>
         </AppThemeProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

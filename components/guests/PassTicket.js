@@ -3,6 +3,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { formatQrPayload } from '../../lib/domain/qrPayload';
 import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { formatFullTimestamp } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
@@ -19,7 +20,8 @@ const QUIET_ZONE_RATIO = 1 / 8;
 export function PassTicket({ ref, guest, tour }) {
   const styles = useStyles();
   const colors = useColors();
-  const { partner, timeZone } = useAccount();
+  const { partner } = useAccount();
+  const timeFormat = useTimeFormat();
   const codeSize = Math.min(useWindowDimensions().width * CODE_WIDTH_RATIO, MAX_CODE_SIZE);
 
   return (
@@ -32,7 +34,7 @@ export function PassTicket({ ref, guest, tour }) {
           {tour.name}
         </Text>
         <Text variant="caption" color="onHero" isScaleCapped>
-          {joinDetails(formatFullTimestamp(tour.departure_at, timeZone), tour.meeting_point)}
+          {joinDetails(formatFullTimestamp(tour.departure_at, timeFormat), tour.meeting_point)}
         </Text>
       </HeroGradient>
       <View

@@ -45,13 +45,13 @@ function renderManifestGuest(guest) {
 
 function Manifest({ tourView, refresh }) {
   const { tour, manifest, notes, refreshedAt } = tourView;
-  const { isSupervisor, timeZone } = useAccount();
+  const { isSupervisor } = useAccount();
   const { shareText } = useServices().adapters;
   const clock = useClock();
   const manifestGuests = useMemo(() => listManifestGuests(tourView), [tourView]);
 
   function handleShare() {
-    shareText(formatManifestText(tourView, timeZone)).catch((error) => {
+    shareText(formatManifestText(tourView, clock)).catch((error) => {
       logError('shareText', error);
       showToast({ message: 'The manifest couldn’t be shared. Try again.', isError: true });
     });

@@ -1,4 +1,5 @@
 import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { formatPeople, formatSeatsLeft } from '../../lib/text/counts';
 import { formatFullTimestamp, formatTimeZone } from '../../lib/text/dates';
 import { openTour, openTourCopy } from '../navigation';
@@ -10,7 +11,8 @@ import { Sheet } from '../ui/Sheet';
 
 /** The tour's details in full, with the supervisor's way to the Tour editor. */
 export function TourDetailsSheet({ tour, totals, onClose }) {
-  const { isSupervisor, timeZone } = useAccount();
+  const { isSupervisor } = useAccount();
+  const timeFormat = useTimeFormat();
 
   function handleEdit() {
     onClose();
@@ -27,8 +29,8 @@ export function TourDetailsSheet({ tour, totals, onClose }) {
       <RowGroup>
         <Row
           leading={<IconTile icon="time-outline" />}
-          title={formatFullTimestamp(tour.departure_at, timeZone)}
-          subtitle={formatTimeZone(timeZone)}
+          title={formatFullTimestamp(tour.departure_at, timeFormat)}
+          subtitle={formatTimeZone(timeFormat.timeZone)}
         />
         {tour.meeting_point && (
           <Row

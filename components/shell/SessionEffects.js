@@ -3,8 +3,8 @@ import useLatestCallback from 'use-latest-callback';
 
 import { playHaptic } from '../../lib/feedback/haptics';
 import { hideToast, showToast } from '../../lib/feedback/toasts';
-import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useNewAlertListener } from '../../lib/hooks/session/useAlerts';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useSyncLifecycle } from '../../lib/hooks/session/useSyncLifecycle';
 import { summarizeAlerts } from '../../lib/text/alerts';
@@ -18,7 +18,7 @@ function announceRoleChange({ user }, { user: previousUser }) {
 
 /** Mounted while a user is signed in. It runs the sync, and reports new alerts and role changes. */
 export function SessionEffects() {
-  const { timeZone } = useAccount();
+  const timeFormat = useTimeFormat();
   const { accountStore } = useSession().stores;
   useSyncLifecycle();
 
@@ -26,7 +26,7 @@ export function SessionEffects() {
     useLatestCallback((alerts) => {
       playHaptic('warning');
       showToast({
-        message: summarizeAlerts(alerts, timeZone),
+        message: summarizeAlerts(alerts, timeFormat),
         action: { label: 'Review', onPress: openSync },
         isError: true,
       });

@@ -1,6 +1,6 @@
 import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
-import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useTourRecord } from '../../lib/hooks/tours/useTourView';
 import { describeAlert, selectAlertTone } from '../../lib/text/alerts';
@@ -10,10 +10,10 @@ import { Notice } from '../ui/Notice';
 /** One alert, with Dismiss and the step that resolves it. */
 export function AlertNotice({ alert, hasGuestLink = true }) {
   const { dismissAlerts } = useSession().sync;
-  const { timeZone } = useAccount();
+  const timeFormat = useTimeFormat();
   const record = useTourRecord(alert.tour_id);
   const { title, message } = describeAlert(alert, {
-    timeZone,
+    timeFormat,
     closedByName: record?.manifest?.closed_by_name,
   });
 

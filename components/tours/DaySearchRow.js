@@ -1,4 +1,4 @@
-import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { formatTime } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { GuestRow } from '../guestParts/GuestRow';
@@ -10,7 +10,7 @@ import { Row } from '../ui/Row';
 
 /** A tour that matches the day search or, with `guest`, a matching guest and their tour. */
 export function DaySearchRow({ tour, guest, query }) {
-  const departureTime = formatTime(tour.departure_at, useAccount().timeZone);
+  const departureTime = formatTime(tour.departure_at, useTimeFormat());
 
   if (guest) {
     return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
-import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useTourView } from '../../lib/hooks/tours/useTourView';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
@@ -31,7 +31,7 @@ function CountText({ count, color, label, style }) {
 /** `countdown` is the text that marks the next departure. */
 export const TourCard = memo(function TourCard({ tour, countdown, onLayout }) {
   const styles = useStyles();
-  const { timeZone } = useAccount();
+  const timeFormat = useTimeFormat();
   const isNarrowScreen = useIsNarrowScreen();
   const totals = useTourView(tour.id)?.totals ?? tour.totals;
 
@@ -43,7 +43,7 @@ export const TourCard = memo(function TourCard({ tour, countdown, onLayout }) {
     >
       <View style={styles.line}>
         <View style={styles.departure}>
-          <Text variant="heading">{formatTime(tour.departure_at, timeZone)}</Text>
+          <Text variant="heading">{formatTime(tour.departure_at, timeFormat)}</Text>
           {countdown && (
             <Text variant="label" color="primary">
               {countdown}

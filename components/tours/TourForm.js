@@ -3,15 +3,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TOUR_FORM_SCHEMA } from '../../lib/domain/formSchemas/tourForm';
 import { parseTimeInput } from '../../lib/domain/timeInput';
 import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
-import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { describeCapacityMinimum } from '../../lib/text/counts';
-import { formatTime, formatTimeZone } from '../../lib/text/dates';
+import { formatTime, formatTimeOfDay, formatTimeZone } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { DateField } from './DateField';
 
 const MIN_COLUMN_WIDTH = 150;
+
+function formatTimeInput(text, timeFormat) {
+  const time = parseTimeInput(text);
+  return time ? formatTimeOfDay(time, timeFormat) : text;
+}
 
 /** The Tour editor. `sourceTour` prefills it. `notice` precedes the fields, and `children` follow them. */
 export function TourForm({
@@ -24,7 +29,7 @@ export function TourForm({
   onSuccess,
   children,
 }) {
-  const { timeZone } = useAccount();
+  const timeFormat = useTimeFormat();
   const columnStyle = {
     flexGrow: 1,
     flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
@@ -35,7 +40,7 @@ export function TourForm({
     defaultValues: {
       name: sourceTour?.name ?? '',
       tour_date: date,
-      departure_time: sourceTour ? formatTime(sourceTour.departure_at, timeZone) : '',
+      departure_time: sourceTour ? formatTime(sourceTour.departure_at, timeFormat) : '',
       meeting_point: sourceTour?.meeting_point ?? '',
       capacity: String(sourceTour?.capacity ?? ''),
     },
@@ -47,7 +52,7 @@ export function TourForm({
     <FormScreen
       form={form}
       title={title}
-      subtitle={`Times are in ${formatTimeZone(timeZone)}`}
+      subtitle={`Times are in ${formatTimeZone(timeFormat.timeZone)}`}
       submitLabel="Save tour"
     >
       {notice}
@@ -70,11 +75,11 @@ export function TourForm({
             nextName="meeting_point"
             label="Departure time"
             icon="time-outline"
-            placeholder="HH:MM"
+            placeholder={timeFormat.uses12HourClock ? 'H:MM AM' : 'HH:MM'}
             // Android has no such keyboard and shows its full one, which "8:30 pm" needs.
             keyboardType="numbers-and-punctuation"
             autoCapitalize="none"
-            formatValue={(text) => parseTimeInput(text) ?? text}
+            formatValue={(text) => formatTimeInput(text, timeFormat)}
           />
         </View>
       </View>

@@ -4,32 +4,35 @@ import { STATUS_TEXT } from './statuses';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-function describeWinningEvent({ guest_name, winning_event: event }, timeZone) {
+function describeWinningEvent({ guest_name, winning_event: event }, timeFormat) {
   if (!event) return `${guest_name}’s status was changed on another phone`;
   const { pastTense } = STATUS_TEXT[event.to_status];
-  return `${guest_name} was ${pastTense} by ${event.actor_name} at ${formatTime(event.at, timeZone)}`;
+  return `${guest_name} was ${pastTense} by ${event.actor_name} at ${formatTime(event.at, timeFormat)}`;
 }
 
 /** `closedByName` is null when the tour's manifest is not cached. */
-export function describeAlert(alert, { timeZone, closedByName }) {
+export function describeAlert(alert, { timeFormat, closedByName }) {
   const { changeNoun } = STATUS_TEXT[alert.to_status];
-  const change = `${formatTime(alert.created_at, timeZone)} ${changeNoun}`;
+  const change = `${formatTime(alert.created_at, timeFormat)} ${changeNoun}`;
   const title = `A ${changeNoun} wasn’t saved`;
 
   switch (alert.reason) {
     case 'duplicate_check_in':
       return {
         title: 'Checked in twice',
-        message: `${describeWinningEvent(alert, timeZone)}, before your ${change} synced. Check that only one party boarded.`,
+        message: `${describeWinningEvent(alert, timeFormat)}, before your ${change} synced. Check that only one party boarded.`,
       };
     case 'overwritten':
       return {
         title: `Your ${changeNoun} was replaced`,
-        message: `${describeWinningEvent(alert, timeZone)}.`,
+        message: `${describeWinningEvent(alert, timeFormat)}.`,
       };
     case 'guest_rejected':
     case 'invalid_transition':
-      return { title, message: `${describeWinningEvent(alert, timeZone)}, so your ${change} didn’t apply.` };
+      return {
+        title,
+        message: `${describeWinningEvent(alert, timeFormat)}, so your ${change} didn’t apply.`,
+      };
     case 'tour_closed':
       return {
         title,
@@ -54,10 +57,10 @@ export function describeAlert(alert, { timeZone, closedByName }) {
 }
 
 /** The prefilled text of an override note for a change that reached the server after the close. */
-export function describeLateChange(alert, timeZone) {
+export function describeLateChange(alert, timeFormat) {
   const { historyTitle } = STATUS_TEXT[alert.to_status];
   const reason = alert.reject_reason ? ` (${alert.reject_reason})` : '';
-  return `${historyTitle} at ${formatTime(alert.created_at, timeZone)}${reason}. The manifest was closed before this could sync.`;
+  return `${historyTitle} at ${formatTime(alert.created_at, timeFormat)}${reason}. The manifest was closed before this could sync.`;
 }
 
 /** A duplicate check-in is a warning, because the guest has the requested status. Other alerts are errors. */
@@ -69,9 +72,9 @@ export function formatAlertCount(alertCount) {
   return `${formatCount(alertCount, 'change needs', 'changes need')} your attention`;
 }
 
-export function summarizeAlerts(alerts, timeZone) {
+export function summarizeAlerts(alerts, timeFormat) {
   if (alerts.length > 1) return formatAlertCount(alerts.length);
-  return `${describeAlert(alerts[0], { timeZone }).title}: ${alerts[0].guest_name}`;
+  return `${describeAlert(alerts[0], { timeFormat }).title}: ${alerts[0].guest_name}`;
 }
 
 export function listAlertGuestNames(alerts) {

@@ -1,6 +1,6 @@
 import { describeAlert, describeLateChange, listAlertGuestNames, summarizeAlerts } from './alerts';
 
-const timeZone = 'America/Los_Angeles';
+const timeFormat = { timeZone: 'America/Los_Angeles' };
 const ALERT = {
   reason: 'tour_closed',
   guest_name: 'Ana',
@@ -21,7 +21,7 @@ it.each([
   ['invalid_transition', 'no_show', 'checked_in', 'Ana was checked in by Tiago at 08:40'],
   ['guest_rejected', 'checked_in', 'rejected', 'Ana was rejected by Tiago at 08:40'],
 ])('names the winning change of a %s alert', (reason, toStatus, winningStatus, expectedText) => {
-  const { message } = describeAlert(buildConflictAlert(reason, toStatus, winningStatus), { timeZone });
+  const { message } = describeAlert(buildConflictAlert(reason, toStatus, winningStatus), { timeFormat });
 
   expect(message).toContain(expectedText);
 });
@@ -33,15 +33,20 @@ it.each([
   ['guest_rejected', 'Ana’s status was changed on another phone, so your 08:42 check-in didn’t apply.'],
   ['invalid_input', 'The server didn’t accept Ana’s 08:42 check-in. Set the status again.'],
 ])('names the guest and the cause of a %s alert without a winning change', (reason, expectedMessage) => {
-  expect(describeAlert({ ...ALERT, reason }, { timeZone, closedByName: null }).message).toBe(expectedMessage);
+  expect(describeAlert({ ...ALERT, reason }, { timeFormat, closedByName: null }).message).toBe(
+    expectedMessage,
+  );
 });
 
 it('names who closed the manifest when it is cached', () => {
-  expect(describeAlert(ALERT, { timeZone, closedByName: 'Tiago' }).message).toMatch(/^Tiago closed/);
+  expect(describeAlert(ALERT, { timeFormat, closedByName: 'Tiago' }).message).toMatch(/^Tiago closed/);
 });
 
 it('prefills an override note with the original time and reason', () => {
-  const noteText = describeLateChange({ ...ALERT, to_status: 'rejected', reject_reason: 'No ID' }, timeZone);
+  const noteText = describeLateChange(
+    { ...ALERT, to_status: 'rejected', reject_reason: 'No ID' },
+    timeFormat,
+  );
 
   expect(noteText).toBe('Rejected at 08:42 (No ID). The manifest was closed before this could sync.');
 });
@@ -50,7 +55,7 @@ it.each([
   [1, 'A check-in wasn’t saved: Ana'],
   [2, '2 changes need your attention'],
 ])('summarizes %i alerts', (alertCount, expectedSummary) => {
-  expect(summarizeAlerts(Array(alertCount).fill(ALERT), timeZone)).toBe(expectedSummary);
+  expect(summarizeAlerts(Array(alertCount).fill(ALERT), timeFormat)).toBe(expectedSummary);
 });
 
 it('lists three distinct guest names and counts the rest', () => {

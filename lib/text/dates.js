@@ -10,8 +10,18 @@ export function formatDate(date, pattern) {
   return format(parseISO(date), pattern);
 }
 
-export function formatTime(instant, timeZone) {
-  return convertToTimeZone(instant, timeZone).time;
+/** Formats 'HH:MM' as "14:05" or, with a no-break space, as "2:05 PM". */
+export function formatTimeOfDay(time, { uses12HourClock }) {
+  if (!uses12HourClock) return time;
+  // A Date would shift a time that the device's own zone skips for daylight saving.
+  const [hourText, minuteText] = time.split(':');
+  const hour = Number(hourText);
+  return `${hour % 12 || 12}:${minuteText}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** `timeFormat` is `{ timeZone, uses12HourClock }`. A `clock` has those fields and `today`. */
+export function formatTime(instant, timeFormat) {
+  return formatTimeOfDay(convertToTimeZone(instant, timeFormat.timeZone).time, timeFormat);
 }
 
 /** "Fri, 8 Jan", or "8 Jan 2028" outside the year of `today`. */
@@ -30,8 +40,8 @@ function formatRelativeDate(date, today) {
   return formatShortDate(date, today);
 }
 
-export function formatDeparture(tour, { today, timeZone }) {
-  return `${formatRelativeDate(tour.tour_date, today)} ${formatTime(tour.departure_at, timeZone)}`;
+export function formatDeparture(tour, clock) {
+  return `${formatRelativeDate(tour.tour_date, clock.today)} ${formatTime(tour.departure_at, clock)}`;
 }
 
 export function formatTourWithDeparture(tour, clock) {
@@ -39,20 +49,22 @@ export function formatTourWithDeparture(tour, clock) {
 }
 
 /** "08:42" for an instant of today, otherwise "7 Jan, 08:42". */
-export function formatTimestamp(instant, { today, timeZone }) {
-  const { date, time } = convertToTimeZone(instant, timeZone);
-  return date === today ? time : `${formatDate(date, 'd MMM')}, ${time}`;
+export function formatTimestamp(instant, clock) {
+  const { date, time } = convertToTimeZone(instant, clock.timeZone);
+  const timeText = formatTimeOfDay(time, clock);
+  return date === clock.today ? timeText : `${formatDate(date, 'd MMM')}, ${timeText}`;
 }
 
 /** "at 08:42" for an instant of today, otherwise "on 7 Jan at 08:42". */
-export function formatTimestampPhrase(instant, { today, timeZone }) {
-  const { date, time } = convertToTimeZone(instant, timeZone);
-  return date === today ? `at ${time}` : `on ${formatDate(date, 'd MMM')} at ${time}`;
+export function formatTimestampPhrase(instant, clock) {
+  const { date, time } = convertToTimeZone(instant, clock.timeZone);
+  const timeText = formatTimeOfDay(time, clock);
+  return date === clock.today ? `at ${timeText}` : `on ${formatDate(date, 'd MMM')} at ${timeText}`;
 }
 
-export function formatFullTimestamp(instant, timeZone) {
-  const { date, time } = convertToTimeZone(instant, timeZone);
-  return `${formatDate(date, 'EEE, d MMM yyyy')} · ${time}`;
+export function formatFullTimestamp(instant, timeFormat) {
+  const { date, time } = convertToTimeZone(instant, timeFormat.timeZone);
+  return `${formatDate(date, 'EEE, d MMM yyyy')} · ${formatTimeOfDay(time, timeFormat)}`;
 }
 
 export function formatCountdown(departureAt, nowMs) {

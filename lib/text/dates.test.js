@@ -1,7 +1,11 @@
+import { parseTimeInput } from '../domain/timeInput';
 import {
   formatCountdown,
   formatDateTitle,
   formatDeparture,
+  formatFullTimestamp,
+  formatTime,
+  formatTimeOfDay,
   formatTimestamp,
   formatTimestampPhrase,
   formatTimeZone,
@@ -45,4 +49,27 @@ it.each([
 
 it('names a time zone by its city', () => {
   expect(formatTimeZone('America/Argentina/Buenos_Aires')).toBe('Buenos Aires time');
+});
+
+describe('with a 12-hour clock', () => {
+  const clock = { ...CLOCK, uses12HourClock: true };
+
+  it.each([
+    ['00:05', '12:05\u00A0AM'],
+    ['09:00', '9:00\u00A0AM'],
+    ['12:00', '12:00\u00A0PM'],
+    ['23:59', '11:59\u00A0PM'],
+  ])('formats %s as %s, which the time field parses back', (time, expectedText) => {
+    expect(formatTimeOfDay(time, clock)).toBe(expectedText);
+    expect(parseTimeInput(expectedText)).toBe(time);
+  });
+
+  it.each([
+    [formatTime, '11:50\u00A0PM'],
+    [formatTimestamp, '7 Jan, 11:50\u00A0PM'],
+    [formatTimestampPhrase, 'on 7 Jan at 11:50\u00A0PM'],
+    [formatFullTimestamp, 'Thu, 7 Jan 2027 · 11:50\u00A0PM'],
+  ])('%p uses it', (formatInstant, expectedText) => {
+    expect(formatInstant('2027-01-08T07:50:00Z', clock)).toBe(expectedText);
+  });
 });

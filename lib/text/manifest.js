@@ -35,34 +35,34 @@ function formatStatusSection(manifestGuests, status) {
   ];
 }
 
-function formatNoteLine(note, timeZone) {
+function formatNoteLine(note, timeFormat) {
   const change =
     note.new_status && `${STATUS_TEXT[note.from_status].label} → ${STATUS_TEXT[note.new_status].label}`;
-  const source = `${note.actor_name}, ${formatFullTimestamp(note.at, timeZone)}`;
+  const source = `${note.actor_name}, ${formatFullTimestamp(note.at, timeFormat)}`;
   return `- ${joinDetails(note.guest_name, change, note.text)} (${source})`;
 }
 
-function formatNoteSection(notes, timeZone) {
+function formatNoteSection(notes, timeFormat) {
   if (notes.length === 0) return [];
   const sortedNotes = [...notes].sort((left, right) => left.version - right.version);
-  return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeZone))];
+  return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeFormat))];
 }
 
 /** The manifest as plain text, for the share sheet. */
-export function formatManifestText(tourView, timeZone) {
+export function formatManifestText(tourView, timeFormat) {
   const { tour, manifest, notes } = tourView;
   const manifestGuests = listManifestGuests(tourView);
   const overriddenHeadCount = calculateOverriddenHeadCount(tourView);
   const sections = [
     [
       `Manifest: ${tour.name}`,
-      `Departure: ${formatFullTimestamp(tour.departure_at, timeZone)} (${formatTimeZone(timeZone)})`,
-      `Closed: ${formatFullTimestamp(manifest.closed_at, timeZone)} by ${manifest.closed_by_name}`,
+      `Departure: ${formatFullTimestamp(tour.departure_at, timeFormat)} (${formatTimeZone(timeFormat.timeZone)})`,
+      `Closed: ${formatFullTimestamp(manifest.closed_at, timeFormat)} by ${manifest.closed_by_name}`,
       `Checked in at close: ${manifest.totals.pax_checked_in} of ${formatPeople(manifest.totals.pax_expected)}`,
       ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
     ],
     ...GUEST_STATUSES.map((status) => formatStatusSection(manifestGuests, status)),
-    formatNoteSection(notes, timeZone),
+    formatNoteSection(notes, timeFormat),
   ];
   return sections
     .filter((lines) => lines.length > 0)

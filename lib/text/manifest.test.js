@@ -1,6 +1,7 @@
 import { buildTour } from '../../tests/support/builders';
 import { formatManifestText } from './manifest';
 
+const TIME_FORMAT = { timeZone: 'Europe/Madrid' };
 const TOUR_VIEW = {
   tour: buildTour(),
   guests: [{ id: 'guest-2', booking_ref: 'BK-2', version: 4 }],
@@ -18,7 +19,7 @@ const TOUR_VIEW = {
 };
 
 it('lists the snapshot by status, with times in the partner’s zone', () => {
-  expect(formatManifestText(TOUR_VIEW, 'Europe/Madrid').split('\n')).toEqual([
+  expect(formatManifestText(TOUR_VIEW, TIME_FORMAT).split('\n')).toEqual([
     'Manifest: Sintra Palaces',
     'Departure: Fri, 8 Jan 2027 · 10:30 (Madrid time)',
     'Closed: Fri, 8 Jan 2027 · 10:32 by Marta Reis',
@@ -35,7 +36,7 @@ it('lists the snapshot by status, with times in the partner’s zone', () => {
 it('adds the head count that overrides have changed', () => {
   const guests = [{ id: 'guest-1', status: 'checked_in', version: 11 }];
 
-  expect(formatManifestText({ ...TOUR_VIEW, guests }, 'Europe/Madrid')).toContain('With overrides: 5 people');
+  expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain('With overrides: 5 people');
 });
 
 it('appends each note with its change, author and time', () => {
@@ -48,7 +49,7 @@ it('appends each note with its change, author and time', () => {
     at: '2027-01-08T09:50:00Z',
   };
 
-  expect(formatManifestText({ ...TOUR_VIEW, notes: [note] }, 'Europe/Madrid')).toContain(
+  expect(formatManifestText({ ...TOUR_VIEW, notes: [note] }, TIME_FORMAT)).toContain(
     'Override notes\n- Ana · No-show → Checked-in · Boarded late (Tiago, Fri, 8 Jan 2027 · 10:50)',
   );
 });

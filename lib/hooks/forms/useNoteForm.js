@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { NOTE_FORM_SCHEMA } from '../../domain/formSchemas/manifestForms';
 import { showErrorToast } from '../../feedback/toasts';
 import { describeLateChange } from '../../text/alerts';
-import { useAccount } from '../session/useAccount';
 import { useAlerts } from '../session/useAlerts';
+import { useTimeFormat } from '../session/useClock';
 import { usePosition } from '../session/usePosition';
 import { useSession } from '../session/useSession';
 import { useNewRowId } from './useNewRowId';
@@ -14,7 +14,7 @@ import { useSubmitForm } from './useSubmitForm';
 export function useNoteForm({ tourView, guestId, alertId, onSuccess }) {
   const { manifests, sync } = useSession();
   const position = usePosition();
-  const { timeZone } = useAccount();
+  const timeFormat = useTimeFormat();
   const alert = useAlerts().find(({ id }) => id === alertId);
   const noteId = useNewRowId();
   const findGuest = (id) => tourView.guests.find((guest) => guest.id === id) ?? null;
@@ -32,7 +32,7 @@ export function useNoteForm({ tourView, guestId, alertId, onSuccess }) {
     defaultValues: {
       guest_id: initialGuest?.id ?? null,
       new_status: alert && initialGuest && alert.to_status !== initialGuest.status ? alert.to_status : null,
-      text: alert ? describeLateChange(alert, timeZone) : '',
+      text: alert ? describeLateChange(alert, timeFormat) : '',
     },
     onSubmit: saveNote,
     onSuccess,

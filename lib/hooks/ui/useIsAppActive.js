@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(listener) {
+export function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }
