@@ -1,8 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { TODAY } from '../../tests/support/builders';
 import { createFakeServer } from '../../tests/support/fakeServer';
-import { createSession } from '../../tests/support/fakeServer/sessions';
 import { createApiClient } from './client';
 
 const onSessionEnd = jest.fn();
@@ -13,7 +10,7 @@ let api;
 beforeEach(() => {
   jest.useFakeTimers();
   server = createFakeServer();
-  const { token } = createSession(server.database, server.supervisor, randomUUID());
+  const { token } = server.addSession(server.supervisor);
   api = createApiClient({ apiUrl: 'https://api.example.com', token, onSessionEnd, onReachabilityChange });
 });
 
@@ -41,7 +38,7 @@ it.each([
   ['account_disabled', [['account_disabled']]],
   ['permission_denied', []],
   ['wrong_password', []],
-])('answers the code %s with the onSessionEnd calls %j', async (code, expectedCalls) => {
+])('after the code %s, calls onSessionEnd with %j', async (code, expectedCalls) => {
   server.refuseRequests('POST /auth/password', code);
 
   await Promise.allSettled([api.auth.changePassword({})]);

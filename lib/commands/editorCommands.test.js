@@ -108,6 +108,7 @@ it('changes nothing locally while offline', async () => {
 
 it('has the current seat count when a refusal is reported', async () => {
   server.addGuest({ id: guest.tour_id }, { party_size: 46 });
+  server.refuseRequests('POST /guests', 'capacity_exceeded');
 
   const save = device.session.tours.createGuest(newGuest, GUEST_VALUES);
 
@@ -116,7 +117,7 @@ it('has the current seat count when a refusal is reported', async () => {
 });
 
 it('keeps a tour whose deletion is refused', async () => {
-  server.changeGuestStatus(guest, 'checked_in');
+  server.refuseRequests('DELETE /tours/{tour_id}', 'tour_has_checked_in_guests');
 
   const deletion = device.session.tours.deleteTour(guest.tour_id);
 

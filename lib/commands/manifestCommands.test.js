@@ -66,6 +66,7 @@ describe('closeTour', () => {
 
   it('has the new list when a booked guest was not shown', async () => {
     server.addGuest(tour);
+    server.refuseRequests(CLOSE_ROUTE, 'guest_list_changed');
 
     await expect(closeTour()).rejects.toMatchObject({ code: 'guest_list_changed' });
     expect(device.getTourView(tour.id).totals.booked).toBe(4);
@@ -89,6 +90,7 @@ describe('closeTour', () => {
 
   it('ends with the manifest when another guide closed first', async () => {
     server.closeTour(tour);
+    server.refuseRequests(CLOSE_ROUTE, 'tour_closed');
 
     await Promise.allSettled([closeTour()]);
 
@@ -114,6 +116,7 @@ describe('on a closed tour', () => {
 
   it('succeeds when another supervisor has already reopened the tour', async () => {
     server.sendRequestAs(server.supervisor, 'POST', `/tours/${tour.id}/reopen`);
+    server.refuseRequests('POST /tours/{tour_id}/reopen', 'tour_not_closed');
 
     await device.session.manifests.reopenTour(tour.id);
 

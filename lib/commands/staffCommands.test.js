@@ -36,7 +36,7 @@ it('refreshes the list on a user_changed message', async () => {
   session.sync.resumeSync();
   await settleTasks();
 
-  server.disableUser(server.secondGuide);
+  server.sendRequestAs(server.supervisor, 'PATCH', `/staff/${server.secondGuide.id}`, { active: false });
   await settleTasks();
 
   expect(listActiveUsernames()).toEqual(['ines', 'marta']);

@@ -41,20 +41,22 @@ it('prefers a recent known position', async () => {
   expect(server.database.events).toMatchObject([{ lat: 0, lng: 32.5 }]);
 });
 
-it('stamps the no-shows of a close', async () => {
+it('sends the position with a close', async () => {
   const guestIds = guests.map((guest) => guest.id);
 
   await device.session.manifests.closeTour(tour.id, guestIds, CURRENT_POSITION);
 
-  expect(server.database.events[0]).toMatchObject({ method: 'close', ...CURRENT_POSITION });
+  expect(server.listRequests('POST /tours/{tour_id}/close')).toMatchObject([{ body: CURRENT_POSITION }]);
 });
 
-it('stamps an override', async () => {
+it('sends the position with an override', async () => {
   const note = { id: randomUUID(), text: 'Boarded late', guest_id: guests[0].id, new_status: 'checked_in' };
 
   await device.session.manifests.createOverrideNote(server.closeTour(tour), note, CURRENT_POSITION);
 
-  expect(server.database.events.at(-1)).toMatchObject({ method: 'override', ...CURRENT_POSITION });
+  expect(server.listRequests('POST /manifests/{manifest_id}/notes')).toMatchObject([
+    { body: CURRENT_POSITION },
+  ]);
 });
 
 it('does not use the location module when the toggle is off', async () => {

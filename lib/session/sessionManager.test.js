@@ -120,7 +120,7 @@ describe('sign-out', () => {
   });
 
   it('keeps the reason when the server has just ended the session', async () => {
-    server.disableUser(server.guide);
+    server.refuseRequests('*', 'account_disabled');
     await device.session.sync.syncAll();
     await settleTasks();
 

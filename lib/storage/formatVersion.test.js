@@ -3,7 +3,6 @@ import storedRecords from '../../tests/fixtures/storage-format-1.json';
 import { NOW, TODAY } from '../../tests/support/builders';
 import { createDevice } from '../../tests/support/device';
 import { createFakeServer } from '../../tests/support/fakeServer';
-import { createSession } from '../../tests/support/fakeServer/sessions';
 
 const DEVICE_ID = '00000000-0000-4000-8000-000000000003';
 const TOUR_ID = '00000000-0000-4000-8000-000000000004';
@@ -16,7 +15,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date(NOW) });
   server = createFakeServer();
   device = createDevice();
-  await device.adapters.tokenStore.writeToken(createSession(server.database, server.guide, DEVICE_ID).token);
+  await device.adapters.tokenStore.writeToken(server.addSession(server.guide, DEVICE_ID).token);
   for (const [key, record] of Object.entries(storedRecords)) {
     await device.asyncStorage.setItem(key, JSON.stringify(record));
   }

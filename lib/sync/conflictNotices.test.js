@@ -1,5 +1,5 @@
-import { NOW } from '../../tests/support/builders';
-import { arrangeCachedTour, settleTasks, startSyncedDevice } from '../../tests/support/syncScenario';
+import { buildConflictNotice, NOW } from '../../tests/support/builders';
+import { arrangeCachedTour, settleTasks } from '../../tests/support/syncScenario';
 
 let server;
 let device;
@@ -7,11 +7,13 @@ let device;
 beforeEach(async () => {
   const scenario = await arrangeCachedTour();
   ({ server, device } = scenario);
-  const staleDevice = await startSyncedDevice(server, server.secondGuide);
   device.session.sync.resumeSync();
   await device.changeStatus(scenario.guest, 'no_show');
   await settleTasks();
-  await staleDevice.changeStatus(scenario.guest, 'checked_in');
+  server.changeGuestStatus(scenario.guest, 'checked_in');
+  server.addConflictNotice(
+    buildConflictNotice(scenario.guest, { overwritten_status: 'no_show', to_status: 'checked_in' }),
+  );
   await settleTasks();
 });
 

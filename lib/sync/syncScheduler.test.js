@@ -50,7 +50,8 @@ describe('with an open socket', () => {
   });
 
   it('signs a disabled user out at once', async () => {
-    server.disableUser(server.guide);
+    server.refuseRequests('*', 'account_disabled');
+    server.expireSessions();
     await settleTasks();
 
     expect(device.sessionState).toMatchObject({ status: 'signed_out', endReason: 'account_disabled' });

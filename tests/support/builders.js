@@ -27,6 +27,14 @@ export function buildStaffUser(fields) {
   };
 }
 
+export function buildInvitation(fields) {
+  return { status: 'sent', expires_at: '2027-01-15T08:14:00.000Z', ...fields };
+}
+
+export function buildPasskey(fields) {
+  return { id: randomUUID(), name: 'iPhone passkey', created_at: NOW, last_used_at: null, ...fields };
+}
+
 export function buildTour(fields) {
   const tourDate = fields?.tour_date ?? TODAY;
   return {
@@ -82,6 +90,20 @@ export function buildStatusEvent(fields) {
     lng: null,
     client_event_id: randomUUID(),
     version: 2,
+    ...fields,
+  };
+}
+
+export function buildConflictNotice(guest, fields) {
+  return {
+    id: randomUUID(),
+    tour_id: guest.tour_id,
+    guest_id: guest.id,
+    guest_name: guest.full_name,
+    overwritten_status: 'checked_in',
+    to_status: 'rejected',
+    actor_name: 'Tiago Melo',
+    at: NOW,
     ...fields,
   };
 }

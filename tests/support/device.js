@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildTourView } from '../../lib/domain/tourRecord';
 import { createServices } from '../../lib/session/services';
 import { createFakeAdapters } from './fakeAdapters';
 import { createMemoryStorage } from './memoryStorage';
 
-/** One phone that runs the app's services without screens, on a storage and a token store of its own. */
+/** Runs the app's services without screens, on a separate storage and token store. */
 export function createDevice(adapterFields) {
   const device = {
     adapters: { ...createFakeAdapters(), ...adapterFields },
@@ -37,7 +39,7 @@ export function createDevice(adapterFields) {
       await device.startApp();
     },
 
-    signIn(partner, { username, password }) {
+    signIn(partner, { username, password = randomUUID() }) {
       return device.services.sessionManager.signInWithPassword({
         partner_code: partner.code,
         username,
@@ -49,7 +51,7 @@ export function createDevice(adapterFields) {
       return buildTourView(device.session.stores.tourStore.getRecord(tourId), device.queue.actions);
     },
 
-    /** Returns `guest` as this phone shows it. */
+    /** Returns the cached `guest` with its pending actions applied. */
     getGuest(guest) {
       return device.getTourView(guest.tour_id).guests.find(({ id }) => id === guest.id);
     },

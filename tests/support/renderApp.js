@@ -3,20 +3,23 @@ import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { ServicesProvider } from '../../components/shell/ServicesProvider';
-import { createServices } from '../../lib/session/services';
+import { ACCOUNT_KEY } from '../../lib/storage/recordKeys';
+import { createRecordStorage } from '../../lib/storage/recordStorage';
+import { createPreferencesStore } from '../../lib/stores/preferencesStore';
 import { advanceTime } from './deviceEvents';
 import { createFakeAdapters } from './fakeAdapters';
 
-/** Leaves the token store and AsyncStorage as an earlier run of the app would, without cached tours. */
-async function prepareDevice(adapters, { partner, user, preferences }) {
-  const services = createServices(adapters, AsyncStorage);
-  await services.sessionManager.restoreSession();
-  await services.preferencesStore.updatePreferences(preferences);
+/** Writes `preferences`, and the token and account record of a signed-in `user`. No tour is cached. */
+async function seedDevice(server, tokenStore, user, preferences) {
+  const storage = createRecordStorage(AsyncStorage, console.error);
+  const preferencesStore = createPreferencesStore(storage);
+  await preferencesStore.loadPreferences();
+  await preferencesStore.updatePreferences(preferences);
   if (!user) return;
 
-  const credentials = { partner_code: partner.code, username: user.username, password: user.password };
-  await services.sessionManager.signInWithPassword(credentials);
-  await services.sessionManager.suspendSession();
+  const { token, ...account } = server.addSession(user, preferencesStore.getState().deviceId);
+  await tokenStore.writeToken(token);
+  await storage.writeRecord(ACCOUNT_KEY, account);
 }
 
 async function launchApp(adapters, initialUrl) {
@@ -35,7 +38,7 @@ async function launchApp(adapters, initialUrl) {
  */
 export async function renderApp(server, { user = server.guide, initialUrl = '/', preferences = {} } = {}) {
   const adapters = createFakeAdapters();
-  await prepareDevice(adapters, { partner: server.partner, user, preferences });
+  await seedDevice(server, adapters.tokenStore, user, preferences);
   await launchApp(adapters, initialUrl);
 
   /** A cold start: only the token store and AsyncStorage are kept. */

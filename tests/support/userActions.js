@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { advanceTime } from './deviceEvents';
@@ -22,7 +24,7 @@ export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
-export async function submitSignInForm(partner, { username, password }) {
+export async function submitSignInForm(partner, { username }, password = randomUUID()) {
   await fillField('Partner code', partner.code);
   await fillField('Username', username);
   await fillField('Password', password);

@@ -10,14 +10,13 @@ let server;
 
 beforeEach(async () => {
   server = createFakeServer();
-  server.sendRequestAs(server.supervisor, 'POST', `/staff/${server.guide.id}/invitation`);
   await renderApp(server, { user: null, preferences: { partnerCode: 'HARBOUR' } });
   await pressButton('I have an invitation code');
 });
 
-async function submitActivation({ code = server.guide.invitationCode, password = randomUUID() } = {}) {
+async function submitActivation(password = randomUUID()) {
   await fillField('Username', 'marta');
-  await fillField('Invitation code', code);
+  await fillField('Invitation code', 'K7M2Q9XW4T');
   await fillField('New password', password);
   await pressButton('Set password and sign in');
 }
@@ -25,20 +24,24 @@ async function submitActivation({ code = server.guide.invitationCode, password =
 it('sets the password and signs in', async () => {
   const password = randomUUID();
 
-  await submitActivation({ password });
+  await submitActivation(password);
 
   expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
-  expect(server.guide.password).toBe(password);
+  expect(server.listRequests('POST /auth/activate')).toMatchObject([
+    { body: { partner_code: 'HARBOUR', username: 'marta', invitation_code: 'K7M2Q9XW4T', password } },
+  ]);
 });
 
 it('explains a refused code', async () => {
-  await submitActivation({ code: 'WRONG-CODE' });
+  server.refuseRequests('POST /auth/activate', 'invalid_credentials');
+
+  await submitActivation();
 
   expect(await screen.findByText(/^That code doesn’t match this account/)).toBeOnTheScreen();
 });
 
 it('blocks a password of 9 characters', async () => {
-  await submitActivation({ password: 'x'.repeat(9) });
+  await submitActivation('x'.repeat(9));
 
   expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildPasskey } from '../../support/builders';
 import { advanceTime, setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import {
@@ -15,12 +16,6 @@ let server;
 beforeEach(() => {
   server = createFakeServer();
 });
-
-function addGuidePasskey() {
-  const { challenge_id } = server.sendRequestAs(server.guide, 'POST', '/auth/passkeys/options');
-  const body = { challenge_id, credential: PASSKEY_CREDENTIAL, name: 'iPhone passkey' };
-  return server.sendRequestAs(server.guide, 'POST', '/auth/passkeys', body);
-}
 
 async function removePasskey() {
   await pressButton('Remove iPhone passkey');
@@ -70,7 +65,7 @@ describe('Your account', () => {
   });
 
   it('removes a passkey after a confirmation', async () => {
-    addGuidePasskey();
+    server.database.passkeys = [buildPasskey()];
     await renderAccount();
 
     await removePasskey();
@@ -79,9 +74,9 @@ describe('Your account', () => {
   });
 
   it('removes the row of a passkey that another phone has already deleted', async () => {
-    const passkey = addGuidePasskey();
+    server.database.passkeys = [buildPasskey()];
     await renderAccount();
-    server.sendRequestAs(server.guide, 'DELETE', `/auth/passkeys/${passkey.id}`);
+    server.database.passkeys = [];
 
     await removePasskey();
 
@@ -101,11 +96,12 @@ describe('Sign-in', () => {
   beforeEach(() => renderApp(server, { user: null }));
 
   it('signs in with nothing typed', async () => {
-    addGuidePasskey();
+    server.stubResponse('POST /auth/passkey/verify', () => server.addSession(server.guide));
 
     await pressButton('Use a passkey');
 
     expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
+    expect(server.listRequests('POST /auth/passkey/verify')[0].body.credential).toEqual(PASSKEY_CREDENTIAL);
   });
 
   it('shows no error when the prompt is cancelled', async () => {
@@ -126,6 +122,8 @@ describe('Sign-in', () => {
   });
 
   it('suggests the password for a passkey that the server does not know', async () => {
+    server.refuseRequests('POST /auth/passkey/verify', 'invalid_credentials');
+
     await pressButton('Use a passkey');
 
     expect(await screen.findByText(/^Invalid credentials.*use your password/)).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
+const CURRENT_PASSWORD = randomUUID();
 const NEW_PASSWORD = randomUUID();
 
 let server;
@@ -16,21 +17,25 @@ beforeEach(async () => {
   await pressButton(/Change password/);
 });
 
-async function submitPasswordChange(currentPassword) {
-  await fillField('Current password', currentPassword);
+async function submitPasswordChange() {
+  await fillField('Current password', CURRENT_PASSWORD);
   await fillField('New password', NEW_PASSWORD);
   await pressButton('Save password');
 }
 
 it('saves the new password', async () => {
-  await submitPasswordChange(server.guide.password);
+  await submitPasswordChange();
 
   expect(await screen.findByText('Password changed')).toBeOnTheScreen();
-  expect(server.guide.password).toBe(NEW_PASSWORD);
+  expect(server.listRequests('POST /auth/password')).toMatchObject([
+    { body: { current_password: CURRENT_PASSWORD, new_password: NEW_PASSWORD } },
+  ]);
 });
 
 it('stays signed in after a wrong current password', async () => {
-  await submitPasswordChange(server.supervisor.password);
+  server.refuseRequests('POST /auth/password', 'wrong_password', { field: 'current_password' });
+
+  await submitPasswordChange();
 
   expect(await screen.findByText('That isn’t your current password.')).toBeOnTheScreen();
   expect(screen).toHavePathname('/account/password');

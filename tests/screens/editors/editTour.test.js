@@ -37,6 +37,7 @@ describe('saving', () => {
   });
 
   it('gives the minimum when the capacity is below the booked people', async () => {
+    server.refuseRequests('PATCH /tours/{tour_id}', 'capacity_exceeded', { field: 'capacity' });
     await openTourEditor();
     await fillField('Capacity', '12');
 
@@ -114,8 +115,7 @@ describe('deleting', () => {
 
   it('shows the refusal when a check-in has not reached this phone', async () => {
     await openTourEditor();
-    server.dropSocketMessages();
-    server.changeGuestStatus(guest, 'checked_in');
+    server.refuseRequests('DELETE /tours/{tour_id}', 'tour_has_checked_in_guests');
 
     await deleteTour();
 

@@ -57,6 +57,7 @@ describe('editing', () => {
   });
 
   it('counts the seats of the party itself when it grows past the capacity', async () => {
+    server.refuseRequests('PATCH /guests/{guest_id}', 'capacity_exceeded', { field: 'party_size' });
     await fillField('Party size', '5');
 
     await pressButton('Save guest');

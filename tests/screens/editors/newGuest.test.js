@@ -59,22 +59,28 @@ it('does not step below one person', () => {
   expect(screen.getByRole('button', { name: 'One person fewer' })).toBeDisabled();
 });
 
-it.each([
-  ['Full name', ' ', 'Enter the guest’s name.'],
-  ['Phone (optional)', '07700 900412', 'Add the country code, such as +44 or +1.'],
-  ['Party size', '51', 'Enter a number from 1 to 50.'],
-  [
-    'Booking reference (optional)',
-    'k7m4qx',
-    'Another guest on this tour has this reference. Change it, or leave it blank.',
-  ],
-])('refuses the %s %j', async (label, text, expectedMessage) => {
-  await fillField(label, text);
+it('shows the error of each invalid field and sends no request', async () => {
+  await fillField('Full name', ' ');
+  await fillField('Phone (optional)', '07700 900412');
+  await fillField('Party size', '51');
 
   await pressButton(SAVE_LABEL);
 
-  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
-  expect(server.database.guests).toHaveLength(1);
+  expect(await screen.findByText('Enter the guest’s name.')).toBeOnTheScreen();
+  expect(screen.getByText('Add the country code, such as +44 or +1.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a number from 1 to 50.')).toBeOnTheScreen();
+  expect(server.listRequests('POST /guests')).toEqual([]);
+});
+
+it('explains a duplicate booking reference', async () => {
+  server.refuseRequests('POST /guests', 'duplicate_booking_ref', { field: 'booking_ref' });
+  await fillField('Booking reference (optional)', 'k7m4qx');
+
+  await pressButton(SAVE_LABEL);
+
+  expect(
+    await screen.findByText('Another guest on this tour has this reference. Change it, or leave it blank.'),
+  ).toBeOnTheScreen();
 });
 
 it('warns before the save when the party exceeds the seats left', async () => {
@@ -87,6 +93,7 @@ it('gives the current seats left when another phone has just taken some', async 
   await fillField('Party size', '3');
   server.dropSocketMessages();
   server.addGuest(tour, { party_size: 4 });
+  server.refuseRequests('POST /guests', 'capacity_exceeded', { field: 'party_size' });
 
   await pressButton(SAVE_LABEL);
 

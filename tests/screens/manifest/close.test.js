@@ -138,6 +138,7 @@ describe('without pending actions', () => {
   it('ends on the manifest when another guide closed first', async () => {
     server.dropSocketMessages();
     server.closeTour(tour);
+    server.refuseRequests(CLOSE_ROUTE, 'tour_closed');
 
     await submitCloseForm();
 

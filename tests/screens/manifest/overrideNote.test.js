@@ -70,6 +70,7 @@ it('says that the note was saved when its text is edited after a lost response',
 });
 
 it('explains the refusal when the tour has been reopened', async () => {
+  server.refuseRequests(NOTES_ROUTE, 'tour_not_closed');
   reopenTour();
   await screen.findByText('Sintra Palaces · Reopened');
 
@@ -114,6 +115,7 @@ describe('with a guest and a new status', () => {
   });
 
   it('says when another phone has already set that status', async () => {
+    server.refuseRequests(NOTES_ROUTE, 'status_unchanged', { field: 'new_status' });
     addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
     await screen.findByLabelText(/^Amara Okafor, Checked-in/);
 

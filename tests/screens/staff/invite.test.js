@@ -36,6 +36,8 @@ it('sends the chosen role', async () => {
 });
 
 it('says that a username is taken', async () => {
+  server.refuseRequests('POST /staff', 'duplicate_username', { field: 'username' });
+
   await submitInvitation({ username: 'Marta' });
 
   expect(await screen.findByText('Someone already has this username. Choose another.')).toBeOnTheScreen();

@@ -94,7 +94,7 @@ it('disables an account after a confirmation', async () => {
 });
 
 it('enables a disabled account', async () => {
-  server.disableUser(server.guide);
+  server.guide.active = false;
   await renderStaffAccount(server.guide);
 
   await confirmAction('Enable account', 'Enable Marta Reis?');
@@ -113,6 +113,7 @@ describe('the supervisor’s own account', () => {
     ['Become a guide', 'Become a guide?'],
     ['Disable account', 'Disable your own account?'],
   ])('refuses "%s" for the last active supervisor', async (actionTitle, dialogTitle) => {
+    server.refuseRequests('PATCH /staff/{user_id}', 'last_supervisor');
     await renderStaffAccount(server.supervisor);
 
     await confirmAction(actionTitle, dialogTitle);
@@ -121,7 +122,6 @@ describe('the supervisor’s own account', () => {
   });
 
   it('returns to the tour list after a demotion, without a WebSocket message', async () => {
-    server.secondGuide.role = 'supervisor';
     server.dropSocketMessages();
     await renderStaffAccount(server.supervisor);
 
@@ -131,8 +131,9 @@ describe('the supervisor’s own account', () => {
   });
 
   it('signs out after it is disabled', async () => {
-    server.secondGuide.role = 'supervisor';
     await renderStaffAccount(server.supervisor);
+    server.stubResponse('PATCH /staff/{user_id}', () => ({ ...server.supervisor, active: false }));
+    server.refuseRequests('*', 'account_disabled');
 
     await confirmAction('Disable account', 'Disable your own account?');
 

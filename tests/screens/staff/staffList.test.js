@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildInvitation } from '../../support/builders';
 import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
@@ -16,7 +17,7 @@ function renderStaffList() {
 }
 
 function setGuideInvitation(status) {
-  server.guide.invitation = { status, expires_at: '2027-01-15T08:14:00.000Z' };
+  server.guide.invitation = buildInvitation({ status });
 }
 
 it('marks the account of the signed-in supervisor', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import { NOW } from '../../support/builders';
+import { buildConflictNotice } from '../../support/builders';
 import {
   arrangeOpenTour,
   checkInOffline,
@@ -9,7 +9,6 @@ import {
   renderTourOverview,
 } from '../../support/checkInScenario';
 import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
-import { buildAction } from '../../support/syncBuilders';
 import { pressButton } from '../../support/userActions';
 
 const DUPLICATE_MESSAGE = /^José Díaz was checked in by Tiago Melo at 08:14, before your 08:14 check-in/;
@@ -35,11 +34,13 @@ it('keeps the check-in of another phone and alerts the sender of a late no-show'
 });
 
 it('alerts the user whose check-in is replaced by a later write', async () => {
-  const { attempts, guest_name, ...staleAction } = buildAction(jose, 'rejected', { rejectReason: 'No ID' });
   await renderGuestDetail(server, jose);
   await pressButton('Checked-in');
+  server.changeGuestStatus(jose, 'rejected');
 
-  server.sendRequestAs(server.secondGuide, 'POST', '/sync', { sent_at: NOW, actions: [staleAction] });
+  server.addConflictNotice(
+    buildConflictNotice(jose, { overwritten_status: 'checked_in', to_status: 'rejected' }),
+  );
 
   expect(await screen.findByText('Your check-in was replaced')).toBeOnTheScreen();
   expect(screen.getByText('José Díaz was rejected by Tiago Melo at 08:14.')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { calculateTotals } from '../../../lib/domain/totals';
-import { buildStaffUser } from '../builders';
+import { buildStaffUser, buildStatusEvent } from '../builders';
 import { ApiError } from './apiError';
 
 /** The rows of one partner. `publishMessage` sends a message to the open WebSockets. */
@@ -22,9 +22,18 @@ export function createDatabase(partner, publishMessage) {
   };
 }
 
+export function findRow(rows, id) {
+  return rows.find((row) => row.id === id && !row.deleted_at);
+}
+
 export function getRow(rows, id) {
-  const row = rows.find((candidate) => candidate.id === id && !candidate.deleted_at);
+  const row = findRow(rows, id);
   if (!row) throw new ApiError('not_found');
+  return row;
+}
+
+export function insertRow(rows, row) {
+  rows.push(row);
   return row;
 }
 
@@ -33,47 +42,45 @@ export function deleteRow(rows, id) {
 }
 
 export function insertUser(database, fields) {
-  const user = buildStaffUser({
-    partner_id: database.partner.id,
-    password: randomUUID(),
-    invitation: null,
-    ...fields,
-  });
-  database.users.push(user);
-  return user;
+  const user = buildStaffUser({ partner_id: database.partner.id, invitation: null, ...fields });
+  return insertRow(database.users, user);
 }
 
-export function listTourGuests(database, tour) {
-  return database.guests.filter((guest) => guest.tour_id === tour.id && !guest.deleted_at);
+/** Returns the body of a sign-in response. */
+export function insertSession(database, user, deviceId = randomUUID()) {
+  const session = insertRow(database.sessions, { id: randomUUID(), user, deviceId });
+  return { token: session.id, user, partner: database.partner };
 }
 
-/** Call it after each change to `tour` or to a row in it. Returns the version for the changed row. */
-export function commitTourChange(database, tour) {
-  tour.version += 1;
-  tour.totals = calculateTotals(listTourGuests(database, tour));
-  database.publishMessage({
-    type: 'tour_changed',
-    tour_id: tour.id,
-    tour_date: tour.tour_date,
-    version: tour.version,
-  });
-  return tour.version;
+export function listTourGuests(database, tourId) {
+  return database.guests.filter((guest) => guest.tour_id === tourId && !guest.deleted_at);
 }
 
-export function insertTour(database, tour) {
-  database.tours.push(tour);
-  commitTourChange(database, tour);
-  return tour;
-}
-
-export function insertGuest(database, guest) {
-  database.guests.push(guest);
-  guest.version = commitTourChange(database, getRow(database.tours, guest.tour_id));
-  return guest;
-}
-
-export function getOpenTour(database, tourId) {
+/** Increments the version of the tour `tourId`, and assigns it to `changedRow`, which it returns. */
+export function commitChange(database, tourId, changedRow) {
   const tour = getRow(database.tours, tourId);
-  if (tour.status === 'closed') throw new ApiError('tour_closed');
-  return tour;
+  const version = tour.version + 1;
+  Object.assign(tour, { version, totals: calculateTotals(listTourGuests(database, tourId)) });
+  database.publishMessage({ type: 'tour_changed', tour_id: tourId, tour_date: tour.tour_date, version });
+  return Object.assign(changedRow, { version });
+}
+
+/** Changes the status of `guest` and returns the new event. `eventFields` has `to_status` and `method`. */
+export function insertStatusEvent(database, { user, deviceId }, guest, eventFields) {
+  const now = new Date().toISOString();
+  const event = buildStatusEvent({
+    guest_id: guest.id,
+    from_status: guest.status,
+    actor_id: user.id,
+    actor_name: user.display_name,
+    device_id: deviceId,
+    at: now,
+    received_at: now,
+    ...eventFields,
+  });
+  guest.status = event.to_status;
+  guest.reject_reason = event.reject_reason;
+  guest.checked_in_at = event.to_status === 'checked_in' ? event.at : null;
+  event.version = commitChange(database, guest.tour_id, guest).version;
+  return insertRow(database.events, event);
 }

@@ -37,6 +37,8 @@ export function createFaults() {
       delayResponses: (route, delayMs, options) => addFault(route, { delayMs }, options),
       refuseRequests: (route, code, options) =>
         addFault(route, { refusal: new ApiError(code, options?.field) }, options),
+      /** `buildBody({ params, query, body })` replaces the route's handler, by default for one request. */
+      stubResponse: (route, buildBody, options) => addFault(route, { buildBody }, { times: 1, ...options }),
       /** `proxyResponse` is the `{ status, data }` of a proxy or captive portal, so it is not validated. */
       interceptRequests: (route, proxyResponse, options) => addFault(route, { proxyResponse }, options),
     },

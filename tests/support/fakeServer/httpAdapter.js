@@ -25,7 +25,7 @@ function waitForDelay(delayMs, { timeout, signal }) {
   });
 }
 
-/** Creates an axios adapter that answers from `database`. `onRequest` sees each request that is not dropped. */
+/** Creates an axios adapter backed by `database`. It calls `onRequest` for each request that is not dropped. */
 export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRequest }) {
   async function sendRequest(config) {
     const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK);

@@ -1,73 +1,68 @@
-import { convertToTimeZone } from '../../../../lib/domain/timeZone';
-import { buildTour } from '../../builders';
-import { ApiError } from '../apiError';
-import { commitTourChange, deleteRow, getOpenTour, getRow, insertTour } from '../database';
-import { requireSupervisor } from '../sessions';
+import { buildGuest, buildTour } from '../../builders';
+import { commitChange, deleteRow, findRow, getRow, insertRow } from '../database';
 
-/** Replaces `departure_time`, a time in the partner's zone, with the instant `departure_at`. */
-export function resolveDeparture({ departure_time, ...fields }, timeZone) {
-  const wallClockMs = Date.parse(`${fields.tour_date}T${departure_time}Z`);
-  const { date, time } = convertToTimeZone(wallClockMs, timeZone);
-  const offsetMs = Date.parse(`${date}T${time}Z`) - wallClockMs;
-  return { ...fields, departure_at: new Date(wallClockMs - offsetMs).toISOString() };
+/** Stores `departure_time` as UTC, which is the offset of the default partner in winter. */
+function updateTour(database, tour, { departure_time = tour.departure_at.slice(11, 16), ...changes }) {
+  Object.assign(tour, changes);
+  tour.departure_at = `${tour.tour_date}T${departure_time}:00.000Z`;
+  return commitChange(database, tour.id, tour);
+}
+
+export function insertTour(database, fields = {}) {
+  return updateTour(database, insertRow(database.tours, buildTour()), fields);
+}
+
+function updateGuest(database, guest, changes) {
+  Object.assign(guest, changes);
+  guest.booking_ref ??= buildGuest().booking_ref;
+  return commitChange(database, guest.tour_id, guest);
+}
+
+export function insertGuest(database, fields) {
+  return updateGuest(database, insertRow(database.guests, buildGuest(fields)), {});
 }
 
 function listToursOnDate(database, date) {
-  return database.tours
-    .filter((tour) => tour.tour_date === date)
-    .sort((left, right) => left.departure_at.localeCompare(right.departure_at));
+  return database.tours.filter((tour) => tour.tour_date === date);
+}
+
+function listTourDates(database, { query }) {
+  return [...new Set(database.tours.map((tour) => tour.tour_date))]
+    .filter((date) => date >= query.start_date && date <= query.end_date)
+    .map((date) => ({ tour_date: date, tour_count: listToursOnDate(database, date).length }));
+}
+
+function getTourDelta(database, { params, query }) {
+  const isChanged = (row) => row.version > (query.since_version ?? 0);
+  const guests = database.guests.filter((guest) => guest.tour_id === params.tour_id && isChanged(guest));
+  const manifest = database.manifests.find(({ tour_id }) => tour_id === params.tour_id);
+  return {
+    tour: getRow(database.tours, params.tour_id),
+    guests: guests.filter((guest) => !guest.deleted_at),
+    deleted_guest_ids: guests.filter((guest) => guest.deleted_at).map((guest) => guest.id),
+    events: database.events.filter((event) => isChanged(event) && findRow(guests, event.guest_id)),
+    manifest: manifest && isChanged(manifest) ? manifest : null,
+    notes: database.notes.filter((note) => isChanged(note) && note.manifest_id === manifest?.id),
+  };
 }
 
 export const tourRoutes = {
   'GET /tours': (database, { query }) => listToursOnDate(database, query.date),
+  'GET /tours/calendar': listTourDates,
+  'GET /tours/{tour_id}/guests': getTourDelta,
 
-  'GET /tours/calendar': (database, { query }) =>
-    [...new Set(database.tours.map((tour) => tour.tour_date))]
-      .filter((date) => date >= query.start_date && date <= query.end_date)
-      .sort()
-      .map((date) => ({ tour_date: date, tour_count: listToursOnDate(database, date).length })),
-
-  'GET /tours/{tour_id}/guests': (database, { params, query }) => {
-    const tour = getRow(database.tours, params.tour_id);
-    const guests = database.guests.filter((guest) => guest.tour_id === tour.id);
-    const guestIds = new Set(guests.map((guest) => guest.id));
-    const manifest = database.manifests.find((candidate) => candidate.tour_id === tour.id);
-    const isNewer = (row) => row.version > (query.since_version ?? 0);
-    return {
-      tour,
-      guests: guests.filter((guest) => isNewer(guest) && !guest.deleted_at),
-      deleted_guest_ids: guests
-        .filter((guest) => isNewer(guest) && guest.deleted_at)
-        .map((guest) => guest.id),
-      events: database.events.filter((event) => isNewer(event) && guestIds.has(event.guest_id)),
-      manifest: manifest && isNewer(manifest) ? manifest : null,
-      notes: database.notes.filter((note) => isNewer(note) && note.manifest_id === manifest?.id),
-    };
+  'POST /tours': (database, { body }) => findRow(database.tours, body.id) ?? insertTour(database, body),
+  'PATCH /tours/{tour_id}': (database, { params, body }) =>
+    updateTour(database, getRow(database.tours, params.tour_id), body),
+  'DELETE /tours/{tour_id}': (database, { params }) => {
+    commitChange(database, params.tour_id, {});
+    deleteRow(database.tours, params.tour_id);
   },
 
-  'POST /tours': requireSupervisor(
-    (database, { body }) =>
-      database.tours.find((tour) => tour.id === body.id) ??
-      insertTour(
-        database,
-        buildTour({ meeting_point: null, ...resolveDeparture(body, database.partner.time_zone) }),
-      ),
-  ),
-
-  'PATCH /tours/{tour_id}': requireSupervisor((database, { params, body }) => {
-    const tour = getOpenTour(database, params.tour_id);
-    if (body.capacity < tour.totals.pax_expected) throw new ApiError('capacity_exceeded', 'capacity');
-    const timeZone = database.partner.time_zone;
-    const { date, time } = convertToTimeZone(tour.departure_at, timeZone);
-    Object.assign(tour, resolveDeparture({ tour_date: date, departure_time: time, ...body }, timeZone));
-    commitTourChange(database, tour);
-    return tour;
-  }),
-
-  'DELETE /tours/{tour_id}': requireSupervisor((database, { params }) => {
-    const tour = getOpenTour(database, params.tour_id);
-    if (tour.totals.checked_in > 0) throw new ApiError('tour_has_checked_in_guests');
-    deleteRow(database.tours, tour.id);
-    commitTourChange(database, tour);
-  }),
+  'POST /guests': (database, { body }) => findRow(database.guests, body.id) ?? insertGuest(database, body),
+  'PATCH /guests/{guest_id}': (database, { params, body }) =>
+    updateGuest(database, getRow(database.guests, params.guest_id), body),
+  'DELETE /guests/{guest_id}': (database, { params }) => {
+    updateGuest(database, getRow(database.guests, params.guest_id), { deleted_at: new Date().toISOString() });
+  },
 };
