@@ -1,36 +1,48 @@
-const sharedProjectConfig = {
-  roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/lib', '<rootDir>/tests'],
-  resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-  clearMocks: true,
-};
+const expoPreset = require('jest-expo/jest-preset');
 
-function createScreenProject(platform) {
+function createAppProject(displayName, platform) {
+  const babelOptions = {
+    configFile: require.resolve('./tests/support/babel.config'),
+    babelrc: false,
+    browserslistConfigFile: false,
+    // As in the phone bundle, `engine` selects the few syntax transforms that Hermes needs.
+    caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' },
+  };
+
   return {
-    ...sharedProjectConfig,
-    displayName: platform,
+    displayName,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/screens/**/*.test.js'],
-    setupFilesAfterEnv: [
-      ...sharedProjectConfig.setupFilesAfterEnv,
-      '<rootDir>/tests/support/setupScreens.js',
+    roots: ['<rootDir>/app', '<rootDir>/components', '<rootDir>/lib', '<rootDir>/tests'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transformIgnorePatterns: [
+      ...expoPreset.transformIgnorePatterns,
+      '/node_modules/react-native-(paper|screens|svg)/lib/commonjs/',
     ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    clearMocks: true,
+  };
+}
+
+function createScreenProject(platform, testMatch) {
+  const project = createAppProject(platform, platform);
+  return {
+    ...project,
+    testMatch,
+    setupFilesAfterEnv: [...project.setupFilesAfterEnv, '<rootDir>/tests/support/setupScreens.js'],
     // expo-router/testing-library installs reanimated's mock, which the bottom sheet cannot run on.
     moduleNameMapper: { '^react-native-reanimated/mock$': '<rootDir>/tests/support/mocks/reanimated.js' },
   };
 }
 
 module.exports = {
-  // The first screen test of a run transforms the whole app.
+  // With an empty cache, the first screen test transforms most of the app.
   testTimeout: 120_000,
+  testSequencer: '<rootDir>/tests/support/sequencer.js',
   maxWorkers: '100%',
-  // A worker's heap grows with each screen test file, and one worker may run half of them.
-  workerIdleMemoryLimit: '1GB',
   projects: [
     {
-      ...sharedProjectConfig,
-      displayName: 'unit',
-      preset: 'jest-expo/ios',
+      ...createAppProject('unit', 'ios'),
       testMatch: ['<rootDir>/lib/**/*.test.js', '<rootDir>/tests/**/*.test.js'],
       testPathIgnorePatterns: ['<rootDir>/tests/screens/', '<rootDir>/tests/convergence/'],
     },
@@ -43,7 +55,7 @@ module.exports = {
       // get-port is published only as an ES module.
       transformIgnorePatterns: ['/node_modules/(?!get-port/)'],
     },
-    createScreenProject('ios'),
-    createScreenProject('android'),
+    createScreenProject('ios', ['<rootDir>/tests/screens/**/*.test.js', '!**/android.test.js']),
+    createScreenProject('android', ['<rootDir>/tests/screens/android.test.js']),
   ],
 };

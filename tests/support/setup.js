@@ -13,6 +13,10 @@ jest.mock('expo-location', () => require('./mocks/expoLocation'));
 jest.mock('expo-network', () => require('./mocks/expoNetwork'));
 jest.mock('react-native-passkeys', () => require('./mocks/passkeys'));
 
+// Jest sets 100. React captures a stack trace for each element, and jest-expo reads the source file of each
+// frame when it loads a native module.
+Error.stackTraceLimit = 10;
+
 failOnConsole();
 // The logger reports expected failures at this level. Its unexpected ones fail the test.
 jest.spyOn(console, 'info').mockImplementation();

@@ -1,11 +1,9 @@
-import fs from 'node:fs';
-
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
+import { listProtectedPaths, PUBLIC_PATHS } from '../../support/routePaths';
 
-const PUBLIC_PATHS = ['/auth/activate', '/auth/sign-in'];
 const GUIDE_PATHS = [
   '/',
   '/account',
@@ -21,17 +19,7 @@ const GUIDE_PATHS = [
   '/tours/tourId/scan',
 ];
 
-/** 'tours/[tourId]/index.js' becomes '/tours/tourId'. */
-function convertToRoutePath(fileName) {
-  const segments = fileName.replace(/\.js$|[[\]]/g, '').split('/');
-  return `/${segments.filter((segment) => segment !== 'index' && !segment.startsWith('(')).join('/')}`;
-}
-
-const protectedPaths = fs
-  .readdirSync('app', { recursive: true })
-  .filter((fileName) => fileName.endsWith('.js') && !/_layout|\+not-found/.test(fileName))
-  .map(convertToRoutePath)
-  .filter((path) => !PUBLIC_PATHS.includes(path));
+const protectedPaths = listProtectedPaths();
 // A new route file counts as supervisor-only until it is listed above.
 const supervisorPaths = protectedPaths.filter((path) => !GUIDE_PATHS.includes(path));
 

@@ -36,7 +36,7 @@ export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRe
     if (fault.isRequestDropped) throw networkError;
 
     onRequest(request);
-    const response = fault.proxyResponse ?? respondToRequest(database, request, fault.refusal);
+    const response = fault.proxyResponse ?? respondToRequest(database, request, fault);
     if (fault.isResponseDropped) throw networkError;
     if (fault.delayMs) await waitForDelay(fault.delayMs, config);
     return { ...response, headers: {}, config };
