@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';
-import { submitSignInForm } from '../support/userActions';
+import { pressButton, submitSignInForm } from '../support/userActions';
 
 let server;
 
@@ -93,4 +93,22 @@ it('sends the typed credentials', async () => {
   expect(server.listRequests('POST /auth/login')).toMatchObject([
     { body: { partner_code: 'HARBOUR', username: 'marta', password } },
   ]);
+});
+
+describe('empty form', () => {
+  beforeEach(() => renderApp(server, { user: null }));
+
+  it('sets autoComplete for a saved password', () => {
+    expect(screen.getByLabelText('Partner code')).toHaveProp('autoComplete', 'off');
+    expect(screen.getByLabelText('Username')).toHaveProp('autoComplete', 'username');
+    expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
+  });
+
+  it('names each empty field', async () => {
+    await pressButton('Sign in');
+
+    expect(await screen.findByText('Enter your partner code.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a username.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
+  });
 });

@@ -4,7 +4,7 @@ import { createFakeServer } from './fakeServer';
 import { fillField, pressButton } from './userActions';
 
 /** A server with one open tour: `bookedGuest`, a party of 2, and `checkedInGuest`, a party of 4. */
-export function arrangePartlyBoardedTour() {
+export function arrangePartlyCheckedInTour() {
   const server = createFakeServer();
   const tour = server.addTour({ name: 'Sintra Palaces' });
   const checkedInGuest = server.addGuest(tour, {
@@ -24,7 +24,7 @@ export function arrangePartlyBoardedTour() {
 
 /** The same tour after the second guide has closed it. `addNote` and `reopenTour` act as another phone. */
 export function arrangeClosedTour() {
-  const { server, tour, tourPath, bookedGuest } = arrangePartlyBoardedTour();
+  const { server, tour, tourPath, bookedGuest } = arrangePartlyCheckedInTour();
   const manifest = server.closeTour(tour);
 
   function addNote(fields) {

@@ -40,13 +40,13 @@ it('explains a refused code', async () => {
   expect(await screen.findByText(/^That code doesn’t match this account/)).toBeOnTheScreen();
 });
 
-it('blocks a password of 9 characters', async () => {
+it('rejects a password of 9 characters', async () => {
   await submitActivation('x'.repeat(9));
 
   expect(await screen.findByText('Use at least 10 characters.')).toBeOnTheScreen();
 });
 
-it('tells password managers which fields to save', () => {
+it('sets autoComplete for a new password', () => {
   expect(screen.getByLabelText('Username')).toHaveProp('autoComplete', 'username');
   expect(screen.getByLabelText('New password')).toHaveProp('autoComplete', 'new-password');
 });

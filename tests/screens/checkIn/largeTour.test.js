@@ -63,7 +63,7 @@ it('re-renders one guest row for a check-in on another phone', async () => {
   expect(listRenderedGuestNames()).toEqual(['Guest 001']);
 });
 
-it('shows the cached guests at once when the server is slow', async () => {
+it('shows the cached guests immediately when the server is slow', async () => {
   server.delayResponses('*', 9000);
 
   await restartApp(`/tours/${tour.id}`);

@@ -36,7 +36,7 @@ describe('row of a booked guest', () => {
     expect(notificationAsync.mock.calls).toEqual([['success']]);
   });
 
-  it('records Undo as an event of its own', async () => {
+  it('records Undo as a separate event', async () => {
     await pressButton('Check in José Díaz');
 
     await pressButton('Undo');
@@ -65,7 +65,7 @@ describe('row of a booked guest', () => {
     expect(server.database.syncResults).toMatchObject([{ status: 'applied' }]);
   });
 
-  it('opens no sheet when the second tap of a double tap lands on the status chip', async () => {
+  it('opens no sheet when the second tap of a double tap presses the status chip', async () => {
     await pressButton('Check in José Díaz');
 
     await openStatusSheet('José Díaz');
@@ -83,10 +83,10 @@ describe('row of a booked guest', () => {
 });
 
 describe('two guests with the same name', () => {
-  let namesakes;
+  let sameNameGuests;
 
   beforeEach(async () => {
-    namesakes = ['MG-1', 'MG-2'].map((booking_ref) =>
+    sameNameGuests = ['MG-1', 'MG-2'].map((booking_ref) =>
       server.addGuest(tour, { full_name: 'Maria Garcia', booking_ref }),
     );
     await renderTourOverview(server, tour);
@@ -101,7 +101,7 @@ describe('two guests with the same name', () => {
   it('checks each in separately', async () => {
     await userEvent.press(screen.getAllByLabelText('Check in Maria Garcia')[1]);
 
-    expect(namesakes).toMatchObject([{ status: 'booked' }, { status: 'checked_in' }]);
+    expect(sameNameGuests).toMatchObject([{ status: 'booked' }, { status: 'checked_in' }]);
   });
 });
 

@@ -5,7 +5,7 @@ import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressDialogButton } from '../../support/userActions';
 
-const DISCARD_QUESTION = 'Discard your changes?';
+const DISCARD_DIALOG_TITLE = 'Discard your changes?';
 
 let server, tour, guest;
 
@@ -36,7 +36,7 @@ describe('saving', () => {
     expect(request.body).toEqual({ departure_time: '08:30' });
   });
 
-  it('gives the minimum when the capacity is below the booked people', async () => {
+  it('shows the minimum when the capacity is below the booked people', async () => {
     server.refuseRequests('PATCH /tours/{tour_id}', 'capacity_exceeded', { field: 'capacity' });
     await openTourEditor();
     await fillField('Capacity', '12');
@@ -125,7 +125,7 @@ describe('deleting', () => {
   });
 });
 
-it('closes an unedited form without a question', async () => {
+it('closes an unedited form without a confirmation dialog', async () => {
   await openTourEditor();
 
   await pressButton('Close');
@@ -146,7 +146,7 @@ describe('leaving an edited form', () => {
   ])('asks first on %s', async (_, leaveForm) => {
     await leaveForm();
 
-    expect(await screen.findByText(DISCARD_QUESTION)).toBeOnTheScreen();
+    expect(await screen.findByText(DISCARD_DIALOG_TITLE)).toBeOnTheScreen();
   });
 
   it('keeps the input on "Keep editing"', async () => {
@@ -173,6 +173,6 @@ describe('leaving an edited form', () => {
     await finishEditing();
 
     expect(screen).toHavePathname('/');
-    expect(screen.queryByText(DISCARD_QUESTION)).not.toBeOnTheScreen();
+    expect(screen.queryByText(DISCARD_DIALOG_TITLE)).not.toBeOnTheScreen();
   });
 });

@@ -56,7 +56,7 @@ describe('editing', () => {
     expect(guest.phone).toBeNull();
   });
 
-  it('counts the seats of the party itself when it grows past the capacity', async () => {
+  it('counts the seats of the party itself when its size exceeds the capacity', async () => {
     server.refuseRequests('PATCH /guests/{guest_id}', 'capacity_exceeded', { field: 'party_size' });
     await fillField('Party size', '5');
 

@@ -37,7 +37,7 @@ it('returns to an empty editor on "Add another"', async () => {
   expect(await screen.findByLabelText('Full name')).toHaveDisplayValue('');
 });
 
-it('gives the next guest a QR token of their own', async () => {
+it('generates a new QR token for the next guest', async () => {
   await pressButton(SAVE_LABEL);
   await pressButton('Add another');
   await fillField('Full name', 'Mei Chen');
@@ -55,7 +55,7 @@ it('stores a pasted phone number as E.164', async () => {
   expect(server.database.guests[1].phone).toBe('+447700900412');
 });
 
-it('does not step below one person', () => {
+it('disables the decrement at a party size of 1', () => {
   expect(screen.getByRole('button', { name: 'One person fewer' })).toBeDisabled();
 });
 
@@ -89,7 +89,7 @@ it('warns before the save when the party exceeds the seats left', async () => {
   expect(screen.getByText('Only 6 seats are left on this tour.')).toBeOnTheScreen();
 });
 
-it('gives the current seats left when another phone has just taken some', async () => {
+it('shows the current seats left when another phone has just added a guest', async () => {
   await fillField('Party size', '3');
   server.dropSocketMessages();
   server.addGuest(tour, { party_size: 4 });

@@ -23,7 +23,7 @@ async function renderFilledForm() {
   await fillField('Capacity', '12');
 }
 
-it('creates the tour and opens it', async () => {
+it('creates the tour with the typed values', async () => {
   await renderFilledForm();
 
   await pressButton('Save tour');
@@ -32,6 +32,13 @@ it('creates the tour and opens it', async () => {
   expect(server.database.tours).toMatchObject([
     { name: 'Alfama Food Walk', departure_at: '2027-01-08T08:30:00.000Z', meeting_point: null, capacity: 12 },
   ]);
+});
+
+it('opens the created tour', async () => {
+  await renderFilledForm();
+
+  await pressButton('Save tour');
+
   expect(screen).toHavePathname(`/tours/${server.database.tours[0].id}`);
 });
 

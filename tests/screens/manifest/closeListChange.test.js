@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../support/deviceEvents';
-import { arrangePartlyBoardedTour, submitCloseForm } from '../../support/manifestScenario';
+import { arrangePartlyCheckedInTour, submitCloseForm } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -11,7 +11,7 @@ const CLOSE_ROUTE = 'POST /tours/{tour_id}/close';
 let server, tour, tourPath, bookedGuest, checkedInGuest;
 
 beforeEach(async () => {
-  ({ server, tour, tourPath, bookedGuest, checkedInGuest } = arrangePartlyBoardedTour());
+  ({ server, tour, tourPath, bookedGuest, checkedInGuest } = arrangePartlyCheckedInTour());
   await renderApp(server, { initialUrl: `${tourPath}/close` });
   await fillField('Type CLOSE to confirm', 'CLOSE');
 });

@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryCameraView } from '../../support/deviceEvents';
-import { arrangePartlyBoardedTour } from '../../support/manifestScenario';
+import { arrangePartlyCheckedInTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 let server, tour, tourPath, bookedGuest;
 
 beforeEach(() => {
-  ({ server, tour, tourPath, bookedGuest } = arrangePartlyBoardedTour());
+  ({ server, tour, tourPath, bookedGuest } = arrangePartlyCheckedInTour());
 });
 
 describe('a close on another phone', () => {
@@ -23,7 +23,7 @@ describe('a close on another phone', () => {
     ).not.toBeOnTheScreen();
   });
 
-  it('disables the status buttons of Guest detail and gives the reason', async () => {
+  it('disables the status buttons of Guest detail and shows the reason', async () => {
     await renderApp(server, { initialUrl: `${tourPath}/guests/${bookedGuest.id}` });
 
     server.closeTour(tour);
@@ -33,7 +33,7 @@ describe('a close on another phone', () => {
     expect(screen.getAllByRole('button', { name, disabled: true })).toHaveLength(4);
   });
 
-  it('stops an open scanner and gives the reason', async () => {
+  it('stops an open scanner and shows the reason', async () => {
     await renderApp(server, { initialUrl: `${tourPath}/scan` });
 
     server.closeTour(tour);
@@ -44,7 +44,7 @@ describe('a close on another phone', () => {
     expect(queryCameraView()).toBeNull();
   });
 
-  it('leads from Guest detail to a note for that guest', async () => {
+  it('navigates from Guest detail to a note for that guest', async () => {
     await renderApp(server, { initialUrl: `${tourPath}/guests/${bookedGuest.id}` });
     server.closeTour(tour);
 

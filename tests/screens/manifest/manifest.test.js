@@ -13,12 +13,12 @@ beforeEach(async () => {
   ({ adapters, restartApp } = await renderApp(server, { initialUrl: `${tourPath}/manifest` }));
 });
 
-it('shows one head count when no override has changed it', async () => {
+it('shows one checked-in count when no override has changed it', async () => {
   expect(await screen.findByLabelText('Checked in at close: 4 people')).toBeOnTheScreen();
   expect(screen.queryByText('With overrides')).not.toBeOnTheScreen();
 });
 
-it('shows the current head count beside the frozen totals after an override', async () => {
+it('shows the current checked-in count beside the snapshot totals after an override', async () => {
   addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
 
   expect(await screen.findByLabelText('With overrides: 6')).toBeOnTheScreen();
@@ -26,7 +26,7 @@ it('shows the current head count beside the frozen totals after an override', as
   expect(screen.getByLabelText('No-show: 1 booking')).toBeOnTheScreen();
 });
 
-it('shows an overridden guest’s current status beside the frozen one', async () => {
+it('shows an overridden guest’s current status beside the snapshot status', async () => {
   addNote({ guest_id: noShowGuest.id, new_status: 'checked_in' });
 
   expect(await screen.findByRole('button', { name: /Now checked-in/ })).toHaveTextContent(
@@ -90,7 +90,7 @@ Override notes
 - Coach left 10 minutes late. (Tiago Melo, Fri, 8 Jan 2027 · 08:14)`);
 });
 
-it('leaves overrides out of the shared text when there is no note', async () => {
+it('omits overrides from the shared text when there is no note', async () => {
   await pressButton('Share manifest');
 
   expect(adapters.shareText).toHaveBeenCalledWith(expect.not.stringMatching(/override/i));

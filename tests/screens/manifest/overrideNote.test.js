@@ -106,7 +106,7 @@ describe('with a guest and a new status', () => {
     expect(await screen.findByLabelText('Changed from No-show to Checked-in')).toBeOnTheScreen();
   });
 
-  it('drops the status when the guest is removed', async () => {
+  it('omits new_status when the guest is removed', async () => {
     await pressButton(/Remove from this note/);
 
     await submitNote();

@@ -45,7 +45,7 @@ it('shows the open tour when another supervisor reopened it first', async () => 
   expect(await screen.findByRole('button', { name: 'Scan' })).toBeOnTheScreen();
 });
 
-it('leads to the open tour when the response is lost', async () => {
+it('navigates to the open tour when the response is lost', async () => {
   server.dropResponses('POST /tours/{tour_id}/reopen');
   await pressButton('Reopen tour');
 

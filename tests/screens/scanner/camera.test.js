@@ -82,7 +82,7 @@ describe('permission', () => {
 });
 
 describe('unavailable camera', () => {
-  it('leads to Manual check-in after a mount error', async () => {
+  it('navigates to Manual check-in after a mount error', async () => {
     failNextCameraStart();
     await renderScanner(server, tour);
     await screen.findByText('The camera isn’t available');
@@ -134,9 +134,14 @@ describe('running camera', () => {
   });
 
   it('stops under a pushed screen', async () => {
-    const { adapters } = await openScannedGuest();
+    await openScannedGuest();
 
     expect(queryCameraView()).toBeNull();
+  });
+
+  it('deactivates keep-awake under a pushed screen', async () => {
+    const { adapters } = await openScannedGuest();
+
     expect(adapters.deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
@@ -146,15 +151,6 @@ describe('running camera', () => {
     await pressButton('Back');
 
     expect(queryCameraView()).toBeOnTheScreen();
-  });
-
-  it('stops with an explanation when another phone closes the manifest', async () => {
-    await renderScanner(server, tour);
-
-    server.closeTour(tour);
-
-    expect(await screen.findByText(/Tiago Melo.*so scanning has stopped/)).toBeOnTheScreen();
-    expect(queryCameraView()).toBeNull();
   });
 });
 

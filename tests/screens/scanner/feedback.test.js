@@ -17,7 +17,7 @@ beforeEach(() => {
   guest = server.addGuest(tour, { full_name: 'Søren Lindqvist', party_size: 3 });
 });
 
-async function scanCodesInTurn(payloads) {
+async function scanCodesSequentially(payloads) {
   for (const payload of payloads) {
     await scanCode(payload);
     await advanceTime(1500);
@@ -28,7 +28,7 @@ it('announces an unrecognized code, a code from another tour and a valid code wi
   const otherGuest = server.addGuest(server.addTour({ tour_date: '2027-03-01' }));
   await renderScanner(server, tour);
 
-  await scanCodesInTurn(['hello', formatQrPayload(otherGuest), formatQrPayload(guest)]);
+  await scanCodesSequentially(['hello', formatQrPayload(otherGuest), formatQrPayload(guest)]);
 
   expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
     ['Unrecognized code. This isn’t a Tour Check pass'],
@@ -37,12 +37,19 @@ it('announces an unrecognized code, a code from another tour and a valid code wi
   ]);
 });
 
-it('has a haptic pattern and a tone for each color', async () => {
+it('has a haptic pattern for each severity', async () => {
   await renderScanner(server, tour);
 
-  await scanCodesInTurn([formatQrPayload(guest), formatQrPayload(guest), 'hello']);
+  await scanCodesSequentially([formatQrPayload(guest), formatQrPayload(guest), 'hello']);
 
   expect(notificationAsync.mock.calls).toEqual([['success'], ['warning'], ['error']]);
+});
+
+it('has a tone for each severity', async () => {
+  await renderScanner(server, tour);
+
+  await scanCodesSequentially([formatQrPayload(guest), formatQrPayload(guest), 'hello']);
+
   expect(playSound.mock.calls).toEqual([['scan-success.wav'], ['scan-warning.wav'], ['scan-error.wav']]);
 });
 
@@ -50,7 +57,7 @@ it('repeats a tone for the next guest', async () => {
   const nextGuest = server.addGuest(tour);
   await renderScanner(server, tour);
 
-  await scanCodesInTurn([formatQrPayload(guest), formatQrPayload(nextGuest)]);
+  await scanCodesSequentially([formatQrPayload(guest), formatQrPayload(nextGuest)]);
 
   expect(playSound.mock.calls).toEqual([['scan-success.wav'], ['scan-success.wav']]);
 });

@@ -35,7 +35,7 @@ it('opens the tour list after a sign-in that began with a link', async () => {
   expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
 });
 
-it('leads from an unknown link to the tour list', async () => {
+it('navigates from an unknown link to the tour list', async () => {
   await renderApp(server, { initialUrl: '/bookings/42' });
 
   await pressButton('Back to tours');
@@ -43,7 +43,7 @@ it('leads from an unknown link to the tour list', async () => {
   expect(await screen.findByText('No tours for this date.')).toBeOnTheScreen();
 });
 
-it('leads from an unknown link to sign-in when signed out', async () => {
+it('navigates from an unknown link to sign-in when signed out', async () => {
   await renderApp(server, { user: null, initialUrl: '/bookings/42' });
 
   await pressButton('Go to sign-in');

@@ -43,7 +43,7 @@ it('says that a username is taken', async () => {
   expect(await screen.findByText('Someone already has this username. Choose another.')).toBeOnTheScreen();
 });
 
-it('blocks an incomplete email address', async () => {
+it('rejects an incomplete email address', async () => {
   await submitInvitation({ email: 'lena@example' });
 
   expect(await screen.findByText('Enter an address such as name@example.com.')).toBeOnTheScreen();

@@ -44,7 +44,7 @@ it('changes the role of an account without an email address', async () => {
   expect(server.guide.role).toBe('supervisor');
 });
 
-it('corrects the email of an account in use without sending a code', async () => {
+it('corrects the email of an activated account without sending a code', async () => {
   await renderStaffAccount(server.guide);
 
   await saveEmail('marta.reis@example.com');

@@ -58,9 +58,9 @@ it('suggests an invitation when the partner has no guides', async () => {
 });
 
 it('loads the list on "Try again" after a failure', async () => {
-  const stopRefusing = server.refuseRequests('GET /staff', 'service_unavailable');
+  const removeFault = server.refuseRequests('GET /staff', 'service_unavailable');
   await renderStaffList();
-  stopRefusing();
+  removeFault();
 
   await pressButton('Try again');
 

@@ -19,8 +19,8 @@ async function searchDay(searchText) {
 }
 
 it('names the tour of each matching guest', async () => {
-  const walk = server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' });
-  server.addGuest(walk, { full_name: 'Lucía Díaz', booking_ref: 'F4NJ7U' });
+  const secondTour = server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' });
+  server.addGuest(secondTour, { full_name: 'Lucía Díaz', booking_ref: 'F4NJ7U' });
   await renderApp(server);
 
   await searchDay('diaz');
