@@ -8,8 +8,8 @@ import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { pressButton } from '../../support/userActions';
 
-jest.mock('../../../components/guests/GuestRow', () => ({
-  GuestRow: jest.fn(jest.requireActual('../../../components/guests/GuestRow').GuestRow),
+jest.mock('../../../components/guestParts/GuestRow', () => ({
+  GuestRow: jest.fn(jest.requireActual('../../../components/guestParts/GuestRow').GuestRow),
 }));
 
 const BOOKING_COUNT = 1000;
