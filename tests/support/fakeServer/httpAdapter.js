@@ -13,16 +13,15 @@ function parseRequest(config) {
 }
 
 function waitForDelay(delayMs, { timeout, signal }) {
+  const timeoutError = new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ECONNABORTED);
+  let handleAbort;
+
   return new Promise((resolve, reject) => {
-    signal?.addEventListener('abort', () => reject(new CanceledError()));
+    handleAbort = () => reject(new CanceledError());
+    signal.addEventListener('abort', handleAbort);
     if (delayMs < timeout) setTimeout(resolve, delayMs);
-    else
-      setTimeout(
-        reject,
-        timeout,
-        new AxiosError(`timeout of ${timeout}ms exceeded`, AxiosError.ECONNABORTED),
-      );
-  });
+    else setTimeout(reject, timeout, timeoutError);
+  }).finally(() => signal.removeEventListener('abort', handleAbort));
 }
 
 /** Creates an axios adapter backed by `database`. It calls `onRequest` for each request that is not dropped. */
