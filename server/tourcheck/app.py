@@ -26,6 +26,7 @@ from tourcheck.realtime.listener import open_hub
 from tourcheck.schedule.router import router as schedule_router
 from tourcheck.sockets.router import router as sockets_router
 from tourcheck.sync.router import router as sync_router
+from tourcheck.tour_devices.router import router as tour_devices_router
 
 ROUTERS = [
     auth_router,
@@ -33,6 +34,7 @@ ROUTERS = [
     association_router,
     schedule_router,
     deltas_router,
+    tour_devices_router,
     guests_router,
     sync_router,
     conflicts_router,

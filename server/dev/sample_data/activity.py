@@ -1,4 +1,4 @@
-"""Past check-ins, closes and override notes, written through the server's own rules."""
+"""Past check-ins, closes, override notes and late changes, written through the server's own rules."""
 
 from datetime import datetime, timedelta
 from random import Random
@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tourcheck.auth.devices import register_device
 from tourcheck.auth.models import StaffSession
 from tourcheck.fields import Position
 from tourcheck.guests.models import EventMethod, GuestStatus
@@ -14,10 +15,13 @@ from tourcheck.guests.status import StatusChange, change_guest_status
 from tourcheck.manifests.closing import close_tour
 from tourcheck.manifests.notes import create_override_note
 from tourcheck.manifests.schemas import CloseRequest, OverrideNoteCreate
+from tourcheck.sync.schemas import SyncAction, SyncPayload, SyncRequest
+from tourcheck.sync.service import apply_sync_batch
 from tourcheck.tours.models import Tour
 
 CHECK_IN_DURATION = timedelta(minutes=25)
 CLOSE_DELAY = timedelta(minutes=3)
+LATE_SCAN_COUNT = 3
 NOTE_DELAY = timedelta(minutes=20)
 # The guests at all remaining indexes check in.
 STATUS_BY_GUEST_INDEX = {8: GuestStatus.NO_SHOW, 11: GuestStatus.REJECTED}
@@ -54,7 +58,7 @@ async def close_sample_tour(
 ) -> None:
     guests = await list_guests(db_session, tour)
     booked_ids = [guest.id for guest in guests if guest.status is GuestStatus.BOOKED]
-    request = CloseRequest(no_show_guest_ids=booked_ids)
+    request = CloseRequest(base_version=tour.version)
     closed_at = tour.departure_at + CLOSE_DELAY
     manifest = await close_tour(db_session, session, tour.id, request, closed_at)
     if not has_notes:
@@ -71,3 +75,28 @@ async def close_sample_tour(
     await create_override_note(
         db_session, session, manifest.id, guest_note, tour.departure_at + NOTE_DELAY
     )
+
+
+async def sync_late_scans(db_session: AsyncSession, tour: Tour, session: StaffSession) -> None:
+    """Send scans from before the departure to a closed tour, as an offline device would."""
+    guests = await list_guests(db_session, tour)
+    no_show_guests = [guest for guest in guests if guest.status is GuestStatus.NO_SHOW]
+    actions = [
+        SyncAction(
+            client_event_id=uuid4(),
+            kind="scan",
+            created_at=tour.departure_at - timedelta(minutes=LATE_SCAN_COUNT - index),
+            payload=SyncPayload(
+                tour_id=tour.id,
+                guest_id=guest.id,
+                to_status=GuestStatus.CHECKED_IN,
+                base_version=0,
+                qr_token=guest.qr_token,
+            ),
+        )
+        for index, guest in enumerate(no_show_guests[:LATE_SCAN_COUNT])
+    ]
+    sent_at = tour.departure_at + NOTE_DELAY
+    await register_device(db_session, session.user_id, session.device_id, sent_at)
+    request = SyncRequest(sent_at=sent_at, actions=actions)
+    await apply_sync_batch(db_session, session, request, received_at=sent_at)

@@ -19,6 +19,8 @@ class TourTemplate:
     # The manifest is still open on the day after the departure.
     is_closed_late: bool = False
     has_notes: bool = False
+    # Applies to the last departure before today.
+    has_late_changes: bool = False
     is_daily: bool = True
 
 
@@ -33,6 +35,7 @@ TEMPLATES_BY_PARTNER_CODE = {
             "Praça dos Restauradores",
             54,
             21,
+            has_late_changes=True,
             is_check_in_active=True,
         ),
         TourTemplate("Alfama Food Walk", "14:15", "Largo das Portas do Sol", 20, 7),
@@ -63,3 +66,7 @@ def list_departures(partner_code: str, today: date) -> list[tuple[date, TourTemp
         for template in TEMPLATES_BY_PARTNER_CODE.get(partner_code, [])
         if tour_date == today or (template.is_daily and tour_date.weekday() != calendar.SUNDAY)
     ]
+
+
+def get_previous_tour_date(today: date) -> date:
+    return today - timedelta(days=2 if today.weekday() == calendar.MONDAY else 1)

@@ -10,9 +10,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.provision import create_partner_with_users
 from dev.sample_data.accounts import create_invited_guides, read_partner_entries
-from dev.sample_data.activity import NOTE_DELAY, check_in_guests, close_sample_tour
+from dev.sample_data.activity import NOTE_DELAY, check_in_guests, close_sample_tour, sync_late_scans
 from dev.sample_data.guests import build_guests
-from dev.sample_data.schedule import TourTemplate, list_departures
+from dev.sample_data.schedule import TourTemplate, get_previous_tour_date, list_departures
 from tourcheck.auth.models import StaffSession
 from tourcheck.database import open_transaction
 from tourcheck.partners.models import Partner
@@ -84,6 +84,8 @@ async def add_activity(
         )
         if not template.is_closed_late or age_in_days > 1:
             await close_sample_tour(db_session, tour, sessions[-1], template.has_notes)
+        if template.has_late_changes and tour.tour_date == get_previous_tour_date(local_now.date()):
+            await sync_late_scans(db_session, tour, sessions[0])
 
 
 async def seed_tours(db_session: AsyncSession, partner: Partner, now: datetime) -> None:
@@ -95,7 +97,7 @@ async def seed_tours(db_session: AsyncSession, partner: Partner, now: datetime) 
         .order_by(StaffUser.username)
     )
     # Never stored: they only give the sample events an actor and a device.
-    sessions = [StaffSession(user=user, device_id=uuid4()) for user in users]
+    sessions = [StaffSession(user=user, user_id=user.id, device_id=uuid4()) for user in users]
 
     for tour_date, template in list_departures(partner.code, local_now.date()):
         tour = await get_or_create_tour(db_session, partner, template, tour_date, now)

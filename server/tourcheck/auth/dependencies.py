@@ -5,6 +5,7 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tourcheck.api.dependencies import DbSession, Resources
+from tourcheck.auth.devices import update_last_seen_at
 from tourcheck.auth.models import StaffSession
 from tourcheck.auth.sessions import authenticate_token
 from tourcheck.errors import DomainError, ErrorCode
@@ -18,7 +19,10 @@ async def get_current_session(
 ) -> StaffSession:
     if bearer is None:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "Authorization header has no Bearer token")
-    return await authenticate_token(db_session, resources.settings.jwt_secret, bearer.credentials)
+    jwt_secret = resources.settings.jwt_secret
+    session = await authenticate_token(db_session, jwt_secret, bearer.credentials)
+    await update_last_seen_at(db_session, session.device)
+    return session
 
 
 CurrentSession = Annotated[StaffSession, Depends(get_current_session)]

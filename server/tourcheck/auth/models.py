@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, String
+from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, String
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tourcheck.clock import get_current_time
@@ -9,14 +9,28 @@ from tourcheck.database import Base
 from tourcheck.staff.models import StaffUser
 
 
+class Device(Base):
+    """One row per user of a device, because a device sends only its signed-in user's queue."""
+
+    __tablename__ = "devices"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), primary_key=True)
+    device_id: Mapped[UUID] = mapped_column(primary_key=True)
+    last_seen_at: Mapped[datetime]
+
+
 class StaffSession(Base):
     __tablename__ = "sessions"
+    __table_args__ = (
+        ForeignKeyConstraint(["user_id", "device_id"], [Device.user_id, Device.device_id]),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
     device_id: Mapped[UUID]
     expires_at: Mapped[datetime]
 
+    device: Mapped[Device] = relationship(lazy="raise", viewonly=True)
     user: Mapped[StaffUser] = relationship(lazy="raise")
 
 

@@ -9,6 +9,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
+from tourcheck.auth.devices import register_device
 from tourcheck.auth.models import StaffSession
 from tourcheck.auth.schemas import SignInResponse
 from tourcheck.clock import get_current_time
@@ -21,6 +22,7 @@ JWT_ALGORITHM = "HS256"
 SESSION_QUERY = (
     select(StaffSession)
     .options(joinedload(StaffSession.user).joinedload(StaffUser.partner))
+    .options(joinedload(StaffSession.device))
     .where(StaffSession.id == bindparam("session_id"), StaffSession.expires_at > bindparam("now"))
 )
 
@@ -43,6 +45,7 @@ async def start_session(
     await db_session.execute(
         delete(StaffSession).where(StaffSession.user_id == user.id, StaffSession.expires_at <= now)
     )
+    await register_device(db_session, user.id, device_id, now)
     session = StaffSession(user=user, device_id=device_id, expires_at=now + SESSION_LIFETIME)
     db_session.add(session)
     await db_session.flush()
@@ -55,7 +58,7 @@ async def start_session(
 async def authenticate_token(
     db_session: AsyncSession, jwt_secret: SecretStr, token: str
 ) -> StaffSession:
-    """Return the token's session, with its user and partner loaded."""
+    """Return the token's session, with its device, user and partner loaded."""
     try:
         claims = jwt.decode(
             token, load_signing_key(jwt_secret), [JWT_ALGORITHM], {"require": ["sid", "exp"]}

@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from tourcheck.api.dependencies import DbSession
 from tourcheck.api.errors import declare_errors
-from tourcheck.auth.dependencies import CurrentUser
+from tourcheck.auth.dependencies import CurrentSession, CurrentUser
 from tourcheck.conflicts import service
 from tourcheck.conflicts.schemas import ConflictNotice
 
@@ -12,8 +12,10 @@ router = APIRouter(prefix="/conflict-notices", tags=["sync"], responses=declare_
 
 
 @router.get("")
-async def list_conflict_notices(db_session: DbSession, user: CurrentUser) -> list[ConflictNotice]:
-    return await service.list_conflict_notices(db_session, user)
+async def list_conflict_notices(
+    db_session: DbSession, session: CurrentSession
+) -> list[ConflictNotice]:
+    return await service.list_conflict_notices(db_session, session)
 
 
 @router.delete("/{notice_id}", status_code=204, responses=declare_errors(404))

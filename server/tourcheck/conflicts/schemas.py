@@ -10,9 +10,12 @@ class ConflictNotice(ResponseModel):
 
     id: UUID
     tour_id: UUID
+    tour_name: str
     guest_id: UUID
     guest_name: str
     overwritten_status: GuestStatus
     to_status: GuestStatus
     actor_name: str
     at: datetime
+    reject_reason: str | None
+    version: int

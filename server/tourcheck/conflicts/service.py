@@ -3,48 +3,50 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tourcheck.auth.models import StaffSession
 from tourcheck.conflicts import schemas
 from tourcheck.conflicts.models import ConflictNotice
 from tourcheck.errors import NotFoundError
 from tourcheck.guests.models import Guest, StatusEvent
 from tourcheck.realtime.publisher import publish_conflict_notice
 from tourcheck.staff.models import StaffUser
+from tourcheck.tours.models import Tour
 
 
 def notify_overwritten_actor(
-    db_session: AsyncSession,
-    previous_event: StatusEvent | None,
-    new_event: StatusEvent,
-    base_version: int,
+    db_session: AsyncSession, replaced_event: StatusEvent, winning_event: StatusEvent
 ) -> None:
-    """Add a conflict notice if new_event's device had not seen another device's previous_event."""
-    if (
-        previous_event is not None
-        and previous_event.version > base_version
-        and previous_event.device_id != new_event.device_id
-    ):
-        db_session.add(ConflictNotice(recipient=previous_event.actor, winning_event=new_event))
-        publish_conflict_notice(db_session, previous_event.actor)
+    db_session.add(ConflictNotice(recipient=replaced_event.actor, winning_event=winning_event))
+    publish_conflict_notice(db_session, replaced_event.actor)
 
 
 async def list_conflict_notices(
-    db_session: AsyncSession, recipient: StaffUser
+    db_session: AsyncSession, session: StaffSession
 ) -> list[schemas.ConflictNotice]:
+    """List the user's notices, except those that this user caused on this device."""
     rows = await db_session.execute(
         select(
             ConflictNotice.id,
             StatusEvent.tour_id,
+            Tour.name.label("tour_name"),
             StatusEvent.guest_id,
             Guest.full_name.label("guest_name"),
             StatusEvent.from_status.label("overwritten_status"),
             StatusEvent.to_status,
             StaffUser.display_name.label("actor_name"),
             StatusEvent.at,
+            StatusEvent.reject_reason,
+            StatusEvent.version,
         )
         .join(ConflictNotice.winning_event)
         .join(StatusEvent.actor)
         .join(Guest, Guest.id == StatusEvent.guest_id)
-        .where(ConflictNotice.recipient_id == recipient.id)
+        .join(Tour, Tour.id == StatusEvent.tour_id)
+        .where(
+            ConflictNotice.recipient_id == session.user_id,
+            (StatusEvent.actor_id != session.user_id)
+            | (StatusEvent.device_id != session.device_id),
+        )
         .order_by(StatusEvent.received_at, StatusEvent.version)
     )
     return [schemas.ConflictNotice.model_validate(row) for row in rows]

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from tourcheck.api.dependencies import DbSession
 from tourcheck.api.errors import declare_errors
-from tourcheck.auth.dependencies import CurrentUser
+from tourcheck.auth.dependencies import CurrentSession
 from tourcheck.deltas import service
 from tourcheck.deltas.schemas import TourDelta
 from tourcheck.fields import MAX_POSTGRES_INTEGER
@@ -16,8 +16,9 @@ router = APIRouter(tags=["tours"], responses=declare_errors(401, 403, 404))
 @router.get("/tours/{tour_id}/guests")
 async def get_tour_delta(
     db_session: DbSession,
-    user: CurrentUser,
+    session: CurrentSession,
     tour_id: UUID,
     since_version: Annotated[int, Query(ge=0, le=MAX_POSTGRES_INTEGER)] = 0,
+    is_opened: Annotated[bool, Query(description="The user has this tour on screen.")] = False,
 ) -> TourDelta:
-    return await service.get_tour_delta(db_session, user.partner_id, tour_id, since_version)
+    return await service.get_tour_delta(db_session, session, tour_id, since_version, is_opened)

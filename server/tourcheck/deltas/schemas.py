@@ -2,12 +2,13 @@ from uuid import UUID
 
 from tourcheck.fields import ResponseModel
 from tourcheck.guests.schemas import Guest, StatusEvent
+from tourcheck.late_changes.schemas import LateChange
 from tourcheck.manifests.schemas import Manifest, OverrideNote
 from tourcheck.tours.schemas import Tour
 
 
 class TourDelta(ResponseModel):
-    """The tour, and its rows with a version above since_version."""
+    """The tour, its rows with a version above since_version, and all offered late changes."""
 
     tour: Tour
     guests: list[Guest]
@@ -15,3 +16,4 @@ class TourDelta(ResponseModel):
     events: list[StatusEvent]
     manifest: Manifest | None
     notes: list[OverrideNote]
+    late_changes: list[LateChange]

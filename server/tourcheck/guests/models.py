@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
 from tourcheck.database import Base
 from tourcheck.staff.models import StaffUser
@@ -62,7 +62,32 @@ class Guest(Base):
     version: Mapped[int]
 
 
-class StatusEvent(Base):
+class HistoryEntry(Base):
+    """The columns that a status event and a late change share."""
+
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    tour_id: Mapped[UUID] = mapped_column(ForeignKey(Tour.id))
+    guest_id: Mapped[UUID] = mapped_column(ForeignKey(Guest.id))
+    to_status: Mapped[GuestStatus]
+    method: Mapped[EventMethod]
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id))
+    device_id: Mapped[UUID]
+    at: Mapped[datetime]
+    reject_reason: Mapped[str | None] = mapped_column(String(200))
+    version: Mapped[int]
+
+    @declared_attr
+    def actor(self) -> Mapped[StaffUser]:
+        return relationship(StaffUser, lazy="joined")
+
+    @property
+    def actor_name(self) -> str:
+        return self.actor.display_name
+
+
+class StatusEvent(HistoryEntry):
     __tablename__ = "status_events"
     __table_args__ = (
         UniqueConstraint("tour_id", "version"),
@@ -71,24 +96,8 @@ class StatusEvent(Base):
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="position_is_complete"),
     )
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
-    tour_id: Mapped[UUID] = mapped_column(ForeignKey(Tour.id))
-    guest_id: Mapped[UUID] = mapped_column(ForeignKey(Guest.id))
     from_status: Mapped[GuestStatus]
-    to_status: Mapped[GuestStatus]
-    method: Mapped[EventMethod]
-    actor_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id))
-    device_id: Mapped[UUID]
-    at: Mapped[datetime]
     received_at: Mapped[datetime]
-    reject_reason: Mapped[str | None] = mapped_column(String(200))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     client_event_id: Mapped[UUID] = mapped_column(unique=True)
-    version: Mapped[int]
-
-    actor: Mapped[StaffUser] = relationship(lazy="joined")
-
-    @property
-    def actor_name(self) -> str:
-        return self.actor.display_name

@@ -115,5 +115,10 @@ async def update_guest(
 
 async def delete_guest(db_session: AsyncSession, partner_id: UUID, guest_id: UUID) -> None:
     tour, guest = await lock_editable_guest(db_session, partner_id, guest_id)
+    if guest.status is GuestStatus.CHECKED_IN:
+        raise DomainError(
+            ErrorCode.GUEST_CHECKED_IN,
+            f"guest_id={guest_id} has status=checked_in, expected any other status",
+        )
     guest.deleted_at = get_current_time()
     await save_guest(db_session, tour, guest)

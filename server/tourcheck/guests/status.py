@@ -5,7 +5,6 @@ from datetime import datetime
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -20,11 +19,10 @@ ALLOWED_TRANSITIONS = {
     GuestStatus.NO_SHOW: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
     GuestStatus.REJECTED: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
 }
-LATEST_EVENTS_QUERY = (
+EVENTS_QUERY = (
     select(StatusEvent)
-    .ext(distinct_on(StatusEvent.guest_id))
     .where(StatusEvent.guest_id.in_(bindparam("guest_ids")))
-    .order_by(StatusEvent.guest_id, StatusEvent.version.desc())
+    .order_by(StatusEvent.version)
 )
 
 
@@ -81,9 +79,5 @@ def change_guest_status(
     return event
 
 
-async def load_latest_events(
-    db_session: AsyncSession, guest_ids: list[UUID]
-) -> dict[UUID, StatusEvent]:
-    """Return the latest event by guest id. A guest without events has no entry."""
-    events = await db_session.scalars(LATEST_EVENTS_QUERY, {"guest_ids": guest_ids})
-    return {event.guest_id: event for event in events}
+async def load_events(db_session: AsyncSession, guest_ids: list[UUID]) -> list[StatusEvent]:
+    return list(await db_session.scalars(EVENTS_QUERY, {"guest_ids": guest_ids}))

@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
@@ -8,15 +9,66 @@ from tourcheck.auth.models import StaffSession
 from tourcheck.conflicts.service import notify_overwritten_actor
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
-from tourcheck.guests.models import EventMethod, Guest, StatusEvent
+from tourcheck.fields import Position
+from tourcheck.guests.history import find_unseen_entry
+from tourcheck.guests.models import EventMethod, Guest, GuestStatus, StatusEvent
 from tourcheck.guests.schemas import MAX_REJECT_REASON_LENGTH
 from tourcheck.guests.service import get_guest
-from tourcheck.guests.status import StatusChange, change_guest_status, load_latest_events
+from tourcheck.guests.status import StatusChange, change_guest_status, load_events
+from tourcheck.late_changes.service import delete_guest_late_changes
 from tourcheck.manifests.models import Manifest, OverrideNote
 from tourcheck.manifests.schemas import OverrideNoteCreate
 from tourcheck.realtime.publisher import publish_tour_change
 from tourcheck.tours.access import build_partner_tour_filter, lock_tour, require_closed_tour
 from tourcheck.tours.models import Tour
+
+
+@dataclass(frozen=True)
+class NoteContext:
+    """What the notes of one request share. The request holds the tour's lock."""
+
+    tour: Tour
+    manifest_id: UUID
+    session: StaffSession
+    received_at: datetime
+
+
+def build_override(
+    context: NoteContext, new_status: GuestStatus, reject_reason: str | None, position: Position
+) -> StatusChange:
+    return StatusChange(
+        to_status=new_status,
+        method=EventMethod.OVERRIDE,
+        session=context.session,
+        at=context.received_at,
+        received_at=context.received_at,
+        position=position,
+        reject_reason=reject_reason,
+    )
+
+
+def add_note(
+    db_session: AsyncSession,
+    context: NoteContext,
+    note_id: UUID,
+    text: str,
+    guest: Guest | None,
+    event: StatusEvent | None,
+) -> OverrideNote:
+    note = OverrideNote(
+        id=note_id,
+        manifest_id=context.manifest_id,
+        tour_id=context.tour.id,
+        guest=guest,
+        from_status=event.from_status if event else None,
+        new_status=event.to_status if event else None,
+        text=text,
+        actor=context.session.user,
+        at=context.received_at,
+        version=context.tour.increment_version(),
+    )
+    db_session.add(note)
+    return note
 
 
 async def lock_manifest_tour(db_session: AsyncSession, partner_id: UUID, manifest_id: UUID) -> Tour:
@@ -44,10 +96,13 @@ async def override_guest_status(
             f"guest_id={guest.id} already has status={guest.status}",
             "new_status",
         )
-    latest_events = await load_latest_events(db_session, [guest.id])
+    previous_events = await load_events(db_session, [guest.id])
+    await delete_guest_late_changes(db_session, tour, [guest.id])
     event = change_guest_status(db_session, tour, guest, change)
     if base_version is not None:
-        notify_overwritten_actor(db_session, latest_events.get(guest.id), event, base_version)
+        replaced_event = find_unseen_entry(previous_events, change.session, base_version)
+        if replaced_event is not None:
+            notify_overwritten_actor(db_session, replaced_event, event)
     return event
 
 
@@ -67,33 +122,15 @@ async def create_override_note(
         return existing_note
     require_closed_tour(tour)
 
+    context = NoteContext(tour, manifest_id, session, received_at)
     guest = await get_guest(db_session, tour, request.guest_id) if request.guest_id else None
     event = None
     if guest is not None and request.new_status is not None:
-        change = StatusChange(
-            to_status=request.new_status,
-            method=EventMethod.OVERRIDE,
-            session=session,
-            at=received_at,
-            received_at=received_at,
-            position=request,
-            reject_reason=request.text[:MAX_REJECT_REASON_LENGTH],
-        )
+        reject_reason = request.text[:MAX_REJECT_REASON_LENGTH]
+        change = build_override(context, request.new_status, reject_reason, position=request)
         event = await override_guest_status(db_session, tour, guest, change, request.base_version)
 
-    note = OverrideNote(
-        id=request.id,
-        manifest_id=manifest_id,
-        tour_id=tour.id,
-        guest=guest,
-        from_status=event.from_status if event else None,
-        new_status=request.new_status,
-        text=request.text,
-        actor=session.user,
-        at=received_at,
-        version=tour.increment_version(),
-    )
-    db_session.add(note)
+    note = add_note(db_session, context, request.id, request.text, guest, event)
     await flush_or_raise(db_session, {"pk_override_notes": IdConflictError(request.id)})
     publish_tour_change(db_session, tour)
     return note

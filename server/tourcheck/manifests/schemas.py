@@ -2,20 +2,26 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, ValidationInfo, field_validator
+from pydantic import BaseModel, Field, ValidationInfo, field_validator
 
 from tourcheck.fields import Position, ResponseModel, Trimmed, Version
 from tourcheck.guests.models import GuestStatus
-from tourcheck.tours.schemas import MAX_CAPACITY, Totals
+from tourcheck.tours.schemas import Totals
+
+MAX_NOTE_LENGTH = 500
 
 
 class CloseRequest(Position):
-    no_show_guest_ids: Annotated[list[UUID], Field(max_length=MAX_CAPACITY)]
+    base_version: Version
+
+
+class ReopenRequest(BaseModel):
+    base_version: Version
 
 
 class OverrideNoteCreate(Position):
     id: UUID
-    text: Annotated[str, Field(min_length=10, max_length=500), Trimmed]
+    text: Annotated[str, Field(min_length=10, max_length=MAX_NOTE_LENGTH), Trimmed]
     guest_id: UUID | None = None
     new_status: GuestStatus | None = None
     base_version: Version | None = None

@@ -1,5 +1,7 @@
 """Loads everything that a batch needs, in a number of statements independent of its size."""
 
+from collections import defaultdict
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -8,8 +10,12 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
+from tourcheck.guests.history import EntryT
 from tourcheck.guests.models import Guest, StatusEvent
-from tourcheck.guests.status import load_latest_events
+from tourcheck.guests.status import load_events
+from tourcheck.late_changes.models import LateChange
+from tourcheck.late_changes.service import load_late_changes
+from tourcheck.staff.models import StaffUser
 from tourcheck.sync.models import ProcessedAction
 from tourcheck.sync.schemas import SyncRequest, SyncResult
 from tourcheck.tours.access import lock_tours
@@ -35,8 +41,31 @@ class SyncBatch:
     received_at: datetime
     tours_by_id: dict[UUID, Tour]
     guests_by_id: dict[UUID, Guest]
-    latest_events_by_guest_id: dict[UUID, StatusEvent]
+    closed_by_names_by_tour_id: dict[UUID, str]
+    events_by_guest_id: defaultdict[UUID, list[StatusEvent]]
+    # Covers every guest of the batch's tours, because each tour stores their count.
+    late_changes_by_guest_id: defaultdict[UUID, list[LateChange]]
     results_by_client_event_id: dict[UUID, SyncResult]
+
+
+def group_by_guest_id(entries: list[EntryT]) -> defaultdict[UUID, list[EntryT]]:
+    entries_by_guest_id = defaultdict(list)
+    for entry in entries:
+        entries_by_guest_id[entry.guest_id].append(entry)
+    return entries_by_guest_id
+
+
+async def load_closed_by_names(db_session: AsyncSession, tours: Iterable[Tour]) -> dict[UUID, str]:
+    """Return the name of the user who closed each tour, by tour id. An open tour has no entry."""
+    closed_tour_ids = [tour.id for tour in tours if tour.closed_by is not None]
+    if not closed_tour_ids:
+        return {}
+    rows = await db_session.execute(
+        select(Tour.id, StaffUser.display_name)
+        .join(StaffUser, StaffUser.id == Tour.closed_by)
+        .where(Tour.id.in_(closed_tour_ids))
+    )
+    return {row.id: row.display_name for row in rows}
 
 
 async def lock_and_load_batch(
@@ -56,13 +85,17 @@ async def lock_and_load_batch(
         GUESTS_QUERY, {"partner_id": partner_id, "guest_ids": guest_ids}
     )
     guests_by_id = {guest.id: guest for guest in guests}
+    events = await load_events(db_session, list(guests_by_id))
+    late_changes = await load_late_changes(db_session, tours_by_id.values())
     return SyncBatch(
         session=session,
         sent_at=request.sent_at,
         received_at=received_at,
         tours_by_id=tours_by_id,
         guests_by_id=guests_by_id,
-        latest_events_by_guest_id=await load_latest_events(db_session, list(guests_by_id)),
+        closed_by_names_by_tour_id=await load_closed_by_names(db_session, tours_by_id.values()),
+        events_by_guest_id=group_by_guest_id(events),
+        late_changes_by_guest_id=group_by_guest_id(late_changes),
         results_by_client_event_id={
             action.client_event_id: SyncResult.model_validate(action)
             for action in processed_actions

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey
+from sqlalchemy import CheckConstraint, ForeignKey, String
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -16,6 +16,7 @@ class SyncStatus(StrEnum):
     APPLIED = auto()
     DUPLICATE = auto()
     REJECTED = auto()
+    SUPERSEDED = auto()
 
 
 class SyncRejectionReason(StrEnum):
@@ -24,6 +25,7 @@ class SyncRejectionReason(StrEnum):
     TOUR_CLOSED = auto()
     GUEST_REJECTED = auto()
     INVALID_TRANSITION = auto()
+    GUEST_CHANGED = auto()
 
 
 class ProcessedAction(Base):
@@ -41,5 +43,11 @@ class ProcessedAction(Base):
     status: Mapped[SyncStatus]
     reason: Mapped[SyncRejectionReason | None]
     event_id: Mapped[UUID | None] = mapped_column(ForeignKey(StatusEvent.id))
+    replaced_event_id: Mapped[UUID | None] = mapped_column(ForeignKey(StatusEvent.id))
+    closed_by_name: Mapped[str | None] = mapped_column(String(80))
 
-    event: Mapped[StatusEvent | None] = relationship(lazy="joined")
+    # Not joined: most batches hold no replay, and then these load nothing.
+    event: Mapped[StatusEvent | None] = relationship(foreign_keys=event_id, lazy="selectin")
+    replaced_event: Mapped[StatusEvent | None] = relationship(
+        foreign_keys=replaced_event_id, lazy="selectin"
+    )

@@ -30,7 +30,9 @@ class SyncPayload(Position):
     @field_validator("reject_reason")
     @classmethod
     def require_reason_to_reject(cls, reason: str | None, info: ValidationInfo) -> str | None:
-        if reason is None and info.data.get("to_status") is GuestStatus.REJECTED:
+        if info.data.get("to_status") is not GuestStatus.REJECTED:
+            return None
+        if reason is None:
             raise ValueError("reject_reason is required for to_status=rejected")
         return reason
 
@@ -59,7 +61,13 @@ class SyncResult(ResponseModel):
     client_event_id: UUID
     status: SyncStatus
     reason: SyncRejectionReason | None
-    event: StatusEvent | None
+    event: StatusEvent | None = Field(
+        description="The written event, or the guest's latest event when it caused the result."
+    )
+    replaced_event: StatusEvent | None = Field(
+        description="The unseen event that an applied action replaced."
+    )
+    closed_by_name: str | None = Field(description="For tour_closed, who had closed the tour.")
 
 
 class SyncResponse(ResponseModel):

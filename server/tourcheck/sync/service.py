@@ -1,57 +1,57 @@
+from collections import defaultdict
 from datetime import datetime
+from itertools import chain
+from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
-from tourcheck.conflicts.service import notify_overwritten_actor
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode
-from tourcheck.guests.models import EventMethod, StatusEvent
-from tourcheck.guests.status import StatusChange, change_guest_status
+from tourcheck.late_changes.service import update_late_change_count
 from tourcheck.realtime.publisher import publish_tour_change
 from tourcheck.sync.batch import SyncBatch, lock_and_load_batch
-from tourcheck.sync.models import ProcessedAction, SyncStatus
-from tourcheck.sync.rules import calculate_event_time, decide_action
-from tourcheck.sync.schemas import SyncAction, SyncRequest, SyncResponse, SyncResult
+from tourcheck.sync.models import ProcessedAction
+from tourcheck.sync.rules import ActionSequence, Decision, decide_sequence
+from tourcheck.sync.schemas import SyncAction, SyncRequest, SyncResponse
+from tourcheck.sync.writes import execute_decision
+from tourcheck.tour_devices.service import record_status_sender
 
 
-def apply_action(db_session: AsyncSession, batch: SyncBatch, action: SyncAction) -> StatusEvent:
-    payload = action.payload
-    guest = batch.guests_by_id[payload.guest_id]
-    change = StatusChange(
-        to_status=payload.to_status,
-        method=EventMethod(action.kind),
-        session=batch.session,
-        at=calculate_event_time(action, guest, batch.sent_at, batch.received_at),
-        received_at=batch.received_at,
-        position=payload,
-        reject_reason=payload.reject_reason,
-        client_event_id=action.client_event_id,
-    )
-    event = change_guest_status(db_session, batch.tours_by_id[payload.tour_id], guest, change)
-    previous_event = batch.latest_events_by_guest_id.get(guest.id)
-    notify_overwritten_actor(db_session, previous_event, event, payload.base_version)
-    batch.latest_events_by_guest_id[guest.id] = event
-    return event
+def remove_repeated_actions(actions: list[SyncAction]) -> list[SyncAction]:
+    """Keep the first action of each client_event_id."""
+    actions_by_id: dict[UUID, SyncAction] = {}
+    for action in actions:
+        actions_by_id.setdefault(action.client_event_id, action)
+    return list(actions_by_id.values())
 
 
-def process_action(db_session: AsyncSession, batch: SyncBatch, action: SyncAction) -> SyncResult:
-    payload = action.payload
-    decision = decide_action(
-        action, batch.tours_by_id.get(payload.tour_id), batch.guests_by_id.get(payload.guest_id)
-    )
-    event = None
-    if decision.status is SyncStatus.APPLIED:
-        event = apply_action(db_session, batch, action)
-    elif decision.is_caused_by_latest_event:
-        event = batch.latest_events_by_guest_id.get(payload.guest_id)
-    return SyncResult(
-        client_event_id=action.client_event_id,
-        status=decision.status,
-        reason=decision.reason,
-        event=event,
-    )
+def decide_new_actions(batch: SyncBatch, actions: list[SyncAction]) -> dict[UUID, Decision]:
+    """Return the decision for each action without a stored result, by client_event_id."""
+    actions_by_guest = defaultdict(list)
+    for action in actions:
+        actions_by_guest[action.payload.tour_id, action.payload.guest_id].append(action)
+
+    decisions = {}
+    for (tour_id, guest_id), guest_actions in actions_by_guest.items():
+        new_actions = [
+            action
+            for action in guest_actions
+            if action.client_event_id not in batch.results_by_client_event_id
+        ]
+        if not new_actions:
+            continue
+        guest_decisions = decide_sequence(
+            ActionSequence(batch.session, guest_actions[0].payload.base_version, new_actions),
+            batch.tours_by_id.get(tour_id),
+            batch.guests_by_id.get(guest_id),
+            batch.events_by_guest_id[guest_id],
+            batch.late_changes_by_guest_id[guest_id],
+        )
+        for action, decision in zip(new_actions, guest_decisions, strict=True):
+            decisions[action.client_event_id] = decision
+    return decisions
 
 
 async def store_results(
@@ -75,6 +75,8 @@ async def store_results(
                 "status": result.status,
                 "reason": result.reason,
                 "event_id": result.event.id if result.event else None,
+                "replaced_event_id": result.replaced_event.id if result.replaced_event else None,
+                "closed_by_name": result.closed_by_name,
             }
         )
     # An unknown tour has no row to lock, so concurrent replays can both store its rejection.
@@ -91,17 +93,20 @@ async def apply_sync_batch(
     results = batch.results_by_client_event_id
     initial_versions = {tour.id: tour.version for tour in batch.tours_by_id.values()}
 
-    new_actions = []
-    for action in request.actions:
-        if action.client_event_id not in results:
-            results[action.client_event_id] = process_action(db_session, batch, action)
-            new_actions.append(action)
-    if new_actions:
-        await store_results(db_session, batch, new_actions)
+    actions = remove_repeated_actions(request.actions)
+    decisions = decide_new_actions(batch, actions)
+    new_actions = [action for action in actions if action.client_event_id in decisions]
+    for action in new_actions:
+        decision = decisions[action.client_event_id]
+        results[action.client_event_id] = execute_decision(db_session, batch, action, decision)
 
     for tour in batch.tours_by_id.values():
         if tour.version > initial_versions[tour.id]:
+            update_late_change_count(tour, chain(*batch.late_changes_by_guest_id.values()))
             publish_tour_change(db_session, tour)
+    if new_actions:
+        await store_results(db_session, batch, new_actions)
+        await record_status_sender(db_session, session, batch.tours_by_id.keys())
     return SyncResponse(
         results=[results[action.client_event_id] for action in request.actions],
         guests=list(batch.guests_by_id.values()),

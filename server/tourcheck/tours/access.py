@@ -24,6 +24,13 @@ async def find_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -
     )
 
 
+async def get_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> Tour:
+    tour = await find_tour(db_session, partner_id, tour_id)
+    if tour is None:
+        raise NotFoundError("tour_id", tour_id)
+    return tour
+
+
 async def lock_tours(
     db_session: AsyncSession, partner_id: UUID, tour_ids: Collection[UUID]
 ) -> dict[UUID, Tour]:

@@ -36,6 +36,8 @@ class Tour(Base):
     closed_at: Mapped[datetime | None]
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey(StaffUser.id))
     deleted_at: Mapped[datetime | None]
+    # The number of offered late changes, stored so that a tour list need not load them.
+    late_change_count: Mapped[int] = mapped_column(default=0, server_default="0")
     version: Mapped[int] = mapped_column(default=1)
 
     def increment_version(self) -> int:

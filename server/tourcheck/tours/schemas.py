@@ -28,6 +28,7 @@ class TourColumns(ResponseModel):
     status: TourStatus
     closed_at: datetime | None
     closed_by: UUID | None
+    late_change_count: int
     version: int
 
 
