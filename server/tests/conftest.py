@@ -167,4 +167,4 @@ def guest(database, tour):
 @pytest.fixture
 def manifest(supervisor, tour, guest):
     """The manifest of `tour`, closed with `guest` as a no-show."""
-    return supervisor.close_tour(tour, [guest])
+    return supervisor.close_tour(tour)

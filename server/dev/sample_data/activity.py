@@ -1,4 +1,4 @@
-"""Past check-ins, closes, override notes and late changes, written through the server's own rules."""
+"""Past check-ins, closes, override notes and late changes, written by the server's services."""
 
 from datetime import datetime, timedelta
 from random import Random

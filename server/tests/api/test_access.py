@@ -31,6 +31,7 @@ GUIDE_ROUTES = {
     "GET /conflict-notices",
     "GET /tours",
     "GET /tours/calendar",
+    "GET /tours/{tour_id}/devices",
     "GET /tours/{tour_id}/guests",
     "POST /auth/logout",
     "POST /auth/passkeys",
@@ -39,12 +40,14 @@ GUIDE_ROUTES = {
     "POST /manifests/{manifest_id}/notes",
     "POST /sync",
     "POST /tours/{tour_id}/close",
+    "POST /tours/{tour_id}/late-changes/resolve",
 }
 PROTECTED_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES)
 SUPERVISOR_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES - GUIDE_ROUTES)
 ROUTES_WITH_ID = sorted(route for route in ALL_ROUTES if "{" in route)
 BODIES_BY_ROUTE = {
-    "POST /tours/{tour_id}/close": {"no_show_guest_ids": []},
+    "POST /tours/{tour_id}/close": {"base_version": 1},
+    "POST /tours/{tour_id}/reopen": {"base_version": 1},
     "POST /manifests/{manifest_id}/notes": build_note(),
 }
 PATH_PARAMETER = re.compile(r"\{(\w+)_id\}")

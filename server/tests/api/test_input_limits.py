@@ -47,7 +47,7 @@ def send_field(supervisor, partner, tour, guest, sent_mails):
         return supervisor.post_escaped_json("/sync", builders.build_batch(action))
 
     def send_note(fields):
-        path = f"/manifests/{supervisor.close_tour(tour, [guest])['id']}/notes"
+        path = f"/manifests/{supervisor.close_tour(tour)['id']}/notes"
         return supervisor.post_escaped_json(path, builders.build_note(**fields))
 
     def send_activation(fields):

@@ -71,6 +71,12 @@ def test_upcoming_tours_have_checked_in_guests(seeded_database, seed_time):
     assert seeded_database.count_rows(Guest, upcoming_filter, Guest.status == "checked_in") == 18
 
 
+def test_one_tour_has_late_changes(seeded_database):
+    query = select(Tour.late_change_count).where(Tour.late_change_count > 0)
+
+    assert seeded_database.select_value(query) == 3
+
+
 @pytest.mark.parametrize("column", [StatusEvent.at, Manifest.closed_at, OverrideNote.at], ids=str)
 def test_no_timestamp_is_after_seed_time(seeded_database, seed_time, column):
     assert seeded_database.select_value(select(func.max(column))) <= seed_time

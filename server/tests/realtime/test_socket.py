@@ -67,6 +67,20 @@ def test_every_tour_write_is_published(socket, supervisor):
     assert messages == [build_tour_message(tour, version) for version in range(1, 10)]
 
 
+def test_late_change_is_published(socket, supervisor, tour, guest, manifest):
+    supervisor.sync_action(build_scan(guest))
+
+    assert collect_messages(socket, supervisor)[-1] == build_tour_message(tour, version=5)
+
+
+def test_resolution_is_published(socket, supervisor, tour, guest, manifest):
+    supervisor.sync_action(build_scan(guest))
+
+    supervisor.record_all_late_changes(tour)
+
+    assert collect_messages(socket, supervisor)[-1] == build_tour_message(tour, version=7)
+
+
 def test_moved_tour_is_published_for_both_dates(socket, supervisor, tour):
     supervisor.patch(f"/tours/{tour['id']}", json={"tour_date": "2030-01-20"})
 

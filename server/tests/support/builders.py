@@ -55,6 +55,11 @@ def build_scan(guest, **fields):
     return build_action(guest, "checked_in", "scan", **{"qr_token": guest["qr_token"], **fields})
 
 
+def build_sequence(guest, *steps):
+    """Each step is "scan", or the to_status of a manual action."""
+    return [build_scan(guest) if step == "scan" else build_action(guest, step) for step in steps]
+
+
 def build_batch(*actions, sent_at=DEVICE_TIME):
     return {"sent_at": sent_at, "actions": list(actions)}
 

@@ -64,8 +64,8 @@ class ApiClient(httpx.Client):
             base_url=server_url, timeout=TIMEOUT_SECONDS, trust_env=False, verify=False
         )
 
-    def sign_in(self, partner, username):
-        login = builders.build_login(partner, username)
+    def sign_in(self, partner, username, **fields):
+        login = builders.build_login(partner, username, **fields)
         body = read_json(self.post("/auth/login", json=login))
         self.device_id = login["device_id"]
         self.token = body["token"]
@@ -103,15 +103,44 @@ class ApiClient(httpx.Client):
     def list_conflict_notices(self):
         return read_json(self.get("/conflict-notices"))
 
-    def request_close(self, tour, no_show_guests=(), **fields):
-        body = {"no_show_guest_ids": list_values(no_show_guests, "id"), **fields}
+    def get_version(self, tour):
+        return self.get_delta(tour)["tour"]["version"]
+
+    def get_guest(self, guest):
+        guests = self.get_delta({"id": guest["tour_id"]})["guests"]
+        return next(row for row in guests if row["id"] == guest["id"])
+
+    def list_devices(self, tour):
+        return read_json(self.get(f"/tours/{tour['id']}/devices"))
+
+    def request_close(self, tour, base_version, **fields):
+        body = {"base_version": base_version, **fields}
         return self.post(f"/tours/{tour['id']}/close", json=body)
 
-    def close_tour(self, tour, no_show_guests=(), **fields):
-        return read_json(self.request_close(tour, no_show_guests, **fields))
+    def close_tour(self, tour, **fields):
+        return read_json(self.request_close(tour, self.get_version(tour), **fields))
+
+    def request_reopen(self, tour, base_version):
+        return self.post(f"/tours/{tour['id']}/reopen", json={"base_version": base_version})
 
     def reopen_tour(self, tour):
-        return read_json(self.post(f"/tours/{tour['id']}/reopen"))
+        return read_json(self.request_reopen(tour, self.get_version(tour)))
+
+    def list_late_changes(self, tour):
+        return self.get_delta(tour)["late_changes"]
+
+    def request_resolve(self, tour, recorded_changes=(), discarded_changes=()):
+        body = {
+            "record_ids": list_values(recorded_changes, "id"),
+            "discard_ids": list_values(discarded_changes, "id"),
+        }
+        return self.post(f"/tours/{tour['id']}/late-changes/resolve", json=body)
+
+    def resolve_late_changes(self, tour, recorded_changes=(), discarded_changes=()):
+        return read_json(self.request_resolve(tour, recorded_changes, discarded_changes))
+
+    def record_all_late_changes(self, tour):
+        return self.resolve_late_changes(tour, self.list_late_changes(tour))
 
     def request_note(self, manifest, **fields):
         return self.post(f"/manifests/{manifest['id']}/notes", json=builders.build_note(**fields))

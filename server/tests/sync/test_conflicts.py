@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.builders import build_action, build_scan
-from tests.support.client import list_values, read_error
+from tests.support.client import list_values, pick_fields, read_error
 
 
 @pytest.fixture
@@ -17,13 +17,54 @@ def test_overwritten_actor_gets_notice(guide, tour, guest, winning_event):
     assert notice == {
         "id": notice["id"],
         "tour_id": tour["id"],
+        "tour_name": "Harbor Cruise",
         "guest_id": guest["id"],
         "guest_name": "José Díaz",
         "overwritten_status": "no_show",
         "to_status": "checked_in",
         "actor_name": "Tom",
         "at": winning_event["at"],
+        "reject_reason": None,
+        "version": 4,
     }
+
+
+def test_notice_has_reject_reason_of_winning_event(guide, second_guide, guest):
+    guide.set_status(guest, "checked_in")
+
+    second_guide.set_status(guest, "rejected")
+
+    assert list_values(guide.list_conflict_notices(), "reject_reason") == ["No valid ticket"]
+
+
+def test_result_contains_replaced_rejection(guide, second_guide, guest):
+    rejection = second_guide.sync_action(build_action(guest, "rejected"))["event"]
+
+    result = guide.sync_action(build_action(guest, "checked_in"))
+
+    assert pick_fields(result, "status", "replaced_event") == ("applied", rejection)
+
+
+def test_seen_event_is_not_reported_as_replaced(guide, second_guide, guest):
+    rejected_guest = second_guide.set_status(guest, "rejected")
+
+    result = guide.sync_action(build_action(rejected_guest, "checked_in"))
+
+    assert pick_fields(result, "status", "replaced_event") == ("applied", None)
+
+
+def test_second_rejection_returns_first_reason(guide, second_guide, guest):
+    second_guide.sync_action(build_action(guest, "rejected", reject_reason="Wrong date"))
+
+    result = guide.sync_action(build_action(guest, "rejected", reject_reason="No ticket"))
+
+    assert (result["status"], result["event"]["reject_reason"]) == ("duplicate", "Wrong date")
+
+
+def test_response_has_party_size_changed_after_base_version(guide, supervisor, guest):
+    supervisor.patch(f"/guests/{guest['id']}", json={"party_size": 7})
+
+    assert list_values(guide.sync_batch(build_scan(guest))["guests"], "party_size") == [7]
 
 
 def test_winning_actor_gets_no_notice(second_guide, winning_event):
@@ -75,6 +116,23 @@ def test_two_devices_of_one_user_conflict(guide, create_client, partner, guest):
     create_client().sign_in(partner, "gina").set_status(guest, "checked_in")
 
     assert list_values(guide.list_conflict_notices(), "actor_name") == ["Gina"]
+
+
+def test_notice_is_not_listed_on_device_that_caused_it(guide, create_client, partner, guest):
+    create_client().sign_in(partner, "gina").set_status(guest, "no_show")
+
+    guide.set_status(guest, "checked_in")
+
+    assert guide.list_conflict_notices() == []
+
+
+def test_two_users_of_one_device_conflict(guide, create_client, partner, guest):
+    guide.set_status(guest, "no_show")
+    next_user = create_client().sign_in(partner, "sara", device_id=guide.device_id)
+
+    next_user.set_status(guest, "checked_in")
+
+    assert list_values(guide.list_conflict_notices(), "actor_name") == ["Sara"]
 
 
 def test_simultaneous_scans_of_one_code_write_one_event(

@@ -102,6 +102,6 @@ def test_undo_wins_over_check_in_from_device_with_fast_clock(guide, second_guide
     fast_scan = build_scan(guest, created_at="2030-01-15T10:41:00Z")
     guide.sync_action(fast_scan, sent_at="2030-01-15T10:42:00Z")
 
-    second_guide.set_status(guest, "booked")
+    second_guide.set_status(second_guide.get_guest(guest), "booked")
 
     assert list_values(guide.get_delta(tour)["guests"], "status") == ["booked"]

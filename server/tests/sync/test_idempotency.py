@@ -1,4 +1,10 @@
-from tests.support.builders import build_action, build_batch, build_scan, generate_id
+from tests.support.builders import (
+    build_action,
+    build_batch,
+    build_scan,
+    build_sequence,
+    generate_id,
+)
 from tests.support.client import list_values, read_field_error
 from tests.support.database import build_row_lock
 from tourcheck.staff.models import StaffUser
@@ -14,7 +20,7 @@ def test_replay_returns_stored_result(guide, guest):
 def test_replay_does_not_reapply_undone_check_in(guide, second_guide, guest):
     action = build_scan(guest)
     guide.sync_action(action)
-    second_guide.set_status(guest, "booked")
+    second_guide.set_status(second_guide.get_guest(guest), "booked")
 
     assert list_values(guide.sync_batch(action)["guests"], "status") == ["booked"]
 
@@ -25,6 +31,23 @@ def test_replay_returns_stored_rejection_after_reopen(supervisor, tour, guest, m
     supervisor.reopen_tour(tour)
 
     assert supervisor.sync_action(action)["reason"] == "tour_closed"
+
+
+def test_replay_names_user_of_first_close(supervisor, guide, tour, guest, manifest):
+    action = build_scan(guest)
+    guide.sync_action(action)
+    supervisor.reopen_tour(tour)
+    guide.close_tour(tour)
+
+    assert guide.sync_action(action)["closed_by_name"] == "Sara"
+
+
+def test_replay_returns_superseded_result_and_replaced_event(guide, second_guide, guest):
+    second_guide.set_status(guest, "checked_in")
+    actions = build_sequence(guest, "scan", "rejected")
+    first_response = guide.sync_batch(*actions)
+
+    assert guide.sync_batch(*actions) == first_response
 
 
 def test_replay_in_new_session_returns_stored_result(guide, partner, guest):
@@ -53,9 +76,9 @@ def test_stored_result_is_not_returned_to_other_user(guide, other_partner_superv
 def test_client_event_id_of_other_users_event_returns_422(guide, second_guide, guest):
     scan = build_scan(guest)
     guide.sync_action(scan)
-    undo = {**build_action(guest, "booked"), "client_event_id": scan["client_event_id"]}
+    rejection = {**build_action(guest, "rejected"), "client_event_id": scan["client_event_id"]}
 
-    response = second_guide.post("/sync", json=build_batch(undo))
+    response = second_guide.post("/sync", json=build_batch(rejection))
 
     assert read_field_error(response) == (422, "invalid_input", "client_event_id")
 

@@ -14,6 +14,7 @@ def test_delta_at_current_version_contains_only_tour(supervisor, tour, manifest)
         "events": [],
         "manifest": None,
         "notes": [],
+        "late_changes": [],
     }
 
 

@@ -178,3 +178,15 @@ def test_update_returns_404_for_deleted_guest(supervisor, guest):
     supervisor.delete(f"/guests/{guest['id']}")
 
     assert read_error(patch_guest(supervisor, guest, party_size=2)) == (404, "not_found")
+
+
+def test_delete_returns_409_for_checked_in_guest(supervisor, guest):
+    supervisor.set_status(guest, "checked_in")
+
+    assert read_error(supervisor.delete(f"/guests/{guest['id']}")) == (409, "guest_checked_in")
+
+
+def test_guest_can_be_deleted_after_return_to_booked(supervisor, guest):
+    supervisor.set_status(supervisor.set_status(guest, "checked_in"), "booked")
+
+    assert supervisor.delete(f"/guests/{guest['id']}").status_code == 204

@@ -1,0 +1,105 @@
+"""Upgrades a database that release 1.0.0 filled through its API. The fixture must never change."""
+
+import json
+from contextlib import closing
+from operator import itemgetter
+from types import SimpleNamespace
+
+import pytest
+from alembic import command
+from sqlalchemy import text, true
+
+from dev.database import create_temporary_database
+from dev.migrate import SERVER_DIRECTORY, build_alembic_config, migrate_database
+from tests.support.builders import PASSWORD, build_sequence
+from tests.support.client import list_values, pick_fields
+from tests.support.database import Database
+from tourcheck.hashing import crypt_context
+from tourcheck.staff.models import StaffUser
+
+ROWS_BY_TABLE = json.loads((SERVER_DIRECTORY / "tests/fixtures/database-0001.json").read_bytes())
+[TOUR] = ROWS_BY_TABLE["tours"]
+
+
+@pytest.fixture
+def upgraded_database():
+    with (
+        create_temporary_database("tourcheck_test") as database_url,
+        closing(Database(database_url)) as database,
+    ):
+        command.upgrade(build_alembic_config(database_url), "0001")
+        with database.begin() as db_session:
+            for table_name, rows in ROWS_BY_TABLE.items():
+                records = f"json_populate_recordset(NULL::{table_name}, :rows)"
+                statement = text(f"INSERT INTO {table_name} SELECT * FROM {records}")
+                db_session.execute(statement, {"rows": json.dumps(rows)})
+        migrate_database(database_url)
+        yield database
+
+
+@pytest.fixture
+def sign_in(upgraded_database, start_server, create_client):
+    upgraded_database.update_rows(StaffUser, true(), password_hash=crypt_context.hash(PASSWORD))
+    database_url = upgraded_database.engine.url.render_as_string(hide_password=False)
+    server_url = start_server(database_url=database_url)
+    partner = SimpleNamespace(**ROWS_BY_TABLE["partners"][0])
+    return lambda username: create_client(server_url).sign_in(partner, username)
+
+
+def read_original_columns(database, table_name):
+    column_names = ", ".join(ROWS_BY_TABLE[table_name][0])
+    query = text(
+        f"SELECT to_json(original) FROM (SELECT {column_names} FROM {table_name}) original"
+    )
+    with database.begin() as db_session:
+        db_session.execute(text("SET LOCAL timezone = 'UTC'"))
+        return db_session.scalars(query).all()
+
+
+def test_upgrade_keeps_every_row(upgraded_database):
+    rows_by_table = {
+        table_name: sorted(read_original_columns(upgraded_database, table_name), key=str)
+        for table_name in ROWS_BY_TABLE
+    }
+
+    assert rows_by_table == {name: sorted(rows, key=str) for name, rows in ROWS_BY_TABLE.items()}
+
+
+def test_delta_contains_stored_rows(sign_in):
+    delta = sign_in("gina").get_delta(TOUR)
+
+    row_lists = pick_fields(delta, "guests", "deleted_guest_ids", "events", "notes", "late_changes")
+    assert list(map(len, row_lists)) == [3, 1, 5, 1, 0]
+
+
+def test_stored_results_are_replayed(sign_in):
+    client = sign_in("gina")
+    rows = sorted(ROWS_BY_TABLE["processed_actions"], key=itemgetter("received_at", "status"))
+    actions = [row["action"] for row in rows if row["actor_id"] == client.user_id]
+
+    results = client.sync_batch(*actions)["results"]
+
+    assert [pick_fields(result, "status", "reason", "closed_by_name") for result in results] == [
+        ("applied", None, None),
+        ("duplicate", None, None),
+        ("rejected", "guest_not_found", None),
+        ("rejected", "tour_closed", "Gina"),
+        ("rejected", "tour_closed", "Sara"),
+    ]
+
+
+def test_stored_conflict_notice_is_listed(sign_in):
+    assert list_values(sign_in("sara").list_conflict_notices(), "guest_name") == ["Amara Okafor"]
+
+
+def test_devices_of_stored_events_are_listed(sign_in):
+    assert sorted(list_values(sign_in("sara").list_devices(TOUR), "actor_name")) == ["Gina", "Sara"]
+
+
+def test_tour_closed_before_upgrade_accepts_late_change(sign_in):
+    client = sign_in("gina")
+    guest = client.get_delta(TOUR)["guests"][0]
+
+    client.sync_batch(*build_sequence(guest, "booked", "rejected"))
+
+    assert list_values(client.list_late_changes(TOUR), "to_status") == ["rejected"]
