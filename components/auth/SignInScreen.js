@@ -1,6 +1,7 @@
 import { useSignIn } from '../../lib/hooks/forms/useSignIn';
 import { PasswordField } from '../forms/PasswordField';
 import { openActivation } from '../navigation';
+import { InactiveQueueNotices } from '../sync/InactiveQueueNotices';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -14,6 +15,7 @@ export function SignInScreen() {
   return (
     <AuthScreen title="Ready for boarding" subtitle="Sign in with your staff account.">
       <StorageErrorNotice />
+      <InactiveQueueNotices />
       <AccountFields form={form} nextName="current_password" />
       <PasswordField form={form} label="Password" />
       <SubmitSection form={form} label="Sign in" error={error} />

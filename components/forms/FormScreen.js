@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { KeyboardFooter } from '../ui/KeyboardFooter';
 import { Screen } from '../ui/Screen';
@@ -41,6 +42,14 @@ export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, chi
           onPress={form.submitForm}
         />
       </KeyboardFooter>
+      {form.confirmation && (
+        <ConfirmDialog
+          {...form.confirmation}
+          cancelLabel="Keep editing"
+          onConfirm={form.confirmSubmit}
+          onClose={form.cancelSubmit}
+        />
+      )}
       <DiscardGuard form={form} />
     </Screen>
   );

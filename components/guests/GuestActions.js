@@ -1,22 +1,12 @@
 import { useState } from 'react';
 
-import { showToast } from '../../lib/feedback/toasts';
-import { useSession } from '../../lib/hooks/session/useSession';
-import { formatPeople } from '../../lib/text/counts';
-import { goBack, openGuest } from '../navigation';
-import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { openGuest } from '../navigation';
 import { IconButton } from '../ui/IconButton';
+import { DeleteGuestDialog } from './DeleteGuestDialog';
 
 /** The supervisor's buttons in the header of Guest detail. */
 export function GuestActions({ guest, isTourOpen }) {
-  const { deleteGuest } = useSession().tours;
   const [isConfirming, setIsConfirming] = useState(false);
-
-  async function handleDelete() {
-    await deleteGuest(guest);
-    goBack();
-    showToast({ subject: guest.full_name, message: 'Booking deleted' });
-  }
 
   return (
     <>
@@ -42,16 +32,7 @@ export function GuestActions({ guest, isTourOpen }) {
           onPress={() => setIsConfirming(true)}
         />
       )}
-      {isConfirming && (
-        <ConfirmDialog
-          title={`Delete ${guest.full_name}?`}
-          message={`Their booking for ${formatPeople(guest.party_size)} is removed, and their QR pass stops working. This can’t be undone.`}
-          confirmLabel="Delete guest"
-          isDestructive
-          onConfirm={handleDelete}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DeleteGuestDialog guest={guest} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -14,7 +14,7 @@ function formatPhoneInput(text) {
 }
 
 /** The Guest editor, for a new guest or, with `guest`, an existing one. */
-export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps }) {
+export function GuestForm({ tourView, guest, getConfirmation, onSubmit, onSuccess, ...screenProps }) {
   const { tour, totals } = tourView;
   const freeSeatCount = tour.capacity - totals.pax_expected;
   const availableSeatCount = freeSeatCount + (guest?.party_size ?? 0);
@@ -29,6 +29,7 @@ export function GuestForm({ tourView, guest, onSubmit, onSuccess, ...screenProps
       party_size: String(guest?.party_size ?? 1),
       booking_ref: guest?.booking_ref ?? '',
     },
+    getConfirmation,
     onSubmit,
     onSuccess,
   });

@@ -1,25 +1,39 @@
 import { Keyboard } from 'react-native';
 
 import { useCloseForm } from '../../lib/hooks/forms/useCloseForm';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
+import { describeGuestChanges, describeNewGuests } from '../../lib/text/manifest';
 import { TextField } from '../forms/TextField';
 import { goBack } from '../navigation';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Icon } from '../ui/Icon';
-import { NewGuestNotice } from './NewGuestNotice';
+import { Notice } from '../ui/Notice';
 
-/** The typed confirmation and the buttons of Close manifest. */
-export function CloseConfirmation({ tourId, bookedGuests, newGuests }) {
-  const { form, isConfirmed } = useCloseForm(tourId, bookedGuests);
+function ChangeNotice({ title, message }) {
+  useAnnouncement(message);
+  return <Notice tone="warning" title={title} message={message} />;
+}
+
+/** The typed confirmation and the buttons of Close manifest. `guestChanges` are those since the last press. */
+export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm }) {
+  const { form, isConfirmed } = useCloseForm(tourView, onConfirm);
+  const hasGuestChanges = guestChanges.length > 0 && !form.isSubmitting;
+  const isErrorExplained = hasGuestChanges && form.submitError?.code === 'close_summary_changed';
   // The short label keeps both buttons on one line, which leaves that height to the list.
   const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
 
   return (
     <>
-      {newGuests.length > 0 && !isConfirmed && <NewGuestNotice newGuests={newGuests} />}
-      <ErrorNotice error={form.submitError} />
+      {hasGuestChanges && (
+        <ChangeNotice title="Not closed yet: the list changed" message={describeGuestChanges(guestChanges)} />
+      )}
+      {!hasGuestChanges && newGuests.length > 0 && !isConfirmed && (
+        <ChangeNotice message={describeNewGuests(newGuests)} />
+      )}
+      {!isErrorExplained && <ErrorNotice error={form.submitError} />}
       <TextField
         form={form}
         name="confirmation"
@@ -33,7 +47,7 @@ export function CloseConfirmation({ tourId, bookedGuests, newGuests }) {
         secondary={!form.isSubmitting && <Button label="Cancel" variant="outlined" onPress={goBack} />}
       >
         <Button
-          label={bookedGuests.length > 0 ? noShowLabel : 'Close manifest'}
+          label={tourView.totals.booked > 0 ? noShowLabel : 'Close manifest'}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />

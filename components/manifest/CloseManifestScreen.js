@@ -1,12 +1,16 @@
+import { useState } from 'react';
+
+import { listGuestChanges } from '../../lib/domain/closeSummary';
 import { useBookedGuests } from '../../lib/hooks/checkIn/useBookedGuests';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
-import { formatTourWithDeparture } from '../../lib/text/dates';
+import { formatDate, formatTourWithDeparture } from '../../lib/text/dates';
 import { ContactButton } from '../guestParts/ContactButton';
 import { GuestRow } from '../guestParts/GuestRow';
 import { TourRedirect } from '../navigation';
 import { AlertSummary } from '../sync/AlertSummary';
+import { InactiveQueueNotices } from '../sync/InactiveQueueNotices';
 import { HeadCount } from '../tourParts/HeadCount';
 import { StatusCounters } from '../tourParts/StatusCounters';
 import { TourLoader } from '../tourParts/TourLoader';
@@ -19,6 +23,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { CloseConfirmation } from './CloseConfirmation';
 import { NoShowSummary } from './NoShowSummary';
+import { SilentDeviceNotices } from './SilentDeviceNotices';
 
 const OFFLINE_MESSAGE = 'You’re offline, so this list may be out of date. Closing needs a signal.';
 
@@ -28,6 +33,7 @@ function CloseManifest({ tourView }) {
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
+  const [confirmedGuests, setConfirmedGuests] = useState(null);
 
   function renderBookedGuest(guest) {
     return (
@@ -47,6 +53,16 @@ function CloseManifest({ tourView }) {
         <StatusCounters totals={totals} />
       </Card>
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+      {tour.tour_date > clock.today && (
+        <Notice
+          tone="warning"
+          icon="calendar"
+          title="This tour isn’t today"
+          message={`It departs on ${formatDate(tour.tour_date, 'EEEE, d MMMM')}. Once it is closed, nobody can check in.`}
+        />
+      )}
+      {isOnline && <SilentDeviceNotices tour={tour} />}
+      <InactiveQueueNotices tourId={tour.id} />
       <AlertSummary tourId={tour.id} />
       <NoShowSummary bookingCount={bookedGuests.length} />
     </>
@@ -70,9 +86,10 @@ function CloseManifest({ tourView }) {
         {/* The key resets the form, so that a typed CLOSE never confirms a guest who was listed later. */}
         <CloseConfirmation
           key={listRevision}
-          tourId={tour.id}
-          bookedGuests={bookedGuests}
+          tourView={tourView}
           newGuests={newGuests}
+          guestChanges={confirmedGuests ? listGuestChanges(confirmedGuests, guests) : []}
+          onConfirm={() => setConfirmedGuests(guests)}
         />
       </KeyboardFooter>
     </Screen>

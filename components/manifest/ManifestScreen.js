@@ -10,7 +10,9 @@ import { useServices } from '../../lib/hooks/session/useServices';
 import { logError } from '../../lib/logging/logger';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
-import { describeOverride, formatManifestText } from '../../lib/text/manifest';
+import { describeLateChangeWithActor } from '../../lib/text/lateChanges';
+import { describeOverride } from '../../lib/text/manifest';
+import { formatManifestText } from '../../lib/text/sharedManifest';
 import { SPACING } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
 import { StatusChip } from '../guestParts/StatusChip';
@@ -25,17 +27,29 @@ import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
 import { AddNoteButton } from './AddNoteButton';
+import { LateChangeNotice } from './LateChangeNotice';
 import { ManifestSummary } from './ManifestSummary';
 import { NoteList } from './NoteList';
 import { OpenTourMessage } from './OpenTourMessage';
 import { ReopenButton } from './ReopenButton';
+
+function LateChangeText({ lateChange }) {
+  const clock = useClock();
+  return (
+    <Text variant="label" color="noShow">
+      {describeLateChangeWithActor(lateChange, clock)}
+    </Text>
+  );
+}
 
 function renderManifestGuest(guest) {
   return (
     <GuestRow
       guest={guest}
       detail={describeOverride(guest)}
+      {...(guest.lateChange && { subtitle: <LateChangeText lateChange={guest.lateChange} /> })}
       subtitleLineCount={2}
       trailing={<StatusChip status={guest.status} />}
       onPress={() => openGuest(guest)}
@@ -59,10 +73,11 @@ function Manifest({ tourView, refresh }) {
 
   const header = (
     <>
+      <LateChangeNotice tourView={tourView} />
       <ManifestSummary manifest={manifest} overriddenHeadCount={calculateOverriddenHeadCount(tourView)} />
       <AlertSummary tourId={tour.id} />
-      <SectionTitle>Override notes</SectionTitle>
-      <NoteList notes={notes} emptyMessage="None yet. Add one if a guest joins late." />
+      {notes.length > 0 && <SectionTitle>Override notes</SectionTitle>}
+      {notes.length > 0 && <NoteList notes={notes} />}
       <View style={styles.listTitle}>
         <ListStatusBar
           title={`${formatCount(manifest.guests.length, 'booking')} at close`}
@@ -81,7 +96,7 @@ function Manifest({ tourView, refresh }) {
       />
       <CardList items={manifestGuests} renderRow={renderManifestGuest} header={header} refresh={refresh} />
       <Footer>
-        <ButtonRow secondary={isSupervisor && <ReopenButton tour={tour} />}>
+        <ButtonRow secondary={isSupervisor && <ReopenButton tourView={tourView} />}>
           <AddNoteButton tourId={tour.id} />
         </ButtonRow>
       </Footer>

@@ -8,19 +8,7 @@ import { StatusCounters } from '../tourParts/StatusCounters';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-function LabeledCount({ label, value, color, align }) {
-  return (
-    <View accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="caption" color="textMuted" align={align}>
-        {label}
-      </Text>
-      <Text variant="title" color={color} align={align}>
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { LabeledCount } from './LabeledCount';
 
 /** The frozen totals, and the current head count when override notes have changed it. */
 export function ManifestSummary({ manifest, overriddenHeadCount }) {

@@ -1,4 +1,5 @@
-import { useGuestList } from '../../lib/hooks/checkIn/useGuestList';
+import { useController } from 'react-hook-form';
+
 import { formatMatchCount } from '../../lib/text/guestList';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { Field } from '../forms/Field';
@@ -11,19 +12,19 @@ import { SearchField } from '../ui/SearchField';
 const MAX_SUGGESTION_COUNT = 5;
 const LABEL = 'Guest (optional)';
 
-function describeSearch({ query, visibleGuests }) {
+function describeSearch({ query, matches }) {
   if (!query) return 'Choose a guest to change their status. Leave empty for a note about the whole tour.';
-  if (visibleGuests.length === 0) return 'No guest matches. Try part of the name or the reference.';
-  return visibleGuests.length > MAX_SUGGESTION_COUNT
-    ? `${formatMatchCount(visibleGuests.length)}. Tap one, or keep typing to see the rest.`
+  if (matches.length === 0) return 'No guest matches. Try part of the name or the reference.';
+  if (matches.length === 1) return 'The note will be about this guest. Tap them to change their status too.';
+  return matches.length > MAX_SUGGESTION_COUNT
+    ? `${formatMatchCount(matches.length)}. Tap one, or keep typing to see the rest.`
     : 'Tap a guest to add them to this note.';
 }
 
 /** The note's guest: a search with its first matches, or the chosen guest. */
-export function NoteGuestField({ guests, selectedGuest, onSelect }) {
-  const guestList = useGuestList(guests);
-  const { criteria, query, visibleGuests, updateCriteria } = guestList;
-  const suggestions = query ? visibleGuests.slice(0, MAX_SUGGESTION_COUNT) : [];
+export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
+  const { fieldState } = useController({ control: form.control, name: 'guest_id' });
+  const suggestions = search.matches.slice(0, MAX_SUGGESTION_COUNT);
 
   if (selectedGuest) {
     const trailing = (
@@ -46,20 +47,15 @@ export function NoteGuestField({ guests, selectedGuest, onSelect }) {
     );
   }
   return (
-    <Field label={LABEL} hint={describeSearch(guestList)}>
-      <SearchField
-        label={LABEL}
-        value={criteria.searchText}
-        isOutlined
-        onChangeText={(searchText) => updateCriteria({ searchText })}
-      />
+    <Field label={LABEL} hint={describeSearch(search)} errorMessage={fieldState.error?.message}>
+      <SearchField label={LABEL} value={search.text} isOutlined onChangeText={search.setText} />
       {suggestions.length > 0 && (
         <RowGroup>
           {suggestions.map((guest) => (
             <GuestRow
               key={guest.id}
               guest={guest}
-              query={query}
+              query={search.query}
               trailing={<StatusChip status={guest.status} />}
               onPress={() => onSelect(guest.id)}
             />

@@ -31,13 +31,12 @@ function handleNoteSaved() {
   showToast({ message: 'Override note added' });
 }
 
-function NoteForm({ tourView, guestId, alertId }) {
+function NoteForm({ tourView, guestId }) {
   const { tour } = tourView;
   const clock = useClock();
-  const { form, selectedGuest, selectedStatus, selectGuest } = useNoteForm({
+  const { form, selectedGuest, selectedStatus, selectGuest, search } = useNoteForm({
     tourView,
     guestId,
-    alertId,
     onSuccess: handleNoteSaved,
   });
 
@@ -51,7 +50,7 @@ function NoteForm({ tourView, guestId, alertId }) {
       )}
       submitLabel="Add note"
     >
-      <NoteGuestField guests={tourView.guests} selectedGuest={selectedGuest} onSelect={selectGuest} />
+      <NoteGuestField form={form} search={search} selectedGuest={selectedGuest} onSelect={selectGuest} />
       {selectedGuest && (
         <ChoiceField
           form={form}
@@ -67,11 +66,11 @@ function NoteForm({ tourView, guestId, alertId }) {
   );
 }
 
-export function OverrideNoteScreen({ tourId, guestId, alertId }) {
+export function OverrideNoteScreen({ tourId, guestId }) {
   // A reopened tour keeps its manifest, so the form and its text stay, and the server's refusal explains.
   function renderNoteForm(tourView) {
     if (!tourView.manifest) return <OpenTourMessage title="Override note" tour={tourView.tour} />;
-    return <NoteForm tourView={tourView} guestId={guestId} alertId={alertId} />;
+    return <NoteForm tourView={tourView} guestId={guestId} />;
   }
 
   return <TourLoader tourId={tourId}>{renderNoteForm}</TourLoader>;

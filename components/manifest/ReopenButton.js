@@ -2,16 +2,26 @@ import { useState } from 'react';
 
 import { showToast } from '../../lib/feedback/toasts';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { formatLateChangeCount } from '../../lib/text/lateChanges';
 import { returnToTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-export function ReopenButton({ tour }) {
+const REOPEN_EFFECT =
+  'Guides can change statuses again. Nothing is deleted, and the next close replaces this manifest and keeps its notes.';
+
+function formatReopenMessage(lateChanges) {
+  if (lateChanges.length === 0) return REOPEN_EFFECT;
+  return `${formatLateChangeCount(lateChanges)} and will be recorded first, by override note. ${REOPEN_EFFECT}`;
+}
+
+export function ReopenButton({ tourView }) {
+  const { tour, lateChanges } = tourView;
   const { reopenTour } = useSession().manifests;
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleReopen() {
-    await reopenTour(tour.id);
+    await reopenTour(tourView);
     returnToTour(tour.id);
     showToast({ subject: tour.name, message: 'Tour reopened' });
   }
@@ -22,7 +32,7 @@ export function ReopenButton({ tour }) {
       {isConfirming && (
         <ConfirmDialog
           title="Reopen this tour?"
-          message="Guides can change statuses again. Nothing is deleted, and the next close replaces this manifest and keeps its notes."
+          message={formatReopenMessage(lateChanges)}
           confirmLabel="Reopen tour"
           onConfirm={handleReopen}
           onClose={() => setIsConfirming(false)}

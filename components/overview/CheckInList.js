@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { describeGuestList } from '../../lib/text/guestList';
 import { CheckInRow } from '../checkIn/CheckInRow';
+import { LateChangeNotice } from '../manifest/LateChangeNotice';
 import { AlertSummary } from '../sync/AlertSummary';
 import { ListStatusBar } from '../sync/ListStatusBar';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
@@ -41,6 +42,7 @@ export function CheckInList({ tourView, guestList, statusFlow, refresh, canAddGu
       header={
         <>
           <StorageErrorNotice />
+          {!isTourOpen && <LateChangeNotice tourView={tourView} />}
           {!isTourOpen && <AlertSummary tourId={tour.id} />}
           <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
         </>

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { describeClose } from '../../lib/text/manifest';
+import { LateChangeNotice } from '../manifest/LateChangeNotice';
 import { replaceWithTour, returnToTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { ScannerMessage } from './ScannerMessage';
@@ -18,6 +19,7 @@ export function ClosedTourMessage({ tourView }) {
   return (
     <ScannerMessage
       tour={tour}
+      notice={<LateChangeNotice tourView={tourView} />}
       icon="lock-closed-outline"
       title="The manifest is closed"
       message={`${describeClose(manifest, clock)}, so scanning has stopped. Record a late guest with an override note.`}

@@ -1,6 +1,14 @@
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useSignOut } from '../../lib/hooks/session/useSignOut';
 import { useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
+import {
+  formatAlertCount,
+  formatAlertMessage,
+  formatAlertTitle,
+  listAlertGuestNames,
+} from '../../lib/text/alerts';
 import { formatCount } from '../../lib/text/counts';
+import { openSync } from '../navigation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -22,8 +30,27 @@ function getDialogProps(pendingActionCount) {
   };
 }
 
+function AlertDialog({ alerts, onClose }) {
+  const timeFormat = useTimeFormat();
+  const isSingleAlert = alerts.length === 1;
+  const summary = isSingleAlert
+    ? formatAlertMessage(alerts[0], timeFormat)
+    : `Check ${listAlertGuestNames(alerts)}.`;
+
+  return (
+    <ConfirmDialog
+      title={isSingleAlert ? formatAlertTitle(alerts[0]) : formatAlertCount(alerts.length)}
+      message={`${summary} You are still signed in.`}
+      confirmLabel="Review changes"
+      cancelLabel="Not now"
+      onConfirm={openSync}
+      onClose={onClose}
+    />
+  );
+}
+
 export function SignOutButton() {
-  const { requestSignOut, isRunning, isConfirming, confirmSignOut, cancelSignOut } = useSignOut();
+  const { requestSignOut, isRunning, isConfirming, newAlerts, confirmSignOut, cancelSignOut } = useSignOut();
   const { pendingActionCount } = useSyncStatus();
 
   return (
@@ -35,7 +62,8 @@ export function SignOutButton() {
         isLoading={isRunning}
         onPress={requestSignOut}
       />
-      {isConfirming && (
+      {newAlerts.length > 0 && <AlertDialog alerts={newAlerts} onClose={cancelSignOut} />}
+      {isConfirming && newAlerts.length === 0 && (
         <ConfirmDialog
           {...getDialogProps(pendingActionCount)}
           cancelLabel="Stay signed in"

@@ -4,7 +4,6 @@ import useLatestCallback from 'use-latest-callback';
 import { playHaptic } from '../../lib/feedback/haptics';
 import { hideToast, showToast } from '../../lib/feedback/toasts';
 import { useNewAlertListener } from '../../lib/hooks/session/useAlerts';
-import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useSyncLifecycle } from '../../lib/hooks/session/useSyncLifecycle';
 import { summarizeAlerts } from '../../lib/text/alerts';
@@ -18,7 +17,6 @@ function announceRoleChange({ user }, { user: previousUser }) {
 
 /** Mounted while a user is signed in. It runs the sync, and reports new alerts and role changes. */
 export function SessionEffects() {
-  const timeFormat = useTimeFormat();
   const { accountStore } = useSession().stores;
   useSyncLifecycle();
 
@@ -26,7 +24,7 @@ export function SessionEffects() {
     useLatestCallback((alerts) => {
       playHaptic('warning');
       showToast({
-        message: summarizeAlerts(alerts, timeFormat),
+        message: summarizeAlerts(alerts),
         action: { label: 'Review', onPress: openSync },
         isError: true,
       });

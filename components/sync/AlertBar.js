@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
-import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { selectAlertTone, summarizeAlerts } from '../../lib/text/alerts';
 import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { openSync } from '../navigation';
@@ -12,11 +11,10 @@ import { Touchable } from '../ui/Touchable';
 /** One tour's alerts in a bar at the bottom of a screen, where a new alert moves no row and cannot scroll away. */
 export function AlertBar({ tourId, style }) {
   const backgroundStyles = useBackgroundStyles();
-  const timeFormat = useTimeFormat();
   const alerts = useAlerts(tourId);
   if (alerts.length === 0) return null;
 
-  const summary = summarizeAlerts(alerts, timeFormat);
+  const summary = summarizeAlerts(alerts);
   const { color, background } = TONES[selectAlertTone(alerts)];
   return (
     <Touchable

@@ -1,24 +1,22 @@
+import { hasLateChange } from '../../lib/domain/alerts';
 import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
-import { useAlerts } from '../../lib/hooks/session/useAlerts';
-import { useTimeFormat } from '../../lib/hooks/session/useClock';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
-import { useTourRecord } from '../../lib/hooks/tours/useTourView';
-import { describeAlert, selectAlertTone } from '../../lib/text/alerts';
+import { useTourView } from '../../lib/hooks/tours/useTourView';
+import {
+  formatAlertContext,
+  formatAlertMessage,
+  formatAlertTitle,
+  selectAlertTone,
+} from '../../lib/text/alerts';
 import { openGuest, openTour } from '../navigation';
 import { Notice } from '../ui/Notice';
 
 /** One alert, with Dismiss and the step that resolves it. */
 export function AlertNotice({ alert, hasGuestLink = true }) {
   const { dismissAlerts } = useSession().sync;
-  const timeFormat = useTimeFormat();
-  const record = useTourRecord(alert.tour_id);
-  const { title, message } = describeAlert(alert, {
-    timeFormat,
-    closedByName: record?.manifest?.closed_by_name,
-  });
-
-  // An earlier change of the same guest was undone or replaced, so it is not offered as an override.
-  const isLatestChange = useAlerts().findLast(({ guest_id }) => guest_id === alert.guest_id) === alert;
+  const clock = useClock();
+  const tourView = useTourView(alert.tour_id);
 
   function handleDismiss() {
     // The toast that announced this alert may still offer to review it.
@@ -27,11 +25,8 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
   }
 
   const actions = [{ label: 'Dismiss', onPress: handleDismiss }];
-  if (alert.reason === 'tour_closed' && record?.tour.status !== 'open' && isLatestChange) {
-    actions.push({
-      label: 'Record as override',
-      onPress: () => openTour(alert.tour_id, 'note', { alertId: alert.id }),
-    });
+  if (hasLateChange(alert, tourView)) {
+    actions.push({ label: 'Record as override', onPress: () => openTour(alert.tour_id, 'late-changes') });
   } else if (hasGuestLink && alert.reason !== 'guest_not_found') {
     actions.push({
       label: 'View guest',
@@ -39,5 +34,13 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     });
   }
 
-  return <Notice tone={selectAlertTone([alert])} title={title} message={message} actions={actions} />;
+  return (
+    <Notice
+      tone={selectAlertTone([alert])}
+      title={formatAlertTitle(alert)}
+      message={formatAlertMessage(alert, clock)}
+      detail={formatAlertContext(alert, tourView, clock)}
+      actions={actions}
+    />
+  );
 }

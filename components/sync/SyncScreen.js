@@ -1,4 +1,5 @@
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
+import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
 import { usePendingActions } from '../../lib/hooks/session/useSyncStatus';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { StatusChangeRow } from '../guestParts/StatusChangeRow';
@@ -9,6 +10,7 @@ import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionTitle } from '../ui/SectionTitle';
 import { AlertNotice } from './AlertNotice';
+import { InactiveQueueNotices } from './InactiveQueueNotices';
 import { StorageErrorNotice } from './StorageErrorNotice';
 import { SyncStatusRow } from './SyncStatusRow';
 
@@ -30,6 +32,7 @@ function renderPendingAction({ guest_name, created_at, payload }) {
 export function SyncScreen() {
   const alerts = useAlerts();
   const pendingActions = usePendingActions();
+  const inactiveQueues = useInactiveQueues();
 
   const header = (
     <>
@@ -37,6 +40,7 @@ export function SyncScreen() {
         <SyncStatusRow />
       </RowGroup>
       <StorageErrorNotice />
+      <InactiveQueueNotices />
       {alerts.length > 0 && <SectionTitle>Needs your attention</SectionTitle>}
       {alerts.map((alert) => (
         <AlertNotice key={alert.id} alert={alert} />
@@ -44,7 +48,7 @@ export function SyncScreen() {
       {pendingActions.length > 0 && <SectionTitle>Waiting to sync</SectionTitle>}
     </>
   );
-  const footer = alerts.length + pendingActions.length === 0 && (
+  const footer = alerts.length + pendingActions.length + inactiveQueues.length === 0 && (
     <EmptyState
       icon="cloud-done-outline"
       title="All caught up"

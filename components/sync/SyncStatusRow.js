@@ -1,4 +1,5 @@
 import { useClock } from '../../lib/hooks/session/useClock';
+import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
 import { useSyncNow } from '../../lib/hooks/session/useSyncNow';
 import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
@@ -8,16 +9,22 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 
-function selectTile({ isOnline, pendingActionCount }) {
+function selectTile({ isOnline, pendingActionCount }, hasInactiveQueue) {
   if (!isOnline) return { icon: 'cloud-offline-outline', tone: 'warning' };
-  if (pendingActionCount > 0) return { icon: 'cloud-upload-outline', tone: 'warning' };
+  if (pendingActionCount > 0 || hasInactiveQueue) return { icon: 'cloud-upload-outline', tone: 'warning' };
   return { icon: 'cloud-done-outline', tone: 'success' };
+}
+
+function formatTitle(pendingActionCount, hasInactiveQueue) {
+  if (pendingActionCount > 0) return `${formatCount(pendingActionCount, 'change')} pending`;
+  return hasInactiveQueue ? 'Nothing of yours pending' : 'Nothing pending';
 }
 
 export function SyncStatusRow({ onPress }) {
   const clock = useClock();
   const syncStatus = useSyncStatus();
   const lastSyncedAt = useLastSyncedAt();
+  const hasInactiveQueue = useInactiveQueues().length > 0;
   const isNarrowScreen = useIsNarrowScreen();
   const { syncNow, isSyncing } = useSyncNow();
   const { isOnline, pendingActionCount } = syncStatus;
@@ -28,10 +35,8 @@ export function SyncStatusRow({ onPress }) {
 
   return (
     <Row
-      leading={!isNarrowScreen && <IconTile {...selectTile(syncStatus)} />}
-      title={
-        pendingActionCount > 0 ? `${formatCount(pendingActionCount, 'change')} pending` : 'Nothing pending'
-      }
+      leading={!isNarrowScreen && <IconTile {...selectTile(syncStatus, hasInactiveQueue)} />}
+      title={formatTitle(pendingActionCount, hasInactiveQueue)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       control={<Button label="Sync now" variant="tonal" isSmall isLoading={isSyncing} onPress={syncNow} />}
       onPress={onPress}

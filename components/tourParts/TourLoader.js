@@ -32,7 +32,7 @@ function TourFallback({ tourId, refresh, skeleton }) {
 export function TourLoader({ tourId, skeleton = <RowsSkeleton />, children }) {
   const { stores, sync } = useSession();
   const tourView = useTourView(tourId);
-  const refresh = useRefresh(sync.refreshTour, tourId);
+  const refresh = useRefresh(sync.refreshOpenedTour, tourId);
 
   if (tourView) return children(tourView, refresh);
   return (

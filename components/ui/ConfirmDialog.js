@@ -9,7 +9,10 @@ import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
-/** Open while it is mounted. It calls `onClose` once `onConfirm` succeeds, and shows the error when it fails. */
+/**
+ * Open while it is mounted. It calls `onClose` once `onConfirm` succeeds, and shows the error when it fails.
+ * Without `onConfirm`, it only explains.
+ */
 export function ConfirmDialog({
   title,
   message,
@@ -40,12 +43,14 @@ export function ConfirmDialog({
           <Text color="textMuted">{message}</Text>
           <ErrorNotice error={error} />
           <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'destructive' : 'filled'}
-              isLoading={isRunning}
-              onPress={runCommand}
-            />
+            {onConfirm && (
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'filled'}
+                isLoading={isRunning}
+                onPress={runCommand}
+              />
+            )}
             <Button label={cancelLabel} variant="outlined" disabled={isRunning} onPress={onClose} />
           </View>
         </ScrollView>

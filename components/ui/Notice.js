@@ -5,8 +5,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** An inline message. `actions` are `{ label, onPress }`, with the main one last. */
-export function Notice({ tone = 'info', icon, title, message, actions = [] }) {
+/**
+ * An inline message. `actions` are `{ label, onPress }`, with the main one last.
+ * `inlineAction` is one beside the text.
+ */
+export function Notice({ tone = 'info', icon, title, message, detail, inlineAction, actions = [] }) {
   const backgroundStyles = useBackgroundStyles();
   const { color, background } = TONES[tone];
   const isAlert = tone === 'error' || tone === 'warning';
@@ -24,7 +27,19 @@ export function Notice({ tone = 'info', icon, title, message, actions = [] }) {
           <Text color={color} style={styles.message}>
             {message}
           </Text>
+          {detail ? (
+            <Text variant="label" color={color} style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
         </View>
+        {inlineAction && (
+          <Touchable onPress={() => inlineAction.onPress()} style={[styles.action, styles.inlineAction]}>
+            <Text variant="action" color={color} isScaleCapped>
+              {inlineAction.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
       <View style={styles.actions}>
         {actions.map(({ label, onPress }, index) => (
@@ -49,6 +64,7 @@ const styles = StyleSheet.create({
   contentAboveActions: { paddingBottom: 0 },
   texts: { flex: 1 },
   message: { fontSize: 14, lineHeight: 20 },
+  detail: { marginTop: SPACING.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   action: {
     minHeight: SIZE.touchTarget,
@@ -56,5 +72,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.field,
   },
+  inlineAction: { margin: -SPACING.md, alignSelf: 'stretch', paddingLeft: SPACING.sm },
   mainActionLabel: { textDecorationLine: 'underline' },
 });

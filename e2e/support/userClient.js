@@ -58,9 +58,13 @@ export async function createUserClient(credentials, today) {
 
   /** Closes the tour, with every booked guest as a no-show. */
   async function closeTour(tourId) {
-    const { guests } = await client.tours.getTourDelta(tourId);
-    const bookedGuests = guests.filter((guest) => guest.status === 'booked');
-    return client.manifests.closeTour(tourId, { no_show_guest_ids: bookedGuests.map((guest) => guest.id) });
+    const { tour } = await client.tours.getTourDelta(tourId);
+    return client.manifests.closeTour(tourId, { base_version: tour.version });
+  }
+
+  async function reopenTour(tourId) {
+    const { tour } = await client.tours.getTourDelta(tourId);
+    return client.manifests.reopenTour(tourId, { base_version: tour.version });
   }
 
   function disableUser(userId) {
@@ -77,7 +81,7 @@ export async function createUserClient(credentials, today) {
       deleteTour: client.tours.deleteTour,
       updateGuest: client.guests.updateGuest,
       deleteGuest: client.guests.deleteGuest,
-      reopenTour: client.manifests.reopenTour,
+      reopenTour,
       createOverrideNote: client.manifests.createOverrideNote,
       listStaffUsers: client.staff.listStaffUsers,
       inviteStaffUser: client.staff.inviteStaffUser,

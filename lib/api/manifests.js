@@ -8,8 +8,17 @@ export function createManifestsApi(sendRequest) {
     closeTour: (tourId, data) =>
       sendRequest('POST', `/tours/${tourId}/close`, { data, isExpectedBody: isRow }),
 
-    /** @type {(tourId: string) => Promise<Schemas['Tour']>} */
-    reopenTour: (tourId) => sendRequest('POST', `/tours/${tourId}/reopen`, { isExpectedBody: isRow }),
+    /** @type {(tourId: string, data: Schemas['ReopenRequest']) => Promise<Schemas['Tour']>} */
+    reopenTour: (tourId, data) =>
+      sendRequest('POST', `/tours/${tourId}/reopen`, { data, isExpectedBody: isRow }),
+
+    /** @type {(tourId: string) => Promise<Schemas['TourDevice'][]>} */
+    listTourDevices: (tourId) =>
+      sendRequest('GET', `/tours/${tourId}/devices`, { isExpectedBody: Array.isArray }),
+
+    /** @type {(tourId: string, data: Schemas['ResolveRequest']) => Promise<Schemas['Tour']>} */
+    resolveLateChanges: (tourId, data) =>
+      sendRequest('POST', `/tours/${tourId}/late-changes/resolve`, { data, isExpectedBody: isRow }),
 
     /** @type {(manifestId: string, data: Schemas['OverrideNoteCreate']) => Promise<Schemas['OverrideNote']>} */
     createOverrideNote: (manifestId, data) =>

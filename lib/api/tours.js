@@ -16,11 +16,11 @@ export function createToursApi(sendRequest) {
 
     /**
      * `tourId` is encoded because it can come from a deep link.
-     * @type {(tourId: string, sinceVersion?: number) => Promise<Schemas['TourDelta']>}
+     * @type {(tourId: string, sinceVersion?: number, isOpened?: boolean) => Promise<Schemas['TourDelta']>}
      */
-    getTourDelta: (tourId, sinceVersion) =>
+    getTourDelta: (tourId, sinceVersion, isOpened) =>
       sendRequest('GET', `/tours/${encodeURIComponent(tourId)}/guests`, {
-        params: { since_version: sinceVersion },
+        params: { since_version: sinceVersion, is_opened: isOpened },
         isExpectedBody: (body) => Boolean(body.tour),
       }),
 

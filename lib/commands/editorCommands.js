@@ -1,10 +1,12 @@
 import { ignoreErrorCode } from '../domain/errors';
+import { applyPendingActions } from '../domain/pendingActions';
+import { calculateTotals } from '../domain/totals';
 
 // not_found means that an earlier attempt or another supervisor has already deleted the row.
 const ignoreNotFound = ignoreErrorCode('not_found');
 
 /** Writes to tours and guests. They need the network, and change nothing locally when they fail. */
-export function createEditorCommands({ api, tourStore, runTourCommand, insertRow }) {
+export function createEditorCommands({ api, tourStore, queueStore, refreshTour, runTourCommand, insertRow }) {
   async function createTour(id, values) {
     const tour = await insertRow({
       id,
@@ -40,6 +42,17 @@ export function createEditorCommands({ api, tourStore, runTourCommand, insertRow
     }));
   }
 
+  /** Resolves to `{ from, to }` if `partySize` would change the head count by current data, otherwise null. */
+  async function previewHeadCount(guest, partySize) {
+    await refreshTour(guest.tour_id);
+    const cachedGuests = tourStore.getRecord(guest.tour_id)?.guests ?? [];
+    const guests = applyPendingActions(cachedGuests, queueStore.getState().actions);
+    const editedGuests = guests.map((row) => (row.id === guest.id ? { ...row, party_size: partySize } : row));
+    const from = calculateTotals(guests).pax_checked_in;
+    const to = calculateTotals(editedGuests).pax_checked_in;
+    return from === to ? null : { from, to };
+  }
+
   function deleteGuest(guest) {
     return runTourCommand(guest.tour_id, async () => {
       await api.guests.deleteGuest(guest.id).catch(ignoreNotFound);
@@ -47,5 +60,5 @@ export function createEditorCommands({ api, tourStore, runTourCommand, insertRow
     });
   }
 
-  return { createTour, updateTour, deleteTour, createGuest, updateGuest, deleteGuest };
+  return { createTour, updateTour, deleteTour, createGuest, updateGuest, previewHeadCount, deleteGuest };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { arrangeCachedTour, queueOffline, settleTasks } from '../../tests/support/syncScenario';
 
 const CLOSE_ROUTE = 'POST /tours/{tour_id}/close';
+const DELTA_ROUTE = 'GET /tours/{tour_id}/guests';
 
 let server;
 let device;
@@ -13,14 +14,18 @@ beforeEach(async () => {
   ({ server, device, tour, guests } = await arrangeCachedTour({ role: 'supervisor' }));
 });
 
-function closeTour(shownGuests = guests) {
-  const noShowGuestIds = shownGuests.map((guest) => guest.id);
-  return device.session.manifests.closeTour(tour.id, noShowGuestIds);
+function closeTour() {
+  return device.session.manifests.closeTour(device.getTourView(tour.id));
+}
+
+function reopenTour() {
+  return device.session.manifests.reopenTour(device.getTourView(tour.id));
 }
 
 describe('closeTour', () => {
   it('shows the manifest from the response alone', async () => {
-    server.dropRequests('GET /tours/{tour_id}/guests');
+    server.delayResponses(DELTA_ROUTE, 0, { times: 1 });
+    server.dropRequests(DELTA_ROUTE);
 
     await closeTour();
 
@@ -40,7 +45,7 @@ describe('closeTour', () => {
   it('sends the queue first, so the snapshot includes it', async () => {
     await queueOffline({ server, device }, [guests[0]]);
 
-    await closeTour(guests.slice(1));
+    await closeTour();
 
     expect(server.database.manifests[0].totals).toMatchObject({ checked_in: 1, no_show: 2 });
   });
@@ -64,12 +69,42 @@ describe('closeTour', () => {
     expect(server.database.manifests).toHaveLength(1);
   });
 
-  it('has the new list when a booked guest was not shown', async () => {
+  it('does not close when a booked guest was not shown', async () => {
     server.addGuest(tour);
-    server.refuseRequests(CLOSE_ROUTE, 'guest_list_changed');
 
-    await expect(closeTour()).rejects.toMatchObject({ code: 'guest_list_changed' });
-    expect(device.getTourView(tour.id).totals.booked).toBe(4);
+    await expect(closeTour()).rejects.toMatchObject({ code: 'close_summary_changed' });
+    expect(tour.status).toBe('open');
+  });
+
+  it('does not close while the delta cannot be fetched', async () => {
+    server.dropRequests(DELTA_ROUTE);
+
+    await expect(closeTour()).rejects.toMatchObject({ code: 'network_unavailable' });
+    expect(tour.status).toBe('open');
+  });
+
+  it('sends the cursor of a fresh delta as base_version', async () => {
+    const { version } = server.sendRequestAs(server.supervisor, 'PATCH', `/tours/${tour.id}`, {
+      capacity: 9,
+    });
+
+    await closeTour();
+
+    expect(server.listRequests(CLOSE_ROUTE)).toMatchObject([{ body: { base_version: version } }]);
+  });
+
+  it('closes after three tour_changed refusals', async () => {
+    server.refuseRequests(CLOSE_ROUTE, 'tour_changed', { times: 3 });
+
+    await closeTour();
+
+    expect(tour.status).toBe('closed');
+  });
+
+  it('reports the fourth tour_changed refusal', async () => {
+    server.refuseRequests(CLOSE_ROUTE, 'tour_changed', { times: 4 });
+
+    await expect(closeTour()).rejects.toMatchObject({ code: 'tour_changed' });
   });
 
   it('changes nothing locally while offline', async () => {
@@ -90,9 +125,8 @@ describe('closeTour', () => {
 
   it('ends with the manifest when another guide closed first', async () => {
     server.closeTour(tour);
-    server.refuseRequests(CLOSE_ROUTE, 'tour_closed');
 
-    await Promise.allSettled([closeTour()]);
+    await closeTour();
 
     expect(device.getTourView(tour.id).manifest.closed_by_name).toBe('Tiago Melo');
   });
@@ -109,18 +143,24 @@ describe('on a closed tour', () => {
   });
 
   it('reopens the tour and keeps its manifest', async () => {
-    await device.session.manifests.reopenTour(tour.id);
+    await reopenTour();
 
     expect(device.getTourView(tour.id)).toMatchObject({ tour: { status: 'open' }, manifest });
   });
 
   it('succeeds when another supervisor has already reopened the tour', async () => {
     server.sendRequestAs(server.supervisor, 'POST', `/tours/${tour.id}/reopen`);
-    server.refuseRequests('POST /tours/{tour_id}/reopen', 'tour_not_closed');
 
-    await device.session.manifests.reopenTour(tour.id);
+    await reopenTour();
 
     expect(device.getTourView(tour.id).tour.status).toBe('open');
+  });
+
+  it('does not reopen with a late change that the user has not seen', async () => {
+    server.addLateChange(guests[0]);
+
+    await expect(reopenTour()).rejects.toMatchObject({ code: 'late_changes_added' });
+    expect(tour.status).toBe('closed');
   });
 
   it('applies an override note to the guest and not to the snapshot', async () => {

@@ -100,3 +100,30 @@ it('sends the next change after a failed write', async () => {
 
   expect(server.database.events).toMatchObject([{ to_status: 'checked_in' }]);
 });
+
+describe('undoStatusChange', () => {
+  let server, device, guest, bookedGuest, action;
+
+  beforeEach(async () => {
+    ({ server, device, guest } = await arrangeCachedTour());
+    bookedGuest = device.getGuest(guest);
+    action = await device.changeStatus(guest, 'checked_in');
+    await settleTasks();
+  });
+
+  it('repeats the base_version of an action that has synced', async () => {
+    const undoAction = await device.session.checkIn.undoStatusChange(action, bookedGuest);
+
+    expect(undoAction.payload.base_version).toBe(bookedGuest.version);
+  });
+
+  it('refuses when another device has set the same status again', async () => {
+    server.changeGuestStatus(guest, 'booked');
+    server.changeGuestStatus(guest, 'checked_in');
+    await device.session.sync.refreshTour(guest.tour_id);
+
+    await expect(device.session.checkIn.undoStatusChange(action, bookedGuest)).rejects.toMatchObject({
+      code: 'invalid_transition',
+    });
+  });
+});

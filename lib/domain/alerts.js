@@ -1,28 +1,58 @@
-function summarizeEvent({ actor_name, to_status, at }) {
-  return { actor_name, to_status, at };
+// Alerts whose change took effect. Each reports a fact that the guest's status does not show.
+const WARNING_REASONS = ['duplicate_check_in', 'duplicate_rejection', 'replaced_event', 'party_size_changed'];
+
+function summarizeEvent({ actor_name, to_status, reject_reason, at }) {
+  return { actor_name, to_status, reject_reason, at };
 }
 
-function getAlertReason(action, result, deviceId) {
+function selectDuplicateReason({ payload }, event, sender) {
+  const isOwnEvent = event?.device_id === sender.deviceId && event.actor_id === sender.userId;
+  if (payload.to_status === 'checked_in' && !isOwnEvent) return 'duplicate_check_in';
+  if (payload.to_status === 'rejected' && payload.reject_reason !== event?.reject_reason) {
+    return 'duplicate_rejection';
+  }
+  return null;
+}
+
+function findPartySizeChange(action, result, guest) {
+  const isCheckedIn =
+    result.status === 'applied' && action.payload.to_status === 'checked_in' && guest.status === 'checked_in';
+  if (!isCheckedIn || action.party_size === null || action.party_size === guest.party_size) return null;
+  return { from: action.party_size, to: guest.party_size };
+}
+
+function selectAlertReason({ action, result, guest, sender }) {
   if (result.status === 'rejected') return result.reason;
-
-  const isDuplicateCheckIn = result.status === 'duplicate' && action.payload.to_status === 'checked_in';
-  return isDuplicateCheckIn && result.event?.device_id !== deviceId ? 'duplicate_check_in' : null;
+  if (result.status === 'duplicate') return selectDuplicateReason(action, result.event, sender);
+  if (['checked_in', 'rejected'].includes(result.replaced_event?.to_status)) return 'replaced_event';
+  return findPartySizeChange(action, result, guest) && 'party_size_changed';
 }
 
-/** Returns the alert for the sync result of `action`, or null when its sender need not be told. */
-export function buildSyncAlert(action, result, deviceId) {
-  const reason = getAlertReason(action, result, deviceId);
+/**
+ * Returns the alert for the sync result of `action`, or null when its sender need not be told.
+ * `guest` is the response's row and `tour` the cached tour. Either is undefined when it is unknown.
+ */
+export function buildSyncAlert({ action, result, guest, tour, sender }) {
+  const reason = selectAlertReason({ action, result, guest, sender });
   if (!reason) return null;
+
+  const { payload } = action;
+  const otherEvent = result.status === 'applied' ? result.replaced_event : result.event;
   return {
     id: action.client_event_id,
     reason,
-    tour_id: action.payload.tour_id,
-    guest_id: action.payload.guest_id,
+    tour_id: payload.tour_id,
+    tour_name: tour?.name ?? null,
+    guest_id: payload.guest_id,
     guest_name: action.guest_name,
-    to_status: action.payload.to_status,
-    reject_reason: action.payload.reject_reason ?? null,
+    guest_status: guest?.status ?? null,
+    version: guest?.version ?? null,
+    to_status: payload.to_status,
+    reject_reason: payload.reject_reason ?? null,
     created_at: action.created_at,
-    winning_event: result.event ? summarizeEvent(result.event) : null,
+    other_event: otherEvent ? summarizeEvent(otherEvent) : null,
+    closed_by_name: result.closed_by_name ?? null,
+    party_size_change: findPartySizeChange(action, result, guest),
   };
 }
 
@@ -31,15 +61,67 @@ export function buildConflictAlert(conflictNotice) {
     id: conflictNotice.id,
     reason: 'overwritten',
     tour_id: conflictNotice.tour_id,
+    tour_name: conflictNotice.tour_name,
     guest_id: conflictNotice.guest_id,
     guest_name: conflictNotice.guest_name,
+    guest_status: conflictNotice.to_status,
+    version: conflictNotice.version,
     to_status: conflictNotice.overwritten_status,
     reject_reason: null,
     created_at: conflictNotice.at,
-    winning_event: summarizeEvent(conflictNotice),
+    other_event: summarizeEvent(conflictNotice),
+    closed_by_name: null,
+    party_size_change: null,
   };
 }
 
 export function isConflictAlert(alert) {
   return alert.reason === 'overwritten';
+}
+
+export function isWarningAlert(alert) {
+  return WARNING_REASONS.includes(alert.reason);
+}
+
+function isOlderAlert(alert, otherAlert) {
+  return alert.version !== null && alert.version < otherAlert.version;
+}
+
+/** Adds `newAlerts` in order, and keeps only the newest alert of each of their guests. */
+export function mergeAlerts(alerts, newAlerts) {
+  let mergedAlerts = alerts;
+  for (const newAlert of newAlerts) {
+    const guestAlerts = mergedAlerts.filter((alert) => alert.guest_id === newAlert.guest_id);
+    if (guestAlerts.some((alert) => isOlderAlert(newAlert, alert))) continue;
+    mergedAlerts = [...mergedAlerts.filter((alert) => !guestAlerts.includes(alert)), newAlert];
+  }
+  return mergedAlerts;
+}
+
+/** Whether the cached `guest` has reached the alert's version and has the status that the user chose. */
+export function isAlertResolved(alert, guest) {
+  if (isWarningAlert(alert) || alert.version === null || !guest || guest.version < alert.version) {
+    return false;
+  }
+  // Closing would have turned booked into no_show anyway.
+  const isClosedAsNoShow =
+    alert.reason === 'tour_closed' && alert.to_status === 'booked' && guest.status === 'no_show';
+  const hasOtherReason = alert.reject_reason !== null && alert.reject_reason !== guest.reject_reason;
+  return isClosedAsNoShow || (guest.status === alert.to_status && !hasOtherReason);
+}
+
+/** Returns the present status of the alert's guest, or null when the guest is deleted or not in `tourView`. */
+export function getPresentStatus(alert, tourView) {
+  const guest = tourView?.guests.find(({ id }) => id === alert.guest_id);
+  if (!guest) return null;
+  // A conflict notice can arrive before the delta that contains its event.
+  return guest.version < alert.version && !guest.isPending ? alert.guest_status : guest.status;
+}
+
+/** Whether the team is offered a late change for the guest whose change `alert` reports as too late. */
+export function hasLateChange(alert, tourView) {
+  return (
+    alert.reason === 'tour_closed' &&
+    Boolean(tourView?.lateChanges.some(({ guest_id }) => guest_id === alert.guest_id))
+  );
 }

@@ -11,6 +11,7 @@ export function createTourRecord(tour, refreshedAt) {
     events: [],
     manifest: null,
     notes: [],
+    lateChanges: [],
     cursor: 0,
     refreshedAt,
   };
@@ -60,6 +61,8 @@ export function mergeDelta(record, delta, refreshedAt) {
     ...mergeRows(record, delta),
     // The delta wins a version tie, because the cached tour may have been derived from a close response.
     tour: selectNewerRow(delta.tour, record.tour),
+    // Every delta carries the whole set, so an older delta's set is outdated.
+    lateChanges: delta.tour.version < record.cursor ? record.lateChanges : delta.late_changes,
     cursor: Math.max(record.cursor, delta.tour.version),
     refreshedAt,
   };
@@ -68,5 +71,7 @@ export function mergeDelta(record, delta, refreshedAt) {
 /** A tour view is what screens show: the tour record with that tour's pending actions applied. */
 export function buildTourView(record, pendingActions) {
   const guests = applyPendingActions(record.guests, pendingActions);
-  return { ...record, guests, totals: calculateTotals(guests), pendingActions };
+  // A reopen has recorded every late change, and its response precedes the delta that removes them.
+  const lateChanges = record.tour.status === 'closed' ? record.lateChanges : [];
+  return { ...record, guests, lateChanges, totals: calculateTotals(guests), pendingActions };
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { buildGuest, buildStatusEvent, buildTour, NOW } from '../../tests/support/builders';
+import { buildGuest, buildLateChange, buildStatusEvent, buildTour, NOW } from '../../tests/support/builders';
 import { buildAction, buildDelta } from '../../tests/support/syncBuilders';
 import { buildTourView, createTourRecord, mergeDelta, mergeRows } from './tourRecord';
 
@@ -80,4 +80,15 @@ it('counts pending actions in the totals of a tour view', () => {
   const { totals } = buildTourView(record, [buildAction(guest, 'checked_in')]);
 
   expect(totals).toMatchObject({ booked: 0, checked_in: 1, pax_checked_in: 4 });
+});
+
+it('ignores the late changes of a delta that is older than the cursor', () => {
+  const closedTour = buildTour({ status: 'closed', version: 9 });
+  const record = mergeDelta(createTourRecord(closedTour), buildDelta(closedTour));
+  const olderDelta = buildDelta(
+    { ...closedTour, version: 8 },
+    { late_changes: [buildLateChange(buildGuest())] },
+  );
+
+  expect(mergeDelta(record, olderDelta).lateChanges).toEqual([]);
 });

@@ -42,9 +42,7 @@ it('prefers a recent known position', async () => {
 });
 
 it('sends the position with a close', async () => {
-  const guestIds = guests.map((guest) => guest.id);
-
-  await device.session.manifests.closeTour(tour.id, guestIds, CURRENT_POSITION);
+  await device.session.manifests.closeTour(device.getTourView(tour.id), CURRENT_POSITION);
 
   expect(server.listRequests('POST /tours/{tour_id}/close')).toMatchObject([{ body: CURRENT_POSITION }]);
 });

@@ -43,10 +43,11 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     api,
     queueStore,
     tourStore,
-    deviceId,
+    sender: { userId: account.user.id, deviceId },
     onStaleTour: (tourId) => refreshTour(tourId).catch(recordTaskFailure),
   });
-  const conflictNoticeSync = createConflictNoticeSync({ api, queueStore, recordTaskFailure });
+  const conflictNoticeSync = createConflictNoticeSync({ api, queueStore, refreshTour, recordTaskFailure });
+  const unsubscribeFromTours = tourStore.subscribe(conflictNoticeSync.dismissResolvedAlerts);
 
   const runTourCommand = createTourCommandRunner({ tourStore, refreshTour, recordTaskFailure });
   const insertRow = createRowInserter();
@@ -89,6 +90,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
   async function closeSession() {
     syncScheduler.pauseSync();
     stopSending();
+    unsubscribeFromTours();
     api.abortRequests();
     await Promise.all([queueStore.closeStore(), tourStore.closeStore()]);
   }
@@ -102,14 +104,22 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
       flushAllActions,
       dismissAlerts: conflictNoticeSync.dismissAlerts,
       refreshTour,
+      refreshOpenedTour: tourRefresher.refreshOpenedTour,
       refreshDate: tourRefresher.refreshDate,
       refreshDateWithGuests: tourRefresher.refreshDateWithGuests,
       refreshCalendar: tourRefresher.refreshCalendar,
       refreshNextTourDate: tourRefresher.refreshNextTourDate,
     },
     checkIn: { changeGuestStatus, undoStatusChange, scanPayload, getPosition },
-    tours: createEditorCommands({ api, tourStore, runTourCommand, insertRow }),
-    manifests: createManifestCommands({ api, tourStore, flushAllActions, runTourCommand, insertRow }),
+    tours: createEditorCommands({ api, tourStore, queueStore, refreshTour, runTourCommand, insertRow }),
+    manifests: createManifestCommands({
+      api,
+      tourStore,
+      flushAllActions,
+      refreshTour,
+      runTourCommand,
+      insertRow,
+    }),
     staff: staffCommands,
     account: accountCommands,
   };

@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createApiClient } from '../api/client';
 import { AppError } from '../domain/errors';
 import { logError } from '../logging/logger';
+import { readInactiveQueues } from '../storage/inactiveQueues';
 import { ACCOUNT_KEY, SESSION_KEY_PREFIX } from '../storage/recordKeys';
 import { ACCOUNT_SCHEMA } from '../storage/recordSchemas';
 import { promptForExistingPasskey } from './passkeys';
@@ -13,7 +14,12 @@ import { openSession } from './session';
 /** Starts, restores and ends sessions. Only a server response or sign-out ends one. */
 export function createSessionManager({ apiUrl, tokenStore, storage, preferencesStore }) {
   // `session` outlives the status 'signed_in', because screens and sheets render while they animate out.
-  const sessionStore = createStore(() => ({ status: 'loading', session: null, endReason: null }));
+  const sessionStore = createStore(() => ({
+    status: 'loading',
+    session: null,
+    endReason: null,
+    inactiveQueues: [],
+  }));
   const authApi = createApiClient({ apiUrl }).auth;
   const mutex = new Mutex();
   let currentToken = null;
@@ -41,9 +47,15 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
       getPosition,
       onSessionEnd,
     });
+    const inactiveQueues = await readInactiveQueues(storage, account.user.id);
     currentToken = token;
     closeCurrentSession = closeSession;
-    sessionStore.setState({ status: 'signed_in', session, endReason: null });
+    sessionStore.setState({ status: 'signed_in', session, endReason: null, inactiveQueues });
+  }
+
+  async function setSignedOut(endReason) {
+    const inactiveQueues = await readInactiveQueues(storage, null);
+    sessionStore.setState({ status: 'signed_out', endReason, inactiveQueues });
   }
 
   /** Queues are stored outside the session's records and stay. */
@@ -58,7 +70,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
       currentToken = null;
       await closeCurrentSession();
       await deleteSessionData().catch(storage.reportError);
-      sessionStore.setState({ status: 'signed_out', endReason });
+      await setSignedOut(endReason);
     });
   }
 
@@ -70,7 +82,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
       preferencesStore.loadPreferences(),
     ]);
     if (token && account) await startSession(token, account);
-    else sessionStore.setState({ status: 'signed_out' });
+    else await setSignedOut(null);
   }
 
   /** `sendCredentials` is one of the sign-in functions of `authApi`. */

@@ -7,10 +7,10 @@ import { createTourStore } from '../stores/tourStore';
 
 /** Creates the stores of one signed-in user, and loads the queue and the tour cache from `storage`. */
 export async function loadSessionStores(storage, account) {
-  const queueStore = createQueueStore(storage, account.user.id);
+  const tourStore = createTourStore(storage);
+  const queueStore = createQueueStore({ storage, account, findGuest: tourStore.findGuest });
   await queueStore.loadQueue();
 
-  const tourStore = createTourStore(storage);
   const pendingTourIds = queueStore.getState().actions.map((action) => action.payload.tour_id);
   await tourStore.loadTourCache(getCurrentDate(account.partner.time_zone), pendingTourIds);
 

@@ -6,10 +6,12 @@ export const ACCOUNT_KEY = `${SESSION_KEY_PREFIX}account`;
 export const TOUR_LISTS_KEY = `${SESSION_KEY_PREFIX}tour-lists`;
 export const TOUR_KEY_PREFIX = `${SESSION_KEY_PREFIX}tour/`;
 
+export const QUEUE_KEY_PREFIX = 'queue/';
+
 export function getTourKey(tourId) {
   return `${TOUR_KEY_PREFIX}${tourId}`;
 }
 
 export function getQueueKey(userId) {
-  return `queue/${userId}`;
+  return `${QUEUE_KEY_PREFIX}${userId}`;
 }

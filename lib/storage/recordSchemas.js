@@ -54,5 +54,6 @@ export const TOUR_RECORD_SCHEMA = v.object({
   events: v.array(row),
   manifest: v.nullable(row),
   notes: v.array(row),
+  lateChanges: v.array(v.object({ id: v.string(), guest_id: v.string(), to_status: guestStatus })),
   cursor: v.number(),
 });

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 
 import { AppError } from '../domain/errors';
-
-const FORMAT_VERSION = 1;
+import { FORMAT_VERSION, migrateRecord } from './recordMigrations';
 
 // Android writes a value above 2 MB without an error and then cannot read it.
 const MAX_RECORD_BYTE_COUNT = 2_000_000;
@@ -20,10 +19,10 @@ function serializeRecord(data) {
   return text.padEnd(MIN_RECORD_LENGTH);
 }
 
-function parseRecord(text, schema) {
-  const record = JSON.parse(text);
-  v.assert(v.object({ format_version: v.literal(FORMAT_VERSION), data: schema }), record);
-  return record.data;
+function parseRecord(key, text, schema) {
+  const data = migrateRecord(key, JSON.parse(text));
+  v.assert(schema, data);
+  return data;
 }
 
 async function runOperation(errorCode, key, operation) {
@@ -41,7 +40,7 @@ async function runOperation(errorCode, key, operation) {
 export function createRecordStorage(asyncStorage, onError) {
   async function readRecord(key, schema) {
     const text = await runOperation('storage_read_failed', key, () => asyncStorage.getItem(key));
-    return text === null ? null : runOperation('record_corrupt', key, () => parseRecord(text, schema));
+    return text === null ? null : runOperation('record_corrupt', key, () => parseRecord(key, text, schema));
   }
 
   function writeRecord(key, data) {

@@ -17,7 +17,7 @@ beforeEach(() => {
 it('stores the format version with the data', async () => {
   await storage.writeRecord('key', { name: 'Ana' });
 
-  expect(JSON.parse(await asyncStorage.getItem('key'))).toEqual({ format_version: 1, data: { name: 'Ana' } });
+  expect(JSON.parse(await asyncStorage.getItem('key'))).toEqual({ format_version: 2, data: { name: 'Ana' } });
 });
 
 it('reads fields that the schema does not list', async () => {
@@ -34,7 +34,7 @@ it.each([
   '{"format_version":1,"da',
   'null',
   '[]',
-  '{"format_version":2,"data":{"name":"Ana"}}',
+  '{"format_version":99,"data":{"name":"Ana"}}',
   '{"format_version":1,"data":{"name":7}}',
 ])('rejects the stored text %s as corrupt', async (text) => {
   await asyncStorage.setItem('key', text);

@@ -2,15 +2,29 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { buildConflictAlert, isConflictAlert } from '../domain/alerts';
+import { buildConflictAlert, isAlertResolved, isConflictAlert, mergeAlerts } from '../domain/alerts';
 import { AppError } from '../domain/errors';
 import { getQueueKey } from '../storage/recordKeys';
 import { QUEUE_SCHEMA } from '../storage/recordSchemas';
 
-/** One user's pending actions and alerts. Every change reaches storage before it reaches the state. */
-export function createQueueStore(storage, userId) {
+/** The id of a removed conflict notice is remembered until the server has deleted the notice. */
+function retainAlerts({ alerts, dismissedNoticeIds }, keptAlerts) {
+  const removedNotices = alerts.filter((alert) => isConflictAlert(alert) && !keptAlerts.includes(alert));
+  return {
+    alerts: keptAlerts,
+    dismissedNoticeIds: [...dismissedNoticeIds, ...removedNotices.map((alert) => alert.id)],
+  };
+}
+
+/**
+ * One user's pending actions and alerts. Every change reaches storage before it reaches the state.
+ * `findGuest(tourId, guestId)` returns a cached guest.
+ */
+export function createQueueStore({ storage, account, findGuest }) {
+  const userId = account.user.id;
+  const owner = { display_name: account.user.display_name, partner_code: account.partner.code };
   const queueKey = getQueueKey(userId);
-  const store = createStore(() => ({ actions: [], alerts: [], dismissedNoticeIds: [] }));
+  const store = createStore(() => ({ owner, actions: [], alerts: [], dismissedNoticeIds: [] }));
   const mutex = new Mutex();
   let isLoaded = false;
   let hasReadFailed = false;
@@ -50,8 +64,9 @@ export function createQueueStore(storage, userId) {
     });
   }
 
+  /** Also updates a stored owner that is missing or has been renamed. */
   function loadQueue() {
-    return updateQueue(() => ({})).catch(storage.reportError);
+    return updateQueue(() => ({ owner })).catch(storage.reportError);
   }
 
   /** `buildAction(pendingActions)` runs under the queue's lock and may return null to enqueue nothing. */
@@ -72,34 +87,44 @@ export function createQueueStore(storage, userId) {
     }));
   }
 
+  function isResolved(alert) {
+    return isAlertResolved(alert, findGuest(alert.tour_id, alert.guest_id));
+  }
+
+  function addAlerts({ alerts, dismissedNoticeIds }, newAlerts) {
+    const keptAlerts = mergeAlerts(
+      alerts,
+      newAlerts.filter((alert) => !isResolved(alert)),
+    );
+    return retainAlerts({ alerts: [...alerts, ...newAlerts], dismissedNoticeIds }, keptAlerts);
+  }
+
   /** One write removes the actions and adds their alerts, so a rejection is never lost in between. */
   function dequeueActions(clientEventIds, newAlerts) {
-    return updateQueue(({ actions, alerts }) => ({
-      actions: actions.filter((action) => !clientEventIds.includes(action.client_event_id)),
-      ...(newAlerts.length > 0 && { alerts: [...alerts, ...newAlerts] }),
+    return updateQueue((queue) => ({
+      actions: queue.actions.filter((action) => !clientEventIds.includes(action.client_event_id)),
+      ...(newAlerts.length > 0 && addAlerts(queue, newAlerts)),
     }));
   }
 
   function storeConflictNotices(notices) {
     return updateQueue(({ alerts, dismissedNoticeIds }) => {
       const knownIds = new Set([...alerts.map((alert) => alert.id), ...dismissedNoticeIds]);
-      return {
-        alerts: [...alerts, ...notices.filter((notice) => !knownIds.has(notice.id)).map(buildConflictAlert)],
-        dismissedNoticeIds: dismissedNoticeIds.filter((id) => notices.some((notice) => notice.id === id)),
-      };
+      const newAlerts = notices.filter((notice) => !knownIds.has(notice.id)).map(buildConflictAlert);
+      const undeletedIds = dismissedNoticeIds.filter((id) => notices.some((notice) => notice.id === id));
+      return addAlerts({ alerts, dismissedNoticeIds: undeletedIds }, newAlerts);
     });
   }
 
-  /** A dismissed conflict notice is remembered until the server has deleted it. */
   function removeAlerts(alertIds) {
-    return updateQueue(({ alerts, dismissedNoticeIds }) => {
-      const removedAlerts = alerts.filter((alert) => alertIds.includes(alert.id));
-      const noticeIds = removedAlerts.filter(isConflictAlert).map((alert) => alert.id);
-      return {
-        alerts: alerts.filter((alert) => !removedAlerts.includes(alert)),
-        dismissedNoticeIds: [...dismissedNoticeIds, ...noticeIds],
-      };
+    return updateQueue((queue) => {
+      const keptAlerts = queue.alerts.filter((alert) => !alertIds.includes(alert.id));
+      return retainAlerts(queue, keptAlerts);
     });
+  }
+
+  function listResolvedAlerts() {
+    return store.getState().alerts.filter(isResolved);
   }
 
   /** Completes the writes already requested and refuses later ones. */
@@ -119,6 +144,7 @@ export function createQueueStore(storage, userId) {
     dequeueActions,
     storeConflictNotices,
     removeAlerts,
+    listResolvedAlerts,
     closeStore,
   };
 }

@@ -1,7 +1,6 @@
-import { buildGuest } from '../../tests/support/builders';
+import { buildGuest, buildPartner, buildStaffUser } from '../../tests/support/builders';
 import { createMemoryStorage, failStorageCalls } from '../../tests/support/memoryStorage';
-import { buildAction } from '../../tests/support/syncBuilders';
-import { buildSyncAlert } from '../domain/alerts';
+import { buildAction, buildAlert } from '../../tests/support/syncBuilders';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createQueueStore } from './queueStore';
 
@@ -15,7 +14,8 @@ let queueStore;
 
 async function loadStore() {
   const storage = createRecordStorage(asyncStorage, (error) => reportedCodes.push(error.code));
-  const store = createQueueStore(storage, 'user-1');
+  const account = { user: buildStaffUser({ id: 'user-1' }), partner: buildPartner() };
+  const store = createQueueStore({ storage, account, findGuest: () => undefined });
   await store.loadQueue();
   return store;
 }
@@ -41,7 +41,7 @@ it('keeps an action that is enqueued during a dequeue', async () => {
 });
 
 it('replaces an action with its alert in one write', async () => {
-  const alert = buildSyncAlert(storedAction, { status: 'rejected', reason: 'tour_closed' });
+  const alert = buildAlert();
   const setItem = jest.spyOn(asyncStorage, 'setItem');
 
   await queueStore.dequeueActions([storedAction.client_event_id], [alert]);

@@ -33,6 +33,10 @@ export function createTourStore(storage) {
     return store.getState().recordsByTourId.get(tourId);
   }
 
+  function findGuest(tourId, guestId) {
+    return getRecord(tourId)?.guests.find((guest) => guest.id === guestId);
+  }
+
   function findTour(tourId) {
     return listCachedTours(store.getState()).find((tour) => tour.id === tourId) ?? null;
   }
@@ -114,6 +118,7 @@ export function createTourStore(storage) {
     subscribe: store.subscribe,
     loadTourCache,
     getRecord,
+    findGuest,
     findTour,
     storeDelta,
     storeRows,

@@ -28,7 +28,7 @@ it('alerts the user whose change another phone has overwritten', () => {
       reason: 'overwritten',
       guest_name: 'Ana de la Cruz',
       to_status: 'no_show',
-      winning_event: { actor_name: 'Tiago Melo', to_status: 'checked_in', at: NOW },
+      other_event: { actor_name: 'Tiago Melo', to_status: 'checked_in', at: NOW },
     },
   ]);
 });
@@ -37,6 +37,23 @@ it('adds no second alert when the notice is fetched again', async () => {
   await device.session.sync.syncAll();
 
   expect(device.queue.alerts).toHaveLength(1);
+});
+
+it('clears the alert when the guest gets the chosen status', async () => {
+  server.changeGuestStatus(server.database.guests[0], 'no_show');
+  await settleTasks();
+
+  expect(device.queue.alerts).toEqual([]);
+});
+
+it('deletes a notice that a newer one has replaced', async () => {
+  const [guest] = server.database.guests;
+  server.changeGuestStatus(guest, 'rejected');
+
+  server.addConflictNotice(buildConflictNotice(guest));
+  await settleTasks();
+
+  expect(server.database.conflictNotices).toMatchObject([{ to_status: 'rejected' }]);
 });
 
 it('deletes a dismissed notice on the server', async () => {

@@ -39,7 +39,10 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
     isSubscribed = true;
     attemptCount = 0;
     restartIdleTimer();
-    onMessage(JSON.parse(data));
+    const message = JSON.parse(data);
+    // The reply tells the server that this device still has a signal.
+    if (message.type === 'heartbeat') socket.send(data);
+    onMessage(message);
   }
 
   function openSocket() {

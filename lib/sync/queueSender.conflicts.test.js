@@ -72,3 +72,25 @@ it('does not restore a dismissed alert at a restart', async () => {
 
   expect(device.queue.alerts).toEqual([]);
 });
+
+it('keeps the first closer’s name in an alert when the tour is closed again', async () => {
+  const { server, device, tour } = await syncLateAction('checked_in', closeTour);
+  server.sendRequestAs(server.supervisor, 'POST', `/tours/${tour.id}/reopen`);
+  server.sendRequestAs(server.supervisor, 'POST', `/tours/${tour.id}/close`);
+
+  await device.session.sync.syncAll();
+
+  expect(device.queue.alerts).toMatchObject([{ closed_by_name: 'Tiago Melo' }]);
+});
+
+it('turns a sequence that the server refuses as invalid into one alert', async () => {
+  const scenario = await arrangeCachedTour();
+  const { server, device, guests } = scenario;
+  await queueOffline(scenario, guests.slice(0, 2), 'no_show');
+  await queueOffline(scenario, [guests[0]], 'checked_in');
+  server.refuseRequests('POST /sync', 'invalid_input', { times: 2 });
+
+  await device.session.sync.flushAllActions();
+
+  expect(device.queue.alerts).toMatchObject([{ guest_id: guests[0].id, to_status: 'checked_in' }]);
+});

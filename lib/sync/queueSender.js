@@ -1,22 +1,21 @@
 import { buildSyncAlert } from '../domain/alerts';
 import { calculateRetryDelayMs, MAX_RETRY_DELAY_MS } from '../domain/retryDelay';
+import { groupIntoSequences, selectSyncBatch } from '../domain/syncBatch';
 import { logError } from '../logging/logger';
 import { coalesceCalls } from './coalesceCalls';
 
-// Below the server's limit of 500, so that a batch uploads within the timeout on a weak signal.
-const BATCH_SIZE = 100;
 const INVALID_BATCH_CODES = ['invalid_input', 'payload_too_large'];
 
-/** Replays the queue in order, with one /sync request in flight. */
-export function createQueueSender({ api, queueStore, tourStore, deviceId, onStaleTour }) {
+/** Replays the queue in order, with one /sync request in flight. `sender` is `{ userId, deviceId }`. */
+export function createQueueSender({ api, queueStore, tourStore, sender, onStaleTour }) {
   const deferralByActionId = new Map();
   let retryTimer = null;
   let isStopped = false;
 
   function selectNextBatch() {
-    const actions = queueStore.getState().actions.slice(0, BATCH_SIZE);
-    const deferredIndex = actions.findIndex((action) => deferralByActionId.has(action.client_event_id));
-    return deferredIndex === -1 ? actions : actions.slice(0, deferredIndex);
+    return selectSyncBatch(queueStore.getState().actions, (action) =>
+      deferralByActionId.has(action.client_event_id),
+    );
   }
 
   async function storeResponse(batch, { results, guests }) {
@@ -34,7 +33,18 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
       if (isStale) onStaleTour(tourId);
     }
 
-    const alerts = batch.map((action) => buildSyncAlert(action, getResult(action), deviceId)).filter(Boolean);
+    const guestsById = new Map(guests.map((guest) => [guest.id, guest]));
+    const alerts = batch
+      .map((action) =>
+        buildSyncAlert({
+          action,
+          result: getResult(action),
+          guest: guestsById.get(action.payload.guest_id),
+          tour: tourStore.getRecord(action.payload.tour_id)?.tour,
+          sender,
+        }),
+      )
+      .filter(Boolean);
     await queueStore.dequeueActions([...resultsById.keys()], alerts);
   }
 
@@ -44,18 +54,23 @@ export function createQueueSender({ api, queueStore, tourStore, deviceId, onStal
     } catch (error) {
       if (!INVALID_BATCH_CODES.includes(error.code)) throw error;
       logError('sendBatch', error);
-      await isolateInvalidAction(batch);
+      await isolateInvalidSequence(batch);
     }
   }
 
-  /** Resends one action at a time and turns the invalid one into an alert, so it cannot block the rest. */
-  async function isolateInvalidAction(batch) {
-    if (batch.length > 1) {
-      for (const action of batch) await sendBatch([action]);
+  /** Resends one guest's sequence at a time and turns the invalid one into an alert, so it blocks no other. */
+  async function isolateInvalidSequence(batch) {
+    const sequences = groupIntoSequences(batch);
+    if (sequences.length > 1) {
+      for (const sequence of sequences) await sendBatch(sequence);
       return;
     }
-    const result = { client_event_id: batch[0].client_event_id, status: 'rejected', reason: 'invalid_input' };
-    await storeResponse(batch, { results: [result], guests: [] });
+    const results = batch.map(({ client_event_id }) => ({
+      client_event_id,
+      status: 'rejected',
+      reason: 'invalid_input',
+    }));
+    await storeResponse(batch, { results, guests: [] });
   }
 
   async function scheduleRetry(batch) {

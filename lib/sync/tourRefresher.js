@@ -7,15 +7,27 @@ const NEXT_TOUR_SEARCH_DAY_COUNT = 400;
 
 /** Fetches tour lists, deltas and calendar ranges into the tour cache. */
 export function createTourRefresher({ api, tourStore, getToday, recordTaskFailure }) {
+  const openedTourIds = new Set();
+
   const refreshTour = coalesceCallsByKey(async (tourId) => {
+    const isOpened = openedTourIds.has(tourId);
+    openedTourIds.delete(tourId);
     try {
-      await tourStore.storeDelta(await api.tours.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor));
+      await tourStore.storeDelta(
+        await api.tours.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor, isOpened),
+      );
     } catch (error) {
       // invalid_input means a malformed tourId from a deep link.
       if (error.code !== 'not_found' && error.code !== 'invalid_input') throw error;
       await tourStore.removeTour(tourId);
     }
   });
+
+  /** Also reports that the user has the tour on screen, so that Close manifest can name this device. */
+  function refreshOpenedTour(tourId) {
+    openedTourIds.add(tourId);
+    return refreshTour(tourId);
+  }
 
   function listPrefetchDates() {
     const today = getToday();
@@ -83,6 +95,7 @@ export function createTourRefresher({ api, tourStore, getToday, recordTaskFailur
 
   return {
     refreshTour,
+    refreshOpenedTour,
     refreshDate,
     refreshDateWithGuests,
     refreshCalendar,

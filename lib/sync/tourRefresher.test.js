@@ -74,7 +74,7 @@ describe('refreshDate', () => {
 
     await session.sync.refreshDate(TODAY);
 
-    expect(server.listRequests(DELTA_ROUTE).at(-1).query).toEqual({ since_version: 5 });
+    expect(server.listRequests(DELTA_ROUTE).at(-1).query).toEqual({ since_version: 5, is_opened: false });
   });
 
   it('removes a cached tour that was deleted', async () => {

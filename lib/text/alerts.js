@@ -1,80 +1,98 @@
-import { formatCount } from './counts';
-import { formatTime } from './dates';
-import { STATUS_TEXT } from './statuses';
+import { getPresentStatus, isWarningAlert } from '../domain/alerts';
+import { formatCount, formatPeople } from './counts';
+import { formatTime, formatTourWithDeparture } from './dates';
+import { joinDetails } from './details';
+import { formatPresentStatus, STATUS_TEXT } from './statuses';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-function describeWinningEvent({ guest_name, winning_event: event }, timeFormat) {
-  if (!event) return `${guest_name}’s status was changed on another phone`;
-  const { pastTense } = STATUS_TEXT[event.to_status];
-  return `${guest_name} was ${pastTense} by ${event.actor_name} at ${formatTime(event.at, timeFormat)}`;
+function formatReason(rejectReason) {
+  return rejectReason ? ` (${rejectReason})` : '';
 }
 
-/** `closedByName` is null when the tour's manifest is not cached. */
-export function describeAlert(alert, { timeFormat, closedByName }) {
-  const { changeNoun } = STATUS_TEXT[alert.to_status];
-  const change = `${formatTime(alert.created_at, timeFormat)} ${changeNoun}`;
-  const title = `A ${changeNoun} wasn’t saved`;
+function describeOtherEvent({ guest_name, other_event: event }, timeFormat) {
+  if (!event) return `${guest_name}’s status was changed on another phone`;
+  const { pastTense } = STATUS_TEXT[event.to_status];
+  return `${guest_name} was ${pastTense} by ${event.actor_name} at ${formatTime(event.at, timeFormat)}${formatReason(event.reject_reason)}`;
+}
 
-  switch (alert.reason) {
+function describePartySizeChange({ guest_name, party_size_change: sizes }) {
+  if (!sizes) return '';
+  return `You checked in ${guest_name} as a party of ${sizes.from}, but the booking had changed to ${formatPeople(sizes.to)}. Check how many boarded.`;
+}
+
+export function formatAlertTitle({ reason, to_status, other_event }) {
+  const { changeNoun } = STATUS_TEXT[to_status];
+  switch (reason) {
     case 'duplicate_check_in':
-      return {
-        title: 'Checked in twice',
-        message: `${describeWinningEvent(alert, timeFormat)}, before your ${change} synced. Check that only one party boarded.`,
-      };
+      return 'Checked in twice';
+    case 'duplicate_rejection':
+      return 'Rejected twice';
+    case 'party_size_changed':
+      return 'The party size changed';
+    case 'replaced_event':
+      return `You replaced a ${STATUS_TEXT[other_event.to_status].changeNoun}`;
     case 'overwritten':
-      return {
-        title: `Your ${changeNoun} was replaced`,
-        message: `${describeWinningEvent(alert, timeFormat)}.`,
-      };
-    case 'guest_rejected':
-    case 'invalid_transition':
-      return {
-        title,
-        message: `${describeWinningEvent(alert, timeFormat)}, so your ${change} didn’t apply.`,
-      };
+      return `Your ${changeNoun} was replaced`;
     case 'tour_closed':
-      return {
-        title,
-        message: `${closedByName ?? 'Someone'} closed the manifest before ${alert.guest_name}’s ${change} could sync.`,
-      };
-    case 'guest_not_found':
-      return {
-        title,
-        message: `${alert.guest_name}’s booking was deleted before your ${change} could sync.`,
-      };
-    case 'invalid_qr_token':
-      return {
-        title,
-        message: `The code scanned for ${alert.guest_name} isn’t valid. Check them in by hand.`,
-      };
+      return `A ${changeNoun} synced too late`;
     default:
-      return {
-        title,
-        message: `The server didn’t accept ${alert.guest_name}’s ${change}. Set the status again.`,
-      };
+      return `A ${changeNoun} wasn’t saved`;
   }
 }
 
-/** The prefilled text of an override note for a change that reached the server after the close. */
-export function describeLateChange(alert, timeFormat) {
-  const { historyTitle } = STATUS_TEXT[alert.to_status];
-  const reason = alert.reject_reason ? ` (${alert.reject_reason})` : '';
-  return `${historyTitle} at ${formatTime(alert.created_at, timeFormat)}${reason}. The manifest was closed before this could sync.`;
+export function formatAlertMessage(alert, timeFormat) {
+  const { guest_name, closed_by_name } = alert;
+  const { changeNoun } = STATUS_TEXT[alert.to_status];
+  const change = `${formatTime(alert.created_at, timeFormat)} ${changeNoun}${formatReason(alert.reject_reason)}`;
+  const otherEvent = describeOtherEvent(alert, timeFormat);
+
+  switch (alert.reason) {
+    case 'duplicate_check_in':
+      return `${otherEvent}, before your ${change} synced. Check that only one party boarded.`;
+    case 'duplicate_rejection':
+      return `${otherEvent}, before your ${change} synced. Your reason wasn’t saved.`;
+    case 'party_size_changed':
+      return describePartySizeChange(alert);
+    case 'replaced_event':
+      return `${otherEvent}. Your ${change} synced later and replaced that. ${describePartySizeChange(alert)}`.trim();
+    case 'overwritten':
+      return `${otherEvent}.`;
+    case 'guest_changed':
+    case 'guest_rejected':
+    case 'invalid_transition':
+      return `${otherEvent}, so your ${change} didn’t apply.`;
+    case 'tour_closed':
+      return `${closed_by_name ?? 'Someone'} closed the manifest before ${guest_name}’s ${change} could sync.`;
+    case 'guest_not_found':
+      return `${guest_name}’s booking was deleted before your ${change} could sync.`;
+    case 'invalid_qr_token':
+      return `The code scanned for ${guest_name} isn’t valid. Check them in by hand.`;
+    default:
+      return `The server didn’t accept ${guest_name}’s ${change}. Set the status again.`;
+  }
 }
 
-/** A duplicate check-in is a warning, because the guest has the requested status. Other alerts are errors. */
+/** The guest's present status and the tour. `tourView` is null when the tour is not cached. */
+export function formatAlertContext(alert, tourView, clock) {
+  const status = getPresentStatus(alert, tourView);
+  return joinDetails(
+    status && formatPresentStatus(status),
+    tourView ? formatTourWithDeparture(tourView.tour, clock) : alert.tour_name,
+  );
+}
+
 export function selectAlertTone(alerts) {
-  return alerts.every((alert) => alert.reason === 'duplicate_check_in') ? 'warning' : 'error';
+  return alerts.every(isWarningAlert) ? 'warning' : 'error';
 }
 
 export function formatAlertCount(alertCount) {
   return `${formatCount(alertCount, 'change needs', 'changes need')} your attention`;
 }
 
-export function summarizeAlerts(alerts, timeFormat) {
+export function summarizeAlerts(alerts) {
   if (alerts.length > 1) return formatAlertCount(alerts.length);
-  return `${describeAlert(alerts[0], { timeFormat }).title}: ${alerts[0].guest_name}`;
+  return `${formatAlertTitle(alerts[0])}: ${alerts[0].guest_name}`;
 }
 
 export function listAlertGuestNames(alerts) {

@@ -1,61 +1,76 @@
-import { describeAlert, describeLateChange, listAlertGuestNames, summarizeAlerts } from './alerts';
+import { buildGuest, buildTour, TODAY } from '../../tests/support/builders';
+import { buildAlert } from '../../tests/support/syncBuilders';
+import { formatAlertContext, formatAlertMessage, listAlertGuestNames, summarizeAlerts } from './alerts';
 
-const timeFormat = { timeZone: 'America/Los_Angeles' };
-const ALERT = {
-  reason: 'tour_closed',
-  guest_name: 'Ana',
-  to_status: 'checked_in',
-  reject_reason: null,
-  created_at: '2027-01-08T16:42:00Z',
-  winning_event: null,
+const clock = { today: TODAY, timeZone: 'Europe/Madrid' };
+const rejection = {
+  actor_name: 'Tiago',
+  to_status: 'rejected',
+  rejectreason: 'Unpaid',
+  at: '2027-01-08T08:10:00Z',
 };
-
-function buildConflictAlert(reason, to_status, winningStatus) {
-  const winning_event = { actor_name: 'Tiago', to_status: winningStatus, at: '2027-01-08T16:40:00Z' };
-  return { ...ALERT, reason, to_status, winning_event };
-}
+const checkIn = { ...rejection, to_status: 'checked_in', rejectreason: null };
 
 it.each([
-  ['duplicate_check_in', 'checked_in', 'checked_in', 'Ana was checked in by Tiago at 08:40'],
-  ['overwritten', 'checked_in', 'booked', 'Ana was set back to booked by Tiago at 08:40'],
-  ['invalid_transition', 'no_show', 'checked_in', 'Ana was checked in by Tiago at 08:40'],
-  ['guest_rejected', 'checked_in', 'rejected', 'Ana was rejected by Tiago at 08:40'],
-])('names the winning change of a %s alert', (reason, toStatus, winningStatus, expectedText) => {
-  const { message } = describeAlert(buildConflictAlert(reason, toStatus, winningStatus), { timeFormat });
-
-  expect(message).toContain(expectedText);
+  [
+    'duplicate_check_in',
+    { other_event: checkIn },
+    'Ana was checked in by Tiago at 09:10, before your 09:14 check-in synced. Check that only one party boarded.',
+  ],
+  [
+    'duplicate_rejection',
+    { to_status: 'rejected', rejectreason: 'No ID', other_event: rejection },
+    'Ana was rejected by Tiago at 09:10 (Unpaid), before your 09:14 rejection (No ID) synced. Your reason wasn’t saved.',
+  ],
+  [
+    'replaced_event',
+    { other_event: rejection },
+    'Ana was rejected by Tiago at 09:10 (Unpaid). Your 09:14 check-in synced later and replaced that.',
+  ],
+  [
+    'party_size_changed',
+    { party_size_change: { from: 2, to: 7 } },
+    'You checked in Ana as a party of 2, but the booking had changed to 7 people. Check how many boarded.',
+  ],
+  ['overwritten', { other_event: rejection }, 'Ana was rejected by Tiago at 09:10 (Unpaid).'],
+  [
+    'guest_changed',
+    { to_status: 'booked', other_event: checkIn },
+    'Ana was checked in by Tiago at 09:10, so your 09:14 change to booked didn’t apply.',
+  ],
+  ['guest_rejected', {}, 'Ana’s status was changed on another phone, so your 09:14 check-in didn’t apply.'],
+  [
+    'tour_closed',
+    { closed_by_name: 'Tiago' },
+    'Tiago closed the manifest before Ana’s 09:14 check-in could sync.',
+  ],
+  ['guest_not_found', {}, 'Ana’s booking was deleted before your 09:14 check-in could sync.'],
+  ['invalid_qr_token', {}, 'The code scanned for Ana isn’t valid. Check them in by hand.'],
+  ['invalid_input', {}, 'The server didn’t accept Ana’s 09:14 check-in. Set the status again.'],
+])('explains a %s alert', (reason, fields, expectedMessage) => {
+  expect(formatAlertMessage(buildAlert({ reason, ...fields }), clock)).toBe(expectedMessage);
 });
 
-it.each([
-  ['tour_closed', 'Someone closed the manifest before Ana’s 08:42 check-in could sync.'],
-  ['guest_not_found', 'Ana’s booking was deleted before your 08:42 check-in could sync.'],
-  ['invalid_qr_token', 'The code scanned for Ana isn’t valid. Check them in by hand.'],
-  ['guest_rejected', 'Ana’s status was changed on another phone, so your 08:42 check-in didn’t apply.'],
-  ['invalid_input', 'The server didn’t accept Ana’s 08:42 check-in. Set the status again.'],
-])('names the guest and the cause of a %s alert without a winning change', (reason, expectedMessage) => {
-  expect(describeAlert({ ...ALERT, reason }, { timeFormat, closedByName: null }).message).toBe(
-    expectedMessage,
+it('states the guest’s present status and the tour', () => {
+  const tourView = {
+    tour: buildTour(),
+    guests: [buildGuest({ id: 'guest-1', status: 'no_show', version: 9 })],
+  };
+
+  expect(formatAlertContext(buildAlert(), tourView, clock)).toBe(
+    'Now no-show · Today 10:30 · Sintra Palaces',
   );
 });
 
-it('names who closed the manifest when it is cached', () => {
-  expect(describeAlert(ALERT, { timeFormat, closedByName: 'Tiago' }).message).toMatch(/^Tiago closed/);
-});
-
-it('prefills an override note with the original time and reason', () => {
-  const noteText = describeLateChange(
-    { ...ALERT, to_status: 'rejected', reject_reason: 'No ID' },
-    timeFormat,
-  );
-
-  expect(noteText).toBe('Rejected at 08:42 (No ID). The manifest was closed before this could sync.');
+it('names a tour that is not cached', () => {
+  expect(formatAlertContext(buildAlert(), null, clock)).toBe('Sintra Palaces');
 });
 
 it.each([
   [1, 'A check-in wasn’t saved: Ana'],
   [2, '2 changes need your attention'],
 ])('summarizes %i alerts', (alertCount, expectedSummary) => {
-  expect(summarizeAlerts(Array(alertCount).fill(ALERT), timeFormat)).toBe(expectedSummary);
+  expect(summarizeAlerts(Array(alertCount).fill(buildAlert()))).toBe(expectedSummary);
 });
 
 it('lists three distinct guest names and counts the rest', () => {

@@ -5,7 +5,8 @@ const ERROR_TEXT_BY_CODE = {
   duplicate_booking_ref: 'Another guest on this tour has this reference. Change it, or leave it blank.',
   duplicate_username: 'Someone already has this username. Choose another.',
   email_missing: 'Add an email address first.',
-  guest_list_changed: 'The guest list has changed. Check it again, then confirm.',
+  guest_checked_in:
+    'This guest is checked in. If they aren’t aboard, set them back to booked, then delete them.',
   id_conflict: 'This couldn’t be saved. Close the form, then enter it again.',
   invalid_credentials: 'Invalid credentials',
   invalid_input: 'The server didn’t accept this. Check what you entered.',
@@ -20,6 +21,7 @@ const ERROR_TEXT_BY_CODE = {
   session_expired: 'Your session has ended. Sign in again, and any unsent check-ins will sync.',
   status_unchanged: 'The guest already has this status. Choose another, or No change.',
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
+  tour_changed: 'Someone is still changing this tour. Wait a moment, then try again.',
   tour_closed: 'The manifest has been closed, so this tour can’t be changed.',
   tour_has_checked_in_guests: 'This tour can’t be deleted, because a guest is checked in.',
   tour_not_closed: 'This tour has been reopened, so statuses can be changed directly.',
@@ -27,7 +29,11 @@ const ERROR_TEXT_BY_CODE = {
 
   // Device codes
   actions_pending: 'Your latest changes haven’t reached the server. Check your signal, then try again.',
+  close_summary_changed: 'The guest list has changed. Check it again, then confirm.',
+  guest_ambiguous: 'Several guests match. Tap the one that this note is about.',
+  guest_unmatched: 'No guest matches. Correct the name, or clear it for a note about the whole tour.',
   invalid_transition: 'This guest’s status has just changed. Check it, then try again.',
+  late_changes_added: 'More changes have just synced, and reopening records them too. Check, then try again.',
   network_unavailable: 'Can’t reach the server. Check your signal, then try again.',
   note_already_saved:
     'This note was saved before your latest edit, and notes can’t be changed. Close this form to see it.',

@@ -1,10 +1,8 @@
-import { listManifestGuests } from '../domain/manifestGuests';
-import { calculateOverriddenHeadCount } from '../domain/overrides';
-import { GUEST_STATUSES } from '../domain/transitions';
-import { formatCount, formatPeople } from './counts';
-import { formatFullTimestamp, formatTimestampPhrase, formatTimeZone } from './dates';
-import { joinDetails } from './details';
-import { STATUS_TEXT } from './statuses';
+import { formatCount } from './counts';
+import { formatTimestampPhrase } from './dates';
+import { formatPresentStatus, STATUS_TEXT } from './statuses';
+
+const MAX_LISTED_CHANGE_COUNT = 2;
 
 export function describeClose(manifest, clock) {
   return `Closed ${formatTimestampPhrase(manifest.closed_at, clock)} by ${manifest.closed_by_name}`;
@@ -16,56 +14,27 @@ export function describeNewGuests(newGuests) {
   return `${subject} new on this list. Check it, then type CLOSE.`;
 }
 
+function describeGuestChange({ kind, guest }) {
+  const predicateByKind = {
+    added: 'was added',
+    deleted: 'was deleted',
+    status: `is now ${STATUS_TEXT[guest.status].label.toLowerCase()}`,
+    party_size: `is now a party of ${guest.party_size}`,
+  };
+  return `${guest.full_name} ${predicateByKind[kind]}.`;
+}
+
+/** `guestChanges` is a result of listGuestChanges. */
+export function describeGuestChanges(guestChanges) {
+  const remainingCount = guestChanges.length - MAX_LISTED_CHANGE_COUNT;
+  return [
+    ...guestChanges.slice(0, MAX_LISTED_CHANGE_COUNT).map(describeGuestChange),
+    ...(remainingCount > 0 ? [`${formatCount(remainingCount, 'more booking')} changed.`] : []),
+    'Check, then confirm again.',
+  ].join(' ');
+}
+
 /** "Now checked-in", or null for a guest of the snapshot whose status no override note has changed. */
 export function describeOverride({ overrideStatus }) {
-  return overrideStatus && `Now ${STATUS_TEXT[overrideStatus].label.toLowerCase()}`;
-}
-
-function formatGuestLine(guest) {
-  const { full_name, booking_ref, party_size } = guest;
-  return `- ${joinDetails(full_name, booking_ref, formatPeople(party_size), describeOverride(guest))}`;
-}
-
-function formatStatusSection(manifestGuests, status) {
-  const guests = manifestGuests.filter((guest) => guest.status === status);
-  if (guests.length === 0) return [];
-  return [
-    `${STATUS_TEXT[status].label} (${formatCount(guests.length, 'booking')})`,
-    ...guests.map(formatGuestLine),
-  ];
-}
-
-function formatNoteLine(note, timeFormat) {
-  const change =
-    note.new_status && `${STATUS_TEXT[note.from_status].label} → ${STATUS_TEXT[note.new_status].label}`;
-  const source = `${note.actor_name}, ${formatFullTimestamp(note.at, timeFormat)}`;
-  return `- ${joinDetails(note.guest_name, change, note.text)} (${source})`;
-}
-
-function formatNoteSection(notes, timeFormat) {
-  if (notes.length === 0) return [];
-  const sortedNotes = [...notes].sort((left, right) => left.version - right.version);
-  return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeFormat))];
-}
-
-/** The manifest as plain text, for the share sheet. */
-export function formatManifestText(tourView, timeFormat) {
-  const { tour, manifest, notes } = tourView;
-  const manifestGuests = listManifestGuests(tourView);
-  const overriddenHeadCount = calculateOverriddenHeadCount(tourView);
-  const sections = [
-    [
-      `Manifest: ${tour.name}`,
-      `Departure: ${formatFullTimestamp(tour.departure_at, timeFormat)} (${formatTimeZone(timeFormat.timeZone)})`,
-      `Closed: ${formatFullTimestamp(manifest.closed_at, timeFormat)} by ${manifest.closed_by_name}`,
-      `Checked in at close: ${manifest.totals.pax_checked_in} of ${formatPeople(manifest.totals.pax_expected)}`,
-      ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
-    ],
-    ...GUEST_STATUSES.map((status) => formatStatusSection(manifestGuests, status)),
-    formatNoteSection(notes, timeFormat),
-  ];
-  return sections
-    .filter((lines) => lines.length > 0)
-    .map((lines) => lines.join('\n'))
-    .join('\n\n');
+  return overrideStatus && formatPresentStatus(overrideStatus);
 }

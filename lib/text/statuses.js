@@ -40,6 +40,10 @@ export const TRANSITION_HINTS = {
   rejected: 'To mark a no-show, set this guest back to booked first.',
 };
 
+export function formatPresentStatus(status) {
+  return `Now ${STATUS_TEXT[status].label.toLowerCase()}`;
+}
+
 const METHOD_PREFIXES = {
   scan: 'Scanned by',
   manual: 'By hand ·',

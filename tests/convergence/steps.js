@@ -31,9 +31,7 @@ function makeAllowedChange(phone, { guestIndex, choiceIndex, isScanPreferred }) 
 }
 
 function closeTour({ device, tour }) {
-  const bookedGuests = device.getTourView(tour.id).guests.filter(({ status }) => status === 'booked');
-  const bookedGuestIds = bookedGuests.map(({ id }) => id);
-  return device.session.manifests.closeTour(tour.id, bookedGuestIds);
+  return device.session.manifests.closeTour(device.getTourView(tour.id));
 }
 
 async function overrideStatus({ device, tour, guests }, { guestIndex, toStatus }) {
@@ -95,7 +93,9 @@ const HANDLER_BY_STEP_TYPE = {
   changeStatus: requireTour(changeStatus),
   makeAllowedChange: requireTour(makeAllowedChange),
   closeTour: requireTour(closeTour),
-  reopenTour: requireTour(({ device, tour }) => device.session.manifests.reopenTour(tour.id)),
+  reopenTour: requireTour(({ device, tour }) =>
+    device.session.manifests.reopenTour(device.getTourView(tour.id)),
+  ),
   overrideStatus: requireTour(overrideStatus),
 };
 

@@ -49,6 +49,7 @@ export function buildTour(fields) {
     closed_by: null,
     version: 1,
     totals: calculateTotals([]),
+    late_change_count: 0,
     ...fields,
   };
 }
@@ -99,9 +100,25 @@ export function buildConflictNotice(guest, fields) {
     id: randomUUID(),
     tour_id: guest.tour_id,
     guest_id: guest.id,
+    tour_name: 'Sintra Palaces',
     guest_name: guest.full_name,
+    version: guest.version,
+    reject_reason: guest.reject_reason,
     overwritten_status: 'checked_in',
     to_status: 'rejected',
+    actor_name: 'Tiago Melo',
+    at: NOW,
+    ...fields,
+  };
+}
+
+export function buildLateChange(guest, fields) {
+  return {
+    id: randomUUID(),
+    guest_id: guest.id,
+    to_status: 'checked_in',
+    reject_reason: null,
+    method: 'scan',
     actor_name: 'Tiago Melo',
     at: NOW,
     ...fields,

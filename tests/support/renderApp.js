@@ -19,6 +19,7 @@ async function seedDevice(server, tokenStore, user, preferences) {
 
   const { token, ...account } = server.addSession(user, preferencesStore.getState().deviceId);
   await tokenStore.writeToken(token);
+  await preferencesStore.updatePreferences({ partnerCode: account.partner.code });
   await storage.writeRecord(ACCOUNT_KEY, account);
 }
 

@@ -7,15 +7,15 @@ import { usePosition } from '../session/usePosition';
 import { useSession } from '../session/useSession';
 import { useSubmitForm } from './useSubmitForm';
 
-/** The form of Close manifest. The server refuses the close if a guest outside `bookedGuests` is booked. */
-export function useCloseForm(tourId, bookedGuests) {
+/** The form of Close manifest. `onConfirm` reports each press that confirms `tourView`. */
+export function useCloseForm(tourView, onConfirm) {
   const { closeTour } = useSession().manifests;
   const position = usePosition();
 
   function submitClose() {
     Keyboard.dismiss();
-    const noShowGuestIds = bookedGuests.map((guest) => guest.id);
-    return closeTour(tourId, noShowGuestIds, position);
+    onConfirm();
+    return closeTour(tourView, position);
   }
 
   const form = useSubmitForm({

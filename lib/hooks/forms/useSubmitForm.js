@@ -10,15 +10,22 @@ import { useCommand } from '../ui/useCommand';
  * A form whose fields are the entries of `schema`. A failed submit keeps the input.
  * `onSubmit(values, changedValues)` receives parsed values. A server error that names a field is shown
  * under that field; any other is returned as `submitError`. `onSuccess` may leave the screen.
+ * `getConfirmation(changedValues)` may resolve to the texts of a dialog that must be confirmed first.
  */
-export function useSubmitForm({ schema, defaultValues, onSubmit, onSuccess }) {
+export function useSubmitForm({ schema, defaultValues, getConfirmation, onSubmit, onSuccess }) {
   const fieldNames = Object.keys(schema.entries);
   const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
   const { isDirty, dirtyFields } = form.formState;
   const [isSaved, setIsSaved] = useState(false);
+  const [confirmation, setConfirmation] = useState(null);
 
-  async function saveValues(values) {
+  async function saveValues(values, { isConfirmed }) {
     const changedValues = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
+    const requiredConfirmation =
+      getConfirmation && !isConfirmed ? await getConfirmation(changedValues) : null;
+    setConfirmation(requiredConfirmation);
+    if (requiredConfirmation) return;
+
     await onSubmit(values, changedValues);
     setIsSaved(true);
   }
@@ -40,7 +47,10 @@ export function useSubmitForm({ schema, defaultValues, onSubmit, onSuccess }) {
     control: form.control,
     setFocus: form.setFocus,
     setValue: form.setValue,
-    submitForm: form.handleSubmit((values) => runCommand(values)),
+    submitForm: form.handleSubmit((values) => runCommand(values, { isConfirmed: false })),
+    confirmation,
+    confirmSubmit: form.handleSubmit((values) => runCommand(values, { isConfirmed: true })),
+    cancelSubmit: () => setConfirmation(null),
     submitError: error && !fieldNames.includes(error.field) ? error : null,
     isSubmitting: isRunning,
     hasUnsavedChanges: isDirty && !isSaved,

@@ -1,16 +1,21 @@
 import { useState } from 'react';
 
 import { useCommand } from '../ui/useCommand';
+import { useAlerts } from './useAlerts';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
 const FLUSH_TIMEOUT_MS = 3000;
 
-/** Signs out after an attempt to flush the queue. Pending actions that remain set `isConfirming` instead. */
+/**
+ * Signs out after an attempt to flush the queue. Pending actions that remain, or `newAlerts` raised since
+ * the request, set `isConfirming` instead.
+ */
 export function useSignOut() {
   const { signOut } = useServices().sessionManager;
   const { stores, sync } = useSession();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const alerts = useAlerts();
+  const [earlierAlerts, setEarlierAlerts] = useState(null);
 
   async function flushWithTimeout() {
     let timer;
@@ -22,16 +27,21 @@ export function useSignOut() {
   }
 
   const { runCommand: requestSignOut, isRunning } = useCommand(async () => {
+    const alertsBeforeFlush = stores.queueStore.getState().alerts;
     await flushWithTimeout();
-    if (stores.queueStore.getState().actions.length === 0) await signOut();
-    else setIsConfirming(true);
+    const queue = stores.queueStore.getState();
+    const hasNewAlert = queue.alerts.some((alert) => !alertsBeforeFlush.includes(alert));
+    if (queue.actions.length > 0 || hasNewAlert) setEarlierAlerts(alertsBeforeFlush);
+    else await signOut();
   });
 
+  const isConfirming = earlierAlerts !== null;
   return {
     requestSignOut,
     isRunning,
     isConfirming,
+    newAlerts: isConfirming ? alerts.filter((alert) => !earlierAlerts.includes(alert)) : [],
     confirmSignOut: signOut,
-    cancelSignOut: () => setIsConfirming(false),
+    cancelSignOut: () => setEarlierAlerts(null),
   };
 }

@@ -73,14 +73,49 @@ it('stays signed in when the dialog is cancelled', async () => {
   expect(screen.getByText('1 change pending')).toBeOnTheScreen();
 });
 
-it('hides pending changes from the next user of the phone', async () => {
-  server.dropRequests('POST /sync');
+it('stops and shows the alert when the flush refuses a check-in', async () => {
+  const removeFault = server.dropRequests('POST /sync');
   await renderSettingsAfterCheckIn();
+  server.closeTour({ id: guest.tour_id });
+  removeFault();
+
   await pressButton('Sign out');
-  await pressButton('Sign out anyway');
 
-  await submitSignInForm(server.partner, server.secondGuide);
-  await openSettingsTab();
+  expect(
+    await screen.findByText(/^Tiago Melo closed the manifest.*You are still signed in/),
+  ).toBeOnTheScreen();
+});
 
-  expect(screen.getByText('Nothing pending')).toBeOnTheScreen();
+describe('with an unsent change left on the phone', () => {
+  const NOTICE_TITLE = 'Marta Reis has 1 unsent change on this phone';
+
+  beforeEach(async () => {
+    server.dropRequests('POST /sync');
+    await renderSettingsAfterCheckIn();
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+  });
+
+  it('names its owner on Sign-in', async () => {
+    expect(await screen.findByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
+
+  it('names its owner, and not its guest, on the next user’s Sync screen', async () => {
+    await submitSignInForm(server.partner, server.secondGuide);
+    await openSettingsTab();
+
+    await pressButton(/Nothing of yours pending/);
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+    expect(screen.queryByText(/José Díaz|All caught up/)).not.toBeOnTheScreen();
+  });
+
+  it('names its owner on the next user’s Close manifest', async () => {
+    await submitSignInForm(server.partner, server.secondGuide);
+    await pressButton(/Sintra Palaces/);
+
+    await pressButton('Close manifest');
+
+    expect(screen.getByText(NOTICE_TITLE)).toBeOnTheScreen();
+  });
 });

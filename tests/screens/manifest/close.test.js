@@ -7,6 +7,7 @@ import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
 const CLOSE_ROUTE = 'POST /tours/{tour_id}/close';
+const DELTA_ROUTE = 'GET /tours/{tour_id}/guests';
 
 let server, tour, tourPath, bookedGuest;
 
@@ -122,7 +123,9 @@ describe('without pending actions', () => {
 
   it('navigates to the manifest at the next poll when the response and the delta are lost', async () => {
     server.dropSocketMessages();
-    server.dropResponses('*', { times: 2 });
+    server.dropResponses(CLOSE_ROUTE);
+    server.delayResponses(DELTA_ROUTE, 0, { times: 1 });
+    server.dropResponses(DELTA_ROUTE, { times: 1 });
     await submitCloseForm();
     await screen.findByText(/^Can’t reach the server/);
 
@@ -134,7 +137,6 @@ describe('without pending actions', () => {
   it('navigates to the manifest when another guide closed first', async () => {
     server.dropSocketMessages();
     server.closeTour(tour);
-    server.refuseRequests(CLOSE_ROUTE, 'tour_closed');
 
     await submitCloseForm();
 
@@ -158,6 +160,17 @@ describe('with a pending check-in', () => {
     await pressButton('Close manifest');
 
     expect(await screen.findByLabelText('Checked in at close: 6 people')).toBeOnTheScreen();
+  });
+
+  it('shows the change instead of closing when the check-in is refused', async () => {
+    server.dropSocketMessages();
+    server.sendRequestAs(server.supervisor, 'DELETE', `/guests/${bookedGuest.id}`);
+    removeFault();
+
+    await pressButton('Close manifest');
+
+    expect(await screen.findByText('Amara Okafor was deleted. Check, then confirm again.')).toBeOnTheScreen();
+    expect(tour.status).toBe('open');
   });
 
   it('does not close while the check-in cannot be sent', async () => {

@@ -143,3 +143,31 @@ describe('with a guest and a new status', () => {
     });
   });
 });
+
+describe('a guest who is typed but not tapped', () => {
+  it('is used when there is one match', async () => {
+    await fillField('Guest (optional)', 'amara okafor');
+
+    await submitNote();
+
+    expect(server.database.notes).toMatchObject([{ guest_id: noShowGuest.id }]);
+  });
+
+  it('blocks the note when nobody matches', async () => {
+    await fillField('Guest (optional)', 'Zebedee');
+
+    await submitNote();
+
+    expect(await screen.findByText(/^No guest matches\. Correct the name/)).toBeOnTheScreen();
+    expect(server.database.notes).toEqual([]);
+  });
+
+  it('asks which one when several match', async () => {
+    server.addGuest({ id: noShowGuest.tour_id }, { full_name: 'Amara Okafor' });
+    await fillField('Guest (optional)', 'Amara Okafor');
+
+    await submitNote();
+
+    expect(await screen.findByText(/^Several guests match/)).toBeOnTheScreen();
+  });
+});

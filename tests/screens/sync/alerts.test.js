@@ -42,7 +42,9 @@ it('alerts the user whose check-in is replaced by a later write', async () => {
   );
 
   expect(await screen.findByText('Your check-in was replaced')).toBeOnTheScreen();
-  expect(screen.getByText('José Díaz was rejected by Tiago Melo at 08:14.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('José Díaz was rejected by Tiago Melo at 08:14 (No valid ticket).'),
+  ).toBeOnTheScreen();
 });
 
 describe('after a check-in in airplane mode', () => {
@@ -60,6 +62,19 @@ describe('after a check-in in airplane mode', () => {
     await pressButton('A check-in wasn’t saved: José Díaz');
 
     expect(screen.getByText(/^José Díaz’s booking was deleted/)).toBeOnTheScreen();
+  });
+
+  it('clears the alert of a late check-in once it is recorded', async () => {
+    server.closeTour(tour);
+    server.addLateChange(jose, { actor_name: 'Marta Reis' });
+    await pressButton('Back');
+    await setAirplaneMode(server, false);
+    await pressButton('Record as override');
+
+    await pressButton('Record 1 override');
+
+    expect(await screen.findByText('1 override recorded')).toBeOnTheScreen();
+    expect(screen.queryByText('A check-in synced too late')).not.toBeOnTheScreen();
   });
 
   it('summarizes several alerts on Tour list', async () => {

@@ -17,6 +17,7 @@ export function createDatabase(partner, publishMessage) {
     events: [],
     manifests: [],
     notes: [],
+    lateChanges: [],
     conflictNotices: [],
     syncResults: [],
   };
@@ -56,11 +57,19 @@ export function listTourGuests(database, tourId) {
   return database.guests.filter((guest) => guest.tour_id === tourId && !guest.deleted_at);
 }
 
+export function listLateChanges(database, tourId) {
+  return database.lateChanges.filter(({ guest_id }) => findRow(database.guests, guest_id).tour_id === tourId);
+}
+
 /** Increments the version of the tour `tourId`, and assigns it to `changedRow`, which it returns. */
 export function commitChange(database, tourId, changedRow) {
   const tour = getRow(database.tours, tourId);
   const version = tour.version + 1;
-  Object.assign(tour, { version, totals: calculateTotals(listTourGuests(database, tourId)) });
+  Object.assign(tour, {
+    version,
+    totals: calculateTotals(listTourGuests(database, tourId)),
+    late_change_count: listLateChanges(database, tourId).length,
+  });
   database.publishMessage({ type: 'tour_changed', tour_id: tourId, tour_date: tour.tour_date, version });
   return Object.assign(changedRow, { version });
 }

@@ -2,9 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import axios from 'axios';
 
-import { buildPartner } from '../builders';
+import { buildLateChange, buildPartner } from '../builders';
 import { assertRouteExists, matchOperation } from './contract';
-import { createDatabase, findRow, getRow, insertSession, insertStatusEvent, insertUser } from './database';
+import {
+  commitChange,
+  createDatabase,
+  findRow,
+  getRow,
+  insertRow,
+  insertSession,
+  insertStatusEvent,
+  insertUser,
+} from './database';
 import { createFaults } from './faults';
 import { createHttpAdapter } from './httpAdapter';
 import { callRouteHandler } from './router';
@@ -70,6 +79,12 @@ export function createFakeServer(partnerFields) {
         method: 'manual',
         reject_reason: toStatus === 'rejected' ? rejectReason : null,
       });
+    },
+
+    addLateChange(guest, fields) {
+      const lateChange = insertRow(database.lateChanges, buildLateChange(guest, fields));
+      commitChange(database, guest.tour_id, {});
+      return lateChange;
     },
 
     addConflictNotice(notice) {

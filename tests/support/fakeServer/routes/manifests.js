@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { commitChange, findRow, getRow, insertRow, insertStatusEvent, listTourGuests } from '../database';
+import {
+  commitChange,
+  deleteRow,
+  findRow,
+  getRow,
+  insertRow,
+  insertStatusEvent,
+  listLateChanges,
+  listTourGuests,
+} from '../database';
 
 function closeTour(database, { session, params }) {
   const tour = getRow(database.tours, params.tour_id);
@@ -53,7 +62,22 @@ function insertNote(database, { session, params, body }) {
   return commitChange(database, getRow(database.manifests, params.manifest_id).tour_id, note);
 }
 
+function resolveLateChanges(database, { session, params, body }) {
+  for (const { id, guest_id, to_status } of listLateChanges(database, params.tour_id)) {
+    if ([...body.record_ids, ...body.discard_ids].includes(id)) deleteRow(database.lateChanges, id);
+    if (body.record_ids.includes(id)) {
+      insertStatusEvent(database, session, getRow(database.guests, guest_id), {
+        to_status,
+        method: 'override',
+      });
+    }
+  }
+  return commitChange(database, params.tour_id, getRow(database.tours, params.tour_id));
+}
+
 export const manifestRoutes = {
+  'GET /tours/{tour_id}/devices': () => [],
+  'POST /tours/{tour_id}/late-changes/resolve': resolveLateChanges,
   'POST /tours/{tour_id}/close': closeTour,
   'POST /tours/{tour_id}/reopen': reopenTour,
   'POST /manifests/{manifest_id}/notes': (database, request) =>

@@ -15,7 +15,12 @@ function applyAction(database, session, { client_event_id, kind, created_at, pay
   if (!tour || guest?.tour_id !== tour_id) return buildRejection('guest_not_found');
   if (kind === 'scan' && qr_token !== guest.qr_token) return buildRejection('invalid_qr_token');
   if (guest.status === payload.to_status) return { status: 'duplicate', reason: null, event: latestEvent };
-  if (tour.status === 'closed') return buildRejection('tour_closed');
+  if (tour.status === 'closed') {
+    return {
+      ...buildRejection('tour_closed'),
+      closed_by_name: findRow(database.users, tour.closed_by)?.display_name ?? null,
+    };
+  }
   if (kind === 'scan' && guest.status === 'rejected') return buildRejection('guest_rejected', latestEvent);
   if (!isTransitionAllowed(guest.status, payload.to_status))
     return buildRejection('invalid_transition', latestEvent);
@@ -28,7 +33,12 @@ function applyActionOnce(database, session, action) {
   const { client_event_id } = action;
   return (
     database.syncResults.find((result) => result.client_event_id === client_event_id) ??
-    insertRow(database.syncResults, { client_event_id, ...applyAction(database, session, action) })
+    insertRow(database.syncResults, {
+      client_event_id,
+      replaced_event: null,
+      closed_by_name: null,
+      ...applyAction(database, session, action),
+    })
   );
 }
 

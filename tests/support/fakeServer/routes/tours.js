@@ -1,5 +1,5 @@
 import { buildGuest, buildTour } from '../../builders';
-import { commitChange, deleteRow, findRow, getRow, insertRow } from '../database';
+import { commitChange, deleteRow, findRow, getRow, insertRow, listLateChanges } from '../database';
 
 /** Stores `departure_time` as UTC, which is the offset of the default partner in winter. */
 function updateTour(database, tour, { departure_time = tour.departure_at.slice(11, 16), ...changes }) {
@@ -43,6 +43,7 @@ function getTourDelta(database, { params, query }) {
     events: database.events.filter((event) => isChanged(event) && findRow(guests, event.guest_id)),
     manifest: manifest && isChanged(manifest) ? manifest : null,
     notes: database.notes.filter((note) => isChanged(note) && note.manifest_id === manifest?.id),
+    late_changes: listLateChanges(database, params.tour_id),
   };
 }
 

@@ -1,16 +1,17 @@
-import { buildTour } from '../../tests/support/builders';
-import { formatManifestText } from './manifest';
+import { buildLateChange, buildTour } from '../../tests/support/builders';
+import { formatManifestText } from './sharedManifest';
 
 const TIME_FORMAT = { timeZone: 'Europe/Madrid' };
 const TOUR_VIEW = {
   tour: buildTour(),
   guests: [{ id: 'guest-2', booking_ref: 'BK-2', version: 4 }],
   notes: [],
+  lateChanges: [],
   manifest: {
     version: 10,
     closed_at: '2027-01-08T09:32:00Z',
     closed_by_name: 'Marta Reis',
-    totals: { pax_checked_in: 1, pax_expected: 5 },
+    totals: { checked_in: 1, no_show: 1, rejected: 0, pax_checked_in: 1, pax_expected: 5 },
     guests: [
       { id: 'guest-1', name: 'Ana de la Cruz', status: 'no_show', party_size: 4 },
       { id: 'guest-2', name: 'José Díaz', status: 'checked_in', party_size: 1 },
@@ -24,6 +25,7 @@ it('lists the snapshot by status, with times in the partner’s zone', () => {
     'Departure: Fri, 8 Jan 2027 · 10:30 (Madrid time)',
     'Closed: Fri, 8 Jan 2027 · 10:32 by Marta Reis',
     'Checked in at close: 1 of 5 people',
+    'Bookings at close: 1 checked-in, 1 no-show, 0 rejected',
     '',
     'Checked-in (1 booking)',
     '- José Díaz · BK-2 · 1 person',
@@ -37,6 +39,22 @@ it('adds the head count that overrides have changed', () => {
   const guests = [{ id: 'guest-1', status: 'checked_in', version: 11 }];
 
   expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain('With overrides: 5 people');
+});
+
+it('lists an overridden guest under the present status', () => {
+  const guests = [{ id: 'guest-1', status: 'rejected', version: 11 }];
+
+  expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain(
+    'Rejected (1 booking)\n- Ana de la Cruz · 4 people · Overridden (no-show at close)',
+  );
+});
+
+it('marks a guest whose late change is still open', () => {
+  const lateChanges = [buildLateChange({ id: 'guest-1' })];
+
+  expect(formatManifestText({ ...TOUR_VIEW, lateChanges }, TIME_FORMAT)).toContain(
+    '- Ana de la Cruz · 4 people · Not recorded yet: Scanned by Tiago Melo, 09:14',
+  );
 });
 
 it('appends each note with its change, author and time', () => {

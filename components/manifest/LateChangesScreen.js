@@ -1,0 +1,166 @@
+import { useNavigation } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { calculateHeadCountChange, listLateChangesWithGuests } from '../../lib/domain/lateChanges';
+import { showToast } from '../../lib/feedback/toasts';
+import { useClock } from '../../lib/hooks/session/useClock';
+import { useSession } from '../../lib/hooks/session/useSession';
+import { formatTourWithDeparture } from '../../lib/text/dates';
+import {
+  describeLateChange,
+  describeLateChangeWithActor,
+  describeResolution,
+} from '../../lib/text/lateChanges';
+import { PartySizeTile } from '../guestParts/PartySizeTile';
+import { goBack } from '../navigation';
+import { TourLoader } from '../tourParts/TourLoader';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { CardList } from '../ui/CardList';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Row';
+import { Screen } from '../ui/Screen';
+import { ScreenBody } from '../ui/ScreenBody';
+import { ScreenHeader } from '../ui/ScreenHeader';
+import { SectionTitle } from '../ui/SectionTitle';
+import { Text } from '../ui/Text';
+import { LabeledCount } from './LabeledCount';
+import { LateChangesFooter } from './LateChangesFooter';
+
+function HeadCountPreview({ headCount, selectedChanges }) {
+  const headCountChange = calculateHeadCountChange(selectedChanges);
+  return (
+    <Card>
+      <View style={styles.counts}>
+        <LabeledCount label="Head count now" value={headCount} />
+        <Icon name="arrow-forward" size={22} color="textMuted" />
+        <LabeledCount
+          label="After recording"
+          value={headCount + headCountChange}
+          color={headCountChange > 0 ? 'checkedIn' : 'text'}
+          align="right"
+        />
+      </View>
+    </Card>
+  );
+}
+
+function LateChangeRow({ lateChange, description, isSelected, onToggle }) {
+  const { full_name, party_size } = lateChange.guest;
+  return (
+    <Row
+      role="checkbox"
+      aria-checked={isSelected}
+      leading={<PartySizeTile partySize={party_size} />}
+      title={full_name}
+      subtitle={description}
+      trailing={
+        <Icon
+          name={isSelected ? 'checkbox' : 'square-outline'}
+          size={28}
+          color={isSelected ? 'primary' : 'outline'}
+        />
+      }
+      onPress={onToggle}
+    />
+  );
+}
+
+function LateChangeReview({ tourView, onResolve }) {
+  const clock = useClock();
+  const [deselectedIds, setDeselectedIds] = useState([]);
+  const lateChanges = listLateChangesWithGuests(tourView);
+  const selectedChanges = lateChanges.filter(({ id }) => !deselectedIds.includes(id));
+  const actorNames = [...new Set(lateChanges.map(({ actor_name }) => actor_name))];
+  const describeRow = actorNames.length === 1 ? describeLateChange : describeLateChangeWithActor;
+
+  function toggleLateChange(id) {
+    setDeselectedIds((ids) => (ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
+  }
+
+  function renderRow(lateChange) {
+    return (
+      <LateChangeRow
+        lateChange={lateChange}
+        description={describeRow(lateChange, clock)}
+        isSelected={!deselectedIds.includes(lateChange.id)}
+        onToggle={() => toggleLateChange(lateChange.id)}
+      />
+    );
+  }
+
+  const header = (
+    <>
+      <HeadCountPreview headCount={tourView.totals.pax_checked_in} selectedChanges={selectedChanges} />
+      <SectionTitle>
+        {actorNames.length === 1
+          ? `From ${actorNames[0]}’s phone`
+          : `From ${actorNames.length} people’s phones`}
+      </SectionTitle>
+    </>
+  );
+  const footer = (
+    <Text variant="caption" color="textMuted">
+      Each becomes an override note. The manifest keeps its totals at close.
+    </Text>
+  );
+
+  return (
+    <>
+      <CardList items={lateChanges} renderRow={renderRow} header={header} footer={footer} />
+      <LateChangesFooter
+        selectedCount={selectedChanges.length}
+        onResolve={(resolution) => onResolve(selectedChanges, resolution)}
+      />
+    </>
+  );
+}
+
+function NoLateChanges() {
+  return (
+    <ScreenBody>
+      <EmptyState
+        icon="checkmark-done"
+        title="Nothing left to review"
+        message="No change that synced after the close is waiting to be recorded."
+      >
+        <Button label="Go back" onPress={goBack} />
+      </EmptyState>
+    </ScreenBody>
+  );
+}
+
+function LateChanges({ tourView }) {
+  const { tour, lateChanges } = tourView;
+  const { resolveLateChanges } = useSession().manifests;
+  const navigation = useNavigation();
+  const clock = useClock();
+
+  async function handleResolve(selectedChanges, resolution) {
+    const requestedCount = selectedChanges.length;
+    const recordedCount = await resolveLateChanges(tour.id, selectedChanges, resolution);
+    if (requestedCount === lateChanges.length && navigation.isFocused()) goBack();
+    showToast({ message: describeResolution({ resolution, requestedCount, recordedCount }) });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title="Synced after the close" subtitle={formatTourWithDeparture(tour, clock)} isModal />
+      {lateChanges.length > 0 ? (
+        <LateChangeReview tourView={tourView} onResolve={handleResolve} />
+      ) : (
+        <NoLateChanges />
+      )}
+    </Screen>
+  );
+}
+
+export function LateChangesScreen({ tourId }) {
+  return <TourLoader tourId={tourId}>{(tourView) => <LateChanges tourView={tourView} />}</TourLoader>;
+}
+
+const styles = StyleSheet.create({
+  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+});

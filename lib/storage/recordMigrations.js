@@ -1,0 +1,38 @@
+import { QUEUE_KEY_PREFIX, TOUR_KEY_PREFIX } from './recordKeys';
+
+export const FORMAT_VERSION = 2;
+
+/** `version: null` keeps the alert until the user dismisses it. */
+function upgradeAlertToVersion2({ winning_event, ...alert }) {
+  return {
+    ...alert,
+    tour_name: null,
+    guest_status: null,
+    version: null,
+    other_event: winning_event && { ...winning_event, reject_reason: null },
+    closed_by_name: null,
+    party_size_change: null,
+  };
+}
+
+function upgradeQueueToVersion2({ actions, alerts, dismissedNoticeIds }) {
+  return {
+    owner: null,
+    actions: actions.map((action) => ({ ...action, party_size: null })),
+    alerts: alerts.map(upgradeAlertToVersion2),
+    dismissedNoticeIds,
+  };
+}
+
+function upgradeToVersion2(key, data) {
+  if (key.startsWith(QUEUE_KEY_PREFIX)) return upgradeQueueToVersion2(data);
+  if (key.startsWith(TOUR_KEY_PREFIX)) return { ...data, lateChanges: [] };
+  return data;
+}
+
+/** Returns the data of a stored record in the current format. The next write stores it in that format. */
+export function migrateRecord(key, { format_version, data }) {
+  if (format_version === FORMAT_VERSION) return data;
+  if (format_version === 1) return upgradeToVersion2(key, data);
+  throw new RangeError(`format_version=${format_version} is unknown`);
+}

@@ -1,0 +1,50 @@
+import { formatCount } from './counts';
+import { formatTimestamp, formatTimestampPhrase } from './dates';
+import { joinDetails } from './details';
+import { STATUS_TEXT } from './statuses';
+
+/** "5 check-ins synced after the close". Any other status among them makes them "changes". */
+export function formatLateChangeCount(lateChanges) {
+  const noun = lateChanges.every(({ to_status }) => to_status === 'checked_in') ? 'check-in' : 'change';
+  return `${formatCount(lateChanges.length, noun)} synced after the close`;
+}
+
+export function describeHeadCountChange(headCountChange) {
+  const subject = formatCount(Math.abs(headCountChange), 'person is', 'people are');
+  if (headCountChange > 0) return `${subject} not counted yet.`;
+  if (headCountChange < 0) return `${subject} still counted as aboard.`;
+  return 'Not recorded yet.';
+}
+
+function formatLateAction({ method, to_status }) {
+  if (to_status === 'no_show') return 'Marked not aboard';
+  return method === 'scan' ? 'Scanned' : STATUS_TEXT[to_status].historyTitle;
+}
+
+/** "Scanned at 15:44", with the reason of a rejection. */
+export function describeLateChange(lateChange, clock) {
+  const isManualCheckIn = lateChange.method === 'manual' && lateChange.to_status === 'checked_in';
+  const action = isManualCheckIn ? 'Checked in by hand' : formatLateAction(lateChange);
+  return joinDetails(`${action} ${formatTimestampPhrase(lateChange.at, clock)}`, lateChange.reject_reason);
+}
+
+/** "Scanned by Tiago Melo, 15:44", with the reason of a rejection. */
+export function describeLateChangeWithActor(lateChange, clock) {
+  const { actor_name, at, reject_reason } = lateChange;
+  return joinDetails(
+    `${formatLateAction(lateChange)} by ${actor_name}, ${formatTimestamp(at, clock)}`,
+    reject_reason,
+  );
+}
+
+/** `recordedCount` differs from the request when a colleague has resolved some of the late changes first. */
+export function describeResolution({ resolution, requestedCount, recordedCount }) {
+  if (resolution === 'discard') {
+    return recordedCount === 0
+      ? `${formatCount(requestedCount, 'change')} discarded`
+      : `${recordedCount} of ${requestedCount} had already been recorded on another phone.`;
+  }
+  return recordedCount === requestedCount
+    ? `${formatCount(recordedCount, 'override')} recorded`
+    : `${recordedCount} of ${requestedCount} recorded. The rest had just been discarded or changed on another phone.`;
+}
