@@ -6,10 +6,10 @@ const clock = { today: TODAY, timeZone: 'Europe/Madrid' };
 const rejection = {
   actor_name: 'Tiago',
   to_status: 'rejected',
-  rejectreason: 'Unpaid',
+  reject_reason: 'Unpaid',
   at: '2027-01-08T08:10:00Z',
 };
-const checkIn = { ...rejection, to_status: 'checked_in', rejectreason: null };
+const checkIn = { ...rejection, to_status: 'checked_in', reject_reason: null };
 
 it.each([
   [
@@ -19,7 +19,7 @@ it.each([
   ],
   [
     'duplicate_rejection',
-    { to_status: 'rejected', rejectreason: 'No ID', other_event: rejection },
+    { to_status: 'rejected', reject_reason: 'No ID', other_event: rejection },
     'Ana was rejected by Tiago at 09:10 (Unpaid), before your 09:14 rejection (No ID) synced. Your reason wasn’t saved.',
   ],
   [

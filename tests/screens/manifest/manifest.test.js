@@ -80,11 +80,9 @@ Checked in at close: 4 of 6 people
 Bookings at close: 1 checked-in, 1 no-show, 0 rejected
 With overrides: 6 people
 
-Checked-in (1 booking)
+Checked-in (2 bookings)
+- Amara Okafor · R2HD8N · 2 people · Overridden (no-show at close)
 - Chloé Dubois · W9PA3T · 4 people
-
-No-show (1 booking)
-- Amara Okafor · R2HD8N · 2 people · Now checked-in
 
 Override notes
 - Amara Okafor · No-show → Checked-in · Joined at Queluz. (Tiago Melo, Fri, 8 Jan 2027 · 08:14)
