@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 
+import axios from 'axios';
+
 import { convertToTimeZone } from '../../lib/domain/timeZone';
-import { runServerModule } from './server';
+import { getApiUrl } from './server';
 import { createUserClient } from './userClient';
 
 const USERS = [
@@ -15,7 +17,7 @@ export async function createPartner(timeZone) {
   const code = `T${randomBytes(4).toString('hex').toUpperCase()}`;
   const partner = { name: 'Atlantic Trails', code, time_zone: timeZone };
   const users = USERS.map((user) => ({ ...user, password: randomBytes(12).toString('base64url') }));
-  runServerModule('dev.provision', JSON.stringify({ ...partner, users }));
+  await axios.post(`${getApiUrl(0)}/dev/partners`, { ...partner, users });
 
   const today = convertToTimeZone(Date.now(), timeZone).date;
   const [supervisor, guide, secondGuide] = await Promise.all(

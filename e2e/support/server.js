@@ -19,8 +19,8 @@ export function buildThrowawayDatabaseUrl() {
   return databaseUrl.href;
 }
 
-export function runServerModule(moduleName, input) {
-  execFileSync(SERVER_PYTHON_PATH, ['-m', moduleName], { input });
+export function runServerModule(moduleName) {
+  execFileSync(SERVER_PYTHON_PATH, ['-m', moduleName]);
 }
 
 export function getApiUrl(serverIndex) {

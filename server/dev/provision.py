@@ -1,21 +1,20 @@
-"""Creates a partner and its users from one entry in the format of accounts.json, on stdin."""
+"""Creates a partner and its users from one entry in the format of accounts.json."""
 
-import asyncio
-import json
-import sys
 from typing import Any
 
+from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.database import get_database_url
 from tourcheck.accounts.schemas import UserProvision
 from tourcheck.accounts.service import provision_user
-from tourcheck.database import open_transaction
+from tourcheck.api.dependencies import DbSession
 from tourcheck.partners.models import Partner
 from tourcheck.partners.schemas import PartnerCreate
 from tourcheck.partners.service import create_partner
 
 PartnerEntry = dict[str, Any]
+
+router = APIRouter(include_in_schema=False)
 
 
 async def create_partner_with_users(db_session: AsyncSession, entry: PartnerEntry) -> Partner:
@@ -27,10 +26,6 @@ async def create_partner_with_users(db_session: AsyncSession, entry: PartnerEntr
     return partner
 
 
-async def provision_partner(database_url: str, entry: PartnerEntry) -> None:
-    async with open_transaction(database_url) as db_session:
-        await create_partner_with_users(db_session, entry)
-
-
-if __name__ == "__main__":
-    asyncio.run(provision_partner(get_database_url(), json.load(sys.stdin.buffer)))
+@router.post("/dev/partners", status_code=204)
+async def provision_partner(db_session: DbSession, entry: PartnerEntry) -> None:
+    await create_partner_with_users(db_session, entry)
