@@ -10,36 +10,47 @@ import {
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 
-test('a role change reaches an open phone without a new sign-in', async ({ partner, openPhone }) => {
-  const guidePhone = await openPhone({ user: partner.guide, serverIndex: 1 });
-  const supervisorPhone = await openPhone({ user: partner.supervisor });
-  await openStaffAccount(supervisorPhone, partner.guide);
+test('a role change reaches an open app without a new sign-in', async ({ partner, openApp }) => {
+  const guidePage = await openApp({ user: partner.guide, serverIndex: 1 });
+  await guidePage.getByText('No tours for this date.').waitFor();
+  const supervisorPage = await openApp({ user: partner.supervisor });
+  await openStaffAccount(supervisorPage, partner.guide);
 
-  await supervisorPhone.getByRole('radio', { name: 'Supervisor' }).click();
-  await getButton(supervisorPhone, 'Save changes').click();
+  await supervisorPage.getByRole('radio', { name: 'Supervisor' }).click();
+  await getButton(supervisorPage, 'Save changes').click();
 
-  await expect(getTab(guidePhone, 'Staff')).toBeVisible();
+  await expect(getTab(guidePage, 'Staff')).toBeVisible();
 });
 
-test('disabling an account signs its open phone out', async ({ partner, openPhone }) => {
-  const guidePhone = await openPhone({ user: partner.guide, serverIndex: 1 });
-  const supervisorPhone = await openPhone({ user: partner.supervisor });
-  await openStaffAccount(supervisorPhone, partner.guide);
+test('disabling an account signs its open app out', async ({ partner, openApp }) => {
+  const guidePage = await openApp({ user: partner.guide, serverIndex: 1 });
+  await guidePage.getByText('No tours for this date.').waitFor();
+  const supervisorPage = await openApp({ user: partner.supervisor });
+  await openStaffAccount(supervisorPage, partner.guide);
 
-  await supervisorPhone.getByRole('button', { name: 'Disable account' }).click();
-  await confirmDialog(supervisorPhone, 'Disable account');
+  await supervisorPage.getByRole('button', { name: 'Disable account' }).click();
+  await confirmDialog(supervisorPage, 'Disable account');
 
-  await expect(guidePhone.getByText('Access revoked – contact your partner')).toBeVisible();
+  await expect(guidePage.getByText('Access revoked – contact your partner')).toBeVisible();
 });
 
-test('a password change ends only the other sessions of the user', async ({ partner, openPhone }) => {
-  const otherPhone = await openPhone({ user: partner.guide, serverIndex: 1 });
-  const phone = await openPhone({ user: partner.guide });
-  await openOwnAccount(phone);
+test('a password change ends the other sessions of the user', async ({ partner, openApp }) => {
+  const { api, password } = partner.guide;
+  const page = await openApp({ user: partner.guide, serverIndex: 1 });
+  await page.getByText('No tours for this date.').waitFor();
 
-  await submitPasswordChange(phone, partner.guide.password, randomUUID());
+  await api.changePassword({ current_password: password, new_password: randomUUID() });
 
-  await expect(otherPhone.getByText('Your session has ended.')).toBeVisible();
-  await phone.goto('/account');
-  await expect(phone.getByText('No passkeys yet')).toBeVisible();
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+});
+
+test('the session that changes the password stays valid', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.guide });
+  await openOwnAccount(page);
+  await submitPasswordChange(page, partner.guide.password, randomUUID());
+  await page.getByText('Password changed').waitFor();
+
+  await page.reload();
+
+  await expect(page.getByText('No passkeys yet')).toBeVisible();
 });

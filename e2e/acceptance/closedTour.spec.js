@@ -16,42 +16,50 @@ test.beforeEach(async ({ partner }) => {
 
 test('acceptance check 8: an override note updates the guest and leaves the manifest totals', async ({
   partner,
-  openPhone,
+  openApp,
 }) => {
-  const phone = await openPhone({ user: partner.guide });
-  await openTourOverview(phone, tour);
-  await getButton(phone, 'Add override note').click();
+  const page = await openApp({ user: partner.guide });
+  await openTourOverview(page, tour);
+  await getButton(page, 'Add override note').click();
 
-  await phone.getByRole('searchbox', { name: 'Guest (optional)' }).fill('okafor');
-  await phone.getByRole('button', { name: 'Amara Okafor' }).click();
-  await phone.getByRole('radio', { name: 'Checked-in' }).click();
-  await phone.getByLabel('What happened?').fill('Joined the group at the Queluz stop.');
-  await getButton(phone, 'Add note').click();
+  await page.getByRole('searchbox', { name: 'Guest (optional)' }).fill('okafor');
+  await page.getByRole('button', { name: 'Amara Okafor' }).click();
+  await page.getByRole('radio', { name: 'Checked-in' }).click();
+  await page.getByLabel('What happened?').fill('Joined the group at the Queluz stop.');
+  await getButton(page, 'Add note').click();
 
-  await expect(phone.getByRole('checkbox', { name: 'Checked-in: 2 bookings' })).toBeVisible();
-  await getButton(phone, 'Manifest').click();
-  await expect(phone.getByText('Joined the group at the Queluz stop.')).toBeVisible();
-  await expect(phone.getByRole('group', { name: 'Checked in at close: 1 person' })).toBeVisible();
-  await expect(phone.getByRole('group', { name: 'No-show: 1 booking' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Checked-in: 2 bookings' })).toBeVisible();
+  await getButton(page, 'Manifest').click();
+  await expect(page.getByText('Joined the group at the Queluz stop.')).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Checked in at close: 1 person' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'No-show: 1 booking' })).toBeVisible();
   expect((await partner.supervisor.api.getTourDelta(tour.id)).manifest).toEqual(manifest);
 });
 
-test('a close after a reopen replaces the snapshot and keeps the notes', async ({ partner, openPhone }) => {
-  await createOverrideNote(partner.guide, manifest, {
-    guest_id: guest.id,
-    new_status: 'checked_in',
-    text: 'Joined the group at the Queluz stop.',
+test.describe('a close after an override note and a reopen', () => {
+  let page;
+
+  test.beforeEach(async ({ partner, openApp }) => {
+    await createOverrideNote(partner.guide, manifest, {
+      guest_id: guest.id,
+      new_status: 'checked_in',
+      text: 'Joined the group at the Queluz stop.',
+    });
+    page = await openApp({ user: partner.supervisor });
+    await openTourOverview(page, tour);
+    await getButton(page, 'Manifest').click();
+    await getButton(page, 'Reopen').click();
+    await getButton(page, 'Reopen tour').click();
+    await getButton(page, 'Close manifest').click();
+    await page.getByLabel('Type CLOSE to confirm').fill('CLOSE');
+    await getButton(page, 'Close manifest').click();
   });
-  const phone = await openPhone({ user: partner.supervisor });
-  await openTourOverview(phone, tour);
-  await getButton(phone, 'Manifest').click();
 
-  await getButton(phone, 'Reopen').click();
-  await getButton(phone, 'Reopen tour').click();
-  await getButton(phone, 'Close manifest').click();
-  await phone.getByLabel('Type CLOSE to confirm').fill('CLOSE');
-  await getButton(phone, 'Close manifest').click();
+  test('replaces the snapshot', async () => {
+    await expect(page.getByRole('group', { name: 'Checked in at close: 3 people' })).toBeVisible();
+  });
 
-  await expect(phone.getByRole('group', { name: 'Checked in at close: 3 people' })).toBeVisible();
-  await expect(phone.getByText('Joined the group at the Queluz stop.')).toBeVisible();
+  test('keeps the note', async () => {
+    await expect(page.getByText('Joined the group at the Queluz stop.')).toBeVisible();
+  });
 });

@@ -4,66 +4,66 @@ import { expect, test } from '../support/fixtures';
 
 const SAVE_GUEST_LABEL = 'Save and show QR code';
 
-async function fillGuestForm(phone, tour, fullName) {
-  await openTourOverview(phone, tour);
-  await getButton(phone, 'Add guest').first().click();
-  await getField(phone, 'Full name').fill(fullName);
-  await getButton(phone, 'One person more').click();
+async function fillGuestForm(page, tour, fullName) {
+  await openTourOverview(page, tour);
+  await getButton(page, 'Add guest').first().click();
+  await getField(page, 'Full name').fill(fullName);
+  await getButton(page, 'One person more').click();
 }
 
-test('acceptance check 1: a supervisor creates a tour', async ({ partner, openPhone }) => {
-  const phone = await openPhone({ user: partner.supervisor });
-  await getButton(phone, 'Create a tour').click();
-  await getField(phone, 'Tour name').fill('Alfama Food Walk');
-  await getField(phone, 'Departure time').fill('8:30 pm');
-  await getField(phone, 'Capacity').fill('12');
+test('acceptance check 1: a supervisor creates a tour', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
+  await getButton(page, 'Create a tour').click();
+  await getField(page, 'Tour name').fill('Alfama Food Walk');
+  await getField(page, 'Departure time').fill('8:30 pm');
+  await getField(page, 'Capacity').fill('12');
 
-  await getButton(phone, 'Save tour').click();
-  await getButton(phone, 'Back').click();
+  await getButton(page, 'Save tour').click();
+  await getButton(page, 'Back').click();
 
-  await expect(phone.getByRole('button', { name: 'Alfama Food Walk' })).toHaveText(
+  await expect(page.getByRole('button', { name: 'Alfama Food Walk' })).toHaveText(
     /20:30.*Open.*0 booked.*0 checked-in.*0 no-show.*0 rejected/,
   );
 });
 
-test('acceptance check 2: a supervisor adds a guest and gets a QR code', async ({ partner, openPhone }) => {
+test('acceptance check 2: a supervisor adds a guest and gets a QR code', async ({ partner, openApp }) => {
   const tour = await partner.supervisor.api.createTour();
-  const phone = await openPhone({ user: partner.supervisor });
-  await fillGuestForm(phone, tour, 'Søren Lindqvist');
+  const page = await openApp({ user: partner.supervisor });
+  await fillGuestForm(page, tour, 'Søren Lindqvist');
 
-  await getButton(phone, SAVE_GUEST_LABEL).click();
+  await getButton(page, SAVE_GUEST_LABEL).click();
 
-  await expect(phone.getByRole('img', { name: 'QR code for Søren Lindqvist' })).toBeVisible();
-  await expect(phone.getByText('Party of 2')).toBeVisible();
-  await getButton(phone, 'Close').click();
-  await expect(getButton(phone, 'Check in Søren Lindqvist')).toBeVisible();
-  await expect(phone.getByLabel('Booked: 1 booking')).toBeVisible();
+  await expect(page.getByRole('img', { name: 'QR code for Søren Lindqvist' })).toBeVisible();
+  await expect(page.getByText('Party of 2')).toBeVisible();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, 'Check in Søren Lindqvist')).toBeVisible();
+  await expect(page.getByLabel('Booked: 1 booking')).toBeVisible();
 });
 
-test('a retry after a lost response creates no duplicate guest', async ({ partner, openPhone }) => {
+test('a retry after a lost response creates no duplicate guest', async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   const tour = await api.createTour({ capacity: 2 });
-  const phone = await openPhone({ user: partner.supervisor });
-  await fillGuestForm(phone, tour, 'Søren Lindqvist');
+  const page = await openApp({ user: partner.supervisor });
+  await fillGuestForm(page, tour, 'Søren Lindqvist');
   const dropResponse = (route) => route.fetch().then(() => route.abort());
-  await phone.route((url) => url.pathname === '/guests', dropResponse, { times: 1 });
-  await getButton(phone, SAVE_GUEST_LABEL).click();
-  await phone.getByRole('alert').getByText('Can’t reach the server').waitFor();
+  await page.route((url) => url.pathname === '/guests', dropResponse, { times: 1 });
+  await getButton(page, SAVE_GUEST_LABEL).click();
+  await page.getByRole('alert').getByText('Can’t reach the server').waitFor();
 
-  await getButton(phone, SAVE_GUEST_LABEL).click();
+  await getButton(page, SAVE_GUEST_LABEL).click();
 
-  await expect(phone.getByRole('heading', { name: 'Guest pass' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Guest pass' })).toBeVisible();
   expect((await api.getTourDelta(tour.id)).guests).toHaveLength(1);
 });
 
-test('a party is refused when another phone has taken the last seats', async ({ partner, openPhone }) => {
+test('a party is refused when another device has taken the last seats', async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   const tour = await api.createTour({ capacity: 3 });
-  const phone = await openPhone({ user: partner.supervisor });
-  await fillGuestForm(phone, tour, 'Søren Lindqvist');
+  const page = await openApp({ user: partner.supervisor });
+  await fillGuestForm(page, tour, 'Søren Lindqvist');
   await api.createGuest(tour, { party_size: 2 });
 
-  await getButton(phone, SAVE_GUEST_LABEL).click();
+  await getButton(page, SAVE_GUEST_LABEL).click();
 
-  await expect(phone.getByRole('alert')).toContainText('Only 1 seat is left on this tour.');
+  await expect(page.getByRole('alert')).toContainText('Only 1 seat is left on this tour.');
 });

@@ -33,32 +33,35 @@ async function inspectQrImage(imageBase64) {
   return { payload: rawValue, darkestCodeValue, darkestQuietZoneValue };
 }
 
-let phone, guest;
+let page, guest;
 
-test.beforeEach(async ({ partner, openPhone }) => {
+test.beforeEach(async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   guest = await api.createGuest(await api.createTour());
-  phone = await openPhone({ user: partner.supervisor, colorScheme: 'dark' });
-  await phone.goto(`/tours/${guest.tour_id}/guests/${guest.id}/pass`);
-  await phone.getByRole('img', { name: 'QR code for José Díaz' }).waitFor();
+  page = await openApp({
+    user: partner.supervisor,
+    colorScheme: 'dark',
+    path: `/tours/${guest.tour_id}/guests/${guest.id}/pass`,
+  });
+  await page.getByRole('img', { name: 'QR code for José Díaz' }).waitFor();
 });
 
 async function downloadSharedImage() {
   const [download] = await Promise.all([
-    phone.waitForEvent('download'),
-    getButton(phone, 'Share image').click(),
+    page.waitForEvent('download'),
+    getButton(page, 'Share image').click(),
   ]);
   return fs.readFileSync(await download.path());
 }
 
 for (const [imageName, captureImage] of [
-  ['shown', () => phone.screenshot()],
+  ['shown', () => page.screenshot()],
   ['shared', downloadSharedImage],
 ]) {
   test(`the pass ${imageName} in the dark theme decodes, black on white with a quiet zone`, async () => {
     const image = await captureImage();
 
-    const qrImage = await phone.evaluate(inspectQrImage, image.toString('base64'));
+    const qrImage = await page.evaluate(inspectQrImage, image.toString('base64'));
 
     expect(qrImage).toEqual({
       payload: `TG1.${guest.tour_id}.${guest.qr_token}`,

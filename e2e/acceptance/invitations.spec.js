@@ -17,42 +17,58 @@ async function buildActivation(partner, username) {
   return { partner_code: partner.code, username, invitation_code, password: randomUUID() };
 }
 
-test('the code from an invitation mail activates the new account', async ({ partner, openPhone }) => {
-  const supervisorPhone = await openPhone({ user: partner.supervisor });
-  await getTab(supervisorPhone, 'Staff').click();
-  await getButton(supervisorPhone, 'Invite').click();
-  await submitInvitationForm(supervisorPhone, INVITED_GUIDE);
-  const staffRow = supervisorPhone.getByRole('button', { name: 'Lena Fischer' });
+test('the invitation form adds an invited user to the staff list', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
+  await getTab(page, 'Staff').click();
+  await getButton(page, 'Invite').click();
+
+  await submitInvitationForm(page, INVITED_GUIDE);
+
+  await expect(page.getByRole('button', { name: 'Lena Fischer' })).toContainText('Invited');
+});
+
+test('the code from an invitation mail activates the new account', async ({ partner, openApp }) => {
+  await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
+  const page = await openApp();
+
+  await submitActivationForm(page, await buildActivation(partner, 'lena'));
+
+  await expect(page.getByText('No tours for this date.')).toBeVisible();
+});
+
+test('an activation updates an open staff list', async ({ partner, openApp }) => {
+  await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
+  const supervisorPage = await openApp({ user: partner.supervisor, path: '/staff' });
+  const staffRow = supervisorPage.getByRole('button', { name: 'Lena Fischer' });
   await staffRow.getByText('Invited').waitFor();
-  const guidePhone = await openPhone({ serverIndex: 1 });
+  const guidePage = await openApp({ serverIndex: 1 });
 
-  await submitActivationForm(guidePhone, await buildActivation(partner, 'lena'));
+  await submitActivationForm(guidePage, await buildActivation(partner, 'lena'));
 
-  await expect(guidePhone.getByText('No tours for this date.')).toBeVisible();
   await expect(staffRow).not.toContainText('Invited');
 });
 
-test('an invitation code fails the second time', async ({ partner, openPhone }) => {
+test('an invitation code fails the second time', async ({ partner, openApp }) => {
   await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
   const activation = await buildActivation(partner, 'lena');
-  const phone = await openPhone();
-  await submitActivationForm(phone, activation);
-  await signOut(phone);
+  const page = await openApp();
+  await submitActivationForm(page, activation);
+  await signOut(page);
 
-  await submitActivationForm(phone, activation);
+  await submitActivationForm(page, activation);
 
-  await expect(phone.getByRole('alert')).toContainText('it was used or has expired');
+  await expect(page.getByRole('alert')).toContainText('it was used or has expired');
 });
 
-test('a new code resets a forgotten password', async ({ partner, openPhone }) => {
+test('a new code resets a forgotten password', async ({ partner, openApp }) => {
   await partner.supervisor.api.updateStaffUser(partner.guide.id, { email: 'marta@example.com' });
   await partner.supervisor.api.createInvitation(partner.guide.id);
   const activation = await buildActivation(partner, 'marta');
-  const phone = await openPhone();
-  await submitActivationForm(phone, activation);
-  await signOut(phone);
+  const page = await openApp();
+  await submitActivationForm(page, activation);
+  await signOut(page);
 
-  await submitSignInForm(phone, activation);
+  await submitSignInForm(page, activation);
 
-  await expect(phone.getByText('No tours for this date.')).toBeVisible();
+  await expect(page.getByText('No tours for this date.')).toBeVisible();
 });

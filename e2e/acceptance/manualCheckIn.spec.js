@@ -1,15 +1,15 @@
 import { checkInGuest, getButton, getStatusChip, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 
-let api, tour, phone;
+let api, tour, page;
 
-test.beforeEach(async ({ partner, openPhone }) => {
+test.beforeEach(async ({ partner, openApp }) => {
   ({ api } = partner.supervisor);
   tour = await api.createTour();
   await api.createGuest(tour, { full_name: 'José Díaz' });
   await api.createGuest(tour, { full_name: 'Mei Chen' });
-  phone = await openPhone({ user: partner.guide });
-  await openTourOverview(phone, tour);
+  page = await openApp({ user: partner.guide });
+  await openTourOverview(page, tour);
 });
 
 async function listEvents() {
@@ -17,7 +17,7 @@ async function listEvents() {
 }
 
 test('a double tap on Check in writes one event on the server', async () => {
-  await getButton(phone, 'Check in José Díaz').dblclick();
+  await getButton(page, 'Check in José Díaz').dblclick();
 
   await expect
     .poll(listEvents)
@@ -25,13 +25,13 @@ test('a double tap on Check in writes one event on the server', async () => {
 });
 
 test('acceptance check 6: a rejection is saved only with a reason', async () => {
-  await phone.getByText('José Díaz').click();
-  await getButton(phone, 'Rejected').click();
+  await page.getByText('José Díaz').click();
+  await getButton(page, 'Rejected').click();
 
-  await getButton(phone, 'Reject guest').click();
-  await expect(phone.getByText('Choose a reason, or type at least 3 characters.')).toBeVisible();
-  await phone.getByRole('textbox', { name: 'Reason' }).fill('Voucher already used');
-  await getButton(phone, 'Reject guest').click();
+  await getButton(page, 'Reject guest').click();
+  await expect(page.getByText('Choose a reason, or type at least 3 characters.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Reason' }).fill('Voucher already used');
+  await getButton(page, 'Reject guest').click();
 
   await expect
     .poll(listEvents)
@@ -41,42 +41,42 @@ test('acceptance check 6: a rejection is saved only with a reason', async () => 
 test('the status sheet grows to show the whole reject form', async () => {
   const { guests } = await api.getTourDelta(tour.id);
   await api.changeGuestStatus(guests[0], 'checked_in');
-  await getStatusChip(phone, guests[0].full_name).click();
+  await getStatusChip(page, guests[0].full_name).click();
 
-  await getButton(phone, 'Rejected').click();
+  await getButton(page, 'Rejected').click();
 
-  await expect(getButton(phone, 'Reject guest')).toBeInViewport({ ratio: 0.99 });
+  await expect(getButton(page, 'Reject guest')).toBeInViewport({ ratio: 0.99 });
 });
 
 test('the next name replaces the search text after a check-in', async () => {
-  await phone.getByRole('searchbox').fill('diaz');
-  await checkInGuest(phone, 'José Díaz');
-  await expect(phone.getByRole('searchbox')).toHaveJSProperty('selectionStart', 0);
+  await page.getByRole('searchbox').fill('diaz');
+  await checkInGuest(page, 'José Díaz');
+  await expect(page.getByRole('searchbox')).toHaveJSProperty('selectionStart', 0);
 
-  await phone.keyboard.type('chen');
+  await page.keyboard.type('chen');
 
-  await expect(phone.getByRole('searchbox')).toHaveValue('chen');
+  await expect(page.getByRole('searchbox')).toHaveValue('chen');
 });
 
 test('a row keeps its position after a check-in in booked-first order', async () => {
-  await getButton(phone, 'Filter and sort').click();
-  await phone.getByRole('radio', { name: 'Booked first' }).click();
-  await getButton(phone, 'Show 2 bookings').click();
-  const { y: initialY } = await getButton(phone, 'Check in José Díaz').boundingBox();
-  await phone.setAirplaneMode(true);
+  await getButton(page, 'Filter and sort').click();
+  await page.getByRole('radio', { name: 'Booked first' }).click();
+  await getButton(page, 'Show 2 bookings').click();
+  const { y: initialY } = await getButton(page, 'Check in José Díaz').boundingBox();
+  await page.setAirplaneMode(true);
 
-  await checkInGuest(phone, 'José Díaz');
+  await checkInGuest(page, 'José Díaz');
 
-  expect(await getStatusChip(phone, 'José Díaz').boundingBox()).toMatchObject({ y: initialY });
+  expect(await getStatusChip(page, 'José Díaz').boundingBox()).toMatchObject({ y: initialY });
 });
 
-test('two search results fit above the keyboard of a small phone', async () => {
+test('two search results fit above the keyboard of a small screen', async () => {
   const keyboardTop = 407;
-  await phone.setViewportSize({ width: 375, height: 667 });
+  await page.setViewportSize({ width: 375, height: 667 });
 
-  await phone.getByRole('searchbox').click();
-  await getButton(phone, 'Close search').waitFor();
+  await page.getByRole('searchbox').click();
+  await getButton(page, 'Close search').waitFor();
 
-  const { y, height } = await getButton(phone, 'Check in Mei Chen').boundingBox();
+  const { y, height } = await getButton(page, 'Check in Mei Chen').boundingBox();
   expect(y + height).toBeLessThan(keyboardTop);
 });

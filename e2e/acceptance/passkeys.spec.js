@@ -1,66 +1,64 @@
 import { confirmDialog, openOwnAccount, signOut } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
-import { test as baseTest, expect } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { enrollVirtualPasskey, getRemovePasskeyButton } from '../support/passkeys';
 
-const test = baseTest.extend({
-  /** The guide's phone on Your account, with one enrolled passkey. */
-  phone: async ({ partner, openPhone }, use) => {
-    const phone = await openPhone({ user: partner.guide });
-    await openOwnAccount(phone);
-    await enrollVirtualPasskey(phone);
-    await use(phone);
-  },
+let page;
+
+test.beforeEach(async ({ partner, openApp }) => {
+  page = await openApp({ user: partner.guide });
+  await openOwnAccount(page);
+  await enrollVirtualPasskey(page);
 });
 
-async function signOutFromAccount(phone) {
-  await getButton(phone, 'Back').click();
-  await signOut(phone);
+async function signOutFromAccount() {
+  await getButton(page, 'Back').click();
+  await signOut(page);
 }
 
-test('an enrolled passkey signs in with nothing typed', async ({ partner, phone }) => {
+test('an enrolled passkey signs in with nothing typed', async ({ partner }) => {
   await partner.supervisor.api.createTour({ name: 'Sintra Palaces' });
-  await signOutFromAccount(phone);
+  await signOutFromAccount();
 
-  await getButton(phone, 'Use a passkey').click();
+  await getButton(page, 'Use a passkey').click();
 
-  await expect(phone.getByText('Sintra Palaces')).toBeVisible();
+  await expect(page.getByText('Sintra Palaces')).toBeVisible();
 });
 
-test('a replayed assertion is refused', async ({ phone }) => {
-  await signOutFromAccount(phone);
-  const firstRequest = phone.waitForRequest('**/auth/passkey/verify');
-  await getButton(phone, 'Use a passkey').click();
+test('a replayed assertion is refused', async () => {
+  await signOutFromAccount();
+  const firstRequest = page.waitForRequest('**/auth/passkey/verify');
+  await getButton(page, 'Use a passkey').click();
   const postData = (await firstRequest).postData();
-  await signOut(phone);
-  await phone.route('**/auth/passkey/verify', (route) => route.continue({ postData }));
+  await signOut(page);
+  await page.route('**/auth/passkey/verify', (route) => route.continue({ postData }));
 
-  await getButton(phone, 'Use a passkey').click();
+  await getButton(page, 'Use a passkey').click();
 
-  await expect(phone.getByRole('alert')).toContainText('Invalid credentials');
+  await expect(page.getByRole('alert')).toContainText('Invalid credentials');
 });
 
-test('the passkey of a disabled account shows "Access revoked"', async ({ partner, phone }) => {
-  await signOutFromAccount(phone);
+test('the passkey of a disabled account shows "Access revoked"', async ({ partner }) => {
+  await signOutFromAccount();
   await partner.supervisor.api.disableUser(partner.guide.id);
 
-  await getButton(phone, 'Use a passkey').click();
+  await getButton(page, 'Use a passkey').click();
 
-  await expect(phone.getByRole('alert')).toContainText('Access revoked – contact your partner');
+  await expect(page.getByRole('alert')).toContainText('Access revoked – contact your partner');
 });
 
-test('a removed passkey no longer signs in', async ({ phone }) => {
-  await getRemovePasskeyButton(phone).click();
-  await confirmDialog(phone, 'Remove passkey');
-  await signOutFromAccount(phone);
+test('a removed passkey no longer signs in', async () => {
+  await getRemovePasskeyButton(page).click();
+  await confirmDialog(page, 'Remove passkey');
+  await signOutFromAccount();
 
-  await getButton(phone, 'Use a passkey').click();
+  await getButton(page, 'Use a passkey').click();
 
-  await expect(phone.getByRole('alert')).toContainText('That passkey may have been removed');
+  await expect(page.getByRole('alert')).toContainText('That passkey may have been removed');
 });
 
-test('an authenticator is not enrolled twice', async ({ phone }) => {
-  await getButton(phone, 'Add a passkey').click();
+test('an authenticator is not enrolled twice', async () => {
+  await getButton(page, 'Add a passkey').click();
 
-  await expect(phone.getByText('This phone already has a passkey for your account.')).toBeVisible();
+  await expect(page.getByText('This phone already has a passkey for your account.')).toBeVisible();
 });

@@ -2,45 +2,42 @@ import { expect, test } from '../support/fixtures';
 import { getApiUrl } from '../support/server';
 import { submitSignInForm } from '../support/signIn';
 
-test('a guide signs in and sees the tours of today', async ({ partner, openPhone }) => {
+test('a guide signs in and sees the tours of today', async ({ partner, openApp }) => {
   await partner.supervisor.api.createTour({ name: 'Sintra Palaces' });
-  const phone = await openPhone();
+  const page = await openApp();
 
-  await submitSignInForm(phone, partner.guide);
+  await submitSignInForm(page, partner.guide);
 
-  await expect(phone.getByText('Sintra Palaces')).toBeVisible();
+  await expect(page.getByText('Sintra Palaces')).toBeVisible();
 });
 
-test('acceptance check 11: a disabled account is refused and loads no data', async ({
-  partner,
-  openPhone,
-}) => {
+test('acceptance check 11: a disabled account is refused and loads no data', async ({ partner, openApp }) => {
   await partner.supervisor.api.disableUser(partner.guide.id);
-  const phone = await openPhone();
+  const page = await openApp();
 
-  await submitSignInForm(phone, partner.guide);
+  await submitSignInForm(page, partner.guide);
 
-  await expect(phone.getByText('Access revoked – contact your partner')).toBeVisible();
-  const requestUrls = (await phone.requests()).map((request) => request.url());
+  await expect(page.getByText('Access revoked – contact your partner')).toBeVisible();
+  const requestUrls = (await page.requests()).map((request) => request.url());
   expect(requestUrls.filter((url) => url.startsWith(getApiUrl(0)))).toEqual([`${getApiUrl(0)}/auth/login`]);
 });
 
-test('a deep link opens sign-in when signed out', async ({ partner, openPhone }) => {
+test('a deep link opens sign-in when signed out', async ({ partner, openApp }) => {
   const tour = await partner.supervisor.api.createTour();
-  const phone = await openPhone();
+  const page = await openApp();
 
-  await phone.goto(`/tours/${tour.id}`);
+  await page.goto(`/tours/${tour.id}`);
 
-  await expect(phone).toHaveURL('/auth/sign-in');
+  await expect(page).toHaveURL('/auth/sign-in');
 });
 
-test('the session survives a restart in airplane mode', async ({ partner, openPhone }) => {
+test('the session survives a restart in airplane mode', async ({ partner, openApp }) => {
   await partner.supervisor.api.createTour({ name: 'Sintra Palaces' });
-  const phone = await openPhone({ user: partner.guide });
-  await phone.getByText('Sintra Palaces').waitFor();
-  await phone.setAirplaneMode(true);
+  const page = await openApp({ user: partner.guide });
+  await page.getByText('Sintra Palaces').waitFor();
+  await page.setAirplaneMode(true);
 
-  await phone.reload();
+  await page.reload();
 
-  await expect(phone.getByText('Sintra Palaces')).toBeVisible();
+  await expect(page.getByText('Sintra Palaces')).toBeVisible();
 });

@@ -8,43 +8,40 @@ async function createTours(partner, departureTimes) {
   }
 }
 
-test('a swipe on the week strip selects the same weekday of the next week', async ({
-  partner,
-  openPhone,
-}) => {
+test('a swipe on the week strip selects the same weekday of the next week', async ({ partner, openApp }) => {
   await partner.supervisor.api.createTour({ name: 'Douro Valley', tour_date: shiftDate(partner.today, 7) });
-  const phone = await openPhone({ user: partner.guide });
-  const { y, height } = await phone.getByRole('radiogroup', { name: 'Week' }).boundingBox();
+  const page = await openApp({ user: partner.guide });
+  const { y, height } = await page.getByRole('radiogroup', { name: 'Week' }).boundingBox();
 
-  await phone.mouse.move(330, y + height / 2);
-  await phone.mouse.down();
-  await phone.mouse.move(60, y + height / 2, { steps: 8 });
-  await phone.mouse.up();
+  await page.mouse.move(330, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(60, y + height / 2, { steps: 8 });
+  await page.mouse.up();
 
-  await expect(phone.getByText('Douro Valley')).toBeVisible();
+  await expect(page.getByText('Douro Valley')).toBeVisible();
 });
 
-test('the list opens at the next departure', async ({ partner, openPhone }) => {
+test('the list opens at the next departure', async ({ partner, openApp }) => {
   await createTours(partner, ['03:00', '04:00', '05:00', '06:00', '07:00', '12:00']);
 
-  const phone = await openPhone({ user: partner.guide });
+  const page = await openApp({ user: partner.guide });
 
-  await expect(phone.getByText('Ferry at 12:00')).toBeInViewport();
+  await expect(page.getByText('Ferry at 12:00')).toBeInViewport();
 });
 
-test('the list opens at an open tour of yesterday after a restart', async ({ partner, openPhone }) => {
+test('the list opens at an open tour of yesterday after a restart', async ({ partner, openApp }) => {
   await createTours(partner, ['05:00', '06:00', '07:00', '12:00']);
   await partner.supervisor.api.createTour({ name: 'Fado Night', tour_date: shiftDate(partner.today, -1) });
-  const phone = await openPhone({ user: partner.guide });
-  await openTourOverview(phone, { name: 'Fado Night' });
+  const page = await openApp({ user: partner.guide });
+  await openTourOverview(page, { name: 'Fado Night' });
 
-  await phone.goto('/');
-  await phone.getByText('Ferry at 12:00').waitFor();
+  await page.goto('/');
+  await page.getByText('Ferry at 12:00').waitFor();
 
-  await expect(phone.getByText('Fado Night')).toBeInViewport();
+  await expect(page.getByText('Fado Night')).toBeInViewport();
 });
 
-test('going back keeps the scroll position', async ({ partner, openPhone }) => {
+test('going back keeps the scroll position', async ({ partner, openApp }) => {
   await createTours(partner, [
     '03:00',
     '04:00',
@@ -56,11 +53,11 @@ test('going back keeps the scroll position', async ({ partner, openPhone }) => {
     '14:00',
     '15:00',
   ]);
-  const phone = await openPhone({ user: partner.guide });
-  await expect(phone.getByText('Ferry at 12:00')).toBeInViewport();
-  await openTourOverview(phone, { name: 'Ferry at 15:00' });
+  const page = await openApp({ user: partner.guide });
+  await expect(page.getByText('Ferry at 12:00')).toBeInViewport();
+  await openTourOverview(page, { name: 'Ferry at 15:00' });
 
-  await getButton(phone, 'Back').click();
+  await getButton(page, 'Back').click();
 
-  await expect(phone.getByRole('button', { name: 'Ferry at 15:00' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Ferry at 15:00' })).toBeInViewport();
 });

@@ -1,27 +1,27 @@
 import { getField } from '../support/accountActions';
-import { createBoardingTour } from '../support/boardingDay';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { LONG_GUEST_NAME, LONG_TOUR_NAME } from '../support/longNames';
+import { createSampleTour } from '../support/sampleTours';
 import { captureScreen } from '../support/screenshots';
 
-test('new tour', async ({ partner, openPhone }) => {
-  const phone = await openPhone({ user: partner.supervisor });
+test('new tour', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
 
-  await getButton(phone, 'Create a tour').click();
-  await expect(getField(phone, 'Tour name')).toBeFocused();
-  await captureScreen(phone, 'tour-editor-empty');
+  await getButton(page, 'Create a tour').click();
+  await expect(getField(page, 'Tour name')).toBeFocused();
+  await captureScreen(page, 'tour-editor-empty');
 
-  await getButton(phone, 'Save tour').click();
-  await expect(phone.getByText('Enter a name for the tour.')).toBeVisible();
-  await captureScreen(phone, 'tour-editor-errors');
+  await getButton(page, 'Save tour').click();
+  await expect(page.getByText('Enter a name for the tour.')).toBeVisible();
+  await captureScreen(page, 'tour-editor-errors');
 
-  await phone.getByRole('button', { name: /^Date:/ }).click();
-  await expect(phone.getByRole('dialog', { name: 'Choose a date' })).toBeVisible();
-  await captureScreen(phone, 'tour-editor-date');
+  await page.getByRole('button', { name: /^Date:/ }).click();
+  await expect(page.getByRole('dialog', { name: 'Choose a date' })).toBeVisible();
+  await captureScreen(page, 'tour-editor-date');
 });
 
-test('existing tour', async ({ partner, openPhone }) => {
+test('existing tour', async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   const tour = await api.createTour({
     name: 'Alfama Food Walk',
@@ -30,84 +30,80 @@ test('existing tour', async ({ partner, openPhone }) => {
   });
   await api.createGuest(tour, { party_size: 8 });
   await api.createGuest(tour, { party_size: 6 });
-  const phone = await openPhone({ user: partner.supervisor });
-  await phone.goto(`/tours/${tour.id}/edit`);
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/edit` });
 
-  await getField(phone, 'Capacity').fill('12');
-  await getButton(phone, 'Save tour').click();
-  await expect(phone.getByText('14 people are already booked.')).toBeVisible();
-  await captureScreen(phone, 'tour-editor-capacity');
+  await getField(page, 'Capacity').fill('12');
+  await getButton(page, 'Save tour').click();
+  await expect(page.getByText('14 people are already booked.')).toBeVisible();
+  await captureScreen(page, 'tour-editor-capacity');
 
-  await phone.getByRole('button', { name: 'Delete tour' }).click();
-  await expect(phone.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(phone, 'tour-editor-delete');
+  await page.getByRole('button', { name: 'Delete tour' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'tour-editor-delete');
 
-  await getButton(phone, 'Cancel').click();
+  await getButton(page, 'Cancel').click();
   await api.closeTour(tour.id);
-  await expect(phone.getByText('Reopen it to change this tour')).toBeVisible();
-  await captureScreen(phone, 'tour-editor-closed');
+  await expect(page.getByText('Reopen it to change this tour')).toBeVisible();
+  await captureScreen(page, 'tour-editor-closed');
 });
 
-test('new guest', async ({ partner, openPhone }) => {
+test('new guest', async ({ partner, openApp }) => {
   const tour = await partner.supervisor.api.createTour({ name: 'Sintra & Cabo da Roca', capacity: 6 });
-  const phone = await openPhone({ user: partner.supervisor });
-  await phone.goto(`/tours/${tour.id}/guests/new`);
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/new` });
 
-  await getField(phone, 'Phone (optional)').fill('00447700900412');
-  await getField(phone, 'Party size').fill('3');
-  await getField(phone, 'Full name').fill('Søren Lindqvist');
-  await captureScreen(phone, 'guest-editor');
+  await getField(page, 'Phone (optional)').fill('00447700900412');
+  await getField(page, 'Party size').fill('3');
+  await getField(page, 'Full name').fill('Søren Lindqvist');
+  await captureScreen(page, 'guest-editor');
 
-  await getField(phone, 'Phone (optional)').fill('07700 900412');
-  await getField(phone, 'Party size').fill('12');
-  await getButton(phone, 'Save and show QR code').click();
-  await expect(phone.getByText('Add the country code')).toBeVisible();
-  await captureScreen(phone, 'guest-editor-errors');
+  await getField(page, 'Phone (optional)').fill('07700 900412');
+  await getField(page, 'Party size').fill('12');
+  await getButton(page, 'Save and show QR code').click();
+  await expect(page.getByText('Add the country code')).toBeVisible();
+  await captureScreen(page, 'guest-editor-errors');
 
-  await getButton(phone, 'Close').click();
-  await expect(phone.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(phone, 'guest-editor-discard');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'guest-editor-discard');
 });
 
-test('saving a guest', async ({ partner, openPhone }) => {
-  const { tour, guestsByName } = await createBoardingTour(partner);
+test('saving a guest', async ({ partner, openApp }) => {
+  const { tour, guestsByName } = await createSampleTour(partner);
   const guest = guestsByName['Søren Lindqvist'];
-  const phone = await openPhone({ user: partner.supervisor });
-  await phone.goto(`/tours/${tour.id}/guests/${guest.id}/edit`);
-  await getButton(phone, 'One person more').click();
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/${guest.id}/edit` });
+  await getButton(page, 'One person more').click();
 
-  await phone.setAirplaneMode(true);
-  await getButton(phone, 'Save guest').click();
-  await expect(phone.getByRole('alert')).toContainText('Can’t reach the server');
-  await captureScreen(phone, 'guest-editor-offline');
+  await page.setAirplaneMode(true);
+  await getButton(page, 'Save guest').click();
+  await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
+  await captureScreen(page, 'guest-editor-offline');
 
-  await phone.route(`**/guests/${guest.id}`, () => {});
-  await getButton(phone, 'Save guest').click();
-  await expect(getButton(phone, 'Save guest')).toBeDisabled();
-  await captureScreen(phone, 'guest-editor-saving');
+  await page.route(`**/guests/${guest.id}`, () => {});
+  await getButton(page, 'Save guest').click();
+  await expect(getButton(page, 'Save guest')).toBeDisabled();
+  await captureScreen(page, 'guest-editor-saving');
 });
 
-test('guest pass and deletion', async ({ partner, openPhone }) => {
-  const { tour, guestsByName } = await createBoardingTour(partner);
+test('guest pass and deletion', async ({ partner, openApp }) => {
+  const { tour, guestsByName } = await createSampleTour(partner);
   const guest = guestsByName['Niamh Mulligan'];
-  const phone = await openPhone({ user: partner.supervisor });
-  await phone.goto(`/tours/${tour.id}/guests/${guest.id}`);
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/${guest.id}` });
 
-  await getButton(phone, 'Delete guest').click();
-  await expect(phone.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(phone, 'guest-delete');
+  await getButton(page, 'Delete guest').click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'guest-delete');
 
-  await getButton(phone, 'Cancel').click();
-  await getButton(phone, 'Show QR pass').click();
-  await expect(getButton(phone, 'Share image')).toBeVisible();
-  await captureScreen(phone, 'guest-pass');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Show QR pass').click();
+  await expect(getButton(page, 'Share image')).toBeVisible();
+  await captureScreen(page, 'guest-pass');
 
   await partner.supervisor.api.deleteGuest(guest.id);
-  await expect(phone.getByRole('heading', { name: 'Guest not found' })).toBeVisible();
-  await captureScreen(phone, 'guest-pass-not-found');
+  await expect(page.getByRole('heading', { name: 'Guest not found' })).toBeVisible();
+  await captureScreen(page, 'guest-pass-not-found');
 });
 
-test('editors and pass with 80-character names', async ({ partner, openPhone }) => {
+test('editors and pass with 80-character names', async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   const tour = await api.createTour({
     name: LONG_TOUR_NAME,
@@ -118,14 +114,14 @@ test('editors and pass with 80-character names', async ({ partner, openPhone }) 
     party_size: 12,
     booking_ref: 'AGENCY-2027-0001-WMW-0000-123456',
   });
-  const phone = await openPhone({ user: partner.supervisor });
+  const page = await openApp({ user: partner.supervisor });
 
-  await phone.goto(`/tours/${tour.id}/guests/${guest.id}/pass`);
-  await expect(getButton(phone, 'Share image')).toBeVisible();
-  await captureScreen(phone, 'guest-pass-long-names');
+  await page.goto(`/tours/${tour.id}/guests/${guest.id}/pass`);
+  await expect(getButton(page, 'Share image')).toBeVisible();
+  await captureScreen(page, 'guest-pass-long-names');
 
-  await phone.goto(`/tours/${tour.id}/edit`);
-  await phone.getByRole('button', { name: 'Delete tour' }).click();
-  await expect(phone.getByRole('alertdialog')).toBeVisible();
-  await captureScreen(phone, 'tour-editor-long-names');
+  await page.goto(`/tours/${tour.id}/edit`);
+  await page.getByRole('button', { name: 'Delete tour' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(page, 'tour-editor-long-names');
 });

@@ -1,21 +1,21 @@
-import { createBoardingTour } from '../support/boardingDay';
 import { getButton, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { LONG_GUEST_NAME, LONG_TOUR_NAME } from '../support/longNames';
 import { createOverrideNote, submitCloseForm } from '../support/manifestActions';
+import { createSampleTour } from '../support/sampleTours';
 import { captureScreen } from '../support/screenshots';
 
 test.describe('closed tour', () => {
-  let phone;
+  let page;
   let tour;
   let guestsByName;
   let manifest;
 
-  test.beforeEach(async ({ partner, openPhone }) => {
-    ({ tour, guestsByName } = await createBoardingTour(partner));
+  test.beforeEach(async ({ partner, openApp }) => {
+    ({ tour, guestsByName } = await createSampleTour(partner));
     manifest = await partner.secondGuide.api.closeTour(tour.id);
-    phone = await openPhone({ user: partner.supervisor });
-    await openTourOverview(phone, tour);
+    page = await openApp({ user: partner.supervisor });
+    await openTourOverview(page, tour);
   });
 
   test('overview, manifest and reopen dialog with a note', async ({ partner }) => {
@@ -23,88 +23,88 @@ test.describe('closed tour', () => {
       guest_id: guestsByName['Amara Okafor'].id,
       new_status: 'checked_in',
     });
-    await expect(phone.getByRole('button', { name: /Amara Okafor.*Override note/ })).toBeVisible();
-    await captureScreen(phone, 'overview-closed');
+    await expect(page.getByRole('button', { name: /Amara Okafor.*Override note/ })).toBeVisible();
+    await captureScreen(page, 'overview-closed');
 
-    await getButton(phone, 'Manifest').click();
-    await expect(phone.getByText('With overrides')).toBeVisible();
-    await captureScreen(phone, 'manifest');
+    await getButton(page, 'Manifest').click();
+    await expect(page.getByText('With overrides')).toBeVisible();
+    await captureScreen(page, 'manifest');
 
-    await getButton(phone, 'Reopen').click();
-    await expect(getButton(phone, 'Reopen tour')).toBeVisible();
-    await captureScreen(phone, 'manifest-reopen-dialog');
+    await getButton(page, 'Reopen').click();
+    await expect(getButton(page, 'Reopen tour')).toBeVisible();
+    await captureScreen(page, 'manifest-reopen-dialog');
   });
 
-  test('manifest without notes offline, and reopened on another phone', async ({ partner }) => {
-    await getButton(phone, 'Manifest').click();
-    await phone.setAirplaneMode(true);
-    await expect(getButton(phone, 'Offline')).toBeVisible();
-    await captureScreen(phone, 'manifest-offline');
+  test('manifest without notes offline, and reopened on another device', async ({ partner }) => {
+    await getButton(page, 'Manifest').click();
+    await page.setAirplaneMode(true);
+    await expect(getButton(page, 'Offline')).toBeVisible();
+    await captureScreen(page, 'manifest-offline');
 
     await partner.supervisor.api.reopenTour(tour.id);
-    await phone.setAirplaneMode(false);
-    await expect(phone.getByText('This tour is open')).toBeVisible();
-    await captureScreen(phone, 'manifest-reopened');
+    await page.setAirplaneMode(false);
+    await expect(page.getByText('This tour is open')).toBeVisible();
+    await captureScreen(page, 'manifest-reopened');
   });
 
   test('note with a guest search', async () => {
-    await getButton(phone, 'Add override note').click();
-    await expect(phone.getByText('0 / 500')).toBeVisible();
-    await captureScreen(phone, 'note-empty');
+    await getButton(page, 'Add override note').click();
+    await expect(page.getByText('0 / 500')).toBeVisible();
+    await captureScreen(page, 'note-empty');
 
-    await phone.getByRole('searchbox').fill('mul');
-    await expect(phone.getByRole('button', { name: 'Pieter Mulder' })).toBeVisible();
-    await captureScreen(phone, 'note-search');
+    await page.getByRole('searchbox').fill('mul');
+    await expect(page.getByRole('button', { name: 'Pieter Mulder' })).toBeVisible();
+    await captureScreen(page, 'note-search');
 
-    await phone.getByRole('searchbox').fill('Kowalski');
-    await getButton(phone, 'Add note').click();
-    await expect(phone.getByText(/^Say what happened/)).toBeVisible();
-    await captureScreen(phone, 'note-no-results-invalid');
+    await page.getByRole('searchbox').fill('Kowalski');
+    await getButton(page, 'Add note').click();
+    await expect(page.getByText(/^Say what happened/)).toBeVisible();
+    await captureScreen(page, 'note-no-results-invalid');
   });
 
   test('completed note, offline and saving', async () => {
-    await getButton(phone, 'Add override note').click();
-    await phone.getByRole('searchbox', { name: 'Guest (optional)' }).fill('amara');
-    await phone.getByRole('button', { name: 'Amara Okafor' }).click();
-    await phone.getByRole('radio', { name: 'Checked-in' }).click();
-    await phone.getByLabel('What happened?').fill('Train was delayed. Joined the group at the Queluz stop.');
-    await captureScreen(phone, 'note');
+    await getButton(page, 'Add override note').click();
+    await page.getByRole('searchbox', { name: 'Guest (optional)' }).fill('amara');
+    await page.getByRole('button', { name: 'Amara Okafor' }).click();
+    await page.getByRole('radio', { name: 'Checked-in' }).click();
+    await page.getByLabel('What happened?').fill('Train was delayed. Joined the group at the Queluz stop.');
+    await captureScreen(page, 'note');
 
-    await phone.setAirplaneMode(true);
-    await getButton(phone, 'Add note').click();
-    await expect(phone.getByText(/^Can’t reach the server/)).toBeVisible();
-    await captureScreen(phone, 'note-offline');
+    await page.setAirplaneMode(true);
+    await getButton(page, 'Add note').click();
+    await expect(page.getByText(/^Can’t reach the server/)).toBeVisible();
+    await captureScreen(page, 'note-offline');
 
-    await phone.route('**/notes', () => {});
-    await getButton(phone, 'Add note').click();
-    await expect(getButton(phone, 'Add note')).toBeDisabled();
-    await captureScreen(phone, 'note-saving');
+    await page.route('**/notes', () => {});
+    await getButton(page, 'Add note').click();
+    await expect(getButton(page, 'Add note')).toBeDisabled();
+    await captureScreen(page, 'note-saving');
   });
 });
 
-test('80-character names', async ({ partner, openPhone }) => {
+test('80-character names', async ({ partner, openApp }) => {
   const tour = await partner.supervisor.api.createTour({ name: LONG_TOUR_NAME });
-  const phone = await openPhone({ user: partner.guide });
-  await openTourOverview(phone, tour);
-  await getButton(phone, 'Close manifest').click();
-  await phone.getByText('Nobody left to check in').waitFor();
+  const page = await openApp({ user: partner.guide });
+  await openTourOverview(page, tour);
+  await getButton(page, 'Close manifest').click();
+  await page.getByText('Nobody left to check in').waitFor();
   await partner.supervisor.api.createGuest(tour, {
     full_name: LONG_GUEST_NAME,
     party_size: 48,
     phone: '+447700900412',
   });
-  await expect(phone.getByText(/is new on this list/)).toBeVisible();
-  await captureScreen(phone, 'close-long-names');
+  await expect(page.getByText(/is new on this list/)).toBeVisible();
+  await captureScreen(page, 'close-long-names');
 
-  await submitCloseForm(phone);
-  await getButton(phone, 'Add override note').click();
-  await phone.getByRole('searchbox').fill('maria');
-  await phone.getByRole('button', { name: LONG_GUEST_NAME }).click();
-  await phone.getByRole('radio', { name: 'Checked-in' }).click();
-  await phone.getByLabel('What happened?').fill('The whole party waited at the wrong side of the square.');
-  await captureScreen(phone, 'note-long-names');
+  await submitCloseForm(page);
+  await getButton(page, 'Add override note').click();
+  await page.getByRole('searchbox').fill('maria');
+  await page.getByRole('button', { name: LONG_GUEST_NAME }).click();
+  await page.getByRole('radio', { name: 'Checked-in' }).click();
+  await page.getByLabel('What happened?').fill('The whole party waited at the wrong side of the square.');
+  await captureScreen(page, 'note-long-names');
 
-  await getButton(phone, 'Add note').click();
-  await expect(phone.getByText('With overrides')).toBeVisible();
-  await captureScreen(phone, 'manifest-long-names');
+  await getButton(page, 'Add note').click();
+  await expect(page.getByText('With overrides')).toBeVisible();
+  await captureScreen(page, 'manifest-long-names');
 });

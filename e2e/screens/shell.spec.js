@@ -2,24 +2,23 @@ import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-test('unknown link', async ({ openPhone }) => {
-  const phone = await openPhone();
-  await phone.goto('/bookings/42');
-  await expect(phone.getByText('This link leads nowhere')).toBeVisible();
-  await captureScreen(phone, 'not-found');
+test('unknown link', async ({ openApp }) => {
+  const page = await openApp({ path: '/bookings/42' });
+  await expect(page.getByText('This link leads nowhere')).toBeVisible();
+  await captureScreen(page, 'not-found');
 });
 
-test('error boundary', async ({ partner, openPhone }) => {
-  const phone = await openPhone({ user: partner.guide });
+test('error boundary', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.guide });
   // React logs each error that a boundary catches.
-  await phone.addInitScript(() => {
+  await page.addInitScript(() => {
     console.error = () => {};
   });
-  await phone.route('**/auth/passkeys', (route) => route.fulfill({ json: [null] }));
-  await phone.goto('/account');
-  await expect(phone.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
-  await captureScreen(phone, 'crash');
+  await page.route('**/auth/passkeys', (route) => route.fulfill({ json: [null] }));
+  await page.goto('/account');
+  await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+  await captureScreen(page, 'crash');
 
-  await getButton(phone, 'Try again').click();
-  await expect(phone.getByText('No tours for this date.')).toBeVisible();
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('No tours for this date.')).toBeVisible();
 });

@@ -4,39 +4,39 @@ import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { submitSignInForm } from '../support/signIn';
 
-test('sign-in: empty, incomplete, refused and submitting', async ({ partner, openPhone }) => {
-  const phone = await openPhone();
-  await expect(phone.getByRole('heading', { name: 'Ready for boarding' })).toBeVisible();
-  await captureScreen(phone, 'sign-in');
+test('sign-in: empty, incomplete, refused and submitting', async ({ partner, openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('heading', { name: 'Ready for boarding' })).toBeVisible();
+  await captureScreen(page, 'sign-in');
 
-  await getButton(phone, 'Sign in').click();
-  await expect(phone.getByText('Enter your partner code.')).toBeVisible();
-  await captureScreen(phone, 'sign-in-incomplete');
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByText('Enter your partner code.')).toBeVisible();
+  await captureScreen(page, 'sign-in-incomplete');
 
-  await submitSignInForm(phone, { ...partner.guide, partner_code: 'ATLANTIC' });
-  await expect(phone.getByText('Invalid credentials')).toBeVisible();
-  await captureScreen(phone, 'sign-in-refused');
+  await submitSignInForm(page, { ...partner.guide, partner_code: 'ATLANTIC' });
+  await expect(page.getByText('Invalid credentials')).toBeVisible();
+  await captureScreen(page, 'sign-in-refused');
 
-  await phone.route('**/auth/login', () => {});
-  await getButton(phone, 'Sign in').click();
-  await expect(getButton(phone, 'Sign in')).toBeDisabled();
-  await captureScreen(phone, 'sign-in-submitting');
+  await page.route('**/auth/login', () => {});
+  await getButton(page, 'Sign in').click();
+  await expect(getButton(page, 'Sign in')).toBeDisabled();
+  await captureScreen(page, 'sign-in-submitting');
 });
 
-test('ended session and invitation code', async ({ partner, openPhone }) => {
+test('ended session and invitation code', async ({ partner, openApp }) => {
   const { api, password } = partner.guide;
-  const phone = await openPhone({ user: partner.guide });
+  const page = await openApp({ user: partner.guide });
   await api.changePassword({ current_password: password, new_password: partner.supervisor.password });
-  await expect(phone.getByText('Your session has ended.')).toBeVisible();
-  await getField(phone, 'Partner code').fill('ATLANTIC');
-  await captureScreen(phone, 'sign-in-session-ended');
+  await expect(page.getByText('Your session has ended.')).toBeVisible();
+  await getField(page, 'Partner code').fill('ATLANTIC');
+  await captureScreen(page, 'sign-in-session-ended');
 
-  await submitActivationForm(phone, {
+  await submitActivationForm(page, {
     partner_code: 'ATLANTIC',
     username: 'lena',
     invitation_code: 'K7M2Q-X9TR4',
     password,
   });
-  await expect(phone.getByText('That code doesn’t match')).toBeVisible();
-  await captureScreen(phone, 'activate-refused');
+  await expect(page.getByText('That code doesn’t match')).toBeVisible();
+  await captureScreen(page, 'activate-refused');
 });

@@ -15,8 +15,8 @@ import { getApiUrl } from '../support/server';
 const LONG_USERNAME = 'maria.albuquerque.vasconcelos.figueiredo';
 
 /** For states that a healthy server does not reach within a test. */
-function stubResponses(phone, path, json, status = 200) {
-  return phone.route(`${getApiUrl(0)}${path}`, (route) => route.fulfill({ status, json }));
+function stubResponses(page, path, json, status = 200) {
+  return page.route(`${getApiUrl(0)}${path}`, (route) => route.fulfill({ status, json }));
 }
 
 function buildInvitedGuide(template, displayName, status) {
@@ -26,98 +26,98 @@ function buildInvitedGuide(template, displayName, status) {
   return { ...template, id: username, username, email, display_name: displayName, invitation };
 }
 
-test('staff list, staff account and its dialogs', async ({ partner, openPhone }) => {
+test('staff list, staff account and its dialogs', async ({ partner, openApp }) => {
   const lena = await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
   const rui = { ...buildInvitedGuide(lena, 'Rui Santos', 'sent'), active: false };
-  const phone = await openPhone({ user: partner.supervisor });
-  await stubResponses(phone, '/staff', [
+  const page = await openApp({ user: partner.supervisor });
+  await stubResponses(page, '/staff', [
     ...(await partner.supervisor.api.listStaffUsers()),
     buildInvitedGuide(lena, 'Omar Haddad', 'not_sent'),
     buildInvitedGuide(lena, 'Sofia Almeida', 'expired'),
     rui,
   ]);
-  await getTab(phone, 'Staff').click();
-  await expect(phone.getByText('Not sent')).toBeVisible();
-  await captureScreen(phone, 'staff');
+  await getTab(page, 'Staff').click();
+  await expect(page.getByText('Not sent')).toBeVisible();
+  await captureScreen(page, 'staff');
 
-  await openStaffAccount(phone, lena);
-  await captureScreen(phone, 'staff-account');
+  await openStaffAccount(page, lena);
+  await captureScreen(page, 'staff-account');
 
-  await phone.getByRole('button', { name: 'Disable account' }).click();
-  await captureScreen(phone, 'staff-account-disable');
+  await page.getByRole('button', { name: 'Disable account' }).click();
+  await captureScreen(page, 'staff-account-disable');
 
-  await getButton(phone, 'Cancel').click();
-  await getButton(phone, 'Close').click();
-  await openStaffAccount(phone, rui);
-  await captureScreen(phone, 'staff-account-disabled');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Close').click();
+  await openStaffAccount(page, rui);
+  await captureScreen(page, 'staff-account-disabled');
 });
 
-test('own staff account, invitation form and unknown account', async ({ partner, openPhone }) => {
-  const phone = await openPhone({ user: partner.supervisor });
-  await openStaffAccount(phone, partner.supervisor);
-  await captureScreen(phone, 'staff-account-own');
+test('own staff account, invitation form and unknown account', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
+  await openStaffAccount(page, partner.supervisor);
+  await captureScreen(page, 'staff-account-own');
 
-  await phone.getByRole('button', { name: 'Become a guide' }).click();
-  await confirmDialog(phone, 'Become a guide');
-  await expect(phone.getByText('Your team needs one active supervisor.')).toBeVisible();
-  await captureScreen(phone, 'staff-account-last-supervisor');
+  await page.getByRole('button', { name: 'Become a guide' }).click();
+  await confirmDialog(page, 'Become a guide');
+  await expect(page.getByText('Your team needs one active supervisor.')).toBeVisible();
+  await captureScreen(page, 'staff-account-last-supervisor');
 
-  await phone.goto('/staff/unknown');
-  await expect(phone.getByText('Account not found')).toBeVisible();
-  await captureScreen(phone, 'staff-account-not-found');
+  await page.goto('/staff/unknown');
+  await expect(page.getByText('Account not found')).toBeVisible();
+  await captureScreen(page, 'staff-account-not-found');
 
-  await phone.goto('/staff/invite');
-  await submitInvitationForm(phone, {
+  await page.goto('/staff/invite');
+  await submitInvitationForm(page, {
     display_name: 'Marta Lopes',
     username: 'marta',
     email: 'lopes@example.com',
   });
-  await expect(phone.getByText('Someone already has this username.')).toBeVisible();
-  await captureScreen(phone, 'staff-invite');
+  await expect(page.getByText('Someone already has this username.')).toBeVisible();
+  await captureScreen(page, 'staff-invite');
 });
 
-test('staff list: offline, loading and failed', async ({ partner, openPhone }) => {
-  const phone = await openPhone({ user: partner.supervisor });
-  await getTab(phone, 'Staff').click();
-  await phone.getByText('Marta Reis').waitFor();
-  await phone.setAirplaneMode(true);
-  await expect(phone.getByText('Changes to staff need a connection.')).toBeVisible();
-  await captureScreen(phone, 'staff-offline');
+test('staff list: offline, loading and failed', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
+  await getTab(page, 'Staff').click();
+  await page.getByText('Marta Reis').waitFor();
+  await page.setAirplaneMode(true);
+  await expect(page.getByText('Changes to staff need a connection.')).toBeVisible();
+  await captureScreen(page, 'staff-offline');
 
-  await phone.reload();
-  await expect(phone.getByText('Staff accounts need a connection.')).toBeVisible();
-  await captureScreen(phone, 'staff-offline-unloaded');
+  await page.reload();
+  await expect(page.getByText('Staff accounts need a connection.')).toBeVisible();
+  await captureScreen(page, 'staff-offline-unloaded');
 
-  await phone.route(`${getApiUrl(0)}/staff`, () => {});
-  await phone.setAirplaneMode(false);
-  await phone.reload();
-  await expect(phone.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
-  await captureScreen(phone, 'staff-loading');
+  await page.route(`${getApiUrl(0)}/staff`, () => {});
+  await page.setAirplaneMode(false);
+  await page.reload();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreen(page, 'staff-loading');
 
-  await stubResponses(phone, '/staff', { code: 'service_unavailable', message: 'database unavailable' }, 503);
-  await phone.reload();
-  await expect(phone.getByText('This didn’t load')).toBeVisible();
-  await captureScreen(phone, 'staff-failed');
+  await stubResponses(page, '/staff', { code: 'service_unavailable', message: 'database unavailable' }, 503);
+  await page.reload();
+  await expect(page.getByText('This didn’t load')).toBeVisible();
+  await captureScreen(page, 'staff-failed');
 });
 
-test('staff and settings with 80-character names', async ({ partner, openPhone }) => {
+test('staff and settings with 80-character names', async ({ partner, openApp }) => {
   const names = { display_name: LONG_GUEST_NAME, username: LONG_USERNAME };
   await partner.supervisor.api.inviteStaffUser({ ...INVITED_GUIDE, ...names });
   const account = await partner.supervisor.api.getAccount();
-  const phone = await openPhone({ user: partner.supervisor });
-  await stubResponses(phone, '/auth/me', {
+  const page = await openApp({ user: partner.supervisor });
+  await stubResponses(page, '/auth/me', {
     user: { ...account.user, ...names },
     partner: { ...account.partner, name: LONG_TOUR_NAME },
   });
-  await phone.goto('/staff');
-  await expect(phone.getByText('Invited')).toBeVisible();
-  await captureScreen(phone, 'staff-long-names');
+  await page.goto('/staff');
+  await expect(page.getByText('Invited')).toBeVisible();
+  await captureScreen(page, 'staff-long-names');
 
-  await openStaffAccount(phone, names);
-  await captureScreen(phone, 'staff-account-long-names');
+  await openStaffAccount(page, names);
+  await captureScreen(page, 'staff-account-long-names');
 
-  await getButton(phone, 'Close').click();
-  await openOwnAccount(phone);
-  await expect(phone.getByText('No passkeys yet')).toBeVisible();
-  await captureScreen(phone, 'account-long-names');
+  await getButton(page, 'Close').click();
+  await openOwnAccount(page);
+  await expect(page.getByText('No passkeys yet')).toBeVisible();
+  await captureScreen(page, 'account-long-names');
 });

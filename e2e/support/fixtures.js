@@ -1,10 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { watchConsoleProblems } from './consoleProblems';
+import { createAppPage } from './appPage';
+import { watchConsoleErrors } from './consoleErrors';
 import { createPartner } from './partner';
-import { openPhonePage } from './phone';
 import { getApiUrl } from './server';
-import { signIn } from './signIn';
+import { createStorageState } from './storageState';
 import { selectMorningTimeZone } from './timeZone';
 
 export { expect };
@@ -12,7 +12,7 @@ export { expect };
 export const test = baseTest.extend({
   baseURL: process.env.E2E_PREVIEW_URL,
 
-  /** The partner's time zone, and the phones' unless `openPhone` gets a `timezoneId`. Set with `test.use`. */
+  /** The partner's time zone, and each page's unless `openApp` gets a `timezoneId`. Set with `test.use`. */
   partnerTimeZone: [selectMorningTimeZone(), { option: true }],
 
   partner: async ({ partnerTimeZone }, use) => {
@@ -20,28 +20,32 @@ export const test = baseTest.extend({
   },
 
   /**
-   * `openPhone({ user, serverIndex, cameraStatus, ...contextOptions })` opens the app in a new browser context,
-   * and signs `user` in when given. The test fails when the app logs an error or a warning.
+   * `openApp({ user, path, serverIndex, cameraStatus, ...contextOptions })` returns a page of the app in a new
+   * browser context, signed in as `user` when given. The test fails when the app logs an error or a warning.
    */
-  openPhone: async ({ browser, baseURL, partnerTimeZone }, use) => {
+  openApp: async ({ browser, baseURL, partnerTimeZone }, use) => {
     const contexts = [];
-    const consoleProblems = [];
+    const consoleErrors = [];
 
-    await use(async ({ user, serverIndex = 0, cameraStatus = 'granted', ...contextOptions } = {}) => {
-      const context = await browser.newContext({ timezoneId: partnerTimeZone, ...contextOptions });
-      contexts.push(context);
-      watchConsoleProblems(context, (problem) => consoleProblems.push(problem));
+    await use(
+      async ({ user, path = '/', serverIndex = 0, cameraStatus = 'granted', ...contextOptions } = {}) => {
+        const apiUrl = getApiUrl(serverIndex);
+        const storageState = await createStorageState({ previewUrl: baseURL, apiUrl, user });
+        const context = await browser.newContext({
+          storageState,
+          timezoneId: partnerTimeZone,
+          ...contextOptions,
+        });
+        contexts.push(context);
+        watchConsoleErrors(context, (message) => consoleErrors.push(message));
 
-      const page = await openPhonePage(context, {
-        previewUrl: baseURL,
-        apiUrl: getApiUrl(serverIndex),
-        cameraStatus,
-      });
-      if (user) await signIn(page, user);
-      return page;
-    });
+        const page = await createAppPage(context, { apiUrl, cameraStatus });
+        await page.goto(path);
+        return page;
+      },
+    );
 
-    expect.soft(consoleProblems, 'console errors and warnings').toEqual([]);
+    expect.soft(consoleErrors, 'console errors and warnings').toEqual([]);
     await Promise.all(contexts.map((context) => context.close()));
   },
 });

@@ -26,25 +26,40 @@ async function takeStableScreenshot(page) {
   return image;
 }
 
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  return violations
+/** Switches the page to `variant`, and returns its screenshot once the animations have ended. */
+async function renderVariant(page, { colorScheme, viewport }) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
+  await page.emulateMedia({ colorScheme });
+  await page.setViewportSize(viewport);
+  return takeStableScreenshot(page);
+}
+
+async function expectNoSeriousViolations(page, label) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const seriousViolations = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));
+  expect.soft(seriousViolations, `axe violations in ${label}`).toEqual([]);
+}
+
+/** Fails the test on a serious or critical axe violation in either theme. */
+export async function auditScreen(page) {
+  for (const variant of SCREEN_VARIANTS.filter(({ isAudited }) => isAudited)) {
+    await renderVariant(page, variant);
+    await expectNoSeriousViolations(page, `the ${variant.name} theme`);
+  }
 }
 
 /** Writes screenshots/<stateName>-<variant>.png for each variant, and audits both themes with axe. */
 export async function captureScreen(page, stateName) {
   fs.mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-  // A phone has no hover state.
-  await page.mouse.move(0, 0);
-  for (const { name, colorScheme, viewport, isAudited } of SCREEN_VARIANTS) {
-    await page.emulateMedia({ colorScheme });
-    await page.setViewportSize(viewport);
-
-    const fileName = `${stateName}-${name}.png`;
-    fs.writeFileSync(path.join(SCREENSHOT_DIRECTORY, fileName), await takeStableScreenshot(page));
-    if (isAudited)
-      expect.soft(await listSeriousViolations(page), `axe violations in ${fileName}`).toEqual([]);
+  for (const variant of SCREEN_VARIANTS) {
+    const fileName = `${stateName}-${variant.name}.png`;
+    fs.writeFileSync(path.join(SCREENSHOT_DIRECTORY, fileName), await renderVariant(page, variant));
+    if (variant.isAudited) await expectNoSeriousViolations(page, fileName);
   }
 }

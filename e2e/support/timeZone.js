@@ -6,3 +6,8 @@ export function selectMorningTimeZone() {
   // The sign in an Etc/GMT name is the opposite of the zone's UTC offset.
   return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
 }
+
+/** Returns `instant` as HH:mm in `timeZone`. */
+export function formatClockTime(instant, timeZone) {
+  return new Date(instant).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
+}

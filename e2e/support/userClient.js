@@ -11,14 +11,22 @@ import { getApiUrl } from './server';
 // Node's default agent reuses an idle connection that the server may be closing at that moment.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
-/** Signs in as a device of its own. `api` is the app's API client, with defaults for arranging test data. */
-export async function createUserClient(credentials, today) {
-  const apiUrl = getApiUrl(0);
-  const { token, user } = await createApiClient({ apiUrl }).auth.signInWithPassword({
-    ...credentials,
-    device_id: randomUUID(),
+/** Signs in through the API with a new device id. */
+export async function createDeviceSession({ partner_code, username, password }) {
+  const deviceId = randomUUID();
+  const { token, user, partner } = await createApiClient({ apiUrl: getApiUrl(0) }).auth.signInWithPassword({
+    partner_code,
+    username,
+    password,
+    device_id: deviceId,
   });
-  const client = createApiClient({ apiUrl, token });
+  return { deviceId, token, user, partner };
+}
+
+/** `api` is the app's API client in a session of its own, with defaults for arranging test data. */
+export async function createUserClient(credentials, today) {
+  const { token, user } = await createDeviceSession(credentials);
+  const client = createApiClient({ apiUrl: getApiUrl(0), token });
 
   function createTour(fields) {
     return client.tours.createTour({

@@ -6,13 +6,13 @@ const IGNORED_MESSAGE_PATTERNS = [
   /^could not find scrollable ref!$/,
 ];
 
-/** Calls `onProblem` with the text of each console error, console warning and uncaught exception. */
-export function watchConsoleProblems(context, onProblem) {
-  context.on('weberror', (webError) => onProblem(`uncaught exception: ${webError.error().stack}`));
+/** Calls `onError` with the text of each console error, console warning and uncaught exception. */
+export function watchConsoleErrors(context, onError) {
+  context.on('weberror', (webError) => onError(`uncaught exception: ${webError.error().stack}`));
   context.on('console', (message) => {
     const isIgnored = IGNORED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message.text()));
     if (['error', 'warning'].includes(message.type()) && !isIgnored) {
-      onProblem(`console ${message.type()}: ${message.text()}`);
+      onError(`console ${message.type()}: ${message.text()}`);
     }
   });
 }

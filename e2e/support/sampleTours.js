@@ -14,8 +14,8 @@ const BOOKINGS = [
   ['Søren Lindqvist', 'K7M4QX', 3, 'no_show', '+447700900412'],
 ];
 
-/** Creates a partly boarded tour for today. Returns it with its guests by name. */
-export async function createBoardingTour({ supervisor, secondGuide }) {
+/** Creates a partly checked-in tour for today. Returns it with its guests by name. */
+export async function createSampleTour({ supervisor, secondGuide }) {
   const tour = await supervisor.api.createTour({
     name: 'Sintra & Cabo da Roca',
     departure_time: '09:15',
@@ -32,16 +32,16 @@ export async function createBoardingTour({ supervisor, secondGuide }) {
   return { tour, guestsByName };
 }
 
-/** Creates a closed, a partly boarded and a later tour for today, and tours on some nearby dates. */
-export async function createBoardingDay(partner) {
+/** Creates a closed, a partly checked-in and a later tour for today, and tours on some nearby dates. */
+export async function createSampleSchedule(partner) {
   const { api } = partner.supervisor;
   const cruise = await api.createTour({
     name: 'Tagus Sunrise Cruise',
     departure_time: '06:30',
     meeting_point: 'Doca de Belém, pier 2',
   });
-  const boardedGuest = await api.createGuest(cruise, { full_name: 'Ana de la Cruz', party_size: 6 });
-  await api.changeGuestStatus(boardedGuest, 'checked_in');
+  const checkedInGuest = await api.createGuest(cruise, { full_name: 'Ana de la Cruz', party_size: 6 });
+  await api.changeGuestStatus(checkedInGuest, 'checked_in');
   await api.createGuest(cruise, { full_name: 'Mei Chen' });
   await api.closeTour(cruise.id);
 
@@ -55,5 +55,5 @@ export async function createBoardingDay(partner) {
   for (const dayOffset of [-3, 1, 4, 5]) {
     await api.createTour({ tour_date: shiftDate(partner.today, dayOffset) });
   }
-  return createBoardingTour(partner);
+  return createSampleTour(partner);
 }
