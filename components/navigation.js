@@ -35,8 +35,8 @@ export function openTourCopy(sourceTourId) {
   openScreen('/tours/new', { sourceTourId });
 }
 
-export function openDaySearch(date) {
-  openScreen('/tours/search', { date });
+export function openDaySearch(date, searchText) {
+  openScreen('/tours/search', { date, searchText });
 }
 
 export function openSync() {

@@ -12,7 +12,7 @@ import { CheckInListFooter } from './CheckInListFooter';
 
 /** The guest list of Tour overview. `guestList` comes from useGuestList, `statusFlow` from useStatusFlow. */
 export function CheckInList({ tourView, guestList, statusFlow, refresh, canAddGuest }) {
-  const { tour, guests, notes, refreshedAt } = tourView;
+  const { tour, notes, refreshedAt } = tourView;
   const { query, visibleGuests, criteria } = guestList;
   const { requestStatus, openStatusSheet } = statusFlow;
   const isTourOpen = tour.status === 'open';
@@ -48,7 +48,12 @@ export function CheckInList({ tourView, guestList, statusFlow, refresh, canAddGu
         </>
       }
       footer={
-        <CheckInListFooter guestList={guestList} hasGuests={guests.length > 0} canAddGuest={canAddGuest} />
+        <CheckInListFooter
+          tourView={tourView}
+          guestList={guestList}
+          renderRow={renderRow}
+          canAddGuest={canAddGuest}
+        />
       }
     />
   );

@@ -1,14 +1,15 @@
 import { describeHiddenMatches } from '../../lib/text/guestList';
-import { NoMatches } from '../guestParts/NoMatches';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { NoExactMatch } from './NoExactMatch';
+import { SimilarGuests } from './SimilarGuests';
 
-/** Offers the matches that the filter hides, or says why the list is empty. */
-export function CheckInListFooter({ guestList, hasGuests, canAddGuest }) {
-  const { criteria, query, visibleGuests, hiddenMatches, updateCriteria } = guestList;
+/** Follows the rows with the other results of a search, or says why the list is empty. */
+export function CheckInListFooter({ tourView, guestList, renderRow, canAddGuest }) {
+  const { query, visibleGuests, hiddenMatches, similarGuests, updateCriteria } = guestList;
   const clearFilter = () => updateCriteria({ statuses: [] });
 
-  if (!hasGuests) {
+  if (tourView.guests.length === 0) {
     return (
       <EmptyState
         icon="people-outline"
@@ -18,13 +19,20 @@ export function CheckInListFooter({ guestList, hasGuests, canAddGuest }) {
       />
     );
   }
-  if (hiddenMatches.length > 0) {
+  if (query) {
     return (
-      <Button label={describeHiddenMatches(guestList)} variant="outlined" isSmall onPress={clearFilter} />
+      <>
+        {hiddenMatches.length > 0 && (
+          <Button label={describeHiddenMatches(guestList)} variant="outlined" isSmall onPress={clearFilter} />
+        )}
+        {visibleGuests.length + hiddenMatches.length === 0 && (
+          <NoExactMatch tour={tourView.tour} query={query} hasSimilarGuests={similarGuests.length > 0} />
+        )}
+        <SimilarGuests guests={similarGuests} renderRow={renderRow} />
+      </>
     );
   }
   if (visibleGuests.length > 0) return null;
-  if (query) return <NoMatches searchText={criteria.searchText} />;
   return (
     <EmptyState icon="funnel-outline" title="Nobody has this status" isInline>
       <Button label="Show all bookings" variant="outlined" isSmall onPress={clearFilter} />

@@ -1,4 +1,5 @@
-import { buildTerm, buildTextIndex, findTermOffset, normalizeWords } from './textMatching';
+import { expandUmlauts, getAlternateSpelling } from './spellings';
+import { buildTerm, buildTextIndex, hasTerm, normalizeWords } from './textMatching';
 
 // Guest rows are immutable, so each is normalized once and not on every keystroke.
 const searchIndexByGuest = new WeakMap();
@@ -9,31 +10,51 @@ function listPhoneForms(phone) {
   return [phone, phone.replace(/^\+(7|370|375|993)/, '8').replace(/^\+36/, '06')];
 }
 
+function buildOptionalTextIndex(text) {
+  return text ? buildTextIndex(text) : null;
+}
+
 function getSearchIndex(guest) {
-  if (!searchIndexByGuest.has(guest)) {
-    searchIndexByGuest.set(guest, {
+  let searchIndex = searchIndexByGuest.get(guest);
+  if (!searchIndex) {
+    searchIndex = {
       name: buildTextIndex(guest.full_name),
+      // Built by the first search, because sorting also uses the index and must not load the romanization table.
+      alternateName: undefined,
       reference: buildTextIndex(guest.booking_ref),
+      remark: buildOptionalTextIndex(guest.remark),
       phoneForms: listPhoneForms(guest.phone),
-    });
+    };
+    searchIndexByGuest.set(guest, searchIndex);
   }
-  return searchIndexByGuest.get(guest);
+  return searchIndex;
 }
 
-function hasTerm(textIndex, term) {
-  return findTermOffset(textIndex, term) !== -1;
+/** Drops the leading zeros of a trunk or international prefix. Too few digits would match nearly every phone. */
+function parsePhoneDigits(compactText) {
+  return /^0*(\d{3,})$/.exec(compactText)?.[1] ?? null;
 }
 
-/** Returns null when `searchText` has no letter or digit. */
+/**
+ * Returns null when `searchText` has no letter or digit. Each list of `termLists` is one way to read the text:
+ * word by word or as one word, with umlauts dropped or expanded. A match has every term of one list.
+ */
 export function parseSearchQuery(searchText) {
-  const words = normalizeWords(searchText.replace('(0)', ''));
+  const text = searchText.replace('(0)', '');
+  const words = normalizeWords(text);
   if (words.length === 0) return null;
 
-  const compactText = words.join('');
+  const expandedWords = normalizeWords(expandUmlauts(text));
+  const variants = new Set([
+    words.join(' '),
+    words.join(''),
+    expandedWords.join(' '),
+    expandedWords.join(''),
+  ]);
   return {
-    terms: words.map(buildTerm),
-    compactTerm: buildTerm(compactText),
-    phoneDigits: /^\d+$/.test(compactText) ? compactText.replace(/^0+/, '') : null,
+    text,
+    termLists: [...variants].map((variant) => variant.split(' ').map(buildTerm)),
+    phoneDigits: parsePhoneDigits(words.join('')),
   };
 }
 
@@ -42,19 +63,32 @@ export function isPhoneMatch(guest, query) {
   return getSearchIndex(guest).phoneForms.some((phoneForm) => phoneForm.includes(query.phoneDigits));
 }
 
+/** A short term skips the remark, where it would match words such as "at" and "no". */
+function hasGuestTerm({ name, alternateName, reference, remark }, term) {
+  return (
+    hasTerm(name, term) ||
+    hasTerm(reference, term) ||
+    (alternateName !== null && hasTerm(alternateName, term)) ||
+    (remark !== null && term.isInfixAllowed && hasTerm(remark, term))
+  );
+}
+
 export function searchGuests(guests, query) {
   if (!query) return guests;
   return guests.filter((guest) => {
-    const { name, reference } = getSearchIndex(guest);
-    const isTermMatch = (term) => hasTerm(name, term) || hasTerm(reference, term);
-    return query.terms.every(isTermMatch) || isTermMatch(query.compactTerm) || isPhoneMatch(guest, query);
+    const searchIndex = getSearchIndex(guest);
+    if (searchIndex.alternateName === undefined) {
+      searchIndex.alternateName = buildOptionalTextIndex(getAlternateSpelling(guest.full_name));
+    }
+    const isTermMatch = (term) => hasGuestTerm(searchIndex, term);
+    return query.termLists.some((terms) => terms.every(isTermMatch)) || isPhoneMatch(guest, query);
   });
 }
 
 export function searchTours(tours, query) {
   return tours.filter((tour) => {
     const textIndex = buildTextIndex(`${tour.name} ${tour.meeting_point ?? ''}`);
-    return query.terms.every((term) => hasTerm(textIndex, term));
+    return query.termLists.some((terms) => terms.every((term) => hasTerm(textIndex, term)));
   });
 }
 

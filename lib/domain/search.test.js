@@ -26,6 +26,19 @@ describe('by name', () => {
     ['kjaer', 'Søren Kjær'],
     ['lukasz', 'Łukasz Żak'],
     ['strauss', 'Jörg Strauß'],
+    ['muller', 'Jörg Müller'],
+    ['mueller', 'Jörg Müller'],
+    ['jorg mueller', 'Jo\u0308rg Mu\u0308ller'],
+    ['schröder', 'Lena Schroeder'],
+    ['ivan', 'Иван Петров'],
+    ['mikhail kuznetsov', 'Михаил Кузнецов'],
+    ['papadopoulos', 'Νίκος Παπαδόπουλος'],
+    ['harutyunyan', 'Արամ Հարությունյան'],
+    ['beridze', 'გიორგი ბერიძე'],
+    ['min-jun kim', '김민준'],
+    ['wang', '王小明'],
+    ['takahashi', 'タカハシ ケンジ'],
+    ['さとう', 'サトウ ハルト'],
     ['isik', 'İpek Işık'],
     ['dang nguyen', 'Nguyễn Đặng'],
     ['kaimi', 'Kaʻimi Akana'],
@@ -86,6 +99,7 @@ describe('by phone', () => {
     ['07700 900412', '+447700900412'],
     ['+44 (0)7700 900412', '+447700900412'],
     ['0044 7700', '+447700900412'],
+    ['0012', '+447700900012'],
     ['0412', '+447700900412'],
     ['٠٧٧٠٠ ٩٠٠٤١٢', '+447700900412'],
     ['۹۰۰۴۱۲', '+447700900412'],
@@ -96,8 +110,24 @@ describe('by phone', () => {
     expect(isGuestFound(searchText, { phone })).toBe(true);
   });
 
+  it.each(['0', '00', '4', '07'])('%j is too short to match a phone', (searchText) => {
+    expect(isGuestFound(searchText, { phone: '+447700900412' })).toBe(false);
+  });
+
   it.each(['+447700900999', null])('"900412" does not find %s', (phone) => {
     expect(isGuestFound('900412', { phone })).toBe(false);
+  });
+});
+
+describe('by remark', () => {
+  const remark = 'Nut allergy. Pick up at Hotel Avenida';
+
+  it.each(['allergy', 'pick up', 'diaz avenida'])('%j finds the booking', (searchText) => {
+    expect(isGuestFound(searchText, { remark })).toBe(true);
+  });
+
+  it('ignores a term of two letters', () => {
+    expect(isGuestFound('at', { remark })).toBe(false);
   });
 });
 

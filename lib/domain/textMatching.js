@@ -1,7 +1,13 @@
 import { convertToAsciiDigits } from './digits';
 
+/** Returns a function that replaces each key of `replacements` with its value. Earlier keys take precedence. */
+export function createReplacer(replacements) {
+  const pattern = new RegExp(Object.keys(replacements).join('|'), 'g');
+  return (text) => text.replace(pattern, (match) => replacements[match]);
+}
+
 // Unicode decomposition leaves these letters unchanged.
-const LETTER_REPLACEMENTS = {
+const replaceSpecialLetters = createReplacer({
   æ: 'ae',
   đ: 'd',
   ð: 'd',
@@ -17,23 +23,34 @@ const LETTER_REPLACEMENTS = {
   '\u06A9': '\u0643',
   '\u06CC': '\u064A',
   '\u0649': '\u064A',
-};
-const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
+});
 // Unicode classifies two apostrophes (U+02BB, U+02BC) and the Arabic elongation mark (U+0640) as letters.
 const IGNORED_CHARACTER_PATTERN = /[\p{M}\u02BB\u02BC\u0640]/gu;
 const WORD_PATTERN = /[\p{L}\p{N}]+/gu;
-const CHARACTER_WITH_MARKS_PATTERN = /[^]\p{M}*/gu;
+const ASCII_WORD_PATTERN = /[a-z0-9]+/g;
+const ASCII_TEXT_PATTERN = /^[ -~]*$/;
+const HIRAGANA_PATTERN = /[ぁ-ゖ]/g;
+const KATAKANA_OFFSET = 'ァ'.charCodeAt(0) - 'ぁ'.charCodeAt(0);
 const CASELESS_LETTER_PATTERN = /\p{Lo}/u;
 const MIN_INFIX_LENGTH = 3;
 
+export function isAscii(text) {
+  return ASCII_TEXT_PATTERN.test(text);
+}
+
+export function convertToKatakana(text) {
+  return text.replace(HIRAGANA_PATTERN, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET));
+}
+
 /** Splits text into words without case, accents or punctuation. */
 export function normalizeWords(text) {
+  if (isAscii(text)) return text.toLowerCase().match(ASCII_WORD_PATTERN) ?? [];
+
   const normalizedText = convertToAsciiDigits(text)
     .normalize('NFKD')
     .toLowerCase()
-    .replace(IGNORED_CHARACTER_PATTERN, '')
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter]);
-  return normalizedText.match(WORD_PATTERN) ?? [];
+    .replace(IGNORED_CHARACTER_PATTERN, '');
+  return convertToKatakana(replaceSpecialLetters(normalizedText)).match(WORD_PATTERN) ?? [];
 }
 
 /** A short term matches only at the start of a word, except in caseless scripts, which may lack spaces. */
@@ -57,8 +74,6 @@ export function buildTextIndex(text) {
  * A match at the start of a word may span words, so "obrien" finds "O'Brien".
  */
 export function findTermOffset({ words, wordOffsets, compactText }, term) {
-  if (!compactText.includes(term.text)) return -1;
-
   const prefixOffset = wordOffsets.find((offset) => compactText.startsWith(term.text, offset));
   if (prefixOffset !== undefined) return prefixOffset;
 
@@ -66,23 +81,6 @@ export function findTermOffset({ words, wordOffsets, compactText }, term) {
   return wordIndex === -1 ? -1 : wordOffsets[wordIndex] + words[wordIndex].indexOf(term.text);
 }
 
-/** Splits the original text into consecutive `{ text, isMatch }` segments. */
-export function splitByMatches(text, terms) {
-  const textIndex = buildTextIndex(text);
-  const ranges = terms
-    .map((term) => ({ start: findTermOffset(textIndex, term), length: term.text.length }))
-    .filter((range) => range.start !== -1);
-  if (ranges.length === 0) return [{ text, isMatch: false }];
-
-  const segments = [];
-  let offset = 0;
-  for (const character of text.match(CHARACTER_WITH_MARKS_PATTERN)) {
-    const nextOffset = offset + normalizeWords(character).join('').length;
-    const isMatch = ranges.some(({ start, length }) => start < nextOffset && offset < start + length);
-    const lastSegment = segments.at(-1);
-    if (lastSegment?.isMatch === isMatch) lastSegment.text += character;
-    else segments.push({ text: character, isMatch });
-    offset = nextOffset;
-  }
-  return segments;
+export function hasTerm(textIndex, term) {
+  return textIndex.compactText.includes(term.text) && findTermOffset(textIndex, term) !== -1;
 }

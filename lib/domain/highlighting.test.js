@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { buildTerm, normalizeWords, splitByMatches } from './textMatching';
+import { splitByMatches } from './highlighting';
+import { parseSearchQuery } from './search';
 
 function splitBySearchText(text, searchText) {
-  return splitByMatches(text, normalizeWords(searchText).map(buildTerm));
+  return splitByMatches(text, parseSearchQuery(searchText));
 }
 
 it.each([
@@ -14,6 +15,9 @@ it.each([
   ['Strauß Jörg', 'jorg', ['Jörg']],
   ['王小明', '小', ['小']],
   ['HW-4827', '٤٨', ['48']],
+  ['Jörg Müller', 'jorg mueller', ['Jörg', 'Müller']],
+  ['Lena Schroeder', 'schröder', ['Schroeder']],
+  ['Иван Петров', 'petr', ['Петров']],
   ['José Díaz', 'cruz', []],
 ])('highlights %s for %j as %j', (text, searchText, expectedMatches) => {
   const matches = splitBySearchText(text, searchText).filter((segment) => segment.isMatch);
@@ -23,7 +27,7 @@ it.each([
 
 it('splits any text into segments that join to the same text', () => {
   const property = fc.property(fc.string({ unit: 'grapheme' }), (text) => {
-    const segments = splitBySearchText(text, text.slice(0, 3));
+    const segments = splitBySearchText(text, `a ${text.slice(0, 3)}`);
     expect(segments.map((segment) => segment.text).join('')).toBe(text);
   });
 

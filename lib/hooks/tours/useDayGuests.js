@@ -1,0 +1,21 @@
+import { listSearchedTours } from '../../domain/daySearch';
+import { applyPendingActions } from '../../domain/pendingActions';
+import { useSession } from '../session/useSession';
+import { useStoreWhileFocused } from '../ui/useStoreWhileFocused';
+import { useTourList } from './useTourList';
+
+/** The tours of `date` and their cached guests. `isComplete` is false while a guest list is not cached. */
+export function useDayGuests(date) {
+  const { tourStore, queueStore } = useSession().stores;
+  const tourList = useTourList(date);
+  const recordsByTourId = useStoreWhileFocused(tourStore, (cache) => cache.recordsByTourId);
+  const pendingActions = useStoreWhileFocused(queueStore, (queue) => queue.actions);
+
+  const tours = listSearchedTours(tourList);
+  const cachedGuests = tours.flatMap((tour) => recordsByTourId.get(tour.id)?.guests ?? []);
+  return {
+    tours,
+    guests: applyPendingActions(cachedGuests, pendingActions),
+    isComplete: tourList.refreshedAt !== null && tours.every((tour) => recordsByTourId.has(tour.id)),
+  };
+}
