@@ -14,6 +14,7 @@ import { AppThemeProvider } from '../components/shell/AppThemeProvider';
 import { CalendarSettingsProvider } from '../components/shell/CalendarSettingsProvider';
 import { RootStack } from '../components/shell/RootStack';
 import { SessionEffects } from '../components/shell/SessionEffects';
+import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useServices } from '../lib/hooks/session/useServices';
 
@@ -44,6 +45,7 @@ export default function RootLayout() {
           </CalendarSettingsProvider>
         </AppThemeProvider>
       </KeyboardProvider>
+      <DoubleTapGuard />
     </GestureHandlerRootView>
   );
 }

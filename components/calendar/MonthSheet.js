@@ -32,11 +32,13 @@ export function MonthSheet({ selectedDate, onSelect, onClose }) {
         <IconButton
           icon="chevron-back"
           label="Previous month"
+          isRepeatable
           onPress={() => setMonthStart(shiftMonth(monthStart, -1))}
         />
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          isRepeatable
           onPress={() => setMonthStart(shiftMonth(monthStart, 1))}
         />
       </View>

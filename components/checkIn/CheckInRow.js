@@ -1,14 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { STATUS_TEXT } from '../../lib/text/statuses';
-import { RADIUS, SIZE } from '../../lib/theme';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
+import { formatPeople } from '../../lib/text/counts';
+import { describeStatusChange } from '../../lib/text/statuses';
+import { STATUS_APPEARANCE } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
+import { PartySizeButton } from '../guestParts/PartySizeTile';
 import { StatusChip } from '../guestParts/StatusChip';
 import { openGuest } from '../navigation';
-import { Button } from '../ui/Button';
-import { Touchable } from '../ui/Touchable';
+import { StatusControl } from './StatusControl';
+import { UndoButton } from './UndoButton';
 
 function selectDetail({ guest, isWaitingToSync, hasNote }) {
   if (isWaitingToSync) return 'Waiting to sync';
@@ -16,64 +18,83 @@ function selectDetail({ guest, isWaitingToSync, hasNote }) {
   return guest.reject_reason;
 }
 
-function StatusControl({ guest, statusChip, onRequestStatus, onOpenStatusSheet }) {
-  if (guest.status === 'booked') {
-    return (
-      <Button
-        label="Check in"
-        aria-label={`Check in ${guest.full_name}`}
-        variant="tonal"
-        isSmall
-        onPress={() => onRequestStatus(guest, 'checked_in')}
-        style={styles.control}
-      />
-    );
-  }
-  return (
-    <Touchable
-      aria-label={`${STATUS_TEXT[guest.status].label}. Change status of ${guest.full_name}`}
-      onPress={() => onOpenStatusSheet(guest)}
-      style={[styles.control, styles.chipTarget]}
-    >
-      {statusChip}
-    </Touchable>
-  );
-}
-
 // A guest with a pending action is a new object in every tour view, so guests are compared by value.
 function arePropsEqual({ guest: previousGuest, ...previousProps }, { guest, ...props }) {
   return shallow(previousGuest, guest) && shallow(previousProps, props);
 }
 
-/** A row of Tour overview. The row opens Guest detail; on an open tour, its control changes the status. */
-export const CheckInRow = memo(function CheckInRow({
-  guest,
-  query,
-  isWaitingToSync,
-  hasNote,
-  isTourOpen,
-  ...handlers
-}) {
-  const statusChip = <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />;
+const ClosedTourRow = memo(function ClosedTourRow({ guest, query, detail }) {
   return (
     <GuestRow
       guest={guest}
       query={query}
-      detail={selectDetail({ guest, isWaitingToSync, hasNote })}
-      trailing={!isTourOpen && statusChip}
-      control={isTourOpen && <StatusControl guest={guest} statusChip={statusChip} {...handlers} />}
+      detail={detail}
+      trailing={<StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />}
       onPress={() => openGuest(guest)}
     />
   );
 }, arePropsEqual);
 
-const styles = StyleSheet.create({
-  // The button and the chips share one width, so a status change does not rewrap the name.
-  control: { minWidth: 98 },
-  chipTarget: {
-    minHeight: SIZE.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-  },
-});
+const OpenTourRow = memo(function OpenTourRow({
+  guest,
+  query,
+  detail,
+  recentChange,
+  onRequestStatus,
+  onOpenStatusSheet,
+  onUndo,
+}) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const hasUndo = Boolean(recentChange?.canUndo);
+  // Beside a detail there is room only for the party size, whose tile Undo replaces.
+  const changeSummary = detail
+    ? formatPeople(guest.party_size)
+    : describeStatusChange(guest.status, guest.party_size);
+
+  function renderLeadingControl() {
+    if (hasUndo) return <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />;
+    return !isNarrowScreen && <PartySizeButton guest={guest} onPress={() => onOpenStatusSheet(guest)} />;
+  }
+
+  return (
+    <GuestRow
+      guest={guest}
+      query={query}
+      summary={recentChange && changeSummary}
+      detail={detail}
+      tone={recentChange && STATUS_APPEARANCE[guest.status].tone}
+      leadingControl={renderLeadingControl()}
+      control={
+        <StatusControl
+          guest={guest}
+          isIconOnly={isNarrowScreen && hasUndo}
+          onRequestStatus={onRequestStatus}
+          onOpenStatusSheet={onOpenStatusSheet}
+        />
+      }
+      onPress={() => openGuest(guest)}
+      onLongPress={() => onOpenStatusSheet(guest)}
+    />
+  );
+}, arePropsEqual);
+
+/**
+ * A guest's row, which opens Guest detail. On an open tour, it also checks in, undoes and opens the status
+ * sheet through `statusFlow`, a result of useStatusFlow.
+ */
+export function CheckInRow({ guest, query, isTourOpen, statusFlow, isWaitingToSync, hasNote }) {
+  const detail = selectDetail({ guest, isWaitingToSync, hasNote });
+
+  if (!isTourOpen) return <ClosedTourRow guest={guest} query={query} detail={detail} />;
+  return (
+    <OpenTourRow
+      guest={guest}
+      query={query}
+      detail={detail}
+      recentChange={statusFlow.findRecentChange(guest.id)}
+      onRequestStatus={statusFlow.requestStatus}
+      onOpenStatusSheet={statusFlow.openStatusSheet}
+      onUndo={statusFlow.undoChange}
+    />
+  );
+}

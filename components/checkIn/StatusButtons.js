@@ -19,10 +19,12 @@ function getCurrentStatusProps(status) {
 
 /** The four status buttons in fixed positions, under the line that explains the disabled ones. */
 export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
+  const hint = isTourOpen ? TRANSITION_HINTS[guest.status] : CLOSED_HINT;
+
   return (
     <View style={styles.container}>
-      <Text variant="caption" color="textMuted" align="center" isScaleCapped>
-        {isTourOpen ? TRANSITION_HINTS[guest.status] : CLOSED_HINT}
+      <Text variant={hint ? 'caption' : 'overline'} color="textMuted" isScaleCapped>
+        {hint ?? 'Set status to'}
       </Text>
       <View style={styles.grid}>
         {STATUS_CHOICE_ORDER.map((status) => (

@@ -2,6 +2,9 @@ import { useState } from 'react';
 
 import { formatPeople } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
+import { PhoneRow } from '../guestParts/PhoneRow';
+import { RemarkNotice } from '../guestParts/RemarkNotice';
+import { RowGroup } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Sheet } from '../ui/Sheet';
 import { RejectForm } from './RejectForm';
@@ -48,6 +51,12 @@ export function StatusPrompt({ statusFlow, guests }) {
       subtitle={joinDetails(guest.booking_ref, formatPeople(guest.party_size), guest.reject_reason)}
       onClose={closePrompt}
     >
+      <RemarkNotice guest={guest} />
+      {guest.phone && (
+        <RowGroup>
+          <PhoneRow guest={guest} />
+        </RowGroup>
+      )}
       <StatusButtons guest={guest} onRequestStatus={requestStatus} />
     </Sheet>
   );

@@ -2,30 +2,48 @@ import { isPhoneMatch } from '../../lib/domain/search';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
 import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
 import { HighlightedText } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
-/** A guest's party size, name and booking reference, then the phone if `query` matches it, and `detail`. */
-export function GuestRow({ guest, query, detail, secondLine, ...rowProps }) {
-  // A narrow screen omits the tile to widen the name, and fits one detail.
+function BookingIdentifiers({ guest, query }) {
+  return (
+    <>
+      <HighlightedText text={guest.booking_ref} query={query} />
+      {query && isPhoneMatch(guest, query) && <HighlightedText text={` · ${guest.phone}`} query={query} />}
+    </>
+  );
+}
+
+/**
+ * A guest's party size, name and booking reference, then the phone if `query` matches it, `detail` and the
+ * remark. `summary` replaces the reference and phone, and `leadingControl` replaces the party size.
+ */
+export function GuestRow({ guest, query, summary, detail, secondLine, leadingControl, ...rowProps }) {
+  // A narrow screen omits the tile to widen the name, fits one detail, and has the remark on its own line.
   const isNarrowScreen = useIsNarrowScreen();
-  const details = detail || (isNarrowScreen && formatPeople(guest.party_size));
+  const details = detail || (isNarrowScreen && !summary && formatPeople(guest.party_size));
+  const remark = guest.remark && (
+    <Text variant="label" color="booked" numberOfLines={isNarrowScreen ? 1 : undefined}>
+      <HighlightedText text={guest.remark} query={query} />
+    </Text>
+  );
 
   return (
     <Row
-      leading={!isNarrowScreen && <PartySizeTile partySize={guest.party_size} />}
+      leading={!isNarrowScreen && !leadingControl && <PartySizeTile partySize={guest.party_size} />}
+      leadingControl={leadingControl}
       title={<HighlightedText text={guest.full_name} query={query} />}
       subtitle={
         <>
-          <HighlightedText text={guest.booking_ref} query={query} />
-          {query && isPhoneMatch(guest, query) && (
-            <HighlightedText text={` · ${guest.phone}`} query={query} />
-          )}
+          {summary ?? <BookingIdentifiers guest={guest} query={query} />}
           {details && ` · ${details}`}
+          {remark && !isNarrowScreen && <> · {remark}</>}
           {secondLine && `\n${secondLine}`}
         </>
       }
       subtitleLineCount={1}
+      footnote={isNarrowScreen && remark}
       {...rowProps}
     />
   );

@@ -1,19 +1,43 @@
 import { View } from 'react-native';
 
 import { formatPeople } from '../../lib/text/counts';
-import { createStylesHook, RADIUS, SIZE } from '../../lib/theme';
+import { createStylesHook, RADIUS, SIZE, TILE_HIT_SLOP } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+function PartySize({ partySize }) {
+  return (
+    <>
+      <Icon name="person" size={12} color="textMuted" />
+      <Text variant="action" isScaleCapped>
+        {partySize}
+      </Text>
+    </>
+  );
+}
 
 export function PartySizeTile({ partySize }) {
   const styles = useStyles();
   return (
     <View role="img" aria-label={formatPeople(partySize)} style={styles.tile}>
-      <Icon name="person" size={12} color="textMuted" />
-      <Text variant="action" isScaleCapped>
-        {partySize}
-      </Text>
+      <PartySize partySize={partySize} />
     </View>
+  );
+}
+
+/** The tile as the button that opens the guest's status sheet. */
+export function PartySizeButton({ guest, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={`${formatPeople(guest.party_size)}. Options for ${guest.full_name}`}
+      hitSlop={TILE_HIT_SLOP}
+      onPress={onPress}
+      style={styles.tile}
+    >
+      <PartySize partySize={guest.party_size} />
+    </Touchable>
   );
 }
 

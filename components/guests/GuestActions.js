@@ -1,12 +1,38 @@
 import { useState } from 'react';
 
 import { openGuest } from '../navigation';
+import { RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { Sheet } from '../ui/Sheet';
 import { DeleteGuestDialog } from './DeleteGuestDialog';
+
+function GuestMenu({ guest, onDelete, onClose }) {
+  return (
+    <Sheet title={guest.full_name} onClose={onClose}>
+      <RowGroup>
+        <Row
+          aria-label="Delete guest"
+          leading={<IconTile icon="trash-outline" tone="error" />}
+          title="Delete guest"
+          subtitle="Removes the booking and its QR pass"
+          onPress={onDelete}
+        />
+      </RowGroup>
+    </Sheet>
+  );
+}
 
 /** The supervisor's buttons in the header of Guest detail. */
 export function GuestActions({ guest, isTourOpen }) {
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  function handleDelete() {
+    setIsMenuOpen(false);
+    setIsConfirming(true);
+  }
 
   return (
     <>
@@ -26,11 +52,14 @@ export function GuestActions({ guest, isTourOpen }) {
       )}
       {isTourOpen && (
         <IconButton
-          icon="trash-outline"
-          label="Delete guest"
+          icon="ellipsis-horizontal"
+          label="More actions"
           isOnHero
-          onPress={() => setIsConfirming(true)}
+          onPress={() => setIsMenuOpen(true)}
         />
+      )}
+      {isTourOpen && isMenuOpen && (
+        <GuestMenu guest={guest} onDelete={handleDelete} onClose={() => setIsMenuOpen(false)} />
       )}
       {isConfirming && <DeleteGuestDialog guest={guest} onClose={() => setIsConfirming(false)} />}
     </>

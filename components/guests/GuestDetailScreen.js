@@ -1,9 +1,11 @@
+import { hasLateChange } from '../../lib/domain/alerts';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { StatusButtons } from '../checkIn/StatusButtons';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
+import { RemarkNotice } from '../guestParts/RemarkNotice';
 import { AddNoteButton } from '../manifest/AddNoteButton';
-import { NoteList } from '../manifest/NoteList';
+import { LateChangeNotice } from '../manifest/LateChangeNotice';
 import { AlertNotice } from '../sync/AlertNotice';
 import { Footer } from '../ui/Footer';
 import { Screen } from '../ui/Screen';
@@ -12,28 +14,33 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { BookingCard } from './BookingCard';
 import { GuestHeader } from './GuestHeader';
 import { GuestLoader } from './GuestLoader';
-import { StatusHistory } from './StatusHistory';
+import { GuestTimeline } from './GuestTimeline';
 
 function GuestDetail({ guest, tourView }) {
-  const { tour, notes } = tourView;
+  const { tour } = tourView;
   const statusFlow = useStatusFlow();
-  const alerts = useAlerts().filter((alert) => alert.guest_id === guest.id);
+  const alerts = useAlerts().filter(
+    (alert) => alert.guest_id === guest.id && !hasLateChange(alert, tourView),
+  );
   const isTourOpen = tour.status === 'open';
+  const recentChange = statusFlow.findRecentChange(guest.id);
+  const canUndo = isTourOpen && recentChange?.canUndo;
 
   return (
     <Screen hasDarkHeader>
       <GuestHeader guest={guest} tour={tour} />
       <ScreenBody>
+        <LateChangeNotice tourView={tourView} guestId={guest.id} />
         {alerts.map((alert) => (
           <AlertNotice key={alert.id} alert={alert} hasGuestLink={false} />
         ))}
+        <RemarkNotice guest={guest} />
         <BookingCard guest={guest} />
-        <SectionTitle>Status history</SectionTitle>
-        <StatusHistory guestId={guest.id} tourView={tourView} />
-        <SectionTitle>Notes</SectionTitle>
-        <NoteList
-          notes={notes.filter((note) => note.guest_id === guest.id)}
-          emptyMessage="No override notes for this guest."
+        <SectionTitle>Status history and notes</SectionTitle>
+        <GuestTimeline
+          guest={guest}
+          tourView={tourView}
+          onUndo={canUndo ? () => statusFlow.undoChange(recentChange) : null}
         />
       </ScreenBody>
       <Footer>

@@ -47,6 +47,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
         <IconButton
           icon="remove"
           label="One person fewer"
+          isRepeatable
           disabled={partySize <= 1}
           onPress={() => setPartySize(partySize - 1)}
         />
@@ -70,6 +71,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
         <IconButton
           icon="add"
           label="One person more"
+          isRepeatable
           disabled={partySize >= MAX_PARTY_SIZE}
           onPress={() => setPartySize(partySize + 1)}
         />

@@ -41,14 +41,7 @@ function NoteCard({ note }) {
 }
 
 /** Override notes, newest first. */
-export function NoteList({ notes, emptyMessage }) {
-  if (notes.length === 0) {
-    return (
-      <Card>
-        <Text color="textMuted">{emptyMessage}</Text>
-      </Card>
-    );
-  }
+export function NoteList({ notes }) {
   return [...notes]
     .sort((left, right) => right.version - left.version)
     .map((note) => <NoteCard key={note.id} note={note} />);

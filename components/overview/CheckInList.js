@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 
 import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { describeGuestList } from '../../lib/text/guestList';
@@ -11,50 +11,54 @@ import { CardList } from '../ui/CardList';
 import { CheckInListFooter } from './CheckInListFooter';
 
 /** The guest list of Tour overview. `guestList` comes from useGuestList, `statusFlow` from useStatusFlow. */
-export function CheckInList({ tourView, guestList, statusFlow, refresh, canAddGuest }) {
+export function CheckInList({ tourView, guestList, statusFlow, canAddGuest, isSearching, ...listProps }) {
   const { tour, notes, refreshedAt } = tourView;
   const { query, visibleGuests, criteria } = guestList;
-  const { requestStatus, openStatusSheet } = statusFlow;
   const isTourOpen = tour.status === 'open';
   const isSyncDelayed = useIsSyncDelayed();
+  const scrollResetKey = useMemo(() => ({ criteria, isSearching }), [criteria, isSearching]);
 
-  const renderRow = useCallback(
-    (guest) => (
+  function renderRow(guest) {
+    return (
       <CheckInRow
         guest={guest}
         query={query}
+        isTourOpen={isTourOpen}
+        statusFlow={statusFlow}
         isWaitingToSync={guest.isPending && isSyncDelayed}
         hasNote={notes.some((note) => note.guest_id === guest.id)}
-        isTourOpen={isTourOpen}
-        onRequestStatus={requestStatus}
-        onOpenStatusSheet={openStatusSheet}
       />
-    ),
-    [query, isSyncDelayed, notes, isTourOpen, requestStatus, openStatusSheet],
+    );
+  }
+
+  const header = (
+    <>
+      <StorageErrorNotice />
+      {!isTourOpen && <LateChangeNotice tourView={tourView} />}
+      {!isTourOpen && <AlertSummary tourId={tour.id} />}
+      <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
+    </>
   );
 
   return (
     <CardList
       items={visibleGuests}
       renderRow={renderRow}
-      scrollResetKey={criteria}
-      refresh={refresh}
-      header={
+      scrollResetKey={scrollResetKey}
+      // The keyboard leaves room for few rows, so a search has its sync state under them.
+      header={!isSearching && header}
+      footer={
         <>
-          <StorageErrorNotice />
-          {!isTourOpen && <LateChangeNotice tourView={tourView} />}
-          {!isTourOpen && <AlertSummary tourId={tour.id} />}
-          <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
+          <CheckInListFooter
+            tourView={tourView}
+            guestList={guestList}
+            renderRow={renderRow}
+            canAddGuest={canAddGuest}
+          />
+          {isSearching && <ListStatusBar refreshedAt={refreshedAt} />}
         </>
       }
-      footer={
-        <CheckInListFooter
-          tourView={tourView}
-          guestList={guestList}
-          renderRow={renderRow}
-          canAddGuest={canAddGuest}
-        />
-      }
+      {...listProps}
     />
   );
 }

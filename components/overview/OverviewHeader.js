@@ -1,17 +1,20 @@
 import { memo, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { calculateProgressPercent } from '../../lib/domain/totals';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { formatProgress } from '../../lib/text/counts';
-import { formatDeparture } from '../../lib/text/dates';
+import { formatDeparture, formatTimestamp } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
-import { HeadCount } from '../tourParts/HeadCount';
-import { TourStatusChip } from '../tourParts/TourStatusChip';
+import { SPACING } from '../../lib/theme';
+import { HeaderSurface } from '../ui/HeaderSurface';
 import { IconButton } from '../ui/IconButton';
-import { ScreenHeader } from '../ui/ScreenHeader';
+import { ProgressBar } from '../ui/ProgressBar';
+import { TitleBar } from '../ui/ScreenHeader';
 import { TourDetailsSheet } from './TourDetailsSheet';
 
-/** `isCompact` reduces the header to one line, so that search results show above the keyboard. */
-export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCompact }) {
+/** The fixed part of the hero. While OverviewSummary `isCollapsed`, the subtitle has the head count. */
+export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCollapsed }) {
   const clock = useClock();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // A stable element lets the title bar skip the render of each check-in.
@@ -27,16 +30,26 @@ export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCom
     [],
   );
 
-  if (isCompact) return <ScreenHeader title={tour.name} subtitle={formatProgress(totals)} isHero />;
+  const subtitle = isCollapsed
+    ? joinDetails(formatTimestamp(tour.departure_at, clock), formatProgress(totals))
+    : joinDetails(formatDeparture(tour, clock), tour.meeting_point);
+
   return (
-    <ScreenHeader
-      title={tour.name}
-      subtitle={joinDetails(formatDeparture(tour, clock), tour.meeting_point)}
-      actions={detailsButton}
-      isHero
-    >
-      <HeadCount totals={totals} trailing={<TourStatusChip status={tour.status} isOnHero />} isOnHero />
+    <HeaderSurface isHero style={styles.header}>
+      <TitleBar
+        title={tour.name}
+        titleVariant="smallHeading"
+        subtitle={subtitle}
+        actions={detailsButton}
+        isHero
+      />
+      <ProgressBar percent={calculateProgressPercent(totals)} isOnHero isThin />
       {isSheetOpen && <TourDetailsSheet tour={tour} totals={totals} onClose={() => setIsSheetOpen(false)} />}
-    </ScreenHeader>
+    </HeaderSurface>
   );
+});
+
+const styles = StyleSheet.create({
+  // The zIndex is above that of the collapsing panel, which slides under this header.
+  header: { zIndex: 2, paddingBottom: SPACING.sm },
 });

@@ -1,18 +1,23 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { useGuestList } from '../../lib/hooks/checkIn/useGuestList';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useCollapsingHeader } from '../../lib/hooks/ui/useCollapsingHeader';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
 import { clearRouteParam, openTour } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
 import { Screen } from '../ui/Screen';
 import { OverviewSkeleton } from '../ui/Skeleton';
 import { CheckInList } from './CheckInList';
-import { OverviewControls } from './OverviewControls';
+import { FilterSheet } from './FilterSheet';
 import { OverviewFooter } from './OverviewFooter';
 import { OverviewHeader } from './OverviewHeader';
+import { OverviewSummary } from './OverviewSummary';
+import { SearchBar } from './SearchBar';
 
 /** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
 function useSearchFocusParam(focus, searchRef) {
@@ -32,6 +37,8 @@ function TourOverview({ tourView, refresh, focus }) {
   const searchRef = useRef(null);
   // `isSearching` stays true after a blur, so the rows keep their position when a scroll closes the keyboard.
   const [isSearching, setIsSearching] = useState(false);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const collapsingHeader = useCollapsingHeader({ isHidden: isSearching });
   useSearchFocusParam(focus, searchRef);
 
   const statusFlow = useStatusFlow({
@@ -46,23 +53,40 @@ function TourOverview({ tourView, refresh, focus }) {
 
   return (
     <Screen hasDarkHeader>
-      <OverviewHeader tour={tour} totals={totals} isCompact={isSearching} />
-      <OverviewControls
-        totals={totals}
-        guestList={guestList}
-        searchRef={searchRef}
-        isSearching={isSearching}
-        onSearchingChange={setIsSearching}
-        onAddGuest={canAddGuest ? handleAddGuest : null}
-      />
+      <OverviewHeader tour={tour} totals={totals} isCollapsed={collapsingHeader.isCollapsed} />
+      <Animated.View style={collapsingHeader.panelStyle}>
+        {!isSearching && (
+          <View onLayout={collapsingHeader.handleCollapsibleLayout}>
+            <OverviewSummary
+              tourStatus={tour.status}
+              totals={totals}
+              statuses={guestList.criteria.statuses}
+              onCriteriaChange={guestList.updateCriteria}
+            />
+          </View>
+        )}
+        <SearchBar
+          searchRef={searchRef}
+          criteria={guestList.criteria}
+          isSearching={isSearching}
+          onSearchingChange={setIsSearching}
+          onCriteriaChange={guestList.updateCriteria}
+          onFilterOpenChange={setIsFilterOpen}
+          onAddGuest={canAddGuest ? handleAddGuest : null}
+        />
+      </Animated.View>
       <CheckInList
         tourView={tourView}
         guestList={guestList}
         statusFlow={statusFlow}
         refresh={refresh}
         canAddGuest={canAddGuest}
+        isSearching={isSearching}
+        topInset={collapsingHeader.collapsibleHeight}
+        onScroll={collapsingHeader.handleScroll}
       />
       <OverviewFooter tourId={tour.id} isOpen={isOpen} needsFirstGuest={canAddGuest && guests.length === 0} />
+      {isFilterOpen && <FilterSheet guestList={guestList} onClose={() => setIsFilterOpen(false)} />}
       {isOpen && <StatusPrompt statusFlow={statusFlow} guests={guests} />}
     </Screen>
   );

@@ -1,34 +1,39 @@
 import { View } from 'react-native';
 
+import { formatScanAnnouncement } from '../../lib/text/scanResults';
 import { createStylesHook, RADIUS, SCAN_APPEARANCE, SIZE, SPACING } from '../../lib/theme';
 import { openGuest } from '../navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ScanRemark } from './ScanRemark';
 
 /** The last result after its banner has gone. It opens the guest, when the code named one. */
 export function LastScanRow({ result }) {
   const styles = useStyles();
-  const { severity, title, detail, guest } = result;
+  const { severity, title, detail, remark, guest } = result;
   const { icon, rowIconColor } = SCAN_APPEARANCE[severity];
 
   return (
     <Touchable
-      aria-label={`Last scan: ${title}. ${detail}`}
+      aria-label={`Last scan: ${formatScanAnnouncement(result)}`}
       disabled={!guest}
       onPress={() => openGuest(guest)}
       style={styles.row}
     >
-      <Icon name={icon} size={24} color={rowIconColor} />
-      <View style={styles.texts}>
-        <Text variant="action" color="onHero" numberOfLines={1} isScaleCapped>
-          {title}
-        </Text>
-        <Text variant="caption" color="onHeroMuted" numberOfLines={2} isScaleCapped>
-          {detail}
-        </Text>
+      <View style={styles.content}>
+        <Icon name={icon} size={24} color={rowIconColor} />
+        <View style={styles.texts}>
+          <Text variant="action" color="onHero" numberOfLines={1} isScaleCapped>
+            {title}
+          </Text>
+          <Text variant="caption" color="onHeroMuted" numberOfLines={2} isScaleCapped>
+            {detail}
+          </Text>
+        </View>
+        {guest && <Icon name="chevron-forward" color="onHeroMuted" />}
       </View>
-      {guest && <Icon name="chevron-forward" color="onHeroMuted" />}
+      {remark && <ScanRemark remark={remark} />}
     </Touchable>
   );
 }
@@ -36,13 +41,13 @@ export function LastScanRow({ result }) {
 const useStyles = createStylesHook((colors) => ({
   row: {
     minHeight: SIZE.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
     backgroundColor: colors.cameraControl,
   },
+  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
 }));

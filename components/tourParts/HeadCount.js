@@ -6,24 +6,30 @@ import { SPACING } from '../../lib/theme';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
-/** People checked in, of those expected, with the progress bar. */
-export function HeadCount({ totals, suffix = '', trailing, isOnHero = false }) {
-  const percent = calculateProgressPercent(totals);
+/** People checked in, of those expected. */
+export function HeadCountLine({ totals, suffix = '', trailing, isOnHero = false }) {
   const color = isOnHero ? 'onHero' : 'text';
 
   return (
-    <View style={styles.headCount}>
-      <View style={styles.line}>
-        <Text variant="title" color={color} isScaleCapped style={styles.text}>
-          {`${totals.pax_checked_in} `}
-          <Text color={isOnHero ? 'onHeroMuted' : 'textMuted'} style={styles.detail}>
-            {`of ${formatPeople(totals.pax_expected)}${suffix} · `}
-            <Text variant="rowTitle" color={color}>{`${percent}%`}</Text>
-          </Text>
+    <View style={styles.line}>
+      <Text variant="title" color={color} isScaleCapped style={styles.text}>
+        {`${totals.pax_checked_in} `}
+        <Text color={isOnHero ? 'onHeroMuted' : 'textMuted'} style={styles.detail}>
+          {`of ${formatPeople(totals.pax_expected)}${suffix} · `}
+          <Text variant="rowTitle" color={color}>{`${calculateProgressPercent(totals)}%`}</Text>
         </Text>
-        {trailing}
-      </View>
-      <ProgressBar percent={percent} isOnHero={isOnHero} />
+      </Text>
+      {trailing}
+    </View>
+  );
+}
+
+/** A HeadCountLine above the progress bar. */
+export function HeadCount({ totals, isOnHero, ...lineProps }) {
+  return (
+    <View style={styles.headCount}>
+      <HeadCountLine totals={totals} isOnHero={isOnHero} {...lineProps} />
+      <ProgressBar percent={calculateProgressPercent(totals)} isOnHero={isOnHero} />
     </View>
   );
 }

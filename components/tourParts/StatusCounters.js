@@ -47,25 +47,33 @@ const StatusCounter = memo(function StatusCounter({ status, count, isSelected, i
 });
 
 /** The number of bookings in each status. With `onSelect`, the counters are the status filter. */
-export function StatusCounters({ totals, selectedStatuses = [], onSelect }) {
+export function StatusCounters({ totals, selectedStatuses = [], hasTitle = true, onSelect }) {
   const isNarrow = useIsNarrowScreen();
   return (
-    <View style={[styles.counters, isNarrow && styles.narrowCounters]}>
-      {GUEST_STATUSES.map((status) => (
-        <StatusCounter
-          key={status}
-          status={status}
-          count={totals[status]}
-          isSelected={selectedStatuses.includes(status)}
-          isNarrow={isNarrow}
-          onSelect={onSelect}
-        />
-      ))}
+    <View style={styles.container}>
+      {hasTitle && (
+        <Text variant="overline" color="textMuted" isScaleCapped>
+          Bookings
+        </Text>
+      )}
+      <View style={[styles.counters, isNarrow && styles.narrowCounters]}>
+        {GUEST_STATUSES.map((status) => (
+          <StatusCounter
+            key={status}
+            status={status}
+            count={totals[status]}
+            isSelected={selectedStatuses.includes(status)}
+            isNarrow={isNarrow}
+            onSelect={onSelect}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { gap: 6 },
   counters: { flexDirection: 'row', gap: SPACING.sm },
   narrowCounters: { gap: SPACING.xs },
   counter: {

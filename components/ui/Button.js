@@ -22,7 +22,6 @@ export function Button({
   appearance = BUTTON_APPEARANCE[disabled ? 'disabled' : variant],
   isSmall = false,
   isLoading = false,
-  onPress,
   style,
   ...touchableProps
 }) {
@@ -36,7 +35,6 @@ export function Button({
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
       style={[
         styles.button,
         isSmall && styles.smallButton,

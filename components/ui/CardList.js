@@ -1,12 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { SIZE, SPACING } from '../../lib/theme';
 import { CardSegment } from './Card';
 import { useRefreshControl } from './ScreenBody';
+
+const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
 
 // The default follows the first visible row, which would scroll the list when a search changes the rows.
 const SCROLL_ANCHORING = { disabled: true };
@@ -14,34 +18,64 @@ const SCROLL_ANCHORING = { disabled: true };
 // Each row drawn beyond the viewport is rendered again on every search keystroke.
 const DRAW_DISTANCE = 2 * SIZE.row;
 
+const HasIndexContext = createContext(null);
+
+/** A native layout event can arrive after the list has shrunk, and FlashList throws for its removed `index`. */
+function Cell({ index, onLayout, ...viewProps }) {
+  const hasIndex = useContext(HasIndexContext);
+
+  function handleLayout(event) {
+    if (hasIndex(index)) onLayout(event);
+  }
+
+  return <View {...viewProps} onLayout={handleLayout} />;
+}
+
 function getItemId(item) {
   return item.id;
 }
 
+function getDefaultSectionKey() {
+  return null;
+}
+
 /**
- * A virtualized list drawn as one card. Rows re-render only when their item or `renderRow` changes.
- * A change of `scrollResetKey` scrolls to the top, and the last row can scroll above the keyboard.
+ * A virtualized list drawn as cards. Consecutive items with the same `getSectionKey(item)` form one card,
+ * under `renderSectionHeader(firstItem)`. A change of `scrollResetKey` scrolls to the top.
+ * `topInset` is the height of a view that overlaps the top, and `onScroll` is a Reanimated scroll handler.
  */
 export function CardList({
   items,
   getItemKey = getItemId,
+  getSectionKey = getDefaultSectionKey,
   renderRow,
+  renderSectionHeader,
   header,
   footer,
   refresh,
   scrollResetKey,
+  topInset = 0,
+  onScroll,
 }) {
   const listRef = useRef(null);
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
-  const refreshControl = useRefreshControl(refresh);
-  const lastIndex = items.length - 1;
+  const refreshControl = useRefreshControl(refresh, topInset);
+  const hasIndex = useLatestCallback((index) => index < items.length);
+
   const renderItem = useCallback(
-    ({ item, index }) => (
-      <CardSegment isFirst={index === 0} isLast={index === lastIndex}>
-        {renderRow(item)}
-      </CardSegment>
-    ),
-    [renderRow, lastIndex],
+    ({ item, index }) => {
+      const isInSection = (other) => other !== undefined && getSectionKey(other) === getSectionKey(item);
+      const isFirst = !isInSection(items[index - 1]);
+      return (
+        <>
+          {isFirst && renderSectionHeader?.(item)}
+          <CardSegment isFirst={isFirst} isLast={!isInSection(items[index + 1])}>
+            {renderRow(item)}
+          </CardSegment>
+        </>
+      );
+    },
+    [items, getSectionKey, renderRow, renderSectionHeader],
   );
 
   useEffect(() => {
@@ -49,21 +83,30 @@ export function CardList({
   }, [scrollResetKey]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={items}
-      drawDistance={DRAW_DISTANCE}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.section}>{header}</View>}
-      ListFooterComponent={<View style={[styles.section, { marginBottom: bottomInset }]}>{footer}</View>}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      tabIndex={0}
-    />
+    <HasIndexContext value={hasIndex}>
+      <AnimatedFlashList
+        ref={listRef}
+        data={items}
+        drawDistance={DRAW_DISTANCE}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        CellRendererComponent={Cell}
+        ListHeaderComponent={
+          <View style={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}>
+            {header}
+          </View>
+        }
+        ListFooterComponent={<View style={[styles.section, { marginBottom: bottomInset }]}>{footer}</View>}
+        contentContainerStyle={styles.content}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        onScroll={onScroll}
+        // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </HasIndexContext>
   );
 }
 
@@ -71,4 +114,5 @@ const styles = StyleSheet.create({
   // The bottom padding lets the last row scroll above a toast.
   content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZE.button },
   section: { gap: SPACING.md, paddingVertical: SPACING.md },
+  emptyHeader: { height: SPACING.md },
 });

@@ -6,6 +6,7 @@ import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Button } from './Button';
+import { guardPress } from '../../lib/feedback/doubleTap';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
@@ -35,7 +36,7 @@ export function ConfirmDialog({
 
   return (
     <Portal>
-      <Dialog visible dismissable={!isRunning} onDismiss={onClose} style={styles.dialog}>
+      <Dialog visible dismissable={!isRunning} onDismiss={guardPress(onClose)} style={styles.dialog}>
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="heading">
             {title}

@@ -14,12 +14,12 @@ export function HeroGradient({ style, children }) {
 }
 
 /** The top of a screen, under the status bar: flat, or the maroon hero. */
-export function HeaderSurface({ isHero = false, children }) {
+export function HeaderSurface({ isHero = false, style, children }) {
   const styles = useStyles();
-  const style = [styles.header, { paddingTop: useSafeAreaInsets().top + SPACING.sm }];
+  const baseStyle = [styles.header, { paddingTop: useSafeAreaInsets().top + SPACING.sm }];
 
-  if (isHero) return <HeroGradient style={[style, styles.hero]}>{children}</HeroGradient>;
-  return <View style={[style, styles.flat]}>{children}</View>;
+  if (isHero) return <HeroGradient style={[baseStyle, styles.hero, style]}>{children}</HeroGradient>;
+  return <View style={[baseStyle, styles.flat, style]}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({

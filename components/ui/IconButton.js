@@ -1,22 +1,22 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SIZE, TONES, useBackgroundStyles } from '../../lib/theme';
+import { RADIUS, SIZE, TILE_HIT_SLOP, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-const HIT_SLOP = (SIZE.touchTarget - SIZE.tile) / 2;
 const SURFACE_TONE = { color: 'text', background: 'surfaceVariant' };
 
-export function IconButton({ icon, label, isOnHero = false, disabled = false, onPress }) {
+export function IconButton({ icon, label, isOnHero = false, disabled = false, isRepeatable, onPress }) {
   const backgroundStyles = useBackgroundStyles();
   const { color, background } = isOnHero ? TONES.hero : SURFACE_TONE;
 
   return (
     <Touchable
       aria-label={label}
-      hitSlop={HIT_SLOP}
+      hitSlop={TILE_HIT_SLOP}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       style={[styles.button, backgroundStyles[background]]}
     >
       <Icon name={icon} size={22} color={disabled ? 'outline' : color} />

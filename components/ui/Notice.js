@@ -43,7 +43,7 @@ export function Notice({ tone = 'info', icon, title, message, detail, inlineActi
       </View>
       <View style={styles.actions}>
         {actions.map(({ label, onPress }, index) => (
-          <Touchable key={label} onPress={() => onPress()} style={styles.action}>
+          <Touchable key={label} onPress={onPress} style={styles.action}>
             <Text
               variant="action"
               color={color}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACING } from '../../lib/theme';
+import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -8,24 +8,36 @@ import { Touchable } from './Touchable';
 const ROW_PADDING = 14;
 
 /**
- * A list row. `trailing` is content inside the row's touch target; `control` is a touch target of its own.
- * Other props, such as `onPress`, go to the row's touch target.
+ * A list row. `leading` and `trailing` are inside the row's touch target; `leadingControl` and `control` are
+ * touch targets of their own. `tone` tints the row. Other props, such as `onPress`, go to its touch target.
  */
 export function Row({
   leading,
+  leadingControl,
   title,
   subtitle,
   subtitleLineCount,
+  footnote,
   trailing,
   control,
+  tone,
   hasChevron = false,
   ...targetProps
 }) {
+  const backgroundStyles = useBackgroundStyles();
   const Target = targetProps.onPress ? Touchable : View;
 
   return (
-    <View style={styles.row}>
-      <Target style={[styles.target, control && styles.targetBesideControl]} {...targetProps}>
+    <View style={[styles.row, tone && backgroundStyles[TONES[tone].background]]}>
+      {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
+      <Target
+        style={[
+          styles.target,
+          leadingControl && styles.targetAfterControl,
+          control && styles.targetBeforeControl,
+        ]}
+        {...targetProps}
+      >
         {leading}
         <View style={styles.texts}>
           <Text variant="rowTitle" numberOfLines={2}>
@@ -36,6 +48,7 @@ export function Row({
               {subtitle}
             </Text>
           ) : null}
+          {footnote}
         </View>
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
@@ -54,9 +67,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: ROW_PADDING,
-    paddingVertical: SPACING.md,
+    paddingVertical: 11,
   },
-  targetBesideControl: { paddingRight: SPACING.xs },
+  targetAfterControl: { paddingLeft: SPACING.sm },
+  targetBeforeControl: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
+  leadingControl: { justifyContent: 'center', paddingLeft: ROW_PADDING, paddingRight: SPACING.xs },
   control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: ROW_PADDING },
 });

@@ -4,13 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useColors } from '../../lib/theme';
 
 /** Returns the themed pull-to-refresh control for a result of useRefresh. */
-export function useRefreshControl(refresh) {
+export function useRefreshControl(refresh, topInset = 0) {
   const colors = useColors();
   return (
     refresh && (
       <RefreshControl
         refreshing={refresh.isRetrying}
         onRefresh={refresh.retryRefresh}
+        progressViewOffset={topInset}
         tintColor={colors.primary}
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}

@@ -10,6 +10,7 @@ import { Text } from './Text';
 /** `isModal` shows a close button instead of a back button. */
 export const TitleBar = memo(function TitleBar({
   title,
+  titleVariant = 'heading',
   subtitle,
   actions,
   isHero = false,
@@ -28,7 +29,7 @@ export const TitleBar = memo(function TitleBar({
         {title && (
           <Text
             role="heading"
-            variant="heading"
+            variant={titleVariant}
             color={isHero ? 'onHero' : 'text'}
             numberOfLines={1}
             isScaleCapped

@@ -11,6 +11,7 @@ import {
   TYPOGRAPHY,
   useColors,
 } from '../../lib/theme';
+import { blockRepeatTap } from '../../lib/feedback/doubleTap';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -33,6 +34,7 @@ export function SearchField({
   const colors = useColors();
   const isNarrowScreen = useIsNarrowScreen();
   const inputRef = useRef(null);
+  const lastTouchRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const [selection, setSelection] = useState(undefined);
 
@@ -43,8 +45,15 @@ export function SearchField({
     },
   }));
 
+  function handleTouchStart(event) {
+    if (!isFocused) lastTouchRef.current = event.nativeEvent.touches[0];
+  }
+
   function handleFocus() {
     setIsFocused(true);
+    // `onFocus` may move the field, which puts another control at the tapped point.
+    if (lastTouchRef.current) blockRepeatTap(lastTouchRef.current);
+    lastTouchRef.current = null;
     onFocus?.();
   }
 
@@ -59,7 +68,10 @@ export function SearchField({
   }
 
   return (
-    <View style={[styles.field, isOutlined && styles.outlinedField, isFocused && styles.focusedField]}>
+    <View
+      onTouchStart={handleTouchStart}
+      style={[styles.field, isOutlined && styles.outlinedField, isFocused && styles.focusedField]}
+    >
       <Icon name="search" color="textMuted" />
       <TextInput
         ref={inputRef}

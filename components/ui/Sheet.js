@@ -1,7 +1,12 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
@@ -9,6 +14,7 @@ import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
+import { guardPress } from '../../lib/feedback/doubleTap';
 import { Text } from './Text';
 
 const HANDLE_AREA_HEIGHT = 24;
@@ -20,16 +26,26 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 /** While the keyboard is open, a tap closes only the keyboard, so that typed text is kept. */
 function Backdrop(backdropProps) {
   const isKeyboardOpen = useKeyboardHeight() > 0;
+  const { close: closeSheet } = useBottomSheet();
   return (
     <BottomSheetBackdrop
       {...backdropProps}
       appearsOnIndex={OPEN_SNAP_INDEX}
       disappearsOnIndex={-1}
       opacity={0.6}
-      accessibilityLabel="Close sheet"
-      pressBehavior={isKeyboardOpen ? OPEN_SNAP_INDEX : 'close'}
-      onPress={() => Keyboard.dismiss()}
-    />
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      // The library's own tap handler does not report the position that guardPress needs.
+      pressBehavior="none"
+    >
+      <Pressable
+        role="button"
+        aria-label="Close sheet"
+        onPress={guardPress(isKeyboardOpen ? Keyboard.dismiss : closeSheet)}
+        style={StyleSheet.absoluteFill}
+      />
+    </BottomSheetBackdrop>
   );
 }
 

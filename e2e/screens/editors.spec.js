@@ -89,6 +89,10 @@ test('guest pass and deletion', async ({ partner, openApp }) => {
   const guest = guestsByName['Niamh Mulligan'];
   const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/${guest.id}` });
 
+  await getButton(page, 'More actions').click();
+  await expect(getButton(page, 'Delete guest')).toBeInViewport();
+  await captureScreen(page, 'guest-detail-menu');
+
   await getButton(page, 'Delete guest').click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'guest-delete');

@@ -39,7 +39,7 @@ test('80-character names', async ({ partner, openApp }) => {
   await captureScreen(page, 'overview-long-names');
 
   await page.getByText(LONG_GUEST_NAME).click();
-  await expect(page.getByText('No status changes yet.')).toBeVisible();
+  await expect(page.getByText('No changes or notes yet')).toBeVisible();
   await captureScreen(page, 'guest-detail-long-names');
 
   await getButton(page, 'Rejected').click();

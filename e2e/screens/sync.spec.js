@@ -32,7 +32,7 @@ test('sync screen with pending changes, with an alert, and empty', async ({ part
 });
 
 test('pending change and alert on an open tour', async ({ partner }) => {
-  await page.getByText('R2HD8N').click();
+  await page.getByText('Amara Okafor').click();
   await expect(page.getByText('By hand · Marta Reis')).toBeVisible();
   await captureScreen(page, 'guest-detail-offline');
 

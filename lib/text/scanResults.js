@@ -10,12 +10,14 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
         severity: 'success',
         title: guest.full_name,
         detail: `Checked in · Party of ${guest.party_size}`,
+        remark: guest.remark,
       };
     case 'duplicate':
       return {
         severity: 'warning',
         title: `Already checked in ${formatTimestampPhrase(guest.checked_in_at, clock)}`,
         detail: joinDetails(guest.full_name, actorName && `by ${actorName}`),
+        remark: guest.remark,
       };
     case 'rejected':
       return {
@@ -42,4 +44,9 @@ export function describeScanResult({ kind, guest, tour, actorName, errorCode }, 
     default:
       return { severity: 'error', title: 'Unrecognized code', detail: 'This isn’t a Tour Check pass' };
   }
+}
+
+/** The text of a banner, for screen readers. */
+export function formatScanAnnouncement({ title, detail, remark }) {
+  return [title, detail, remark].filter(Boolean).join('. ');
 }

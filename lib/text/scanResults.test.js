@@ -1,5 +1,5 @@
 import { buildGuest, buildTour } from '../../tests/support/builders';
-import { describeScanResult } from './scanResults';
+import { describeScanResult, formatScanAnnouncement } from './scanResults';
 
 const CONTEXT = { clock: { today: '2027-01-08', timeZone: 'America/Los_Angeles' }, isOnline: true };
 
@@ -48,4 +48,16 @@ it('says that a new booking may be missing while offline', () => {
   const { detail } = describeScanResult({ kind: 'unknown_guest' }, { ...CONTEXT, isOnline: false });
 
   expect(detail).toBe('You’re offline, so a new booking may be missing');
+});
+
+it.each(['valid', 'duplicate'])('shows the remark of a %s scan', (kind) => {
+  const guest = buildGuest({ status: 'checked_in', remark: 'Wheelchair' });
+
+  expect(describeScanResult({ kind, guest }, CONTEXT).remark).toBe('Wheelchair');
+});
+
+it('announces the remark after the title and detail', () => {
+  const banner = { title: 'José Díaz', detail: 'Checked in', remark: 'Wheelchair' };
+
+  expect(formatScanAnnouncement(banner)).toBe('José Díaz. Checked in. Wheelchair');
 });

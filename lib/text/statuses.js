@@ -1,3 +1,6 @@
+import { formatPeople } from './counts';
+import { joinDetails } from './details';
+
 /** The order in which statuses are offered to the user. */
 export const STATUS_CHOICE_ORDER = ['checked_in', 'no_show', 'rejected', 'booked'];
 
@@ -34,7 +37,6 @@ export const STATUS_TEXT = {
 
 /** Shown above the status buttons, by the guest's current status. It explains the disabled button. */
 export const TRANSITION_HINTS = {
-  booked: 'Choose a status for this guest.',
   checked_in: 'To mark a no-show, set this guest back to booked first.',
   no_show: 'To reject, set this guest back to booked first.',
   rejected: 'To mark a no-show, set this guest back to booked first.',
@@ -42,6 +44,18 @@ export const TRANSITION_HINTS = {
 
 export function formatPresentStatus(status) {
   return `Now ${STATUS_TEXT[status].label.toLowerCase()}`;
+}
+
+/** Confirms a change that the user has just made. */
+export function describeStatusChange(toStatus, partySize) {
+  return joinDetails(
+    STATUS_TEXT[toStatus].historyTitle,
+    toStatus === 'checked_in' && formatPeople(partySize),
+  );
+}
+
+export function describeStatusFilter(statuses) {
+  return statuses.length === 1 ? STATUS_TEXT[statuses[0]].label : `${statuses.length} statuses`;
 }
 
 const METHOD_PREFIXES = {

@@ -2,7 +2,10 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADIUS = { tile: 14, field: 16, card: 20, sheet: 28, round: 999 };
 
-export const SIZE = { button: 56, field: 54, touchTarget: 48, tile: 44, row: 70, tabBar: 58 };
+export const SIZE = { button: 56, field: 54, touchTarget: 48, tile: 44, row: 66, tabBar: 58 };
+
+/** Extends a control of a tile's size to a full touch target. */
+export const TILE_HIT_SLOP = (SIZE.touchTarget - SIZE.tile) / 2;
 
 export const MOTION_DURATION_MS = 200;
 
@@ -15,6 +18,7 @@ export const FONTS = {
 export const TYPOGRAPHY = {
   title: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  smallHeading: { fontFamily: FONTS.extraBold, fontSize: 17, lineHeight: 24, letterSpacing: -0.3 },
   counter: { fontFamily: FONTS.extraBold, fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
   rowTitle: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
   input: { fontFamily: FONTS.medium, fontSize: 16 },

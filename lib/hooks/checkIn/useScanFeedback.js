@@ -7,6 +7,7 @@ import successSound from '../../../assets/sounds/scan-success.wav';
 import warningSound from '../../../assets/sounds/scan-warning.wav';
 import { playHaptic } from '../../feedback/haptics';
 import { logError } from '../../logging/logger';
+import { formatScanAnnouncement } from '../../text/scanResults';
 import { usePreference } from '../session/usePreference';
 
 // The scanner has its own sound switch, and a tone must not pause other audio.
@@ -39,9 +40,10 @@ export function useScanFeedback() {
     setAudioModeAsync(AUDIO_MODE).catch(logAudioError);
   }, []);
 
-  return function playScanFeedback({ severity, title, detail }) {
+  return function playScanFeedback(banner) {
+    const { severity } = banner;
     playHaptic(severity);
-    AccessibilityInfo.announceForAccessibility(`${title}. ${detail}`);
+    AccessibilityInfo.announceForAccessibility(formatScanAnnouncement(banner));
     if (isSoundEnabled) playFromStart(playerBySeverity[severity]).catch(logAudioError);
   };
 }

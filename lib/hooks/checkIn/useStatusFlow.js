@@ -1,15 +1,19 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { isTransitionAllowed } from '../../domain/transitions';
 import { playHaptic } from '../../feedback/haptics';
-import { showErrorToast, showToast } from '../../feedback/toasts';
-import { formatPeople } from '../../text/counts';
-import { joinDetails } from '../../text/details';
-import { STATUS_TEXT } from '../../text/statuses';
+import { showErrorToast } from '../../feedback/toasts';
+import { describeStatusChange } from '../../text/statuses';
 import { useSession } from '../session/useSession';
+import { useRecentChanges } from './useRecentChanges';
 
-const DOUBLE_TAP_INTERVAL_MS = 500;
+function confirmChange(guest, toStatus) {
+  playHaptic('success');
+  AccessibilityInfo.announceForAccessibility(
+    `${guest.full_name}: ${describeStatusChange(toStatus, guest.party_size)}`,
+  );
+}
 
 /**
  * Manual status changes, with their prompts and Undo.
@@ -18,14 +22,14 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 export function useStatusFlow({ onStatusChanged } = {}) {
   const { changeGuestStatus, undoStatusChange } = useSession().checkIn;
   const [prompt, setPrompt] = useState(null);
-  const lastChangeRef = useRef(null);
+  const { recentChanges, addRecentChange } = useRecentChanges();
 
   /** Resolves to the action that `storeAction` stored, or to null. A failure leaves the guest's prompt open. */
   async function storeChange(guest, storeAction) {
     try {
       const action = await storeAction();
       setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
-      if (action) playHaptic('success');
+      if (action) confirmChange(guest, action.payload.to_status);
       return action;
     } catch (error) {
       playHaptic('error');
@@ -34,14 +38,13 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     }
   }
 
-  async function undoChange(action, previousGuest) {
-    if (await storeChange(previousGuest, () => undoStatusChange(action, previousGuest))) {
-      showToast({
-        subject: previousGuest.full_name,
-        message: STATUS_TEXT[previousGuest.status].historyTitle,
-      });
-    }
+  function findRecentChange(guestId) {
+    return recentChanges.find(({ previousGuest }) => previousGuest.id === guestId);
   }
+
+  const undoChange = useLatestCallback(({ action, previousGuest }) =>
+    storeChange(previousGuest, () => undoStatusChange(action, previousGuest)),
+  );
 
   /** A change that arrives while a prompt is open counts as unseen, because the prompt may hide it. */
   function getBaseVersion(guest) {
@@ -53,7 +56,6 @@ export function useStatusFlow({ onStatusChanged } = {}) {
   }
 
   async function applyStatus(guest, toStatus, rejectReason) {
-    lastChangeRef.current = { guestId: guest.id, timeMs: Date.now() };
     const change = {
       tourId: guest.tour_id,
       guestId: guest.id,
@@ -65,16 +67,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     const action = await storeChange(guest, () => changeGuestStatus(change));
     if (!action) return;
 
-    showToast({
-      subject: guest.full_name,
-      message: joinDetails(
-        STATUS_TEXT[toStatus].historyTitle,
-        toStatus === 'checked_in' && formatPeople(guest.party_size),
-      ),
-      action: isTransitionAllowed(toStatus, guest.status)
-        ? { label: 'Undo', onPress: () => undoChange(action, guest) }
-        : null,
-    });
+    addRecentChange(action, guest);
     onStatusChanged?.();
   }
 
@@ -85,12 +78,15 @@ export function useStatusFlow({ onStatusChanged } = {}) {
     else applyStatus(guest, toStatus);
   });
 
-  const openStatusSheet = useLatestCallback((guest) => {
-    // The status chip replaces the Check in button, so it receives the second tap of a double tap.
-    const lastChange = lastChangeRef.current;
-    if (lastChange?.guestId === guest.id && Date.now() - lastChange.timeMs < DOUBLE_TAP_INTERVAL_MS) return;
-    showPrompt('status', guest);
-  });
+  const openStatusSheet = useLatestCallback((guest) => showPrompt('status', guest));
 
-  return { prompt, closePrompt: () => setPrompt(null), openStatusSheet, requestStatus, applyStatus };
+  return {
+    prompt,
+    closePrompt: () => setPrompt(null),
+    openStatusSheet,
+    requestStatus,
+    applyStatus,
+    findRecentChange,
+    undoChange,
+  };
 }

@@ -6,7 +6,7 @@ import { SIZE } from '../../../lib/theme';
 import { checkInOffline, renderTourOverview } from '../../support/checkInScenario';
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
-import { pressButton } from '../../support/userActions';
+import { fillField, pressButton } from '../../support/userActions';
 
 jest.mock('../../../components/guestParts/GuestRow', () => ({
   GuestRow: jest.fn(jest.requireActual('../../../components/guestParts/GuestRow').GuestRow),
@@ -61,6 +61,15 @@ it('re-renders one guest row for a check-in on another phone', async () => {
   await advanceTime(0);
 
   expect(listRenderedGuestNames()).toEqual(['Guest 001']);
+});
+
+it('ignores a layout event that arrives after a search has removed its row', async () => {
+  const lastCell = screen.root.findAll(({ type, props }) => type === 'View' && props.style?.top > 0).at(-1);
+  const { onLayout } = lastCell.props;
+
+  await fillField('Search guests', '999');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 0 } } })).not.toThrow();
 });
 
 it('shows the cached guests immediately when the server is slow', async () => {

@@ -37,12 +37,12 @@ describe('search', () => {
     expect(screen.getByText(expectedText)).toHaveStyle({ color: LIGHT_COLORS.primary });
   });
 
-  it('does not change the counters', async () => {
+  it('does not change the head count', async () => {
     await renderTourOverview(server, tour);
 
     await fillField('Search guests', 'chen');
 
-    expect(screen.getByLabelText('No-show: 1 booking')).toBeOnTheScreen();
+    expect(screen.getByText('09:30 · 4 of 6 people · 66%')).toBeOnTheScreen();
   });
 
   it('says that nothing matches', async () => {
@@ -66,17 +66,17 @@ describe('search', () => {
 
     await fillField('Search guests', 'chen');
 
-    expect(screen.queryByLabelText('People checked in')).not.toBeOnTheScreen();
+    expect(screen.queryByLabelText('No-show: 1 booking')).not.toBeOnTheScreen();
   });
 
-  it('restores the header when it is closed', async () => {
+  it('restores the counters when it is closed', async () => {
     await renderTourOverview(server, tour);
     await fillField('Search guests', 'chen');
 
     await pressButton('Clear search');
     await pressButton('Close search');
 
-    expect(screen.getByLabelText('People checked in')).toBeOnTheScreen();
+    expect(screen.getByLabelText('No-show: 1 booking')).toBeOnTheScreen();
   });
 });
 

@@ -19,6 +19,7 @@ function checkInOnAnotherDevice() {
 
 it('explains the way out when the deletion of a checked-in guest is refused', async () => {
   await renderApp(server, { user: server.supervisor, initialUrl: guestPath });
+  await pressButton('More actions');
   await pressButton('Delete guest');
   checkInOnAnotherDevice();
   server.refuseRequests('DELETE /guests/{guest_id}', 'guest_checked_in');

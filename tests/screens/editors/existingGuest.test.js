@@ -68,6 +68,7 @@ describe('editing', () => {
 
 describe('deleting', () => {
   async function deleteGuest() {
+    await pressButton('More actions');
     await pressButton('Delete guest');
     await pressDialogButton('Delete Søren Lindqvist?', 'Delete guest');
   }

@@ -40,7 +40,7 @@ describe('after a check-in in airplane mode', () => {
   });
 
   it('marks the row as waiting to sync', () => {
-    expect(screen.getByText('T8CV4G · Waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByText('1 person · Waiting to sync')).toBeOnTheScreen();
   });
 
   it('shows the time of the last refresh', async () => {
@@ -110,7 +110,7 @@ describe('with a network connection', () => {
     await advanceTime(1500);
 
     expect(screen.getByText('1 to sync')).toBeOnTheScreen();
-    expect(screen.getByText('T8CV4G · Waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByText('1 person · Waiting to sync')).toBeOnTheScreen();
   });
 
   it('keeps the cached list and says Offline when a read times out after 10 s', async () => {

@@ -1,0 +1,45 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import { createStylesHook, SPACING } from '../../lib/theme';
+import { HeadCountLine } from '../tourParts/HeadCount';
+import { StatusCounters } from '../tourParts/StatusCounters';
+import { TourStatusChip } from '../tourParts/TourStatusChip';
+
+/** The head count, which continues the hero, and the counters, which filter the guest list. */
+export const OverviewSummary = memo(function OverviewSummary({
+  tourStatus,
+  totals,
+  statuses,
+  onCriteriaChange,
+}) {
+  const styles = useStyles();
+
+  const handleCounterSelect = useLatestCallback((status) => {
+    onCriteriaChange({
+      statuses: statuses.includes(status) ? statuses.filter((other) => other !== status) : [status],
+    });
+  });
+
+  return (
+    <>
+      <View style={styles.headCount}>
+        <HeadCountLine totals={totals} trailing={<TourStatusChip status={tourStatus} isOnHero />} isOnHero />
+      </View>
+      <View style={styles.counters}>
+        <StatusCounters totals={totals} selectedStatuses={statuses} onSelect={handleCounterSelect} />
+      </View>
+    </>
+  );
+});
+
+const useStyles = createStylesHook((colors) => ({
+  headCount: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md, backgroundColor: colors.heroEnd },
+  counters: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: 10,
+    paddingBottom: 2,
+    backgroundColor: colors.surface,
+  },
+}));

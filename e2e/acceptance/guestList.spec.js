@@ -1,0 +1,106 @@
+import { checkInGuest, getButton } from '../support/checkInActions';
+import { expect, test } from '../support/fixtures';
+import { createNumberedTour } from '../support/numberedTour';
+
+let api, guests, page;
+
+test.beforeEach(async ({ partner, openApp }) => {
+  ({ api } = partner.supervisor);
+  ({ guests } = await createNumberedTour(api, 30));
+  page = await openApp({ user: partner.supervisor, path: `/tours/${guests[0].tour_id}` });
+  await getRow('Guest 01').waitFor();
+});
+
+function getRow(guestName) {
+  return page.getByRole('button', { name: new RegExp(`^${guestName}`) });
+}
+
+/** Scrolls the list until the row of `guestName` is directly under the collapsed header. */
+async function scrollRowToTop(guestName) {
+  await getRow(guestName).evaluate((row) => row.scrollIntoView());
+  await expect(page.getByText('09:30 · 0 of 30 people · 0%')).toBeVisible();
+}
+
+for (const { viewport, rowCount } of [
+  { viewport: { width: 390, height: 844 }, rowCount: 8 },
+  { viewport: { width: 320, height: 640 }, rowCount: 5 },
+]) {
+  test.describe(`at ${viewport.width} × ${viewport.height}`, () => {
+    test.beforeEach(() => page.setViewportSize(viewport));
+
+    /** Counts the rows whose top and bottom edges are both uncovered. */
+    function countWholeRows() {
+      return getRow('Guest').evaluateAll(
+        (rows) =>
+          rows.filter((row) => {
+            const { left, top, bottom } = row.getBoundingClientRect();
+            return [top + 1, bottom - 1].every((y) => row.contains(document.elementFromPoint(left + 20, y)));
+          }).length,
+      );
+    }
+
+    test(`scrolling shows ${rowCount} whole rows`, async () => {
+      await scrollRowToTop('Guest 02');
+
+      await expect.poll(countWholeRows).toBe(rowCount);
+    });
+
+    test(`searching shows ${rowCount} whole rows`, async () => {
+      await page.getByRole('searchbox').fill('guest');
+
+      await expect.poll(countWholeRows).toBe(rowCount);
+    });
+
+    test('a row keeps its height when it shows Undo', async () => {
+      await api.updateGuest(guests[0].id, { full_name: 'Catherine Nielsen' });
+      const { height } = await getRow('Catherine Nielsen').boundingBox();
+
+      await checkInGuest(page, 'Catherine Nielsen');
+
+      await expect(getButton(page, 'Undo')).toBeVisible();
+      expect(await getRow('Catherine Nielsen').boundingBox()).toMatchObject({ height });
+    });
+  });
+}
+
+test('an active filter stays in view after scrolling', async () => {
+  await page.getByRole('checkbox', { name: /^Booked/ }).tap();
+
+  await scrollRowToTop('Guest 05');
+
+  await expect(getButton(page, 'Filter: Booked')).toBeInViewport();
+});
+
+test('every letter arrives in the search field of a scrolled list', async () => {
+  await page.getByRole('searchbox').tap();
+  await scrollRowToTop('Guest 05');
+  await page.getByRole('searchbox').tap();
+
+  await page.keyboard.type('guest', { delay: 100 });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('guest');
+});
+
+test('the list returns after its only search result is deleted', async () => {
+  await page.getByRole('searchbox').fill(guests[16].booking_ref);
+  await getRow('Guest 17').tap();
+  await getButton(page, 'More actions').tap();
+  await getButton(page, 'Delete guest').tap();
+  await getButton(page.getByRole('alertdialog'), 'Delete guest').tap();
+
+  await getButton(page, 'Clear search').tap();
+
+  await expect(getRow('Guest 01')).toBeInViewport();
+  await expect(getRow('Guest 07')).toBeInViewport();
+});
+
+test('the list keeps its scroll position behind Guest detail', async () => {
+  await scrollRowToTop('Guest 05');
+  await scrollRowToTop('Guest 12');
+  const initialBox = await getRow('Guest 15').boundingBox();
+
+  await getRow('Guest 15').tap();
+  await getButton(page, 'Back').tap();
+
+  await expect.poll(() => getRow('Guest 15').boundingBox()).toEqual(initialBox);
+});
