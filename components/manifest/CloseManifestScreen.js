@@ -5,7 +5,9 @@ import { useBookedGuests } from '../../lib/hooks/checkIn/useBookedGuests';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { formatDate, formatTourWithDeparture } from '../../lib/text/dates';
+import { formatStatusCounts } from '../../lib/text/manifest';
 import { ContactButton } from '../guestParts/ContactButton';
 import { GuestRow } from '../guestParts/GuestRow';
 import { TourRedirect } from '../navigation';
@@ -21,6 +23,7 @@ import { KeyboardFooter } from '../ui/KeyboardFooter';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
+import { Text } from '../ui/Text';
 import { CloseConfirmation } from './CloseConfirmation';
 import { NoShowSummary } from './NoShowSummary';
 import { SilentDeviceNotices } from './SilentDeviceNotices';
@@ -31,6 +34,7 @@ function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
   const isOnline = useIsOnline();
+  const isShortScreen = useIsShortScreen();
   const isNarrowScreen = useIsNarrowScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
   const [confirmedGuests, setConfirmedGuests] = useState(null);
@@ -50,7 +54,14 @@ function CloseManifest({ tourView }) {
     <>
       <Card>
         <HeadCount totals={totals} suffix={isNarrowScreen ? '' : ' checked in'} />
-        <StatusCounters totals={totals} />
+        {/* On a short screen, the counters would move the booked guests out of the viewport. */}
+        {isShortScreen ? (
+          <Text variant="caption" color="textMuted">
+            {formatStatusCounts(totals)}
+          </Text>
+        ) : (
+          <StatusCounters totals={totals} />
+        )}
       </Card>
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
       {tour.tour_date > clock.today && (

@@ -10,7 +10,7 @@ import { useServices } from '../../lib/hooks/session/useServices';
 import { logError } from '../../lib/logging/logger';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
-import { describeLateChangeWithActor } from '../../lib/text/lateChanges';
+import { describeLateChangeBriefly } from '../../lib/text/lateChanges';
 import { describeOverride } from '../../lib/text/manifest';
 import { formatManifestText } from '../../lib/text/sharedManifest';
 import { SPACING } from '../../lib/theme';
@@ -39,7 +39,7 @@ function LateChangeText({ lateChange }) {
   const clock = useClock();
   return (
     <Text variant="label" color="noShow">
-      {describeLateChangeWithActor(lateChange, clock)}
+      {describeLateChangeBriefly(lateChange, clock)}
     </Text>
   );
 }

@@ -12,7 +12,7 @@ export function SilentDeviceNotices({ tour }) {
       tone="warning"
       icon="cloud-offline"
       title={`${actor_name}’s phone last synced ${formatTimestampPhrase(last_seen_at, clock)}`}
-      message="It may hold check-ins for this tour. Ask them to open the app with a signal."
+      message="It may hold check-ins. Ask them to open the app with a signal."
     />
   ));
 }

@@ -37,6 +37,14 @@ export function describeLateChangeWithActor(lateChange, clock) {
   );
 }
 
+/** Like describeLateChangeWithActor, with only the first word of `actor_name`, to fit beside a chip. */
+export function describeLateChangeBriefly(lateChange, clock) {
+  return describeLateChangeWithActor(
+    { ...lateChange, actor_name: lateChange.actor_name.split(' ')[0] },
+    clock,
+  );
+}
+
 /** `recordedCount` differs from the request when a colleague has resolved some of the late changes first. */
 export function describeResolution({ resolution, requestedCount, recordedCount }) {
   if (resolution === 'discard') {

@@ -8,6 +8,10 @@ export function describeClose(manifest, clock) {
   return `Closed ${formatTimestampPhrase(manifest.closed_at, clock)} by ${manifest.closed_by_name}`;
 }
 
+export function formatStatusCounts(totals) {
+  return `${totals.checked_in} checked-in, ${totals.no_show} no-show, ${totals.rejected} rejected`;
+}
+
 export function describeNewGuests(newGuests) {
   const subject =
     newGuests.length === 1 ? `${newGuests[0].full_name} is` : `${newGuests.length} bookings are`;

@@ -5,6 +5,7 @@ import { formatCount, formatPeople } from './counts';
 import { formatFullTimestamp, formatTimeZone } from './dates';
 import { joinDetails } from './details';
 import { describeLateChangeWithActor, formatLateChangeCount } from './lateChanges';
+import { formatStatusCounts } from './manifest';
 import { STATUS_TEXT } from './statuses';
 
 function formatGuestLine(guest, clock) {
@@ -50,7 +51,7 @@ export function formatManifestText(tourView, timeFormat) {
       `Departure: ${formatFullTimestamp(tour.departure_at, timeFormat)} (${formatTimeZone(timeFormat.timeZone)})`,
       `Closed: ${formatFullTimestamp(manifest.closed_at, timeFormat)} by ${manifest.closed_by_name}`,
       `Checked in at close: ${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)}`,
-      `Bookings at close: ${totals.checked_in} checked-in, ${totals.no_show} no-show, ${totals.rejected} rejected`,
+      `Bookings at close: ${formatStatusCounts(totals)}`,
       ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
       ...(lateChanges.length > 0 ? [`Not recorded yet: ${formatLateChangeCount(lateChanges)}`] : []),
     ],
