@@ -114,7 +114,7 @@ describe('closeTour', () => {
     expect(device.getTourView(tour.id)).toMatchObject({ tour: { status: 'open' }, totals: { booked: 3 } });
   });
 
-  it('ends with the manifest when the response is lost', async () => {
+  it('caches the manifest when the response is lost', async () => {
     server.dropResponses(CLOSE_ROUTE);
 
     await Promise.allSettled([closeTour()]);
@@ -123,7 +123,7 @@ describe('closeTour', () => {
     expect(device.getTourView(tour.id).manifest.closed_by_name).toBe('Inês Carvalho');
   });
 
-  it('ends with the manifest when another guide closed first', async () => {
+  it('caches the manifest when another guide closed first', async () => {
     server.closeTour(tour);
 
     await closeTour();

@@ -33,7 +33,7 @@ it.each([
   ['2027-01-10', 0],
   ['2027-01-11', 1],
   ['2027-01-03', -1],
-])('puts %s %i weeks from Friday 2027-01-08', (date, expectedOffset) => {
+])('calculates %s as %i weeks from Friday 2027-01-08', (date, expectedOffset) => {
   expect(calculateWeekOffset(date, '2027-01-08')).toBe(expectedOffset);
 });
 

@@ -1,6 +1,6 @@
 import { AppError, rethrowUnexpectedError } from './errors';
 
-it('absorbs an AppError', () => {
+it('does not rethrow an AppError', () => {
   expect(() => rethrowUnexpectedError(new AppError('not_found', 'tour_id=1 does not exist'))).not.toThrow();
 });
 

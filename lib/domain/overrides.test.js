@@ -31,6 +31,6 @@ it('counts the people checked in after overrides', () => {
   expect(calculateOverriddenHeadCount({ manifest, guests: [overriddenGuest] })).toBe(5);
 });
 
-it('returns no head count when it equals the snapshot’s', () => {
+it('returns no checked-in count when it equals the snapshot’s', () => {
   expect(calculateOverriddenHeadCount({ manifest, guests: [] })).toBeNull();
 });

@@ -11,7 +11,7 @@ function listAcceptedScans(frames) {
   });
 }
 
-it('accepts a code once while it is held in view for 5 s', () => {
+it('accepts a code once while it is in every frame for 5 s', () => {
   expect(listAcceptedScans(Array(11).fill('A'))).toEqual(['A at 0']);
 });
 
@@ -19,7 +19,7 @@ it('accepts a code again after it has left the frame', () => {
   expect(listAcceptedScans(['A', 'A', '', '', 'A'])).toEqual(['A at 0', 'A at 2000']);
 });
 
-it('ignores one frame in which a held code is not decoded', () => {
+it('ignores one frame in which a visible code is not decoded', () => {
   expect(listAcceptedScans(['A', 'A', 'A', 'A', '', 'A'])).toEqual(['A at 0']);
 });
 
@@ -27,6 +27,6 @@ it('accepts the next code when the 1.5 s pause ends', () => {
   expect(listAcceptedScans(['A', 'B', 'B', 'B'])).toEqual(['A at 0', 'B at 1500']);
 });
 
-it('accepts each of two codes once while both stay in view', () => {
+it('accepts each of two codes once while both are in every frame', () => {
   expect(listAcceptedScans(Array(11).fill('AB'))).toEqual(['A at 0', 'B at 1500']);
 });

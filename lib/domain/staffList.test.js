@@ -11,7 +11,7 @@ it('omits other roles', () => {
   expect(names).toEqual(['Marta']);
 });
 
-it('sorts accounts in use before invited ones, and disabled ones last', () => {
+it('sorts activated accounts before invited ones, and disabled ones last', () => {
   const names = listGuideNames([
     { display_name: 'Ana', active: false },
     { display_name: 'Lena', invitation: { status: 'sent' } },

@@ -9,7 +9,7 @@ const guest = buildGuest({ party_size: 4, version: 3 });
 const record = mergeDelta(createTourRecord(tour, NOW), buildDelta(tour, { guests: [guest] }), NOW);
 
 describe('mergeRows', () => {
-  it('ends with the highest version of a guest in any order of arrival', () => {
+  it('keeps the highest version of a guest in any order of arrival', () => {
     const property = fc.property(fc.shuffledSubarray([2, 6, 7, 8, 9], { minLength: 5 }), (versions) => {
       const responses = versions.map((version) => ({ guests: [{ ...guest, version }] }));
       expect(responses.reduce(mergeRows, record).guests).toMatchObject([{ version: 9 }]);

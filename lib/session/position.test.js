@@ -104,7 +104,7 @@ describe('when the position request never settles', () => {
     expect(device.getGuest(guests[0]).status).toBe('checked_in');
   });
 
-  it('keeps a later action behind the waiting one', async () => {
+  it('sends a later action after the one whose position is pending', async () => {
     await checkInGuest(guests[1]);
     await jest.advanceTimersByTimeAsync(3000);
 

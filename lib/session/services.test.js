@@ -123,7 +123,7 @@ describe('with full storage', () => {
     expect(server.database.events).toHaveLength(1);
   });
 
-  it('empties the queue without a second event once there is space', async () => {
+  it('empties the queue without a second event once writes succeed again', async () => {
     restoreStorage();
 
     await jest.advanceTimersByTimeAsync(30_000);

@@ -21,7 +21,7 @@ beforeEach(async () => {
   tourStore = await loadStore();
 });
 
-it('drops rows of a tour that has no record', async () => {
+it('ignores rows of a tour that has no record', async () => {
   await tourStore.storeRows(tour.id, { guests: [guest] });
 
   expect(tourStore.getRecord(tour.id)).toBeUndefined();

@@ -14,7 +14,7 @@ beforeEach(() => {
   runs = [];
 });
 
-it('serves the calls made during a run with one later run', async () => {
+it('coalesces the calls made during a run into one later run', async () => {
   const scheduleRun = coalesceCallsByKey(runTask);
   scheduleRun('A');
   await jest.advanceTimersByTimeAsync(50);

@@ -82,7 +82,7 @@ it('deletes a notice that was dismissed offline before a restart', async () => {
   expect(server.database.conflictNotices).toEqual([]);
 });
 
-it('forgets a dismissed id once the server no longer lists it', async () => {
+it('removes a dismissed id once the server no longer lists it', async () => {
   await dismissAlert();
 
   await device.session.sync.syncAll();

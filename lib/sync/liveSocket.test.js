@@ -85,7 +85,7 @@ it('reconnects within 1 s again after a successful connection', () => {
   expect(sockets).toHaveLength(5);
 });
 
-it('replaces a socket that is silent for 45 s', () => {
+it('replaces a socket that receives no message for 45 s', () => {
   receiveMessage('ready');
 
   jest.advanceTimersByTime(46_000);

@@ -1,6 +1,6 @@
 import { arrangeCachedTour, queueOffline, settleTasks } from '../../tests/support/syncScenario';
 
-/** Queues `toStatus` offline, lets `changeServer(scenario)` win the race, and then sends the action. */
+/** Queues `toStatus` offline, calls `changeServer(scenario)`, and then sends the action. */
 async function syncLateAction(toStatus, changeServer) {
   const scenario = await arrangeCachedTour();
   await queueOffline(scenario, [scenario.guest], toStatus);

@@ -111,7 +111,7 @@ describe('with a slow list response', () => {
     await settleTasks();
   });
 
-  it('ends with the list of the latest request', async () => {
+  it('stores the list of the latest request', async () => {
     editTour('PATCH', laterTour, { name: 'Belém Ferry' });
 
     session.sync.refreshDate(LATER_DATE);

@@ -12,7 +12,7 @@ it.each([
   [2, 'Only 2 seats are left on this tour.'],
   [1, 'Only 1 seat is left on this tour.'],
   [0, 'This tour is full. Raise its capacity to add more people.'],
-])('describes a shortage with %i free seats', (freeSeatCount, expectedText) => {
+])('formats the capacity error for %i free seats', (freeSeatCount, expectedText) => {
   expect(formatCapacityError(freeSeatCount)).toBe(expectedText);
 });
 

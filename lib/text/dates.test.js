@@ -17,7 +17,7 @@ it.each([
   ['2027-01-08', 'Today, 8 Jan'],
   ['2027-01-09', 'Sat, 9 Jan'],
   ['2026-12-31', '31 Dec 2026'],
-])('titles the date %s', (date, expectedTitle) => {
+])('formats the title of the date %s', (date, expectedTitle) => {
   expect(formatDateTitle(date, CLOCK.today)).toBe(expectedTitle);
 });
 

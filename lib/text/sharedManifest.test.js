@@ -35,7 +35,7 @@ it('lists the snapshot by status, with times in the partner’s zone', () => {
   ]);
 });
 
-it('adds the head count that overrides have changed', () => {
+it('adds the checked-in count that overrides have changed', () => {
   const guests = [{ id: 'guest-1', status: 'checked_in', version: 11 }];
 
   expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain('With overrides: 5 people');

@@ -19,7 +19,7 @@ it.each([
   expect(describeAccountState({ active, invitation: { status } }, TIME_ZONE).label).toBe(expectedLabel);
 });
 
-it('gives the expiry date of a sent code in the partner’s time zone', () => {
+it('formats the expiry date of a sent code in the partner’s time zone', () => {
   const invitation = { status: 'sent', expires_at: '2027-01-15T02:00:00Z' };
 
   expect(describeAccountState({ active: true, invitation }, TIME_ZONE).detail).toBe(
@@ -27,6 +27,6 @@ it('gives the expiry date of a sent code in the partner’s time zone', () => {
   );
 });
 
-it('has no state for an account in normal use', () => {
+it('has no state for an active account without an invitation', () => {
   expect(describeAccountState({ active: true, invitation: null }, TIME_ZONE)).toBeNull();
 });

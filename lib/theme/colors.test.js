@@ -37,7 +37,7 @@ function calculateContrastRatio(...hexColors) {
 it.each([
   ['light', LIGHT_COLORS],
   ['dark', DARK_COLORS],
-])('gives every text pair of the %s theme a contrast ratio of at least 4.5', (_, colors) => {
+])('has a contrast ratio of at least 4.5 for every text pair of the %s theme', (_, colors) => {
   const readablePairs = TEXT_PAIRS.filter(
     ({ color, background }) =>
       calculateContrastRatio(colors[color], colors[background]) >= MIN_CONTRAST_RATIO,

@@ -22,7 +22,7 @@ export function arrangePartlyCheckedInTour() {
   return { server, tour, tourPath: `/tours/${tour.id}`, bookedGuest, checkedInGuest };
 }
 
-/** The same tour after the second guide has closed it. `addNote` and `reopenTour` act as another phone. */
+/** The same tour after the second guide has closed it. `addNote` and `reopenTour` send from another device. */
 export function arrangeClosedTour() {
   const { server, tour, tourPath, bookedGuest } = arrangePartlyCheckedInTour();
   const manifest = server.closeTour(tour);

@@ -2,7 +2,7 @@ import { NOW } from './builders';
 import { createDevice } from './device';
 import { createFakeServer } from './fakeServer';
 
-/** Completes the storage calls and requests that need no time to pass. */
+/** Settles the pending storage calls and requests without advancing the clock. */
 export function settleTasks() {
   return jest.advanceTimersByTimeAsync(0);
 }
