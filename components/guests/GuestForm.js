@@ -1,4 +1,4 @@
-import { GUEST_FORM_SCHEMA } from '../../lib/domain/formSchemas/guestForms';
+import { GUEST_FORM_SCHEMA, MAX_REMARK_LENGTH } from '../../lib/domain/formSchemas/guestForms';
 import { formatPhone, parsePhoneInput } from '../../lib/domain/phone';
 import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
 import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
@@ -28,6 +28,7 @@ export function GuestForm({ tourView, guest, getConfirmation, onSubmit, onSucces
       phone: formatPhoneInput(guest?.phone ?? ''),
       party_size: String(guest?.party_size ?? 1),
       booking_ref: guest?.booking_ref ?? '',
+      remark: guest?.remark ?? '',
     },
     getConfirmation,
     onSubmit,
@@ -67,10 +68,22 @@ export function GuestForm({ tourView, guest, getConfirmation, onSubmit, onSucces
       <TextField
         form={form}
         name="booking_ref"
+        nextName="remark"
         label="Booking reference (optional)"
         icon="ticket-outline"
         hint="Leave blank to create one automatically."
         autoCapitalize="characters"
+      />
+      <TextField
+        form={form}
+        name="remark"
+        label="Remark (optional)"
+        placeholder="Wheelchair, allergy, pickup…"
+        hint="Staff see it. It isn’t on the pass."
+        counterLimit={MAX_REMARK_LENGTH}
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
       />
     </FormScreen>
   );

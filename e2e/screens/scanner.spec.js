@@ -2,20 +2,14 @@ import { formatQrPayload } from '../../lib/domain/qrPayload';
 import { SCAN_PAUSE_MS } from '../../lib/domain/scanDebouncer';
 import { getButton, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
-import { LONG_GUEST_NAME, LONG_TOUR_NAME } from '../support/longNames';
+import { LONG_GUEST_NAME, LONG_REMARK, LONG_TOUR_NAME } from '../support/longNames';
 import { createSampleTour } from '../support/sampleTours';
 import { getTorchSwitch, openScanner, scanPass } from '../support/scannerActions';
 import { captureScreen } from '../support/screenshots';
+import { disableTimers } from '../support/timers';
 
-/**
- * Runs in the page. A capture outlasts a banner and pauses decoding, so this disables the banner's timer
- * and reports each code only once.
- */
-function freezeBanners(bannerDurationMs) {
-  const setBrowserTimeout = window.setTimeout;
-  window.setTimeout = (callback, delayMs, ...parameters) =>
-    delayMs === bannerDurationMs ? 0 : setBrowserTimeout(callback, delayMs, ...parameters);
-
+/** Runs in the page. */
+function reportEachCodeOnce() {
   const reportedPayloads = new Set();
   const { detect } = window.BarcodeDetector.prototype;
   window.BarcodeDetector.prototype.detect = async function detectNewCodes(image) {
@@ -23,6 +17,12 @@ function freezeBanners(bannerDurationMs) {
     for (const code of newCodes) reportedPayloads.add(code.rawValue);
     return newCodes;
   };
+}
+
+/** A capture outlasts a banner and pauses decoding, after which the same code would be scanned again. */
+async function freezeBanners(page) {
+  await disableTimers(page, SCAN_PAUSE_MS);
+  await page.evaluate(reportEachCodeOnce);
 }
 
 /** Starts and ends in Tour overview. */
@@ -40,7 +40,7 @@ test('scanner banners', async ({ partner, openApp }) => {
   const otherGuest = await api.createGuest(await api.createTour({ name: 'Alfama Food Walk' }));
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
-  await page.evaluate(freezeBanners, SCAN_PAUSE_MS);
+  await freezeBanners(page);
 
   await captureBanner(page, 'scanner-valid', {
     guest: guestsByName['Søren Lindqvist'],
@@ -56,14 +56,18 @@ test('scanner banners', async ({ partner, openApp }) => {
 test('scanner banners with 80-character names', async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
   const tour = await api.createTour({ name: LONG_TOUR_NAME });
-  const guest = await api.createGuest(tour, { full_name: LONG_GUEST_NAME, party_size: 12 });
+  const guest = await api.createGuest(tour, {
+    full_name: LONG_GUEST_NAME,
+    party_size: 12,
+    remark: LONG_REMARK,
+  });
   const rejectedGuest = await api.createGuest(tour, { full_name: LONG_GUEST_NAME });
   await api.changeGuestStatus(rejectedGuest, 'rejected', {
     rejectReason: 'The booking is unpaid. Call the office.',
   });
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
-  await page.evaluate(freezeBanners, SCAN_PAUSE_MS);
+  await freezeBanners(page);
 
   await captureBanner(page, 'scanner-long-names', { guest, expectedText: 'Party of 12' });
   await captureBanner(page, 'scanner-rejected-long-names', {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { UNDO_TIMEOUT_MS } from '../../lib/domain/pendingActions';
 import { checkInGuest, getButton, getStatusChip, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { createSampleTour } from '../support/sampleTours';
 import { captureScreen } from '../support/screenshots';
 import { getApiUrl } from '../support/server';
+import { disableTimers } from '../support/timers';
 
 test.describe('partly checked-in tour', () => {
   let page;
@@ -28,6 +30,18 @@ test.describe('partly checked-in tour', () => {
     await getButton(page, 'Tour details').click();
     await expect(getButton(page, 'Edit tour')).toBeInViewport();
     await captureScreen(page, 'overview-details-sheet');
+  });
+
+  test('scrolled list after a check-in, and the status sheet of a booked guest', async () => {
+    await disableTimers(page, UNDO_TIMEOUT_MS);
+    await checkInGuest(page, 'Haruto Sato');
+    await page.getByText('Anna Müller').evaluate((name) => name.scrollIntoView());
+    await expect(page.getByText('09:15 · 11 of 23 people · 47%')).toBeVisible();
+    await captureScreen(page, 'overview-scrolled');
+
+    await getButton(page, '3 people. Options for Niamh Mulligan').click();
+    await expect(getButton(page, 'Rejected')).toBeInViewport();
+    await captureScreen(page, 'overview-status-sheet-booked');
   });
 
   test('search', async () => {

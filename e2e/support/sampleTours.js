@@ -1,17 +1,17 @@
 import { shiftDate } from '../../lib/domain/calendar';
 
-// [full_name, booking_ref, party_size, status, phone]
+// [full_name, booking_ref, party_size, status, optionalFields]
 const BOOKINGS = [
   ['Amara Okafor', 'R2HD8N', 2, 'booked'],
   ['Anna Müller', 'H5RT9D', 2, 'booked'],
   ['Chloé Dubois', 'W9PA3T', 4, 'checked_in'],
-  ['Daniel O’Brien', 'B6YC2E', 1, 'no_show'],
+  ['Daniel O’Brien', 'B6YC2E', 1, 'no_show', { remark: 'Wheelchair' }],
   ['Haruto Sato', 'F4NJ7U', 2, 'booked'],
   ['Ivan Petrov', 'M3XE5K', 1, 'rejected'],
   ['José Díaz', 'T8CV4G', 3, 'checked_in'],
-  ['Niamh Mulligan', 'C7KW2P', 3, 'booked'],
+  ['Niamh Mulligan', 'C7KW2P', 3, 'booked', { phone: '+447700900318', remark: 'Nut allergy' }],
   ['Pieter Mulder', 'D3ZB6Y', 2, 'checked_in'],
-  ['Søren Lindqvist', 'K7M4QX', 3, 'no_show', '+447700900412'],
+  ['Søren Lindqvist', 'K7M4QX', 3, 'no_show', { phone: '+447700900412', remark: 'Pick up at Hotel Avenida' }],
 ];
 
 /** Creates a partly checked-in tour for today. Returns it with its guests by name. */
@@ -22,8 +22,13 @@ export async function createSampleTour({ supervisor, secondGuide }) {
     meeting_point: 'Praça dos Restauradores',
   });
   const guestsByName = {};
-  for (const [full_name, booking_ref, party_size, status, phone] of BOOKINGS) {
-    const guest = await supervisor.api.createGuest(tour, { full_name, booking_ref, party_size, phone });
+  for (const [full_name, booking_ref, party_size, status, optionalFields] of BOOKINGS) {
+    const guest = await supervisor.api.createGuest(tour, {
+      full_name,
+      booking_ref,
+      party_size,
+      ...optionalFields,
+    });
     if (status !== 'booked') {
       await secondGuide.api.changeGuestStatus(guest, status, { rejectReason: 'No valid ID' });
     }

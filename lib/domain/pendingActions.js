@@ -1,3 +1,5 @@
+export const UNDO_TIMEOUT_MS = 10_000;
+
 /** Builds the queue entry for a status change. `guest_name` and `party_size` stay on the device, for alerts. */
 export function buildPendingAction({ clientEventId, createdAt, guest, change, pendingActions }) {
   const { kind, toStatus, rejectReason, baseVersion = guest.version } = change;

@@ -52,6 +52,10 @@ it('restores the tour with its pending action', () => {
   });
 });
 
+it('adds an empty remark to each guest', () => {
+  expect(device.getTourView(TOUR_ID).guests).toMatchObject([{ remark: null }, { remark: null }]);
+});
+
 it('restores the alerts', () => {
   expect(device.queue.alerts).toMatchObject([{ reason: 'guest_not_found', guest_name: 'Mei Chen' }]);
 });

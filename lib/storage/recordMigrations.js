@@ -24,9 +24,15 @@ function upgradeQueueToVersion2({ actions, alerts, dismissedNoticeIds }) {
   };
 }
 
+/** A guest that was fetched from an upgraded server already has both fields. */
+function upgradeTourRecordToVersion2(record) {
+  const guests = record.guests.map((guest) => ({ remark: null, created_at: null, ...guest }));
+  return { ...record, guests, lateChanges: [] };
+}
+
 function upgradeToVersion2(key, data) {
   if (key.startsWith(QUEUE_KEY_PREFIX)) return upgradeQueueToVersion2(data);
-  if (key.startsWith(TOUR_KEY_PREFIX)) return { ...data, lateChanges: [] };
+  if (key.startsWith(TOUR_KEY_PREFIX)) return upgradeTourRecordToVersion2(data);
   return data;
 }
 

@@ -13,10 +13,9 @@ export function formatMatchCount(matchCount) {
   return formatCount(matchCount, 'match', 'matches');
 }
 
-export function describeGuestList({ criteria, query, visibleGuests }) {
+export function describeGuestList({ criteria, visibleGuests }) {
   const rowCount = visibleGuests.length;
   if (criteria.statuses.length > 0) return `${formatStatusList(criteria.statuses)} · ${rowCount} shown`;
-  if (query) return formatMatchCount(rowCount);
 
   const bookings = formatCount(rowCount, 'booking');
   return joinDetails(

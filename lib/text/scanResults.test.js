@@ -8,6 +8,7 @@ it('shows the name and party size of a valid scan', () => {
     severity: 'success',
     title: 'José Díaz',
     detail: 'Checked in · Party of 2',
+    remark: null,
   });
 });
 
@@ -18,6 +19,7 @@ it('shows the first check-in of a duplicate in the partner’s time zone', () =>
     severity: 'warning',
     title: 'Already checked in at 08:42',
     detail: 'José Díaz · by Tiago Melo',
+    remark: null,
   });
 });
 

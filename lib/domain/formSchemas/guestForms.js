@@ -12,6 +12,7 @@ import {
 
 export const MAX_PARTY_SIZE = 50;
 export const MAX_REJECT_REASON_LENGTH = 200;
+export const MAX_REMARK_LENGTH = 200;
 
 export const GUEST_FORM_SCHEMA = v.object({
   full_name: createNameSchema('Enter the guest’s name.'),
@@ -26,6 +27,7 @@ export const GUEST_FORM_SCHEMA = v.object({
   ),
   party_size: createCountSchema(MAX_PARTY_SIZE),
   booking_ref: createOptionalTextSchema(32),
+  remark: createOptionalTextSchema(MAX_REMARK_LENGTH),
 });
 
 export const REJECT_FORM_SCHEMA = v.object({

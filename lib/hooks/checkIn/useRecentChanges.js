@@ -1,12 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { isLatestChange } from '../../domain/pendingActions';
+import { isLatestChange, UNDO_TIMEOUT_MS } from '../../domain/pendingActions';
 import { isTransitionAllowed } from '../../domain/transitions';
 import { useSession } from '../session/useSession';
 import { useStoreWhileFocused } from '../ui/useStoreWhileFocused';
-
-const UNDO_TIMEOUT_MS = 10_000;
 
 /**
  * A screen's own status changes, as `{ action, previousGuest, canUndo }`. Each is listed for UNDO_TIMEOUT_MS,
@@ -23,24 +21,18 @@ export function useRecentChanges() {
     ),
   );
 
-  const [oldestChange] = changes;
-  useEffect(() => {
-    if (!oldestChange) return undefined;
-    const timer = setTimeout(
-      () => setChanges((listedChanges) => listedChanges.filter((change) => change !== oldestChange)),
-      oldestChange.expiresAtMs - performance.now(),
-    );
-    return () => clearTimeout(timer);
-  }, [oldestChange]);
+  function removeChange(change) {
+    setChanges((listedChanges) => listedChanges.filter((other) => other !== change));
+  }
 
   function addRecentChange(action, previousGuest) {
     const change = {
       action,
       previousGuest,
       canUndo: isTransitionAllowed(action.payload.to_status, previousGuest.status),
-      expiresAtMs: performance.now() + UNDO_TIMEOUT_MS,
     };
     setChanges((listedChanges) => [...listedChanges, change]);
+    setTimeout(() => removeChange(change), UNDO_TIMEOUT_MS);
   }
 
   const recentChanges = changes.filter(({ action }, index) =>

@@ -44,6 +44,14 @@ NAME_GROUPS = [
     ("Layla Karim Nour Youssef Salma Tariq", "Mansour El-Sayed Khalil Nasser Farouk Saleh"),
     ("Zofia Tomáš Katarzyna Jiří Eliška Paweł", "Nowak Kovač Mazur Krejčí Zając Horvat"),
 ]
+REMARKS = [
+    "Wheelchair",
+    "Nut allergy",
+    "Vegetarian lunch",
+    "Child seat for a 3-year-old",
+    "Pick up at Hotel Avenida",
+]
+REMARK_PROBABILITY = 0.15
 PARTY_SIZES = [1, 1, 1, 2, 2, 2, 2, 3, 4]
 FREE_SEAT_COUNT = 4
 
@@ -62,6 +70,10 @@ def generate_phone(random: Random) -> str | None:
     uk_phone = f"+447700900{random.randrange(1000):03}"
     us_phone = f"+120255501{random.randrange(100):02}"
     return random.choices([uk_phone, us_phone, None], weights=[6, 3, 1])[0]
+
+
+def generate_remark(random: Random) -> str | None:
+    return random.choice(REMARKS) if random.random() < REMARK_PROBABILITY else None
 
 
 def generate_booking_refs(booking_count: int) -> set[str]:
@@ -88,6 +100,7 @@ def build_guests(tour: Tour, booking_count: int, created_at: datetime) -> list[G
                 full_name=full_name,
                 phone=generate_phone(random),
                 party_size=party_size,
+                remark=generate_remark(random),
                 status=GuestStatus.BOOKED,
                 qr_token=secrets.token_urlsafe(16),
                 created_at=created_at,

@@ -60,7 +60,7 @@ def send_field(supervisor, partner, tour, guest, sent_mails):
             ["name", "meeting_point", "capacity", "tour_date", "departure_time"], send_tour
         ),
         **dict.fromkeys(
-            ["full_name", "booking_ref", "party_size", "phone", "qr_token"], send_guest
+            ["full_name", "booking_ref", "party_size", "phone", "remark", "qr_token"], send_guest
         ),
         **dict.fromkeys(["username", "display_name", "email"], send_staff_user),
         **dict.fromkeys(["reject_reason", "base_version", "lat", "created_at"], send_rejection),

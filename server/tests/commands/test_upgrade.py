@@ -72,6 +72,10 @@ def test_delta_contains_stored_rows(sign_in):
     assert list(map(len, row_lists)) == [3, 1, 5, 1, 0]
 
 
+def test_stored_guests_have_no_remark(sign_in):
+    assert list_values(sign_in("gina").get_delta(TOUR)["guests"], "remark") == [None, None, None]
+
+
 def test_stored_results_are_replayed(sign_in):
     client = sign_in("gina")
     rows = sorted(ROWS_BY_TABLE["processed_actions"], key=itemgetter("received_at", "status"))

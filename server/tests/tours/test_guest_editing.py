@@ -71,6 +71,35 @@ def test_two_tours_can_use_one_booking_ref(supervisor, tour):
     assert supervisor.create_guest(tour, booking_ref="AB-12")["booking_ref"] == "AB-12"
 
 
+def test_remark_is_stored_as_one_line(supervisor, tour):
+    supervisor.create_guest(tour, remark=" Nut allergy.\r\nWheelchair ")
+
+    assert supervisor.get_delta(tour)["guests"][0]["remark"] == "Nut allergy. Wheelchair"
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_remark"),
+    [
+        ({"remark": "Nut allergy"}, "Nut allergy"),
+        ({"remark": " "}, None),
+        ({"remark": None}, None),
+        ({"party_size": 2}, "Wheelchair"),
+    ],
+)
+def test_update_changes_remark_only_when_given(supervisor, tour, changes, expected_remark):
+    guest = supervisor.create_guest(tour, remark="Wheelchair")
+
+    assert read_json(patch_guest(supervisor, guest, **changes))["remark"] == expected_remark
+
+
+def test_snapshot_omits_remark(supervisor, tour):
+    supervisor.create_guest(tour, remark="Wheelchair")
+
+    [snapshot_guest] = supervisor.close_tour(tour)["guests"]
+
+    assert set(snapshot_guest) == {"id", "name", "status", "party_size"}
+
+
 def test_create_returns_409_for_qr_token_of_other_guest(supervisor, tour, guest):
     response = supervisor.post("/guests", json=build_guest(tour, qr_token=guest["qr_token"]))
 

@@ -52,6 +52,7 @@ class Guest(Base):
     full_name: Mapped[str] = mapped_column(String(80))
     phone: Mapped[str | None] = mapped_column(String(16))
     party_size: Mapped[int]
+    remark: Mapped[str | None] = mapped_column(String(200))
     status: Mapped[GuestStatus]
     reject_reason: Mapped[str | None] = mapped_column(String(200))
     qr_token: Mapped[str] = mapped_column(String(22))

@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import BaseModel, Field, with_config
 from typing_extensions import TypedDict
 
-from tourcheck.fields import BlankAsNone, Name, ResponseModel, Trimmed
+from tourcheck.fields import BlankAsNone, Name, ResponseModel, SingleLine, Trimmed
 from tourcheck.guests.models import EventMethod, GuestStatus
 
 MAX_REJECT_REASON_LENGTH = 200
@@ -13,6 +13,7 @@ E164_PATTERN = r"^\+[1-9][0-9]{1,14}$"
 
 Phone = Annotated[Annotated[str, Field(pattern=E164_PATTERN), Trimmed] | None, BlankAsNone]
 BookingRef = Annotated[Annotated[str, Field(max_length=32), Trimmed] | None, BlankAsNone]
+Remark = Annotated[Annotated[str, Field(max_length=200), SingleLine] | None, BlankAsNone]
 PartySize = Annotated[int, Field(strict=True, ge=1, le=50)]
 RejectReason = Annotated[str, Field(min_length=3, max_length=MAX_REJECT_REASON_LENGTH), Trimmed]
 
@@ -24,17 +25,19 @@ class GuestCreate(BaseModel):
     phone: Phone = None
     party_size: PartySize
     booking_ref: BookingRef = None
+    remark: Remark = None
     qr_token: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{22}$")]
 
 
 @with_config(extra="forbid")
 class GuestUpdate(TypedDict, total=False):
-    """A null phone clears the phone, and a null booking_ref generates a new reference."""
+    """A null phone or remark clears it, and a null booking_ref generates a new reference."""
 
     full_name: Name
     phone: Phone
     party_size: PartySize
     booking_ref: BookingRef
+    remark: Remark
 
 
 class Guest(ResponseModel):
@@ -44,10 +47,12 @@ class Guest(ResponseModel):
     full_name: str
     phone: str | None
     party_size: int
+    remark: str | None
     status: GuestStatus
     reject_reason: str | None
     qr_token: str
     checked_in_at: datetime | None
+    created_at: datetime
     updated_at: datetime
     deleted_at: datetime | None
     version: int

@@ -109,6 +109,7 @@ async def update_guest(
     guest.full_name = changes.get("full_name", guest.full_name)
     guest.phone = changes.get("phone", guest.phone)
     guest.party_size = changes.get("party_size", guest.party_size)
+    guest.remark = changes.get("remark", guest.remark)
     await save_guest(db_session, tour, guest)
     return guest
 

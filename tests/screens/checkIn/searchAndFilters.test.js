@@ -37,6 +37,15 @@ describe('search', () => {
     expect(screen.getByText(expectedText)).toHaveStyle({ color: LIGHT_COLORS.primary });
   });
 
+  it('shows the remark that it matched on the row', async () => {
+    server.addGuest(tour, { booking_ref: 'B6YC2E', remark: 'Wheelchair' });
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', 'wheel');
+
+    expect(screen.getByText('B6YC2E · Wheelchair')).toBeOnTheScreen();
+  });
+
   it('does not change the head count', async () => {
     await renderTourOverview(server, tour);
 

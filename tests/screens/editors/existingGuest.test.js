@@ -39,6 +39,14 @@ describe('editing', () => {
     expect(await screen.findByRole('heading', { name: 'Søren Berg' })).toBeOnTheScreen();
   });
 
+  it('shows a new remark in Guest detail', async () => {
+    await fillField('Remark (optional)', 'Nut allergy');
+
+    await pressButton('Save guest');
+
+    expect(await screen.findByText('Nut allergy')).toBeOnTheScreen();
+  });
+
   it('sends only the changed fields, so the QR token stays', async () => {
     await pressButton('One person fewer');
 

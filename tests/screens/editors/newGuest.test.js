@@ -29,6 +29,16 @@ it('shows the pass of the saved guest', async () => {
   expect(screen.getByText('Party of 2')).toBeOnTheScreen();
 });
 
+it('saves a remark, which the pass omits', async () => {
+  await fillField('Remark (optional)', 'Wheelchair');
+
+  await pressButton(SAVE_LABEL);
+  await screen.findByText('Guest pass');
+
+  expect(server.database.guests.at(-1).remark).toBe('Wheelchair');
+  expect(screen.queryByText(/Wheelchair/)).not.toBeOnTheScreen();
+});
+
 it('returns to an empty editor on "Add another"', async () => {
   await pressButton(SAVE_LABEL);
 

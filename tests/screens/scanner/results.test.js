@@ -148,3 +148,24 @@ it('checks in guest 500 while a filter and a search in Tour overview hide them',
 
   expect(guests[499].status).toBe('checked_in');
 });
+
+describe('remark', () => {
+  beforeEach(async () => {
+    const guestWithRemark = server.addGuest(tour, { remark: 'Wheelchair' });
+    await renderScanner(server, tour);
+    await scanPass(guestWithRemark);
+  });
+
+  it('is on the banner', () => {
+    expect(getScanBanner()).toHaveTextContent(/Wheelchair/);
+  });
+
+  it('stays until the next scan', async () => {
+    await advanceTime(10_000);
+    expect(screen.getByText('Wheelchair')).toBeOnTheScreen();
+
+    await scanPass(guest);
+
+    expect(screen.queryByText('Wheelchair')).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,8 @@
+/** Disables the page's new timers of `disabledDelayMs`, so that a temporary state outlasts its capture. */
+export function disableTimers(page, disabledDelayMs) {
+  return page.evaluate((ignoredDelayMs) => {
+    const setBrowserTimeout = window.setTimeout;
+    window.setTimeout = (callback, delayMs, ...parameters) =>
+      delayMs === ignoredDelayMs ? 0 : setBrowserTimeout(callback, delayMs, ...parameters);
+  }, disabledDelayMs);
+}
