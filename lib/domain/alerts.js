@@ -7,7 +7,9 @@ function summarizeEvent({ actor_name, to_status, reject_reason, at }) {
 
 function selectDuplicateReason({ payload }, event, sender) {
   const isOwnEvent = event?.device_id === sender.deviceId && event.actor_id === sender.userId;
-  if (payload.to_status === 'checked_in' && !isOwnEvent) return 'duplicate_check_in';
+  // A user who sets back a known check-in and repeats it has not admitted a second party.
+  const isSeenEvent = event?.version <= payload.base_version;
+  if (payload.to_status === 'checked_in' && !isOwnEvent && !isSeenEvent) return 'duplicate_check_in';
   if (payload.to_status === 'rejected' && payload.reject_reason !== event?.reject_reason) {
     return 'duplicate_rejection';
   }
@@ -46,7 +48,8 @@ export function buildSyncAlert({ action, result, guest, tour, sender }) {
     guest_id: payload.guest_id,
     guest_name: action.guest_name,
     guest_status: guest?.status ?? null,
-    version: guest?.version ?? null,
+    // A replay returns the stored result with the present guest, whose version can be later.
+    version: result.event?.version ?? guest?.version ?? null,
     to_status: payload.to_status,
     reject_reason: payload.reject_reason ?? null,
     created_at: action.created_at,
@@ -83,7 +86,19 @@ export function isWarningAlert(alert) {
   return WARNING_REASONS.includes(alert.reason);
 }
 
+/**
+ * Whether `alert` reports the refusal of a change that a later one of `answeredActions` has followed.
+ * The user no longer intends that status, and the later action's result has its own alert if it needs one.
+ */
+export function isAlertSuperseded(alert, answeredActions) {
+  if (isWarningAlert(alert) || isConflictAlert(alert)) return false;
+  const lastAction = answeredActions.findLast((action) => action.payload.guest_id === alert.guest_id);
+  return lastAction !== undefined && lastAction.client_event_id !== alert.id;
+}
+
 function isOlderAlert(alert, otherAlert) {
+  // A notice is created with its event, so it precedes the result of any action that met that event.
+  if (alert.version === otherAlert.version) return isConflictAlert(alert);
   return alert.version !== null && alert.version < otherAlert.version;
 }
 
@@ -98,16 +113,20 @@ export function mergeAlerts(alerts, newAlerts) {
   return mergedAlerts;
 }
 
+function getStatusAfterClose(status) {
+  return status === 'booked' ? 'no_show' : status;
+}
+
 /** Whether the cached `guest` has reached the alert's version and has the status that the user chose. */
 export function isAlertResolved(alert, guest) {
   if (isWarningAlert(alert) || alert.version === null || !guest || guest.version < alert.version) {
     return false;
   }
-  // Closing would have turned booked into no_show anyway.
-  const isClosedAsNoShow =
-    alert.reason === 'tour_closed' && alert.to_status === 'booked' && guest.status === 'no_show';
+  const hasChosenStatus =
+    guest.status === alert.to_status ||
+    (alert.reason === 'tour_closed' && guest.status === getStatusAfterClose(alert.to_status));
   const hasOtherReason = alert.reject_reason !== null && alert.reject_reason !== guest.reject_reason;
-  return isClosedAsNoShow || (guest.status === alert.to_status && !hasOtherReason);
+  return hasChosenStatus && !hasOtherReason;
 }
 
 /** Returns the present status of the alert's guest, or null when the guest is deleted or not in `tourView`. */
@@ -118,10 +137,8 @@ export function getPresentStatus(alert, tourView) {
   return guest.version < alert.version && !guest.isPending ? alert.guest_status : guest.status;
 }
 
-/** Whether the team is offered a late change for the guest whose change `alert` reports as too late. */
+/** Whether the change that `alert` reports as too late is offered. A colleague's can have replaced it. */
 export function hasLateChange(alert, tourView) {
-  return (
-    alert.reason === 'tour_closed' &&
-    Boolean(tourView?.lateChanges.some(({ guest_id }) => guest_id === alert.guest_id))
-  );
+  const lateChange = tourView?.lateChanges.find(({ guest_id }) => guest_id === alert.guest_id);
+  return alert.reason === 'tour_closed' && lateChange?.to_status === getStatusAfterClose(alert.to_status);
 }

@@ -1,6 +1,13 @@
 import { buildGuest, buildStatusEvent } from '../../tests/support/builders';
 import { buildAction, buildAlert } from '../../tests/support/syncBuilders';
-import { buildSyncAlert, getPresentStatus, isAlertResolved, mergeAlerts } from './alerts';
+import {
+  buildSyncAlert,
+  getPresentStatus,
+  hasLateChange,
+  isAlertResolved,
+  isAlertSuperseded,
+  mergeAlerts,
+} from './alerts';
 
 const sender = { userId: 'own-user', deviceId: 'own-device' };
 const bookedGuest = buildGuest({ party_size: 2 });
@@ -25,6 +32,11 @@ describe('buildSyncAlert', () => {
     ['a superseded check-in', 'checked_in', { status: 'superseded' }],
     ['a check-in that replaced a no-show', 'checked_in', { status: 'applied', replaced_event: otherNoShow }],
     ['a duplicate of the sender’s check-in', 'checked_in', { status: 'duplicate', event: ownCheckIn }],
+    [
+      'a duplicate of a check-in that the sender had seen',
+      'checked_in',
+      { status: 'duplicate', event: { ...otherCheckIn, version: bookedGuest.version } },
+    ],
     ['a duplicate no-show', 'no_show', { status: 'duplicate', event: otherNoShow }],
     [
       'a duplicate rejection with the same reason',
@@ -63,6 +75,16 @@ describe('buildSyncAlert', () => {
     });
   });
 
+  it('takes the version of a replayed result from its event, not from the present guest', () => {
+    const result = {
+      status: 'applied',
+      event: { ...ownCheckIn, version: 3 },
+      replaced_event: otherRejection,
+    };
+
+    expect(buildAlertForResult('checked_in', result, { version: 4 }).version).toBe(3);
+  });
+
   it('reports both sizes of a party that changed before its check-in synced', () => {
     expect(buildAlertForResult('checked_in', { status: 'applied' }, { party_size: 7 })).toMatchObject({
       reason: 'party_size_changed',
@@ -84,8 +106,44 @@ describe('mergeAlerts', () => {
     expect(mergeAlerts([storedAlert], [buildAlert({ version: 4 })])).toEqual([storedAlert]);
   });
 
+  it('drops a conflict notice about the event that a refused action has met', () => {
+    expect(mergeAlerts([storedAlert], [buildAlert({ reason: 'overwritten', version: 5 })])).toEqual([
+      storedAlert,
+    ]);
+  });
+
   it('keeps the alerts of other guests', () => {
     expect(mergeAlerts([storedAlert], [buildAlert({ guest_id: 'guest-2' })])).toHaveLength(2);
+  });
+});
+
+describe('isAlertSuperseded', () => {
+  const action = buildAction(buildGuest({ id: 'guest-1' }), 'booked');
+
+  it('supersedes a refusal when a later action for its guest is answered', () => {
+    expect(isAlertSuperseded(buildAlert({ reason: 'tour_closed' }), [action])).toBe(true);
+  });
+
+  it.each([
+    ['the refusal of the last action', { id: action.client_event_id }],
+    ['the refusal for another guest', { guest_id: 'guest-2' }],
+    ['a second check-in', { reason: 'duplicate_check_in' }],
+    ['a conflict notice', { reason: 'overwritten' }],
+  ])('keeps %s', (_description, alertFields) => {
+    expect(isAlertSuperseded(buildAlert(alertFields), [action])).toBe(false);
+  });
+});
+
+describe('hasLateChange', () => {
+  it.each([
+    ['checked_in', 'checked_in', true],
+    ['booked', 'no_show', true],
+    ['checked_in', 'rejected', false],
+  ])('for a late change to %s and an offer of %s returns %s', (chosenStatus, offeredStatus, expected) => {
+    const alert = buildAlert({ reason: 'tour_closed', to_status: chosenStatus });
+    const lateChanges = [{ guest_id: 'guest-1', to_status: offeredStatus }];
+
+    expect(hasLateChange(alert, { lateChanges })).toBe(expected);
   });
 });
 

@@ -2,7 +2,13 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { buildConflictAlert, isAlertResolved, isConflictAlert, mergeAlerts } from '../domain/alerts';
+import {
+  buildConflictAlert,
+  isAlertResolved,
+  isAlertSuperseded,
+  isConflictAlert,
+  mergeAlerts,
+} from '../domain/alerts';
 import { AppError } from '../domain/errors';
 import { getQueueKey } from '../storage/recordKeys';
 import { QUEUE_SCHEMA } from '../storage/recordSchemas';
@@ -56,9 +62,13 @@ export function createQueueStore({ storage, account, findGuest }) {
       if (!isLoaded) await readQueue();
 
       const queue = store.getState();
-      const changes = getChanges(queue);
-      if (Object.keys(changes).every((key) => shallow(changes[key], queue[key]))) return;
+      // An unchanged value keeps its identity, so that its subscribers do not render again.
+      const changedEntries = Object.entries(getChanges(queue)).filter(
+        ([key, value]) => !shallow(value, queue[key]),
+      );
+      if (changedEntries.length === 0) return;
 
+      const changes = Object.fromEntries(changedEntries);
       await storage.writeRecord(queueKey, { ...queue, ...changes });
       store.setState(changes);
     });
@@ -101,10 +111,14 @@ export function createQueueStore({ storage, account, findGuest }) {
 
   /** One write removes the actions and adds their alerts, so a rejection is never lost in between. */
   function dequeueActions(clientEventIds, newAlerts) {
-    return updateQueue((queue) => ({
-      actions: queue.actions.filter((action) => !clientEventIds.includes(action.client_event_id)),
-      ...(newAlerts.length > 0 && addAlerts(queue, newAlerts)),
-    }));
+    return updateQueue(({ actions, alerts, dismissedNoticeIds }) => {
+      const answeredActions = actions.filter((action) => clientEventIds.includes(action.client_event_id));
+      const isCurrent = (alert) => !isAlertSuperseded(alert, answeredActions);
+      return {
+        actions: actions.filter((action) => !answeredActions.includes(action)),
+        ...addAlerts({ alerts: alerts.filter(isCurrent), dismissedNoticeIds }, newAlerts.filter(isCurrent)),
+      };
+    });
   }
 
   function storeConflictNotices(notices) {

@@ -50,6 +50,22 @@ it('replaces an action with its alert in one write', async () => {
   expect(await readStoredQueue()).toMatchObject({ actions: [], alerts: [alert] });
 });
 
+it('removes a stored refusal when a later action for its guest is dequeued', async () => {
+  await queueStore.dequeueActions([], [buildAlert({ guest_id: storedAction.payload.guest_id })]);
+
+  await queueStore.dequeueActions([storedAction.client_event_id], []);
+
+  expect((await readStoredQueue()).alerts).toEqual([]);
+});
+
+it('keeps the identity of the alerts when a dequeue changes none', async () => {
+  const { alerts } = queueStore.getState();
+
+  await queueStore.dequeueActions([storedAction.client_event_id], []);
+
+  expect(queueStore.getState().alerts).toBe(alerts);
+});
+
 it('completes a requested write before it closes', async () => {
   queueStore.enqueueAction(() => newAction);
 
