@@ -1,12 +1,16 @@
 import * as fc from 'fast-check';
 
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
-import { GUEST_COUNT } from './simulation';
 
 const PHONE_COUNT = 3;
-const ROUND_COUNT = 16;
+const FAULT_GUEST_COUNT = 4;
+const FAULT_ROUND_COUNT = 16;
+const OFFLINE_GUEST_COUNT = 16;
+const OFFLINE_ROUND_COUNT = 2;
 
-const guestIndex = fc.nat(GUEST_COUNT - 1);
+function generateArray(length, arbitrary) {
+  return fc.array(arbitrary, { minLength: length, maxLength: length });
+}
 
 function defineStep(type, weight, parameters) {
   return {
@@ -15,26 +19,54 @@ function defineStep(type, weight, parameters) {
   };
 }
 
-const step = fc.oneof(
-  defineStep('makeAllowedChange', 16, { guestIndex, choiceIndex: fc.nat(5), isScanPreferred: fc.boolean() }),
-  defineStep('setNetwork', 3, { network: fc.constant('online') }),
-  defineStep('setNetwork', 4, { network: fc.constantFrom('drops_requests', 'drops_responses') }),
-  defineStep('flushQueue', 4),
-  defineStep('syncTour', 3),
-  defineStep('restartApp', 2),
-  defineStep('crashDuringSync', 2, { keyPrefix: fc.constantFrom('queue/', '') }),
-  defineStep('expireSession', 1),
-  defineStep('closeTour', 2),
-  defineStep('reopenTour', 5),
-  defineStep('overrideStatus', 2, { guestIndex, toStatus: fc.constantFrom(...GUEST_STATUSES) }),
-);
-
-function generateArray(length, arbitrary) {
-  return fc.array(arbitrary, { minLength: length, maxLength: length });
+function defineChangeSteps(guestCount) {
+  return [
+    defineStep('makeAllowedChange', 20, {
+      guestIndex: fc.nat(guestCount - 1),
+      choiceIndex: fc.nat(5),
+      isScanPreferred: fc.boolean(),
+      rejectReason: fc.constantFrom('No valid ticket', 'Unpaid'),
+    }),
+    defineStep('undoLastChange', 8),
+  ];
 }
 
-/** In each round, the phones run their steps at the same time. A clock 240 h fast also evicts the tour. */
-export const scenarioArbitrary = fc.record({
+const changeStep = fc.oneof(...defineChangeSteps(OFFLINE_GUEST_COUNT));
+
+const anyStep = fc.oneof(
+  ...defineChangeSteps(FAULT_GUEST_COUNT),
+  defineStep('setNetwork', 5, { network: fc.constant('online') }),
+  defineStep('setNetwork', 4, { network: fc.constant('drops_requests') }),
+  defineStep('setNetwork', 2, { network: fc.constant('drops_responses') }),
+  defineStep('flushQueue', 4),
+  defineStep('resumeSync', 1),
+  defineStep('restartApp', 1),
+  defineStep('crashDuringSync', 2, { keyPrefix: fc.constantFrom('queue/', '') }),
+  defineStep('expireSession', 1),
+  // Only one guest is deletable, so that the others remain for the later rounds.
+  defineStep('deleteGuest', 2, { guestIndex: fc.constant(0) }),
+  defineStep('closeTour', 2),
+  defineStep('reopenTour', 5),
+  defineStep('resolveLateChanges', 5, { resolution: fc.constantFrom('record', 'discard') }),
+  defineStep('overrideStatus', 2, {
+    guestIndex: fc.nat(FAULT_GUEST_COUNT - 1),
+    toStatus: fc.constantFrom(...GUEST_STATUSES),
+  }),
+);
+
+/** A round has a list of steps per phone. A clock 240 h fast also evicts the tour. */
+export const faultScenarioArbitrary = fc.record({
+  guestCount: fc.constant(FAULT_GUEST_COUNT),
   clockOffsetsInHours: generateArray(PHONE_COUNT, fc.constantFrom(0, 2, -2, -30, 240)),
-  rounds: generateArray(ROUND_COUNT, generateArray(PHONE_COUNT, fc.array(step, { maxLength: 5 }))),
+  rounds: generateArray(FAULT_ROUND_COUNT, generateArray(PHONE_COUNT, fc.array(anyStep, { maxLength: 6 }))),
+});
+
+/** Status changes only. `initialSteps` set the statuses that every phone has seen before `rounds`. */
+export const offlineScenarioArbitrary = fc.record({
+  guestCount: fc.constant(OFFLINE_GUEST_COUNT),
+  initialSteps: generateArray(OFFLINE_GUEST_COUNT, changeStep),
+  rounds: generateArray(
+    OFFLINE_ROUND_COUNT,
+    generateArray(PHONE_COUNT, generateArray(OFFLINE_GUEST_COUNT, changeStep)),
+  ),
 });
