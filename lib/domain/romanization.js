@@ -35,13 +35,19 @@ const applyCommonSpellings = createReplacer({
   ッ: '',
 });
 
-// These family names are not written as they are pronounced.
+// The customary spellings of family names that differ from their pronunciation. The most common is last,
+// next to the given name.
 const KOREAN_FAMILY_NAMES = new Map([
-  ['김', 'kim'],
-  ['이', 'lee'],
-  ['박', 'park'],
-  ['최', 'choi'],
-  ['임', 'lim'],
+  ['김', 'gim kim'],
+  ['노', 'roh noh'],
+  ['박', 'pak park'],
+  ['이', 'rhee yi lee'],
+  ['임', 'im lim'],
+  ['장', 'chang jang'],
+  ['전', 'chun jeon'],
+  ['정', 'chung jeong jung'],
+  ['조', 'jo cho'],
+  ['최', 'choe choi'],
 ]);
 
 /** Writes a name in Latin letters. A Korean name of three syllables becomes a family name and a given name. */
