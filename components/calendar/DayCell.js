@@ -6,16 +6,18 @@ import { createStylesHook, RADIUS, SIZE } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+/** On the hero, where no heading row names the weekdays, a cell shows its own. */
 export const DayCell = memo(function DayCell({
   date,
   isSelected,
   isToday,
   hasTours,
-  hasWeekday,
+  isOnHero,
   disabled,
   onSelect,
 }) {
   const styles = useStyles();
+  const numberColor = isOnHero ? 'onHero' : 'text';
   const label = [formatDate(date, 'EEEE, d MMMM'), isToday && 'today', hasTours && 'has tours']
     .filter(Boolean)
     .join(', ');
@@ -29,15 +31,22 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(date)}
       style={[styles.cell, isToday && styles.todayCell, isSelected && styles.selectedCell]}
     >
-      {hasWeekday && (
-        <Text variant="caption" color={isSelected ? 'onPrimary' : 'textMuted'} isScaleCapped>
+      {isOnHero && (
+        <Text variant="caption" color={isSelected ? 'onPrimary' : 'onHeroMuted'} isScaleCapped>
           {formatDate(date, 'EEE')}
         </Text>
       )}
-      <Text variant="rowTitle" color={isSelected ? 'onPrimary' : 'text'} isScaleCapped>
+      <Text variant="rowTitle" color={isSelected ? 'onPrimary' : numberColor} isScaleCapped>
         {formatDate(date, 'd')}
       </Text>
-      <View style={[styles.dot, isSelected && styles.selectedDot, !hasTours && styles.hiddenDot]} />
+      <View
+        style={[
+          styles.dot,
+          isOnHero && styles.heroDot,
+          isSelected && styles.selectedDot,
+          !hasTours && styles.hiddenDot,
+        ]}
+      />
     </Touchable>
   );
 });
@@ -61,6 +70,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.primary,
   },
+  heroDot: { backgroundColor: colors.heroAccent },
   selectedDot: { backgroundColor: colors.onPrimary },
   hiddenDot: { opacity: 0 },
 }));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getMonthStart, listMonthWeeks, shiftMonth } from '../../lib/domain/calendar';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useTourDates } from '../../lib/hooks/tours/useTourDates';
+import { useCalendarSettings } from '../../lib/hooks/ui/useCalendarSettings';
 import { formatDate } from '../../lib/text/dates';
 import { SIZE, SPACING } from '../../lib/theme';
 import { Button } from '../ui/Button';
@@ -14,9 +15,10 @@ import { WeekRow } from './WeekRow';
 
 export function MonthSheet({ selectedDate, onSelect, onClose }) {
   const { today } = useClock();
+  const { weekStartsOn } = useCalendarSettings();
   const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
   const tourDates = useTourDates(monthStart);
-  const weeks = listMonthWeeks(monthStart);
+  const weeks = listMonthWeeks(monthStart, weekStartsOn);
 
   function handleSelect(date) {
     onSelect(date);

@@ -6,6 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { calculateWeekOffset, DAYS_PER_WEEK, listWeekDates, shiftDate } from '../../lib/domain/calendar';
 import { useTourDates } from '../../lib/hooks/tours/useTourDates';
+import { useCalendarSettings } from '../../lib/hooks/ui/useCalendarSettings';
 import { MOTION_DURATION_MS, SPACING } from '../../lib/theme';
 import { WeekRow } from './WeekRow';
 
@@ -17,10 +18,11 @@ const TIMING_CONFIG = { duration: MOTION_DURATION_MS };
 /** The week of `selectedDate`. A swipe selects the same weekday of the previous or next week. */
 export function WeekStrip({ selectedDate, today, onSelect }) {
   const { width } = useWindowDimensions();
+  const { weekStartsOn } = useCalendarSettings();
   const tourDates = useTourDates(selectedDate);
   // Each week has a fixed offset from this date, so paging never has to reset the scroll position.
   const [originDate] = useState(selectedDate);
-  const weekOffset = calculateWeekOffset(selectedDate, originDate);
+  const weekOffset = calculateWeekOffset(selectedDate, originDate, weekStartsOn);
   const scrollOffset = useSharedValue(0);
 
   useEffect(() => {
@@ -58,11 +60,11 @@ export function WeekStrip({ selectedDate, today, onSelect }) {
             ]}
           >
             <WeekRow
-              dates={listWeekDates(shiftDate(selectedDate, weekStep * DAYS_PER_WEEK))}
+              dates={listWeekDates(shiftDate(selectedDate, weekStep * DAYS_PER_WEEK), weekStartsOn)}
               selectedDate={selectedDate}
               today={today}
               tourDates={tourDates}
-              hasWeekday
+              isOnHero
               disabled={weekStep !== 0}
               onSelect={onSelect}
             />

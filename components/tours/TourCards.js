@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import { findNextDeparture } from '../../lib/domain/tourList';
+import { findNextDeparture, isOverdue } from '../../lib/domain/tourList';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { formatCountdown } from '../../lib/text/dates';
+import { formatOverdueTime } from '../../lib/text/dates';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
-import { TourCard } from './TourCard';
+import { NextTourCard } from './NextTourCard';
+import { TourRow } from './TourRow';
 
 /** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
 export function TourCards({ date, tourList, onNextTourLayout }) {
@@ -17,21 +18,23 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   const scrollTargetId = hasPreviousDayOpenTours ? null : nextTour?.id;
   const [initialTargetId] = useState(scrollTargetId);
 
+  function renderTour(tour) {
+    if (tour === nextTour) {
+      const isScrollTarget = tour.id === scrollTargetId && tour.id === initialTargetId;
+      return (
+        <NextTourCard key={tour.id} tour={tour} onLayout={isScrollTarget ? onNextTourLayout : undefined} />
+      );
+    }
+    const overdueText = isOverdue(tour, nowMs) && formatOverdueTime(tour.departure_at, nowMs);
+    return <TourRow key={tour.id} tour={tour} overdueText={overdueText} />;
+  }
+
   return (
     <>
       {hasPreviousDayOpenTours && <SectionTitle>Still open from yesterday</SectionTitle>}
-      {previousDayOpenTours.map((tour) => (
-        <TourCard key={tour.id} tour={tour} />
-      ))}
+      {previousDayOpenTours.map(renderTour)}
       {hasPreviousDayOpenTours && <SectionTitle>Today’s tours</SectionTitle>}
-      {tours.map((tour) => (
-        <TourCard
-          key={tour.id}
-          tour={tour}
-          countdown={tour === nextTour && formatCountdown(tour.departure_at, nowMs)}
-          onLayout={tour.id === scrollTargetId && tour.id === initialTargetId ? onNextTourLayout : undefined}
-        />
-      ))}
+      {tours.map(renderTour)}
       {refreshedAt && tours.length === 0 && <Text color="textMuted">No tours for this date.</Text>}
     </>
   );

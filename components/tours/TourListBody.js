@@ -1,26 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { useRefresh } from '../../lib/hooks/session/useRefresh';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useStorageError } from '../../lib/hooks/session/useStorageError';
 import { useTourList } from '../../lib/hooks/tours/useTourList';
 import { useInitialScroll } from '../../lib/hooks/ui/useInitialScroll';
-import { formatCount } from '../../lib/text/counts';
-import { SIZE, SPACING } from '../../lib/theme';
+import { SPACING } from '../../lib/theme';
 import { AlertSummary } from '../sync/AlertSummary';
+import { CacheAge } from '../sync/CacheAge';
 import { ListStatusBar } from '../sync/ListStatusBar';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
 import { ScreenBody } from '../ui/ScreenBody';
+import { DaySummary } from './DaySummary';
 import { EmptyDate } from './EmptyDate';
-import { NewTourButton } from './NewTourButton';
 import { TourCards } from './TourCards';
 import { TourListFallback } from './TourListFallback';
 
 /** The tours of `date`. It opens at the next departure, unless that would scroll a notice out of view. */
 export function TourListBody({ date, onSelectDate }) {
-  const { isSupervisor } = useAccount();
   const tourList = useTourList(date);
   const refresh = useRefresh(useSession().sync.refreshDate, date);
   const alerts = useAlerts();
@@ -30,34 +28,28 @@ export function TourListBody({ date, onSelectDate }) {
   });
 
   const { tours, previousDayOpenTours, refreshedAt } = tourList;
-  const tourCount = tours.length + previousDayOpenTours.length;
-  const hasTours = tourCount > 0;
-  const hasNewTourButton = isSupervisor && hasTours;
+  const hasTours = tours.length + previousDayOpenTours.length > 0;
+  const isEmptyDate = !hasTours && refreshedAt !== null;
 
   return (
     <>
-      <View style={styles.statusBar}>
-        <ListStatusBar title={hasTours && formatCount(tourCount, 'tour')} refreshedAt={refreshedAt} />
-      </View>
+      {hasTours && <DaySummary date={date} tours={tours} />}
       <ScreenBody
         ref={scrollViewRef}
         refresh={refresh}
-        contentStyle={[styles.content, hasNewTourButton && styles.contentAboveButton]}
+        contentStyle={hasTours && styles.content}
         onLayout={handleViewportLayout}
       >
+        {isEmptyDate && <ListStatusBar refreshedAt={refreshedAt} />}
         <StorageErrorNotice />
         <AlertSummary />
         {hasTours && <TourCards date={date} tourList={tourList} onNextTourLayout={handleTargetLayout} />}
-        {!hasTours && refreshedAt && <EmptyDate date={date} onSelectDate={onSelectDate} />}
+        {isEmptyDate && <EmptyDate date={date} onSelectDate={onSelectDate} />}
         {!refreshedAt && <TourListFallback refresh={refresh} onSelectDate={onSelectDate} />}
+        {hasTours && refreshedAt && <CacheAge refreshedAt={refreshedAt} align="center" />}
       </ScreenBody>
-      {hasNewTourButton && <NewTourButton date={date} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  statusBar: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  content: { paddingTop: 0 },
-  contentAboveButton: { paddingBottom: SIZE.button + SPACING.xxl },
-});
+const styles = StyleSheet.create({ content: { gap: SPACING.sm, paddingTop: 0 } });

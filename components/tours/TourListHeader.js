@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { isDeviceOffsetDifferent } from '../../lib/domain/timeZone';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { formatDateTitle, formatTimeZone } from '../../lib/text/dates';
+import { TONES } from '../../lib/theme';
 import { MonthSheet } from '../calendar/MonthSheet';
 import { WeekStrip } from '../calendar/WeekStrip';
 import { openDaySearch } from '../navigation';
@@ -17,10 +18,15 @@ export function TourListHeader({ date, onSelectDate }) {
   const actions = (
     <>
       {date !== today && (
-        <Button label="Today" variant="outlined" isSmall onPress={() => onSelectDate(today)} />
+        <Button label="Today" appearance={TONES.hero} isSmall onPress={() => onSelectDate(today)} />
       )}
-      <IconButton icon="search" label="Search this day" onPress={() => openDaySearch(date)} />
-      <IconButton icon="calendar-outline" label="Choose a date" onPress={() => setIsMonthOpen(true)} />
+      <IconButton icon="search" label="Search this day" isOnHero onPress={() => openDaySearch(date)} />
+      <IconButton
+        icon="calendar-outline"
+        label="Choose a date"
+        isOnHero
+        onPress={() => setIsMonthOpen(true)}
+      />
     </>
   );
 
@@ -29,6 +35,7 @@ export function TourListHeader({ date, onSelectDate }) {
       title={formatDateTitle(date, today)}
       detail={isDeviceOffsetDifferent(nowMs, timeZone) && formatTimeZone(timeZone)}
       actions={actions}
+      isHero
     >
       <WeekStrip selectedDate={date} today={today} onSelect={onSelectDate} />
       {isMonthOpen && (

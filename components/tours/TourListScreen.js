@@ -7,7 +7,7 @@ export function TourListScreen() {
   const [date, selectDate] = useSelectedDate();
 
   return (
-    <Screen>
+    <Screen hasDarkHeader>
       <TourListHeader date={date} onSelectDate={selectDate} />
       <TourListBody key={date} date={date} onSelectDate={selectDate} />
     </Screen>

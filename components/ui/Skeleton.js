@@ -69,13 +69,10 @@ export function OverviewSkeleton() {
 export function CardsSkeleton() {
   return (
     <Skeleton>
-      {Array.from({ length: 3 }, (_, index) => (
+      {Array.from({ length: 5 }, (_, index) => (
         <Card key={index}>
-          <Block width="22%" height={20} />
-          <Block width="65%" height={16} />
-          <Block width="45%" />
-          <Block width="100%" height={8} />
-          <Block width="85%" />
+          <Block width="65%" height={20} />
+          <Block width="100%" />
         </Card>
       ))}
     </Skeleton>

@@ -8,20 +8,26 @@ import { HeaderSurface } from './HeaderSurface';
 import { Text } from './Text';
 
 /** The header of a tab. `detail` follows the partner's name above the title. */
-export function TabHeader({ title, detail, actions, children }) {
+export function TabHeader({ title, detail, actions, isHero = false, children }) {
   const { partner } = useAccount();
   const isNarrowScreen = useIsNarrowScreen();
 
   return (
-    <HeaderSurface>
+    <HeaderSurface isHero={isHero}>
       <View style={styles.bar}>
         <View style={styles.texts}>
-          <Text variant="caption" color="textMuted" numberOfLines={2} isScaleCapped>
+          <Text
+            variant="caption"
+            color={isHero ? 'onHeroMuted' : 'textMuted'}
+            numberOfLines={2}
+            isScaleCapped
+          >
             {joinDetails(partner.name, detail)}
           </Text>
           <Text
             role="heading"
             variant={isNarrowScreen ? 'heading' : 'title'}
+            color={isHero ? 'onHero' : 'text'}
             numberOfLines={1}
             adjustsFontSizeToFit
             isScaleCapped

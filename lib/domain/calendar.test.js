@@ -7,6 +7,9 @@ import {
   shiftMonth,
 } from './calendar';
 
+const SUNDAY = 0;
+const MONDAY = 1;
+
 it.each([
   ['2028-02-29', true],
   ['2027-02-29', false],
@@ -34,11 +37,11 @@ it.each([
   ['2027-01-11', 1],
   ['2027-01-03', -1],
 ])('calculates %s as %i weeks from Friday 2027-01-08', (date, expectedOffset) => {
-  expect(calculateWeekOffset(date, '2027-01-08')).toBe(expectedOffset);
+  expect(calculateWeekOffset(date, '2027-01-08', MONDAY)).toBe(expectedOffset);
 });
 
 it('lists a week from Monday to Sunday across a new year', () => {
-  expect(listWeekDates('2027-01-03')).toEqual([
+  expect(listWeekDates('2027-01-03', MONDAY)).toEqual([
     '2026-12-28',
     '2026-12-29',
     '2026-12-30',
@@ -50,7 +53,7 @@ it('lists a week from Monday to Sunday across a new year', () => {
 });
 
 it('lists six weeks for a month that spans four', () => {
-  const mondays = listMonthWeeks('2027-02-14').map(([monday]) => monday);
+  const mondays = listMonthWeeks('2027-02-14', MONDAY).map(([monday]) => monday);
 
   expect(mondays).toEqual([
     '2027-02-01',
@@ -60,4 +63,14 @@ it('lists six weeks for a month that spans four', () => {
     '2027-03-01',
     '2027-03-08',
   ]);
+});
+
+describe('with Sunday as the first weekday', () => {
+  it('starts the month view on a Sunday', () => {
+    expect(listMonthWeeks('2027-02-14', SUNDAY)[0][0]).toBe('2027-01-31');
+  });
+
+  it('counts Sunday in the week after Friday', () => {
+    expect(calculateWeekOffset('2027-01-10', '2027-01-08', SUNDAY)).toBe(1);
+  });
 });

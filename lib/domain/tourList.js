@@ -1,3 +1,5 @@
+import { applyPendingActions } from './pendingActions';
+import { calculateTotals } from './totals';
 import { mergeRowsById } from './tourRecord';
 
 function compareByDeparture(left, right) {
@@ -20,6 +22,22 @@ export function selectToursOnDate(tourCache, date) {
 
 export function findNextDeparture(tours, nowMs) {
   return tours.find((tour) => tour.status === 'open' && Date.parse(tour.departure_at) > nowMs) ?? null;
+}
+
+export function isOverdue(tour, nowMs) {
+  return tour.status === 'open' && Date.parse(tour.departure_at) <= nowMs;
+}
+
+/** Sums the people of `tours`. A cached guest list with `pendingActions` is newer than a tour's own totals. */
+export function calculateDayTotals(tours, { recordsByTourId, pendingActions }) {
+  const dayTotals = { pax_checked_in: 0, pax_expected: 0 };
+  for (const tour of tours) {
+    const guests = recordsByTourId.get(tour.id)?.guests;
+    const totals = guests ? calculateTotals(applyPendingActions(guests, pendingActions)) : tour.totals;
+    dayTotals.pax_checked_in += totals.pax_checked_in;
+    dayTotals.pax_expected += totals.pax_expected;
+  }
+  return dayTotals;
 }
 
 export function findNextTourDate(tourDates, date) {

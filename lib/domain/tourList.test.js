@@ -1,5 +1,11 @@
-import { buildTour, NOW, TODAY } from '../../tests/support/builders';
-import { findNextDeparture, findNextTourDate, selectToursOnDate } from './tourList';
+import { buildGuest, buildTour, NOW, TODAY } from '../../tests/support/builders';
+import {
+  calculateDayTotals,
+  findNextDeparture,
+  findNextTourDate,
+  isOverdue,
+  selectToursOnDate,
+} from './tourList';
 
 function buildTourCache(toursByDate, recordTours = []) {
   return {
@@ -54,4 +60,26 @@ it.each([
   ['2027-02-01', null],
 ])('finds the next tour date after %s: %s', (date, expectedDate) => {
   expect(findNextTourDate(new Set(['2027-02-01', '2027-01-08', '2027-01-12']), date)).toBe(expectedDate);
+});
+
+it.each([
+  ['open', '2027-01-08T08:00:00Z', true],
+  ['open', NOW, true],
+  ['open', '2027-01-08T09:00:00Z', false],
+  ['closed', '2027-01-08T08:00:00Z', false],
+])('a tour that is %s and departs at %s is overdue: %s', (status, departure_at, isExpected) => {
+  expect(isOverdue(buildTour({ status, departure_at }), Date.parse(NOW))).toBe(isExpected);
+});
+
+it('sums a cached tour with its pending check-in and an uncached tour', () => {
+  const cachedTour = buildTour();
+  const uncachedTour = buildTour({ totals: { pax_checked_in: 1, pax_expected: 10 } });
+  const guest = buildGuest({ party_size: 4 });
+
+  const totals = calculateDayTotals([cachedTour, uncachedTour], {
+    recordsByTourId: new Map([[cachedTour.id, { guests: [guest] }]]),
+    pendingActions: [{ payload: { guest_id: guest.id, to_status: 'checked_in' } }],
+  });
+
+  expect(totals).toEqual({ pax_checked_in: 5, pax_expected: 14 });
 });

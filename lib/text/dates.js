@@ -3,8 +3,10 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { shiftDate } from '../domain/calendar';
 import { calculateMinutesUntil, convertToTimeZone } from '../domain/timeZone';
+import { formatCount } from './counts';
 
 const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 export function formatDate(date, pattern) {
   return format(parseISO(date), pattern);
@@ -67,11 +69,20 @@ export function formatFullTimestamp(instant, timeFormat) {
   return `${formatDate(date, 'EEE, d MMM yyyy')} · ${formatTimeOfDay(time, timeFormat)}`;
 }
 
-export function formatCountdown(departureAt, nowMs) {
-  const totalMinutes = calculateMinutesUntil(departureAt, nowMs);
+function formatDuration(totalMinutes) {
+  if (totalMinutes >= MINUTES_PER_DAY) return formatCount(Math.floor(totalMinutes / MINUTES_PER_DAY), 'day');
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
-  return ['Departs in', hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}
+
+export function formatCountdown(departureAt, nowMs) {
+  return `Departs in ${formatDuration(calculateMinutesUntil(departureAt, nowMs))}`;
+}
+
+export function formatOverdueTime(departureAt, nowMs) {
+  const overdueMinutes = -calculateMinutesUntil(departureAt, nowMs);
+  return overdueMinutes > 0 ? `Was due ${formatDuration(overdueMinutes)} ago` : 'Due now';
 }
 
 /** "Los Angeles time" for America/Los_Angeles. */

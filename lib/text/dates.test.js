@@ -4,6 +4,7 @@ import {
   formatDateTitle,
   formatDeparture,
   formatFullTimestamp,
+  formatOverdueTime,
   formatTime,
   formatTimeOfDay,
   formatTimestamp,
@@ -45,6 +46,15 @@ it.each([
   ['10:30', 'Departs in 2 h 16 min'],
 ])('counts down from 08:14 to %s', (time, expectedText) => {
   expect(formatCountdown(`2027-01-08T${time}:00Z`, Date.parse('2027-01-08T08:14:00Z'))).toBe(expectedText);
+});
+
+it.each([
+  ['2027-01-08T08:14:00Z', 'Due now'],
+  ['2027-01-08T07:45:00Z', 'Was due 29 min ago'],
+  ['2027-01-07T23:50:00Z', 'Was due 8 h 24 min ago'],
+  ['2027-01-05T09:00:00Z', 'Was due 2 days ago'],
+])('says at 08:14 how long ago %s was due', (departureAt, expectedText) => {
+  expect(formatOverdueTime(departureAt, Date.parse('2027-01-08T08:14:00Z'))).toBe(expectedText);
 });
 
 it('names a time zone by its city', () => {

@@ -2,6 +2,7 @@
 const FIXED_COLORS = {
   onHero: '#FFFFFF',
   onHeroMuted: '#E3C9BF',
+  heroAccent: '#F2855C',
   heroProgress: '#5BDB8E',
   scanSuccess: '#15803D',
   onScanSuccess: '#FFFFFF',

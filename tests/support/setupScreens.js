@@ -3,6 +3,7 @@ import { setUpTests } from 'react-native-reanimated';
 import { NOW } from './builders';
 import { resetAppState } from './mocks/appState';
 import { cameraPermission } from './mocks/expoCamera';
+import { setCalendarSettings } from './mocks/expoLocalization';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
@@ -10,6 +11,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('expo-audio', () => require('./mocks/expoAudio'));
 jest.mock('expo-camera', () => require('./mocks/expoCamera'));
+jest.mock('expo-localization', () => require('./mocks/expoLocalization'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 
 // jest-expo gives every asset the same value.
@@ -23,4 +25,5 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });
   cameraPermission.reset();
   resetAppState();
+  setCalendarSettings();
 });

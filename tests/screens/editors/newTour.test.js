@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
+import { setCalendarSettings } from '../../support/mocks/expoLocalization';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
@@ -49,6 +50,17 @@ it('takes the date from the month view', async () => {
   await pressRadio(/21 January/);
 
   expect(screen.getByRole('button', { name: 'Date: Thu, 21 Jan' })).toBeOnTheScreen();
+});
+
+it('shows a 12-hour time and sends a 24-hour one', async () => {
+  setCalendarSettings({ uses24hourClock: false });
+  await renderFilledForm();
+
+  await fillField('Departure time', '2030');
+  expect(screen.getByLabelText('Departure time')).toHaveDisplayValue('8:30 PM');
+  await pressButton('Save tour');
+
+  expect(server.database.tours).toMatchObject([{ departure_at: '2027-01-08T20:30:00.000Z' }]);
 });
 
 it('shows how a typed time was understood', async () => {

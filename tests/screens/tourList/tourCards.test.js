@@ -1,8 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
+import { Weekday } from 'expo-localization';
 import { RefreshControl } from 'react-native';
 
-import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { advanceTime, setAirplaneMode, setAppState } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
+import { setCalendarSettings } from '../../support/mocks/expoLocalization';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
@@ -22,8 +24,9 @@ it('lists the tours by departure time', async () => {
   expect(departureTimes).toEqual(['06:30', '14:15']);
 });
 
-it('shows the status, progress and four counts on a card', async () => {
-  const tour = server.addTour({ name: 'Sintra Palaces' });
+it('shows the status, progress and four counts on a row', async () => {
+  server.addTour({ name: 'Next departure' });
+  const tour = server.addTour({ name: 'Sintra Palaces', departure_time: '14:15' });
   server.addGuest(tour, { party_size: 4, status: 'checked_in' });
   server.addGuest(tour);
   server.addGuest(tour);
@@ -35,7 +38,7 @@ it('shows the status, progress and four counts on a card', async () => {
   );
 });
 
-it('includes a pending check-in in the counts of a card', async () => {
+it('includes a pending check-in in the counts of the next departure and of the day', async () => {
   server.addGuest(server.addTour({ name: 'Sintra Palaces' }), { full_name: 'José Díaz' });
   await renderApp(server);
   await setAirplaneMode(server, true);
@@ -44,7 +47,8 @@ it('includes a pending check-in in the counts of a card', async () => {
   await pressButton('Check in José Díaz');
   await pressButton('Back');
 
-  expect(await screen.findByText('1 checked-in')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Checked-in: 1 booking')).toBeOnTheScreen();
+  expect(screen.getAllByText('1 of 1 person checked in')).toHaveLength(2);
 });
 
 it('counts down to the next departure only', async () => {
@@ -55,6 +59,34 @@ it('counts down to the next departure only', async () => {
   await advanceTime(60_000);
 
   expect(screen.getByText(/^Departs in/)).toHaveTextContent('Departs in 16 min');
+});
+
+it('says how long ago an open tour was due', async () => {
+  server.addTour({ departure_time: '07:45' });
+
+  await renderApp(server);
+
+  expect(screen.getByText('Was due 29 min ago')).toBeOnTheScreen();
+});
+
+it('warns of changes that synced after the close', async () => {
+  server.addLateChange(server.addGuest(server.addTour({ status: 'closed' }), { status: 'no_show' }));
+
+  await renderApp(server);
+
+  expect(screen.getByText('1 change synced after the close')).toBeOnTheScreen();
+});
+
+it('follows a change of the phone’s clock format and first weekday', async () => {
+  server.addTour({ departure_time: '14:15' });
+  await renderApp(server);
+  await setAppState('background');
+
+  setCalendarSettings({ uses24hourClock: false, firstWeekday: Weekday.SUNDAY });
+  await setAppState('active');
+
+  expect(screen.getByText('2:15 PM')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Sunday, 3 January')).toBeOnTheScreen();
 });
 
 it('shows a tour that was created on another phone', async () => {

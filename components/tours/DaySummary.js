@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useDayTotals } from '../../lib/hooks/tours/useDayTotals';
+import { formatCount } from '../../lib/text/counts';
+import { describePeopleTotals } from '../../lib/text/tourList';
+import { SIZE, SPACING } from '../../lib/theme';
+import { openNewTour } from '../navigation';
+import { SyncChip } from '../sync/SyncChip';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+
+/** The bar above the tour list: the day's totals, the sync chip and, for a supervisor, "New tour". */
+export function DaySummary({ date, tours }) {
+  const { isSupervisor } = useAccount();
+  const totals = useDayTotals(tours);
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.texts}>
+        <View style={styles.titleLine}>
+          {tours.length > 0 && (
+            <Text variant="rowTitle" isScaleCapped>
+              {formatCount(tours.length, 'tour')}
+            </Text>
+          )}
+          <SyncChip />
+        </View>
+        {tours.length > 0 && (
+          <Text variant="caption" color="textMuted" isScaleCapped>
+            {describePeopleTotals(totals)}
+          </Text>
+        )}
+      </View>
+      {isSupervisor && (
+        <Button label="New tour" icon="add" variant="tonal" isSmall onPress={() => openNewTour(date)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: SIZE.touchTarget + 2 * SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+  },
+  texts: { flex: 1, paddingBottom: SPACING.xs },
+  // As tall as the chip, so that the list stays in position when the signal is lost.
+  titleLine: {
+    minHeight: 28,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACING.sm,
+  },
+});
