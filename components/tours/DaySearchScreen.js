@@ -1,21 +1,21 @@
-import { useCallback, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useDaySearch } from '../../lib/hooks/tours/useDaySearch';
 import { formatDateTitle } from '../../lib/text/dates';
-import { formatMatchCount } from '../../lib/text/guestList';
 import { SPACING } from '../../lib/theme';
+import { StatusPrompt } from '../checkIn/StatusPrompt';
 import { NoMatches } from '../guestParts/NoMatches';
 import { ListStatusBar } from '../sync/ListStatusBar';
-import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SearchField } from '../ui/SearchField';
 import { RowsSkeleton } from '../ui/Skeleton';
-import { DaySearchRow } from './DaySearchRow';
+import { DaySearchList } from './DaySearchList';
 
 function EmptyResults({ daySearch, searchText }) {
   if (!daySearch.query) {
@@ -32,28 +32,24 @@ function EmptyResults({ daySearch, searchText }) {
   return <NoMatches searchText={searchText} />;
 }
 
-export function DaySearchScreen({ date }) {
+export function DaySearchScreen({ date, initialSearchText = '' }) {
   const { today } = useClock();
-  const [searchText, setSearchText] = useState('');
+  const [searchText, setSearchText] = useState(initialSearchText);
+  const searchRef = useRef(null);
   const daySearch = useDaySearch(date, searchText);
-  const { query, matches, isComplete, refresh } = daySearch;
-  const renderRow = useCallback(
-    ({ tour, guest }) => <DaySearchRow tour={tour} guest={guest} query={query} />,
-    [query],
-  );
+  const statusFlow = useStatusFlow({ onStatusChanged: () => searchRef.current?.selectText() });
 
-  const header = (
-    <>
-      {!isComplete && refresh.error && (
-        <Notice
-          tone="warning"
-          icon="cloud-offline-outline"
-          message="Only the tours saved on this phone are searched."
-          actions={[{ label: 'Try again', onPress: refresh.retryRefresh }]}
-        />
-      )}
-      {matches.length > 0 && <ListStatusBar title={formatMatchCount(matches.length)} />}
-    </>
+  const { query, matches, isComplete, refresh } = daySearch;
+  const openTourGuests = matches
+    .filter(({ tour, guest }) => guest && tour.status === 'open')
+    .map(({ guest }) => guest);
+  const incompleteNotice = !isComplete && refresh.error && (
+    <Notice
+      tone="warning"
+      icon="cloud-offline-outline"
+      message="Only the tours saved on this phone are searched."
+      actions={[{ label: 'Try again', onPress: refresh.retryRefresh }]}
+    />
   );
 
   return (
@@ -61,6 +57,7 @@ export function DaySearchScreen({ date }) {
       <ScreenHeader title="Find a guest" subtitle={formatDateTitle(date, today)}>
         <View style={styles.search}>
           <SearchField
+            ref={searchRef}
             label="Search guests and tours"
             placeholder="Name, reference, phone or tour"
             value={searchText}
@@ -69,13 +66,21 @@ export function DaySearchScreen({ date }) {
           />
         </View>
       </ScreenHeader>
-      <CardList
-        items={matches}
-        renderRow={renderRow}
-        scrollResetKey={query}
-        header={header}
-        footer={matches.length === 0 && <EmptyResults daySearch={daySearch} searchText={searchText} />}
+      <DaySearchList
+        date={date}
+        matches={matches}
+        query={query}
+        statusFlow={statusFlow}
+        header={incompleteNotice}
+        footer={
+          matches.length > 0 ? (
+            <ListStatusBar />
+          ) : (
+            <EmptyResults daySearch={daySearch} searchText={searchText} />
+          )
+        }
       />
+      <StatusPrompt statusFlow={statusFlow} guests={openTourGuests} />
     </Screen>
   );
 }

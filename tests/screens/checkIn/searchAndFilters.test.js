@@ -46,6 +46,20 @@ describe('search', () => {
     expect(screen.getByText('B6YC2E · Wheelchair')).toBeOnTheScreen();
   });
 
+  it('lists another tour’s exact match before this tour’s similar names', async () => {
+    server.addGuest(server.addTour({ name: 'Food Walk', departure_time: '14:15' }), {
+      full_name: 'Rui Dias',
+    });
+    await renderTourOverview(server, tour);
+
+    await fillField('Search guests', 'dias');
+
+    const titles = screen.getAllByText(/^(On another|Similar)/).map((title) => title.props.children);
+    expect(titles).toEqual(['On another tour today', 'Similar names on this tour']);
+    expect(screen.getByText('14:15 · Food Walk')).toBeOnTheScreen();
+    expect(listRowNames()).toEqual(['José Díaz']);
+  });
+
   it('does not change the head count', async () => {
     await renderTourOverview(server, tour);
 

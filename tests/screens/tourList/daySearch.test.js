@@ -18,15 +18,34 @@ async function searchDay(searchText) {
   await fillField(SEARCH_LABEL, searchText);
 }
 
-it('names the tour of each matching guest', async () => {
-  const secondTour = server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' });
-  server.addGuest(secondTour, { full_name: 'Lucía Díaz', booking_ref: 'F4NJ7U' });
+it('groups the guests by tour, and marks closed tours and yesterday’s', async () => {
+  server.addGuest(server.addTour({ name: 'Fado Night', tour_date: '2027-01-07', departure_time: '23:50' }), {
+    full_name: 'Lucía Díaz',
+  });
+  server.addGuest(server.addTour({ name: 'Cruise', departure_time: '06:30', status: 'closed' }), {
+    full_name: 'Rui Díaz',
+    status: 'no_show',
+  });
   await renderApp(server);
 
   await searchDay('diaz');
 
-  expect(screen.getByText('T8CV4G 09:30 Sintra Palaces')).toBeOnTheScreen();
-  expect(screen.getByText('F4NJ7U 14:15 Alfama Food Walk')).toBeOnTheScreen();
+  const [openHeader, closedHeader, previousDayHeader] = screen.getAllByRole('button', {
+    name: /\d\d:\d\d · /,
+  });
+  expect(openHeader).toHaveTextContent(/^09:30 · Sintra Palaces/);
+  expect(closedHeader).toHaveTextContent(/^06:30 · Cruise.*Closed/);
+  expect(previousDayHeader).toHaveTextContent(/^Yesterday 23:50 · Fado Night/);
+});
+
+it('checks in a guest with a similar name from the row', async () => {
+  await renderApp(server);
+  await searchDay('dias');
+
+  await pressButton('Check in José Díaz');
+
+  expect(screen.getByText('Similar names')).toBeOnTheScreen();
+  expect(await screen.findByText('In 08:14')).toBeOnTheScreen();
 });
 
 it('opens Guest detail from a matching guest', async () => {
