@@ -18,7 +18,7 @@ const applyCommonSpellings = createReplacer({
   χ: 'ch',
   // Armenian
   ու: 'u',
-  և: 'ev',
+  եւ: 'ev',
   ռ: 'r',
   // Georgian
   ძ: 'dz',

@@ -33,7 +33,7 @@ describe('by name', () => {
     ['ivan', 'Иван Петров'],
     ['mikhail kuznetsov', 'Михаил Кузнецов'],
     ['papadopoulos', 'Νίκος Παπαδόπουλος'],
-    ['harutyunyan', 'Արամ Հարությունյան'],
+    ['gevorg harutyunyan', 'Գևորգ Հարությունյան'],
     ['beridze', 'გიორგი ბერიძე'],
     ['min-jun kim', '김민준'],
     ['wang', '王小明'],
