@@ -19,7 +19,7 @@ function BookingIdentifiers({ guest, query }) {
  * A guest's party size, name and booking reference, then the phone if `query` matches it, `detail` and the
  * remark. `summary` replaces the reference and phone, and `leadingControl` replaces the party size.
  */
-export function GuestRow({ guest, query, summary, detail, secondLine, leadingControl, ...rowProps }) {
+export function GuestRow({ guest, query, summary, detail, leadingControl, ...rowProps }) {
   // A narrow screen omits the tile to widen the name, fits one detail, and has the remark on its own line.
   const isNarrowScreen = useIsNarrowScreen();
   const details = detail || (isNarrowScreen && !summary && formatPeople(guest.party_size));
@@ -39,7 +39,6 @@ export function GuestRow({ guest, query, summary, detail, secondLine, leadingCon
           {summary ?? <BookingIdentifiers guest={guest} query={query} />}
           {details && ` · ${details}`}
           {remark && !isNarrowScreen && <> · {remark}</>}
-          {secondLine && `\n${secondLine}`}
         </>
       }
       subtitleLineCount={1}

@@ -23,11 +23,13 @@ function TourMatchRow({ tour, query }) {
     <Row
       leading={<IconTile icon="bus-outline" />}
       title={<HighlightedText text={tour.name} query={query} />}
-      subtitle={joinDetails(
-        formatDeparture(tour, clock),
-        tour.status === 'closed' && 'Closed',
-        tour.meeting_point,
-      )}
+      titleLineCount={0}
+      subtitle={
+        <>
+          {joinDetails(formatDeparture(tour, clock), tour.status === 'closed' && 'Closed')}
+          {tour.meeting_point && <HighlightedText text={` · ${tour.meeting_point}`} query={query} />}
+        </>
+      }
       hasChevron
       onPress={() => openTour(tour.id)}
     />

@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   tourName: { flex: 1 },
-  titleAboveTour: { marginTop: SPACING.lg, marginBottom: -SPACING.xs },
-  titleAboveCard: { marginBottom: SPACING.md },
+  titleAboveTour: { marginTop: SPACING.md, marginBottom: -SPACING.xs },
+  titleAboveCard: { marginVertical: SPACING.md },
 });

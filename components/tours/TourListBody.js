@@ -17,14 +17,15 @@ import { EmptyDate } from './EmptyDate';
 import { TourCards } from './TourCards';
 import { TourListFallback } from './TourListFallback';
 
-/** The tours of `date`. It opens at the next departure, unless that would scroll a notice out of view. */
+/** The tours of `date`. It opens at the next departure, unless that would scroll a warning out of view. */
 export function TourListBody({ date, onSelectDate }) {
   const tourList = useTourList(date);
   const refresh = useRefresh(useSession().sync.refreshDate, date);
   const alerts = useAlerts();
   const { storageError } = useStorageError();
+  const hasLateChanges = tourList.tours.some((tour) => tour.late_change_count > 0);
   const { scrollViewRef, handleViewportLayout, handleTargetLayout } = useInitialScroll({
-    isEnabled: alerts.length === 0 && !storageError,
+    isEnabled: alerts.length === 0 && !storageError && !hasLateChanges,
   });
 
   const { tours, previousDayOpenTours, refreshedAt } = tourList;

@@ -15,6 +15,7 @@ export function Row({
   leading,
   leadingControl,
   title,
+  titleLineCount = 2,
   subtitle,
   subtitleLineCount,
   footnote,
@@ -40,7 +41,7 @@ export function Row({
       >
         {leading}
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={titleLineCount}>
             {title}
           </Text>
           {subtitle ? (

@@ -6,7 +6,7 @@ import { LONG_GUEST_NAME, LONG_TOUR_NAME } from '../support/longNames';
 import { captureScreen } from '../support/screenshots';
 
 async function createTourWithGuests({ api }, tourFields, names) {
-  const tour = await api.createTour(tourFields);
+  const tour = await api.createTour({ meeting_point: 'Cais do Sodré', ...tourFields });
   for (const full_name of names) await api.createGuest(tour, { full_name, party_size: 2 });
   return tour;
 }

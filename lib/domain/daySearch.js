@@ -21,7 +21,7 @@ export function listExactMatches({ tours, guests }, query) {
   return groupByTour('exact', tours, sortGuestsByName(searchGuests(guests, query)));
 }
 
-/** Returns the matches of kind 'tour' (without `guest`), 'exact' and 'similar', in that order. */
+/** Returns the matches of kind 'exact', 'tour' (without `guest`) and 'similar', in that order. */
 export function searchDay({ tours, guests }, query) {
   if (!query) return [];
 
@@ -32,5 +32,5 @@ export function searchDay({ tours, guests }, query) {
   const similarGuestTours = new Set(
     similarGuests.map((guest) => tours.find(({ id }) => id === guest.tour_id)),
   );
-  return [...tourMatches, ...exactMatches, ...groupByTour('similar', [...similarGuestTours], similarGuests)];
+  return [...exactMatches, ...tourMatches, ...groupByTour('similar', [...similarGuestTours], similarGuests)];
 }

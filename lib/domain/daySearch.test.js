@@ -22,12 +22,12 @@ it('searches open tours, then closed tours, then the previous day’s', () => {
   expect(tours).toEqual([walk, closedTour, cruise]);
 });
 
-it('lists tours, then exact matches, then similar names', () => {
+it('lists exact matches, then tours, then similar names', () => {
   const guests = [buildTourGuest(cruise, 'Tom Ross'), buildTourGuest(walk, 'Mia Moss')];
 
   expect(listMatches('moss', guests)).toEqual([
-    ['tour', 'Moss Garden Walk'],
     ['exact', 'Mia Moss'],
+    ['tour', 'Moss Garden Walk'],
     ['similar', 'Tom Ross'],
   ]);
 });
@@ -46,7 +46,7 @@ it('orders exact matches by tour, then by name', () => {
   ]);
 });
 
-it('puts the tour of the most similar name first', () => {
+it('lists the tour of the most similar name first', () => {
   const guests = [buildTourGuest(cruise, 'Erik Nilsen'), buildTourGuest(walk, 'Ida Nielsen')];
 
   expect(listMatches('nielson', guests).map(([, name]) => name)).toEqual(['Ida Nielsen', 'Erik Nilsen']);
