@@ -123,7 +123,7 @@ test.describe('two devices on two server processes', () => {
     for (const page of [firstPage, secondPage]) {
       await expect(page.getByRole('checkbox', { name: 'Checked-in: 10 bookings' })).toBeVisible();
       await getButton(page, 'Back').click();
-      await expect(page.getByText('10 checked-in')).toBeVisible();
+      await expect(page.getByRole('group', { name: 'Checked-in: 10 bookings' })).toBeVisible();
     }
   });
 });
