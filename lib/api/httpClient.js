@@ -1,6 +1,7 @@
 import { create as createAxiosInstance } from 'axios';
 
 import { AppError } from '../domain/errors';
+import { requestWithIdleTimeout } from './idleTimeout';
 
 const READ_TIMEOUT_MS = 10_000;
 const WRITE_TIMEOUT_MS = 15_000;
@@ -19,7 +20,6 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
   const axiosInstance = createAxiosInstance({
     baseURL: apiUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
-    signal: abortController.signal,
     validateStatus: null,
   });
 
@@ -31,8 +31,9 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
   /** `isExpectedBody` distinguishes the API's success response from foreign JSON. */
   async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
     const endpoint = `${method} ${url}`;
-    const timeout = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
-    const response = await axiosInstance.request({ method, url, data, params, timeout }).catch((cause) => {
+    const idleTimeoutMs = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+    const config = { method, url, data, params, idleTimeoutMs, signal: abortController.signal };
+    const response = await requestWithIdleTimeout(axiosInstance, config).catch((cause) => {
       throw createNetworkError(endpoint, `failed: ${cause.message}`, cause);
     });
 
