@@ -1,7 +1,8 @@
 // The only file on the Android preset: the app's platform branches, and the libraries' Android components.
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Vibration } from 'react-native';
 
+import { playHaptic } from '../../lib/feedback/haptics';
 import { arrangeOpenTour, renderGuestDetail, renderTourOverview } from '../support/checkInScenario';
 import { Accuracy, getCurrentPositionAsync } from '../support/mocks/expoLocation';
 import { renderApp } from '../support/renderApp';
@@ -59,4 +60,14 @@ it('requests a position with high accuracy for a check-in', async () => {
   await pressButton('Check in Ana de la Cruz');
 
   expect(getCurrentPositionAsync).toHaveBeenCalledWith(expect.objectContaining({ accuracy: Accuracy.High }));
+});
+
+it.each([
+  ['success', [0, 60]],
+  ['warning', [0, 120, 120, 120]],
+  ['error', [0, 500]],
+])('vibrates for %s with the pattern %j', async (severity, expectedPattern) => {
+  await playHaptic(severity);
+
+  expect(Vibration.vibrate).toHaveBeenCalledWith(expectedPattern);
 });
