@@ -8,33 +8,42 @@ const FORMER_NAME_BY_TIME_ZONE = {
 };
 
 // Constructing an Intl.DateTimeFormat is slow on Hermes.
-const formatterByTimeZone = new Map();
+const resolvedZoneByName = new Map();
 
 function createFormatter(timeZone) {
+  return new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  });
+}
+
+/** Intl throws for a zone that the phone lacks. Staff work where the tours run, so the phone's zone replaces it. */
+function resolveTimeZone(timeZone) {
   try {
-    return new Intl.DateTimeFormat('en-GB', {
-      timeZone,
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-      hourCycle: 'h23',
-    });
-  } catch (error) {
-    if (!FORMER_NAME_BY_TIME_ZONE[timeZone]) throw error;
-    return createFormatter(FORMER_NAME_BY_TIME_ZONE[timeZone]);
+    return { formatter: createFormatter(timeZone), isSupported: true };
+  } catch {
+    const formerName = FORMER_NAME_BY_TIME_ZONE[timeZone];
+    return formerName ? resolveTimeZone(formerName) : { formatter: createFormatter(), isSupported: false };
   }
 }
 
-function getFormatter(timeZone) {
-  if (!formatterByTimeZone.has(timeZone)) formatterByTimeZone.set(timeZone, createFormatter(timeZone));
-  return formatterByTimeZone.get(timeZone);
+function getResolvedZone(timeZone) {
+  if (!resolvedZoneByName.has(timeZone)) resolvedZoneByName.set(timeZone, resolveTimeZone(timeZone));
+  return resolvedZoneByName.get(timeZone);
+}
+
+export function isTimeZoneSupported(timeZone) {
+  return getResolvedZone(timeZone).isSupported;
 }
 
 /** Converts an instant (ISO 8601 text or epoch milliseconds) to `{ date: 'YYYY-MM-DD', time: 'HH:MM' }`. */
 export function convertToTimeZone(instant, timeZone) {
-  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
+  const parts = getResolvedZone(timeZone).formatter.formatToParts(new Date(instant));
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map(({ type, value }) => [type, value]),
   );
