@@ -1,18 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { ServicesProvider } from './components/shell/ServicesProvider';
+import { ServicesContext } from './lib/hooks/session/useServices';
+import { createServices } from './lib/session/services';
 
 /** Starts the app. `adapters` are the API URL and the device functions; see lib/device. */
 export function registerApp(adapters) {
   const routeContext = require.context('./app');
+  // Created outside React, because the background task runs without a mounted component.
+  const services = createServices(adapters, AsyncStorage);
 
   function App() {
     return (
-      <ServicesProvider adapters={adapters}>
+      <ServicesContext value={services}>
         <ExpoRoot context={routeContext} />
-      </ServicesProvider>
+      </ServicesContext>
     );
   }
 

@@ -24,8 +24,13 @@ const FONT_ASSETS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, 
 
 export default function RootLayout() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const sessionStatus = useStore(useServices().sessionManager.sessionStore, (state) => state.status);
+  const { sessionStore, restoreSession } = useServices().sessionManager;
+  const sessionStatus = useStore(sessionStore, (state) => state.status);
   const isReady = (areFontsLoaded || fontError !== null) && sessionStatus !== 'loading';
+
+  useEffect(() => {
+    restoreSession();
+  }, [restoreSession]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -5,6 +5,7 @@ import { tokenStore } from './tokenStore';
 export const previewAdapters = {
   apiUrl: localStorage.getItem('preview.apiUrl') ?? `http://${location.hostname}:8000`,
   tokenStore,
+  backgroundTask: { defineTask: () => {}, registerTask: async () => {}, unregisterTask: async () => {} },
   shareImage,
   shareText,
   openSettings: async () => alert('On a phone, this opens the system settings for Tour Check.'),

@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 
+import { backgroundTask } from './backgroundTask';
 import { shareImage, shareText } from './sharing';
 import { tokenStore } from './tokenStore';
 
@@ -10,6 +11,7 @@ const KEEP_AWAKE_TAG = 'scanner';
 export const deviceAdapters = {
   apiUrl: process.env.EXPO_PUBLIC_API_URL,
   tokenStore,
+  backgroundTask,
   shareImage,
   shareText,
   openSettings,

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { logError } from '../logging/logger';
 
@@ -24,15 +24,25 @@ async function requestPosition() {
   return { lat: coords.latitude, lng: coords.longitude };
 }
 
-/** Resolves to `{ lat, lng }`, or to null when the position is denied, unavailable or timed out. */
+/**
+ * Resolves to `{ lat, lng }`, or to null when the position is denied, unavailable or timed out, or when the app
+ * enters the background. There it gets no position, and Android pauses the timer.
+ */
 export function getOptionalPosition() {
+  let timer;
+  let subscription;
+
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
-    requestPosition()
-      .then(resolve, (error) => {
-        logError('requestPosition', error);
-        resolve(null);
-      })
-      .finally(() => clearTimeout(timer));
+    timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
+    subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') resolve(null);
+    });
+    requestPosition().then(resolve, (error) => {
+      logError('requestPosition', error);
+      resolve(null);
+    });
+  }).finally(() => {
+    clearTimeout(timer);
+    subscription.remove();
   });
 }

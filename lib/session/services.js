@@ -3,11 +3,12 @@ import { createStore } from 'zustand/vanilla';
 import { logError } from '../logging/logger';
 import { createRecordStorage } from '../storage/recordStorage';
 import { createPreferencesStore } from '../stores/preferencesStore';
+import { createBackgroundSync } from './backgroundSync';
 import { createSessionManager } from './sessionManager';
 
-/** Creates the state of one running app. `adapters` come from the entry point. */
+/** Creates the state that the screens and the background task share. `adapters` come from the entry point. */
 export function createServices(adapters, asyncStorage) {
-  const { apiUrl, tokenStore } = adapters;
+  const { apiUrl, tokenStore, backgroundTask } = adapters;
   const storageErrorStore = createStore(() => ({ error: null }));
 
   /** queue_corrupt reports lost changes, so it stays until the user dismisses it. */
@@ -18,11 +19,13 @@ export function createServices(adapters, asyncStorage) {
 
   const storage = createRecordStorage(asyncStorage, reportStorageError);
   const preferencesStore = createPreferencesStore(storage);
+  const sessionManager = createSessionManager({ apiUrl, tokenStore, storage, preferencesStore });
 
   return {
     adapters,
     storageErrorStore,
     preferencesStore,
-    sessionManager: createSessionManager({ apiUrl, tokenStore, storage, preferencesStore }),
+    sessionManager,
+    backgroundSync: createBackgroundSync({ sessionManager, backgroundTask }),
   };
 }

@@ -1,3 +1,4 @@
+import { spyOnErrorLog } from '../../tests/support/errorLog';
 import { failStorageCalls } from '../../tests/support/memoryStorage';
 import { arrangeCachedTour, queueOffline } from '../../tests/support/syncScenario';
 
@@ -103,6 +104,29 @@ it('reports an unreadable token store and starts signed out', async () => {
 
   expect(device.storageErrorCode).toBe('token_store_failed');
   expect(device.sessionState.status).toBe('signed_out');
+});
+
+it('starts signed out, with a reason, when restoring the session throws', async () => {
+  spyOnErrorLog();
+  device.adapters.tokenStore.readToken.mockImplementation(() => {
+    throw new TypeError('getItemAsync is not a function');
+  });
+
+  await device.startApp();
+
+  expect(device.sessionState).toMatchObject({ status: 'signed_out', endReason: 'restore_failed' });
+});
+
+it('restores a session whose time zone the phone lacks', async () => {
+  const accountText = await device.asyncStorage.getItem('session/account');
+  await device.asyncStorage.setItem(
+    'session/account',
+    accountText.replace(server.partner.time_zone, 'Etc/Unknown'),
+  );
+
+  await device.startApp();
+
+  expect(device.session.stores.accountStore.getState().partner.time_zone).toBe('Etc/Unknown');
 });
 
 describe('with full storage', () => {

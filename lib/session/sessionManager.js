@@ -74,15 +74,26 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
     });
   }
 
-  /** Needs no network, so a cold start offline opens into the cached lists. */
-  async function restoreSession() {
+  async function startStoredSession() {
     const [token, account] = await Promise.all([
       tokenStore.readToken().catch(reportTokenStoreError),
       storage.readOptionalRecord(ACCOUNT_KEY, ACCOUNT_SCHEMA),
       preferencesStore.loadPreferences(),
     ]);
     if (token && account) await startSession(token, account);
-    else await setSignedOut(null);
+    else await setSignedOut(sessionStore.getState().endReason);
+  }
+
+  /** Keeps a running session, and needs no network. It always ends the status 'loading', which shows the splash. */
+  function restoreSession() {
+    return mutex.runExclusive(async () => {
+      try {
+        if (!currentToken) await startStoredSession();
+      } catch (error) {
+        logError('restoreSession', error);
+        sessionStore.setState({ status: 'signed_out', endReason: 'restore_failed' });
+      }
+    });
   }
 
   /** `sendCredentials` is one of the sign-in functions of `authApi`. */

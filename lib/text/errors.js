@@ -45,6 +45,7 @@ const ERROR_TEXT_BY_CODE = {
   passkey_unsupported: 'This phone doesn’t support passkeys. Use your password.',
   queue_corrupt: 'Unsent changes on this phone were damaged and can’t be sent. Check your latest check-ins.',
   record_corrupt: 'Some saved data was damaged and will be downloaded again. Your unsent changes are safe.',
+  restore_failed: 'Your session couldn’t be opened. Sign in again, and any unsent check-ins will sync.',
   storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',
   storage_write_failed: 'This phone’s storage is full. Free up some space so that changes can be saved.',
   token_store_failed: 'This phone’s secure storage isn’t available. You may need to sign in again.',

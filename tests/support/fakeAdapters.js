@@ -1,3 +1,21 @@
+/** `runTask` runs the defined task, as the system's scheduler would. */
+function createFakeBackgroundTask() {
+  const backgroundTask = {
+    isRegistered: false,
+    runTask: null,
+    defineTask(runTask) {
+      backgroundTask.runTask = runTask;
+    },
+    async registerTask() {
+      backgroundTask.isRegistered = true;
+    },
+    async unregisterTask() {
+      backgroundTask.isRegistered = false;
+    },
+  };
+  return backgroundTask;
+}
+
 /** The `adapters` parameter of `createServices`, with an in-memory token store. */
 export function createFakeAdapters() {
   let storedToken = null;
@@ -13,6 +31,7 @@ export function createFakeAdapters() {
         storedToken = null;
       }),
     },
+    backgroundTask: createFakeBackgroundTask(),
     shareImage: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),

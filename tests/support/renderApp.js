@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
+import { useEffect } from 'react';
 
-import { ServicesProvider } from '../../components/shell/ServicesProvider';
+import { ServicesContext } from '../../lib/hooks/session/useServices';
+import { createServices } from '../../lib/session/services';
 import { ACCOUNT_KEY } from '../../lib/storage/recordKeys';
 import { createRecordStorage } from '../../lib/storage/recordStorage';
 import { createPreferencesStore } from '../../lib/stores/preferencesStore';
@@ -23,10 +25,17 @@ async function seedDevice(server, tokenStore, user, preferences) {
   await storage.writeRecord(ACCOUNT_KEY, account);
 }
 
+/** Unmounting simulates the end of the process, so it stops the session's timers and requests. */
+function ServicesProvider({ services, children }) {
+  useEffect(() => () => services.sessionManager.suspendSession(), [services]);
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
 async function launchApp(adapters, initialUrl) {
+  const services = createServices(adapters, AsyncStorage);
   renderRouter('./app', {
     initialUrl,
-    wrapper: ({ children }) => <ServicesProvider adapters={adapters}>{children}</ServicesProvider>,
+    wrapper: ({ children }) => <ServicesProvider services={services}>{children}</ServicesProvider>,
   });
   await advanceTime(0);
 }

@@ -3,13 +3,22 @@ import { useEffect } from 'react';
 
 import { useIsAppActive } from '../ui/useIsAppActive';
 import { useClock } from './useClock';
+import { useServices } from './useServices';
 import { useSession } from './useSession';
 
-/** Syncs while the app is in the foreground. A network change or a new day restarts the sync. */
+/**
+ * Syncs while the app is in the foreground, where a network change or a new day restarts the sync.
+ * In the background, it only sends the queue.
+ */
 export function useSyncLifecycle() {
   const { resumeSync, pauseSync } = useSession().sync;
+  const { sendPendingActions } = useServices().backgroundSync;
   const isAppActive = useIsAppActive();
   const { today } = useClock();
+
+  useEffect(() => {
+    if (!isAppActive) sendPendingActions();
+  }, [sendPendingActions, isAppActive]);
 
   useEffect(() => {
     if (!isAppActive) return undefined;

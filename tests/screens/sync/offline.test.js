@@ -7,6 +7,7 @@ import {
   renderTourOverview,
 } from '../../support/checkInScenario';
 import { advanceTime, setAirplaneMode, setAppState } from '../../support/deviceEvents';
+import { getCurrentPositionAsync } from '../../support/mocks/expoLocation';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
@@ -131,5 +132,27 @@ describe('with a network connection', () => {
     await setAppState('active');
 
     expect(await screen.findByLabelText('Checked-in: 1 booking')).toBeOnTheScreen();
+  });
+});
+
+describe('when the app enters the background', () => {
+  it('sends an action that is waiting for its retry', async () => {
+    await renderTourOverview(server, tour);
+    server.dropRequests('POST /sync', { times: 1 });
+    await pressButton('Check in José Díaz');
+
+    await setAppState('background');
+
+    expect(jose.status).toBe('checked_in');
+  });
+
+  it('sends an action that is waiting for its position', async () => {
+    getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+    await renderTourOverview(server, tour, { preferences: { isLocationEnabled: true } });
+    await pressButton('Check in José Díaz');
+
+    await setAppState('background');
+
+    expect(server.database.events).toMatchObject([{ guest_id: jose.id, lat: null }]);
   });
 });
