@@ -2,6 +2,7 @@ import { useAccount } from '../../lib/hooks/session/useAccount';
 import { usePasskeys } from '../../lib/hooks/session/usePasskeys';
 import { openChangePassword } from '../navigation';
 import { Avatar } from '../staff/Avatar';
+import { RevokeOtherDevicesRow } from '../staff/RevokeDevicesRows';
 import { RowGroup } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
@@ -29,10 +30,10 @@ export function AccountScreen() {
           <Row
             leading={<IconTile icon="lock-closed-outline" />}
             title="Change password"
-            subtitle="Signs you out on your other phones"
             hasChevron
             onPress={openChangePassword}
           />
+          <RevokeOtherDevicesRow />
         </RowGroup>
         <SectionTitle>Passkeys</SectionTitle>
         <PasskeyList passkeys={passkeys} refresh={refresh} />

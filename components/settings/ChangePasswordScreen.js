@@ -23,7 +23,7 @@ export function ChangePasswordScreen() {
     <FormScreen form={form} title="Change password" submitLabel="Save password">
       <PasswordField form={form} label="Current password" nextName="new_password" autoFocus />
       <PasswordField form={form} label="New password" isNew />
-      <Notice message="You stay signed in here, and are signed out on your other phones." />
+      <Notice message="You stay signed in here. Your other phones are signed out, and all your passkeys are removed." />
     </FormScreen>
   );
 }

@@ -4,7 +4,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 
-/** A row whose action runs after a confirmation. The row's title is the dialog's confirm label. */
+/** A row whose action runs after a confirmation. The row's title is the default confirm label. */
 export function ConfirmedActionRow({ icon, tone, title, subtitle, disabled = false, dialog, onConfirm }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
@@ -18,8 +18,8 @@ export function ConfirmedActionRow({ icon, tone, title, subtitle, disabled = fal
       />
       {isConfirming && (
         <ConfirmDialog
-          {...dialog}
           confirmLabel={title}
+          {...dialog}
           isDestructive={tone === 'error'}
           onConfirm={onConfirm}
           onClose={() => setIsConfirming(false)}

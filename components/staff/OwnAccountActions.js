@@ -1,6 +1,7 @@
 import { useSession } from '../../lib/hooks/session/useSession';
 import { RowGroup } from '../ui/Card';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
+import { RevokeOtherDevicesRow } from './RevokeDevicesRows';
 
 /** A supervisor's changes to their own access. Only another supervisor can undo them. */
 export function OwnAccountActions({ userId }) {
@@ -25,6 +26,7 @@ export function OwnAccountActions({ userId }) {
         }}
         onConfirm={() => updateOwnAccount({ role: 'guide' })}
       />
+      <RevokeOtherDevicesRow />
       <ConfirmedActionRow
         icon="ban-outline"
         tone="error"

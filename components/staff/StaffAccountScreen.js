@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useStaffUsers } from '../../lib/hooks/session/useStaffUsers';
 import { goBack } from '../navigation';
 import { Button } from '../ui/Button';
@@ -6,9 +8,17 @@ import { SimpleScreen } from '../ui/SimpleScreen';
 import { StaffEditor } from './StaffEditor';
 import { StaffFallback } from './StaffFallback';
 
+const UNKNOWN_ACCOUNT_TEXTS = {
+  title: 'Account not found',
+  message: 'It isn’t one of your team’s accounts.',
+};
+const DELETED_ACCOUNT_TEXTS = { title: 'This invitation was deleted', message: 'Its code no longer works.' };
+
 export function StaffAccountScreen({ userId }) {
   const { staffUsers, refresh } = useStaffUsers();
   const staffUser = staffUsers?.find(({ id }) => id === userId);
+  const [wasListed, setWasListed] = useState(false);
+  if (staffUser && !wasListed) setWasListed(true);
 
   if (staffUser) return <StaffEditor staffUser={staffUser} />;
   return (
@@ -16,8 +26,7 @@ export function StaffAccountScreen({ userId }) {
       {staffUsers ? (
         <EmptyState
           icon="person-remove-outline"
-          title="Account not found"
-          message="It isn’t one of your team’s accounts."
+          {...(wasListed ? DELETED_ACCOUNT_TEXTS : UNKNOWN_ACCOUNT_TEXTS)}
         >
           <Button label="Go back" onPress={goBack} />
         </EmptyState>

@@ -1,16 +1,24 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
 import { showToast } from '../../lib/feedback/toasts';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { formatInvitationToast } from '../../lib/text/staff';
+import { goBack } from '../navigation';
 import { RowGroup } from '../ui/Card';
 import { ConfirmedActionRow } from './ConfirmedActionRow';
+import { RevokeStaffDevicesRow } from './RevokeDevicesRows';
 
 function SendCodeRow({ staffUser, hasUnsavedChanges }) {
   const { createInvitation } = useSession().staff;
+  // Kept until a request succeeds, so that a retry does not replace the code of a lost response.
+  const [invitationId, setInvitationId] = useState(() => randomUUID());
   const restriction =
     (hasUnsavedChanges && 'Save your changes first') || (!staffUser.email && 'Add an email address first');
 
   async function handleSendCode() {
-    await createInvitation(staffUser.id);
-    showToast({ message: `New code requested for ${staffUser.email}` });
+    showToast(formatInvitationToast(await createInvitation(staffUser.id, invitationId)));
+    setInvitationId(randomUUID());
   }
 
   return (
@@ -28,47 +36,87 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
   );
 }
 
-export function StaffActions({ staffUser, hasUnsavedChanges }) {
+function EnableAccountRow({ staffUser: { id, display_name } }) {
   const { updateStaffUser } = useSession().staff;
-  const { id, display_name, active } = staffUser;
 
-  async function toggleActive() {
-    await updateStaffUser(id, { active: !active });
-    showToast({ subject: display_name, message: active ? 'Account disabled' : 'Account enabled' });
+  async function handleEnable() {
+    await updateStaffUser(id, { active: true });
+    showToast({ subject: display_name, message: 'Account enabled' });
   }
 
-  if (!active) {
-    return (
-      <RowGroup>
-        <ConfirmedActionRow
-          icon="lock-open-outline"
-          tone="success"
-          title="Enable account"
-          subtitle="Lets them sign in again"
-          dialog={{
-            title: `Enable ${display_name}?`,
-            message: 'They can sign in and see your tours and guests again.',
-          }}
-          onConfirm={toggleActive}
-        />
-      </RowGroup>
-    );
+  return (
+    <ConfirmedActionRow
+      icon="lock-open-outline"
+      tone="success"
+      title="Enable account"
+      subtitle="Lets them sign in again"
+      dialog={{
+        title: `Enable ${display_name}?`,
+        message: 'They can sign in and see your tours and guests again.',
+      }}
+      onConfirm={handleEnable}
+    />
+  );
+}
+
+function DisableAccountRow({ staffUser: { id, display_name, is_activated } }) {
+  const { updateStaffUser } = useSession().staff;
+
+  async function handleDisable() {
+    await updateStaffUser(id, { active: false });
+    showToast({ subject: display_name, message: 'Account disabled' });
   }
+
+  return (
+    <ConfirmedActionRow
+      icon="ban-outline"
+      tone="error"
+      title="Disable account"
+      subtitle="Blocks it until you enable it again"
+      dialog={{
+        title: `Disable ${display_name}?`,
+        message: is_activated
+          ? 'They are signed out at once. Check-ins still waiting on their phone sync only if you enable the account again.'
+          : 'They can’t use their invitation until you enable the account again.',
+      }}
+      onConfirm={handleDisable}
+    />
+  );
+}
+
+function DeleteInvitationRow({ staffUser: { id, display_name } }) {
+  const { deleteInvitedUser } = useSession().staff;
+
+  async function handleDelete() {
+    await deleteInvitedUser(id);
+    goBack();
+    showToast({ subject: display_name, message: 'Invitation deleted' });
+  }
+
+  return (
+    <ConfirmedActionRow
+      icon="trash-outline"
+      tone="error"
+      title="Delete invitation"
+      subtitle="They have never signed in"
+      dialog={{
+        title: `Delete the invitation for ${display_name}?`,
+        message: 'They leave the staff list, their code stops working, and their username is free again.',
+      }}
+      onConfirm={handleDelete}
+    />
+  );
+}
+
+export function StaffActions({ staffUser, hasUnsavedChanges }) {
+  const { active, is_activated } = staffUser;
+
   return (
     <RowGroup>
-      <SendCodeRow staffUser={staffUser} hasUnsavedChanges={hasUnsavedChanges} />
-      <ConfirmedActionRow
-        icon="ban-outline"
-        tone="error"
-        title="Disable account"
-        subtitle="Signs them out on every phone"
-        dialog={{
-          title: `Disable ${display_name}?`,
-          message:
-            'They are signed out at once. Check-ins still waiting on their phone sync only if you enable the account again.',
-        }}
-        onConfirm={toggleActive}
-      />
+      {active && <SendCodeRow staffUser={staffUser} hasUnsavedChanges={hasUnsavedChanges} />}
+      {is_activated && <RevokeStaffDevicesRow staffUser={staffUser} />}
+      {active ? <DisableAccountRow staffUser={staffUser} /> : <EnableAccountRow staffUser={staffUser} />}
+      {!is_activated && <DeleteInvitationRow staffUser={staffUser} />}
     </RowGroup>
   );
 }

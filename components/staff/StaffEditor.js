@@ -8,24 +8,23 @@ import { goBack } from '../navigation';
 import { RowGroup } from '../ui/Card';
 import { OwnAccountActions } from './OwnAccountActions';
 import { StaffActions } from './StaffActions';
-import { EmailField, RoleField } from './StaffFields';
+import { ProfileFields, RoleField } from './StaffFields';
 import { StaffRow } from './StaffRow';
 
 export function StaffEditor({ staffUser }) {
-  const { updateStaffUser, createInvitation } = useSession().staff;
+  const { updateStaffUser } = useSession().staff;
   const isOwnAccount = useAccount().user.id === staffUser.id;
   const hasInvitation = staffUser.active && staffUser.invitation !== null;
 
-  async function saveChanges(changes) {
-    await updateStaffUser(staffUser.id, changes);
-    // The server revokes the code that went to the previous address.
-    if (changes.email && hasInvitation) await createInvitation(staffUser.id);
-  }
-
   const form = useSubmitForm({
     schema: staffUser.email ? STAFF_FORM_SCHEMA : STAFF_WITHOUT_EMAIL_FORM_SCHEMA,
-    defaultValues: { email: staffUser.email ?? '', role: staffUser.role },
-    onSubmit: (_, changedValues) => saveChanges(changedValues),
+    defaultValues: {
+      display_name: staffUser.display_name,
+      username: staffUser.username,
+      email: staffUser.email ?? '',
+      role: staffUser.role,
+    },
+    onSubmit: (_, changedValues) => updateStaffUser(staffUser.id, changedValues),
     onSuccess() {
       goBack();
       showToast({ subject: staffUser.display_name, message: 'Account updated' });
@@ -33,16 +32,11 @@ export function StaffEditor({ staffUser }) {
   });
 
   return (
-    <FormScreen
-      form={form}
-      title="Staff account"
-      subtitle={`Username: ${staffUser.username}`}
-      submitLabel="Save changes"
-    >
+    <FormScreen form={form} title="Staff account" submitLabel="Save changes">
       <RowGroup>
         <StaffRow staffUser={staffUser} />
       </RowGroup>
-      <EmailField form={form} hasInvitation={hasInvitation} />
+      <ProfileFields form={form} hasInvitation={hasInvitation} />
       {isOwnAccount ? (
         <OwnAccountActions userId={staffUser.id} />
       ) : (

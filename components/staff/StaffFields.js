@@ -7,19 +7,39 @@ const ROLE_OPTIONS = [
   { value: 'supervisor', label: ROLE_LABELS.supervisor, icon: 'shield-checkmark-outline' },
 ];
 
-export function EmailField({ form, hasInvitation = false }) {
+/** `hasInvitation` is true when saving another username or email makes the server send a new code. */
+export function ProfileFields({ form, hasInvitation = false, autoFocus = false }) {
   return (
-    <TextField
-      form={form}
-      name="email"
-      label="Email"
-      icon="mail-outline"
-      hint={
-        hasInvitation ? 'Saving a new address sends a new code to it.' : 'Invitation codes are sent here.'
-      }
-      inputMode="email"
-      autoCapitalize="none"
-    />
+    <>
+      <TextField
+        form={form}
+        name="display_name"
+        nextName="username"
+        label="Full name"
+        autoCapitalize="words"
+        autoFocus={autoFocus}
+      />
+      <TextField
+        form={form}
+        name="username"
+        nextName="email"
+        label="Username"
+        icon="person-outline"
+        hint={hasInvitation ? 'Saving a new username sends a new code.' : 'Used for signing in.'}
+        autoCapitalize="none"
+      />
+      <TextField
+        form={form}
+        name="email"
+        label="Email"
+        icon="mail-outline"
+        hint={
+          hasInvitation ? 'Saving a new address sends a new code to it.' : 'Invitation codes are sent here.'
+        }
+        inputMode="email"
+        autoCapitalize="none"
+      />
+    </>
   );
 }
 

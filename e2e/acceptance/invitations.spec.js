@@ -48,14 +48,14 @@ test('an activation updates an open staff list', async ({ partner, openApp }) =>
   await expect(staffRow).not.toContainText('Invited');
 });
 
-test('an invitation code fails the second time', async ({ partner, openApp }) => {
+test('a used invitation code sets no other password', async ({ partner, openApp }) => {
   await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
   const activation = await buildActivation(partner, 'lena');
   const page = await openApp();
   await submitActivationForm(page, activation);
   await signOut(page);
 
-  await submitActivationForm(page, activation);
+  await submitActivationForm(page, { ...activation, password: randomUUID() });
 
   await expect(page.getByRole('alert')).toContainText('it was used or has expired');
 });

@@ -25,6 +25,8 @@ export function createAuthApi(sendRequest) {
     /** @type {(data: Schemas['PasswordChange']) => Promise<void>} */
     changePassword: (data) => sendRequest('POST', '/auth/password', { data, isExpectedBody: isEmptyBody }),
 
+    revokeOtherDevices: () => sendRequest('POST', '/auth/revoke-devices', { isExpectedBody: isEmptyBody }),
+
     /** @type {() => Promise<Schemas['Passkey'][]>} */
     listPasskeys: () => sendRequest('GET', '/auth/passkeys', { isExpectedBody: Array.isArray }),
 

@@ -1,4 +1,4 @@
-import { isRow } from './responseChecks';
+import { isEmptyBody, isRow } from './responseChecks';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
@@ -14,8 +14,13 @@ export function createStaffApi(sendRequest) {
     updateStaffUser: (userId, data) =>
       sendRequest('PATCH', `/staff/${userId}`, { data, isExpectedBody: isRow }),
 
-    /** @type {(userId: string) => Promise<Schemas['StaffAccount']>} */
-    createInvitation: (userId) =>
-      sendRequest('POST', `/staff/${userId}/invitation`, { isExpectedBody: isRow }),
+    deleteInvitedUser: (userId) => sendRequest('DELETE', `/staff/${userId}`, { isExpectedBody: isEmptyBody }),
+
+    /** @type {(userId: string, data: Schemas['InvitationCreate']) => Promise<Schemas['StaffAccount']>} */
+    createInvitation: (userId, data) =>
+      sendRequest('POST', `/staff/${userId}/invitation`, { data, isExpectedBody: isRow }),
+
+    revokeStaffDevices: (userId) =>
+      sendRequest('POST', `/staff/${userId}/revoke-devices`, { isExpectedBody: isEmptyBody }),
   };
 }

@@ -42,9 +42,27 @@ export function createAccountCommands({
     passkeyStore.removeRow(passkeyId);
   }
 
+  /** For the requests that delete all of the user's passkeys. */
+  function clearPasskeys() {
+    passkeyStore.replaceRows([]);
+    // A refresh that is already in flight can still deliver the deleted passkeys.
+    refreshPasskeys().catch(recordTaskFailure);
+  }
+
+  async function changePassword(passwords) {
+    await api.auth.changePassword(passwords);
+    clearPasskeys();
+  }
+
+  async function revokeOtherDevices() {
+    await api.auth.revokeOtherDevices();
+    clearPasskeys();
+  }
+
   return {
     refreshAccount,
-    changePassword: api.auth.changePassword,
+    changePassword,
+    revokeOtherDevices,
     refreshPasskeys,
     createPasskey,
     deletePasskey,

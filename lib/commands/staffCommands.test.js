@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { arrangeCachedTour, settleTasks } from '../../tests/support/syncScenario';
 
 let server;
@@ -19,7 +21,7 @@ it('adds an invited user from the response alone', async () => {
   const values = { username: 'rui', display_name: 'Rui Sá', email: 'rui@example.com', role: 'guide' };
   server.dropRequests('GET /staff');
 
-  await session.staff.inviteStaffUser(values);
+  await session.staff.inviteStaffUser({ ...values, id: randomUUID() });
 
   expect(listActiveUsernames()).toEqual(['ines', 'marta', 'tiago', 'rui']);
 });
@@ -28,6 +30,15 @@ it('replaces an updated user from the response alone', async () => {
   server.dropRequests('GET /staff');
 
   await session.staff.updateStaffUser(server.guide.id, { active: false });
+
+  expect(listActiveUsernames()).toEqual(['ines', 'tiago']);
+});
+
+it('removes an invited user whom the server has already deleted', async () => {
+  server.dropRequests('GET /staff');
+  server.refuseRequests('DELETE /staff/{user_id}', 'not_found');
+
+  await session.staff.deleteInvitedUser(server.guide.id);
 
   expect(listActiveUsernames()).toEqual(['ines', 'tiago']);
 });

@@ -1,6 +1,6 @@
-function getSortRank({ active, invitation }) {
+function getSortRank({ active, is_activated }) {
   if (!active) return 2;
-  return invitation ? 1 : 0;
+  return is_activated ? 0 : 1;
 }
 
 /** Returns the accounts with `role`: those in use, then invited ones, then disabled ones, each by name. */

@@ -14,8 +14,8 @@ it('omits other roles', () => {
 it('sorts activated accounts before invited ones, and disabled ones last', () => {
   const names = listGuideNames([
     { display_name: 'Ana', active: false },
-    { display_name: 'Lena', invitation: { status: 'sent' } },
-    { display_name: 'Tiago' },
+    { display_name: 'Lena', is_activated: false },
+    { display_name: 'Tiago', is_activated: true },
   ]);
 
   expect(names).toEqual(['Tiago', 'Lena', 'Ana']);

@@ -1,5 +1,6 @@
 const ERROR_TEXT_BY_CODE = {
   // Server codes
+  account_activated: 'They have already used their invitation. Disable the account instead.',
   account_disabled: 'Access revoked – contact your partner',
   capacity_exceeded: 'There aren’t enough seats on this tour.',
   duplicate_booking_ref: 'Another guest on this tour has this reference. Change it, or leave it blank.',
@@ -20,7 +21,7 @@ const ERROR_TEXT_BY_CODE = {
   service_unavailable: 'The server is having trouble. Try again in a moment.',
   session_expired: 'Your session has ended. Sign in again, and any unsent check-ins will sync.',
   status_unchanged: 'The guest already has this status. Choose another, or No change.',
-  too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
+  too_many_attempts: 'Too many attempts. Wait up to 15 minutes, or ask a supervisor for a new code.',
   tour_changed: 'Someone is still changing this tour. Wait a moment, then try again.',
   tour_closed: 'The manifest has been closed, so this tour can’t be changed.',
   tour_has_checked_in_guests: 'This tour can’t be deleted, because a guest is checked in.',

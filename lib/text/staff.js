@@ -10,25 +10,35 @@ export function formatInitials(displayName) {
 }
 
 /** Returns the chip and detail line of a staff account, or null for an account in normal use. */
-export function describeAccountState({ active, invitation }, timeZone) {
+export function describeAccountState({ active, is_activated, invitation }, timeZone) {
   if (!active) return { label: 'Disabled', tone: 'neutral', detail: null };
+  if (is_activated && !invitation) return null;
 
+  const pendingLabel = is_activated ? 'New code' : 'Invited';
   switch (invitation?.status) {
     case 'sending':
-      return { label: 'Invited', tone: 'info', detail: 'Sending the email…' };
+      return { label: pendingLabel, tone: 'info', detail: 'Sending the email…' };
     case 'sent': {
       const expiryDate = convertToTimeZone(invitation.expires_at, timeZone).date;
       return {
-        label: 'Invited',
+        label: pendingLabel,
         tone: 'info',
         detail: `Code valid until ${formatDate(expiryDate, 'd MMM')}`,
       };
     }
     case 'not_sent':
       return { label: 'Not sent', tone: 'error', detail: 'Email could not be sent' };
-    case 'expired':
-      return { label: 'Expired', tone: 'warning', detail: 'Code has expired' };
     default:
-      return null;
+      return { label: 'Expired', tone: 'warning', detail: 'Code has expired' };
   }
+}
+
+/** A delivery can fail while the toast is visible, so the status 'sending' promises no email. */
+export function formatInvitationToast({ display_name, email, invitation }) {
+  const toast = { subject: display_name, message: `Code requested for ${email}` };
+  if (invitation?.status === 'sent') return { ...toast, message: `Code sent to ${email}` };
+  if (invitation?.status === 'not_sent') {
+    return { ...toast, message: 'The email couldn’t be sent. Send a new code later.', isError: true };
+  }
+  return toast;
 }

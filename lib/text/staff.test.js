@@ -1,4 +1,5 @@
-import { describeAccountState, formatInitials } from './staff';
+import { buildInvitation } from '../../tests/support/builders';
+import { describeAccountState, formatInitials, formatInvitationToast } from './staff';
 
 const TIME_ZONE = 'America/Los_Angeles';
 
@@ -27,6 +28,25 @@ it('formats the expiry date of a sent code in the partner’s time zone', () => 
   );
 });
 
-it('has no state for an active account without an invitation', () => {
-  expect(describeAccountState({ active: true, invitation: null }, TIME_ZONE)).toBeNull();
+it('has no state for an activated account without an invitation', () => {
+  expect(describeAccountState({ active: true, is_activated: true, invitation: null }, TIME_ZONE)).toBeNull();
+});
+
+it.each(['sending', 'sent'])(
+  'does not label an activated account as invited while its code is %s',
+  (status) => {
+    const staffUser = { active: true, is_activated: true, invitation: buildInvitation({ status }) };
+
+    expect(describeAccountState(staffUser, TIME_ZONE).label).toBe('New code');
+  },
+);
+
+it.each([
+  ['sending', 'Code requested for lena@example.com'],
+  ['sent', 'Code sent to lena@example.com'],
+  ['not_sent', 'The email couldn’t be sent. Send a new code later.'],
+])('reports an invitation with the status %s as "%s"', (status, expectedMessage) => {
+  const staffUser = { email: 'lena@example.com', invitation: buildInvitation({ status }) };
+
+  expect(formatInvitationToast(staffUser).message).toBe(expectedMessage);
 });

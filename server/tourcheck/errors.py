@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
     DUPLICATE_USERNAME = auto()
     LAST_SUPERVISOR = auto()
     EMAIL_MISSING = auto()
+    ACCOUNT_ACTIVATED = auto()
     ID_CONFLICT = auto()
     PAYLOAD_TOO_LARGE = auto()
     INVALID_INPUT = auto()
@@ -51,3 +52,10 @@ class NotFoundError(DomainError):
 class IdConflictError(DomainError):
     def __init__(self, row_id: UUID) -> None:
         super().__init__(ErrorCode.ID_CONFLICT, f"id={row_id} belongs to another row", "id")
+
+
+class TooManyAttemptsError(DomainError):
+    def __init__(self, retry_after_seconds: int) -> None:
+        message = f"too many failed attempts, retry after {retry_after_seconds} seconds"
+        super().__init__(ErrorCode.TOO_MANY_ATTEMPTS, message)
+        self.retry_after_seconds = retry_after_seconds

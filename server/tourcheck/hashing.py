@@ -3,7 +3,9 @@
 import asyncio
 import unicodedata
 
+from argon2 import PasswordHasher, extract_parameters
 from passlib.context import CryptContext
+from passlib.hash import argon2
 
 MAX_CONCURRENT_HASHES = 2
 
@@ -24,3 +26,15 @@ async def hash_secret(secret: str) -> str:
 async def verify_secret(secret: str, secret_hash: str | None) -> bool:
     """For secret_hash=None, passlib spends the time of one verification and returns False."""
     return await asyncio.to_thread(crypt_context.verify, normalize_secret(secret), secret_hash)
+
+
+async def hash_with_shared_salt(secret: str, secret_hashes: list[str]) -> str:
+    """Hash with the salt and cost of secret_hashes, or with a new salt when it is empty.
+
+    One hash then tests a secret against the whole list, in a time that does not reveal its length.
+    """
+    if not secret_hashes:
+        return await hash_secret(secret)
+    hasher = PasswordHasher.from_parameters(extract_parameters(secret_hashes[0]))
+    salt = argon2.from_string(secret_hashes[0]).salt
+    return await asyncio.to_thread(hasher.hash, normalize_secret(secret), salt=salt)

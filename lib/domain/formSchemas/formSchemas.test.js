@@ -4,7 +4,7 @@ import inputLimits from '../../../tests/cases/input-limits.json';
 import { PASSWORD_FORM_SCHEMA } from './accountForms';
 import { GUEST_FORM_SCHEMA, REJECT_FORM_SCHEMA } from './guestForms';
 import { CLOSE_FORM_SCHEMA, NOTE_FORM_SCHEMA } from './manifestForms';
-import { INVITE_FORM_SCHEMA, STAFF_WITHOUT_EMAIL_FORM_SCHEMA } from './staffForms';
+import { STAFF_FORM_SCHEMA, STAFF_WITHOUT_EMAIL_FORM_SCHEMA } from './staffForms';
 import { TOUR_FORM_SCHEMA } from './tourForm';
 
 // One code point, and two UTF-16 code units.
@@ -15,7 +15,7 @@ const FIELD_SCHEMAS = v.entriesFromObjects([
   REJECT_FORM_SCHEMA,
   CLOSE_FORM_SCHEMA,
   NOTE_FORM_SCHEMA,
-  INVITE_FORM_SCHEMA,
+  STAFF_FORM_SCHEMA,
   PASSWORD_FORM_SCHEMA,
 ]);
 const FORM_FIELD_BY_API_FIELD = { password: 'new_password' };

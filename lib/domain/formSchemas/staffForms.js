@@ -7,22 +7,16 @@ const emailSchema = v.pipe(
   trimmedText,
   v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an address such as name@example.com.'),
 );
-const roleSchema = v.picklist(['guide', 'supervisor']);
 
-export const INVITE_FORM_SCHEMA = v.object({
+export const STAFF_FORM_SCHEMA = v.object({
   display_name: createNameSchema('Enter their name.'),
   username: usernameSchema,
   email: emailSchema,
-  role: roleSchema,
-});
-
-export const STAFF_FORM_SCHEMA = v.object({
-  email: emailSchema,
-  role: roleSchema,
+  role: v.picklist(['guide', 'supervisor']),
 });
 
 /** For an account made by the administrator's CLI, which has no email address and may keep none. */
 export const STAFF_WITHOUT_EMAIL_FORM_SCHEMA = v.object({
+  ...STAFF_FORM_SCHEMA.entries,
   email: v.lazy((text) => (text === '' ? v.string() : emailSchema)),
-  role: roleSchema,
 });

@@ -2,12 +2,13 @@
 
 import json
 from datetime import datetime, timedelta
+from uuid import uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.migrate import SERVER_DIRECTORY
 from dev.provision import PartnerEntry
-from tourcheck.accounts.schemas import StaffCreate
+from tourcheck.accounts.schemas import StaffProfile
 from tourcheck.accounts.service import create_staff_user
 from tourcheck.invitations.models import DeliveryStatus
 from tourcheck.invitations.service import INVITATION_LIFETIME, create_invitation
@@ -42,13 +43,13 @@ def format_test_logins() -> str:
 
 async def create_invited_guides(db_session: AsyncSession, partner: Partner, now: datetime) -> None:
     for username, display_name, delivery_status, age in INVITED_GUIDES:
-        profile = StaffCreate(
+        profile = StaffProfile(
             username=username,
             display_name=display_name,
             email=f"{username}@example.com",
             role=StaffRole.GUIDE,
         )
-        user = await create_staff_user(db_session, partner, profile)
-        invitation = await create_invitation(db_session, user, delivery_status)
+        user = await create_staff_user(db_session, partner, uuid4(), profile)
+        invitation = await create_invitation(db_session, user, uuid4(), delivery_status)
         invitation.created_at = now - age
         invitation.expires_at = invitation.created_at + INVITATION_LIFETIME

@@ -37,6 +37,7 @@ GUIDE_ROUTES = {
     "POST /auth/passkeys",
     "POST /auth/passkeys/options",
     "POST /auth/password",
+    "POST /auth/revoke-devices",
     "POST /manifests/{manifest_id}/notes",
     "POST /sync",
     "POST /tours/{tour_id}/close",
@@ -49,6 +50,7 @@ BODIES_BY_ROUTE = {
     "POST /tours/{tour_id}/close": {"base_version": 1},
     "POST /tours/{tour_id}/reopen": {"base_version": 1},
     "POST /manifests/{manifest_id}/notes": build_note(),
+    "POST /staff/{user_id}/invitation": {"id": generate_id()},
 }
 PATH_PARAMETER = re.compile(r"\{(\w+)_id\}")
 

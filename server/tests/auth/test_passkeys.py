@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.authenticator import USER_PRESENT, FakeAuthenticator
-from tests.support.builders import build_activation, generate_id
+from tests.support.builders import build_activation
 from tests.support.client import extract_invitation_code, list_values, read_error, read_json
 from tourcheck.passkeys.models import PasskeyChallenge
 
@@ -20,15 +20,7 @@ def passkey(guide, authenticator):
 
 @pytest.fixture
 def build_assertion(anonymous_client, authenticator):
-    def sign_new_challenge():
-        challenge = read_json(anonymous_client.post("/auth/passkey/challenge"))
-        return {
-            "challenge_id": challenge["challenge_id"],
-            "credential": authenticator.create_assertion(challenge["options"]),
-            "device_id": generate_id(),
-        }
-
-    return sign_new_challenge
+    return lambda: anonymous_client.build_assertion(authenticator)
 
 
 @pytest.fixture
@@ -60,7 +52,14 @@ def test_invalid_attestation_returns_422(guide, authenticator, attribute_name, v
     assert read_error(guide.request_enrollment(authenticator)) == (422, "invalid_passkey")
 
 
-def test_credential_cannot_be_enrolled_twice(supervisor, authenticator, passkey):
+def test_repeated_enrollment_returns_stored_passkey(guide, authenticator):
+    body = guide.build_enrollment(authenticator)
+    passkey = read_json(guide.post("/auth/passkeys", json=body))
+
+    assert read_json(guide.post("/auth/passkeys", json=body)) == passkey
+
+
+def test_credential_of_other_user_cannot_be_enrolled(supervisor, authenticator, passkey):
     assert read_error(supervisor.request_enrollment(authenticator)) == (422, "invalid_passkey")
 
 
@@ -155,7 +154,7 @@ def test_delete_returns_404_for_passkey_of_other_user(supervisor, passkey):
 def test_redeemed_invitation_revokes_passkeys(
     supervisor, guide, partner, sent_mails, passkey, build_assertion, send_assertion
 ):
-    supervisor.post(f"/staff/{guide.user_id}/invitation")
+    supervisor.request_new_code(guide.user_id)
     code = extract_invitation_code(sent_mails[0].body)
 
     guide.post("/auth/activate", json=build_activation(partner, code, "gina"))

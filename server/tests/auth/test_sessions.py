@@ -1,12 +1,15 @@
 from datetime import timedelta
 
 import jwt
+import pytest
 from sqlalchemy import select
 
 from tests.support.builders import NEW_PASSWORD, build_login, build_password_change
 from tests.support.client import read_error, read_field_error, read_json
+from tests.support.database import build_row_lock
 from tourcheck.auth.models import StaffSession
 from tourcheck.clock import get_current_time
+from tourcheck.staff.models import StaffUser
 
 
 def test_me_returns_user_and_partner(guide, partner):
@@ -64,18 +67,46 @@ def test_previous_password_is_refused_after_change(guide, partner):
     assert guide.post("/auth/login", json=build_login(partner, "gina")).status_code == 401
 
 
-def test_password_change_ends_other_sessions(guide, create_client, partner):
-    other_device = create_client().sign_in(partner, "gina")
+def test_repeated_password_change_returns_204(guide):
+    guide.post("/auth/password", json=build_password_change())
+
+    assert guide.post("/auth/password", json=build_password_change()).status_code == 204
+
+
+def test_concurrent_repeated_password_changes_both_succeed(guide, database):
+    responses = database.race_requests(
+        build_row_lock(StaffUser, guide.user_id),
+        [lambda: guide.post("/auth/password", json=build_password_change())] * 2,
+    )
+
+    assert [response.status_code for response in responses] == [204, 204]
+
+
+def test_repeated_password_change_keeps_later_sessions(guide, create_client, partner):
+    guide.post("/auth/password", json=build_password_change())
+    other_device = create_client().sign_in(partner, "gina", password=NEW_PASSWORD)
 
     guide.post("/auth/password", json=build_password_change())
 
-    assert other_device.get("/auth/me").status_code == 401
+    assert other_device.get("/auth/me").status_code == 200
 
 
-def test_password_change_keeps_current_session(guide):
-    guide.post("/auth/password", json=build_password_change()).raise_for_status()
+def test_password_change_repeated_by_other_session_returns_422(guide, create_client, partner):
+    guide.post("/auth/password", json=build_password_change())
+    other_device = create_client().sign_in(partner, "gina", password=NEW_PASSWORD)
 
-    assert guide.get("/auth/me").status_code == 200
+    response = other_device.post("/auth/password", json=build_password_change())
+
+    assert read_error(response) == (422, "wrong_password")
+
+
+@pytest.mark.parametrize("field", ["current_password", "new_password"])
+def test_password_change_repeated_with_other_value_returns_422(guide, field):
+    guide.post("/auth/password", json=build_password_change())
+
+    response = guide.post("/auth/password", json=build_password_change(**{field: "another value"}))
+
+    assert read_error(response) == (422, "wrong_password")
 
 
 def test_wrong_current_password_returns_422(guide):

@@ -19,6 +19,8 @@ from tourcheck.staff.models import StaffUser
 
 ROWS_BY_TABLE = json.loads((SERVER_DIRECTORY / "tests/fixtures/database-0001.json").read_bytes())
 [TOUR] = ROWS_BY_TABLE["tours"]
+# SQL that reads an original column from the column that replaced it.
+REPLACED_COLUMNS = {"code_hash": "code_hashes[1] AS code_hash"}
 
 
 @pytest.fixture
@@ -47,7 +49,9 @@ def sign_in(upgraded_database, start_server, create_client):
 
 
 def read_original_columns(database, table_name):
-    column_names = ", ".join(ROWS_BY_TABLE[table_name][0])
+    column_names = ", ".join(
+        REPLACED_COLUMNS.get(name, name) for name in ROWS_BY_TABLE[table_name][0]
+    )
     query = text(
         f"SELECT to_json(original) FROM (SELECT {column_names} FROM {table_name}) original"
     )

@@ -6,9 +6,13 @@ from email import message_from_bytes, policy
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
+from sqlalchemy import select
 
 from dev.server_process import LOOPBACK_HOST, find_free_port
+from tests.support.builders import build_activation
+from tests.support.client import extract_invitation_code
 from tourcheck.config import WorkerSettings
+from tourcheck.invitations.models import Invitation
 
 
 class SmtpInbox:
@@ -60,3 +64,27 @@ def start_smtp_server(inbox, database_url):
 
     with ExitStack() as exit_stack:
         yield start_controller
+
+
+@pytest.fixture
+def account(supervisor, sent_mails):
+    return supervisor.invite_user()
+
+
+@pytest.fixture
+def code(account, sent_mails):
+    return extract_invitation_code(sent_mails[0].body)
+
+
+@pytest.fixture
+def invitation(account, database):
+    return database.select_value(select(Invitation).where(Invitation.user_id == account["id"]))
+
+
+@pytest.fixture
+def redeem_code(anonymous_client, partner):
+    def post_activation(code, username="lena", **fields):
+        body = build_activation(partner, code, username, **fields)
+        return anonymous_client.post("/auth/activate", json=body)
+
+    return post_activation

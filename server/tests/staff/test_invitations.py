@@ -1,38 +1,14 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import select
 
-from tests.support.builders import NEW_PASSWORD, build_activation, build_login
+from tests.support.builders import NEW_PASSWORD, build_login
 from tests.support.client import extract_invitation_code, read_error, read_json
 from tests.support.database import build_row_lock
+from tourcheck.hashing import crypt_context
 from tourcheck.invitations.delivery import deliver_invitation
 from tourcheck.invitations.models import Invitation
 from tourcheck.staff.models import StaffUser
-
-
-@pytest.fixture
-def account(supervisor, sent_mails):
-    return supervisor.invite_user()
-
-
-@pytest.fixture
-def code(account, sent_mails):
-    return extract_invitation_code(sent_mails[0].body)
-
-
-@pytest.fixture
-def invitation(account, database):
-    return database.select_value(select(Invitation).where(Invitation.user_id == account["id"]))
-
-
-@pytest.fixture
-def redeem_code(anonymous_client, partner):
-    def post_activation(code, username="lena"):
-        body = build_activation(partner, code, username)
-        return anonymous_client.post("/auth/activate", json=body)
-
-    return post_activation
 
 
 def test_response_reports_delivery_status(account):
@@ -58,7 +34,7 @@ def test_mail_names_expiry_in_partner_time_zone(invitation, database, database_u
 
 
 def test_code_is_stored_as_argon2_hash(invitation):
-    assert invitation.code_hash.startswith("$argon2id$")
+    assert invitation.code_hashes[0].startswith("$argon2id$")
 
 
 def test_invitation_expires_after_seven_days(invitation):
@@ -81,16 +57,22 @@ def test_code_ignores_case_spaces_and_dashes(code, redeem_code, separator):
     assert redeem_code(f" {code.lower().replace('-', separator)} ").status_code == 200
 
 
-def test_redeemed_code_returns_401(code, redeem_code):
+def test_redeemed_code_does_not_set_another_password(code, redeem_code):
     redeem_code(code)
 
-    assert read_error(redeem_code(code)) == (401, "invalid_credentials")
+    assert read_error(redeem_code(code, password="another password")) == (
+        401,
+        "invalid_credentials",
+    )
 
 
 def test_concurrent_requests_redeem_code_once(account, code, redeem_code, database):
     user_lock = build_row_lock(StaffUser, account["id"])
 
-    responses = database.race_requests(user_lock, [lambda: redeem_code(code)] * 2)
+    responses = database.race_requests(
+        user_lock,
+        [lambda: redeem_code(code), lambda: redeem_code(code, password="another password")],
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 401]
 
@@ -110,6 +92,23 @@ def test_redeemed_invitation_is_null(supervisor, account, code, redeem_code):
     redeem_code(code)
 
     assert supervisor.get_invitation(account["id"]) is None
+
+
+def test_invited_account_is_not_activated(account):
+    assert account["is_activated"] is False
+
+
+def test_redeemed_code_activates_account(supervisor, account, code, redeem_code):
+    redeem_code(code)
+
+    assert supervisor.get_staff_account(account["id"])["is_activated"] is True
+
+
+def test_code_that_was_hashed_with_another_cost_signs_in(invitation, redeem_code, database):
+    code_hash = crypt_context.copy(argon2__memory_cost=16, argon2__rounds=3).hash("ABCDEFGHJK")
+    database.update_rows(Invitation, Invitation.id == invitation.id, code_hashes=[code_hash])
+
+    assert redeem_code("ABCDE-FGHJK").status_code == 200
 
 
 def test_expired_code_returns_401(invitation, code, redeem_code, database):
@@ -137,16 +136,10 @@ def test_undelivered_invitation_becomes_not_sent_after_one_minute(
     assert supervisor.get_invitation(account["id"])["status"] == expected_status
 
 
-def test_new_code_revokes_previous_code(supervisor, account, code, redeem_code):
-    supervisor.post(f"/staff/{account['id']}/invitation")
+def test_code_of_disabled_account_returns_403(supervisor, account, code, redeem_code):
+    supervisor.update_user(account["id"], active=False)
 
-    assert redeem_code(code).status_code == 401
-
-
-def test_new_code_signs_in(supervisor, account, redeem_code, sent_mails):
-    supervisor.post(f"/staff/{account['id']}/invitation")
-
-    assert redeem_code(extract_invitation_code(sent_mails[1].body)).status_code == 200
+    assert read_error(redeem_code(code)) == (403, "account_disabled")
 
 
 def test_redelivered_task_sends_no_second_mail(invitation, database_url, sent_mails):
@@ -155,47 +148,23 @@ def test_redelivered_task_sends_no_second_mail(invitation, database_url, sent_ma
     assert len(sent_mails) == 1
 
 
-def test_email_correction_revokes_code(supervisor, account, code, redeem_code):
-    supervisor.update_user(account["id"], email="lena.f@example.com")
+@pytest.mark.parametrize("mail_index", [0, 1])
+def test_each_code_of_retried_delivery_signs_in(
+    invitation, database, database_url, sent_mails, redeem_code, mail_index
+):
+    database.update_rows(Invitation, Invitation.id == invitation.id, delivery_status="not_sent")
 
-    assert redeem_code(code).status_code == 401
+    deliver_invitation(database_url, sent_mails.append, invitation.id)
 
-
-def test_email_correction_sets_invitation_to_not_sent(supervisor, account):
-    updated_account = supervisor.update_user(account["id"], email="lena.f@example.com")
-
-    assert updated_account["invitation"]["status"] == "not_sent"
-
-
-def test_new_code_is_mailed_to_corrected_email(supervisor, account, sent_mails):
-    supervisor.update_user(account["id"], email=" lena.f@EXAMPLE.com ")
-
-    supervisor.post(f"/staff/{account['id']}/invitation")
-
-    assert [mail.recipient for mail in sent_mails] == ["lena@example.com", "lena.f@example.com"]
+    assert redeem_code(extract_invitation_code(sent_mails[mail_index].body)).status_code == 200
 
 
-def test_code_of_disabled_account_returns_403(supervisor, account, code, redeem_code):
-    supervisor.update_user(account["id"], active=False)
+def test_delivery_is_not_retried_after_activation(
+    invitation, code, database, database_url, sent_mails, redeem_code
+):
+    database.update_rows(Invitation, Invitation.id == invitation.id, delivery_status="not_sent")
+    redeem_code(code)
 
-    assert read_error(redeem_code(code)) == (403, "account_disabled")
+    deliver_invitation(database_url, sent_mails.append, invitation.id)
 
-
-def test_new_code_returns_409_without_email(supervisor, database, partner):
-    user = database.insert_user(partner, "tom")
-
-    assert read_error(supervisor.post(f"/staff/{user.id}/invitation")) == (409, "email_missing")
-
-
-def test_unredeemed_reset_code_keeps_sessions(supervisor, guide):
-    supervisor.post(f"/staff/{guide.user_id}/invitation")
-
-    assert guide.get("/auth/me").status_code == 200
-
-
-def test_redeemed_reset_code_ends_sessions(supervisor, guide, redeem_code, sent_mails):
-    supervisor.post(f"/staff/{guide.user_id}/invitation")
-
-    redeem_code(extract_invitation_code(sent_mails[0].body), "gina")
-
-    assert read_error(guide.get("/auth/me")) == (401, "session_expired")
+    assert len(sent_mails) == 1

@@ -70,6 +70,7 @@ def build_note(**fields):
 
 def build_staff_user(**fields):
     return {
+        "id": generate_id(),
         "username": "lena",
         "display_name": "Lena Fischer",
         "email": "lena@example.com",
@@ -88,8 +89,8 @@ def build_login(partner, username, **fields):
     }
 
 
-def build_activation(partner, invitation_code, username="lena"):
-    return build_login(partner, username, invitation_code=invitation_code, password=NEW_PASSWORD)
+def build_activation(partner, invitation_code, username="lena", password=NEW_PASSWORD):
+    return build_login(partner, username, invitation_code=invitation_code, password=password)
 
 
 def build_password_change(**fields):

@@ -154,18 +154,34 @@ class ApiClient(httpx.Client):
     def update_user(self, user_id, **fields):
         return read_json(self.patch(f"/staff/{user_id}", json=fields))
 
-    def get_invitation(self, user_id):
-        accounts_by_id = {account["id"]: account for account in read_json(self.get("/staff"))}
-        return accounts_by_id[user_id]["invitation"]
+    def request_new_code(self, user_id, invitation_id=None):
+        body = {"id": invitation_id or builders.generate_id()}
+        return self.post(f"/staff/{user_id}/invitation", json=body)
 
-    def request_enrollment(self, authenticator, challenge=None):
+    def get_staff_account(self, user_id):
+        return next(row for row in read_json(self.get("/staff")) if row["id"] == user_id)
+
+    def get_invitation(self, user_id):
+        return self.get_staff_account(user_id)["invitation"]
+
+    def build_enrollment(self, authenticator, challenge=None):
         challenge = challenge or read_json(self.post("/auth/passkeys/options"))
-        body = {
+        return {
             "challenge_id": challenge["challenge_id"],
             "credential": authenticator.create_attestation(challenge["options"]),
             "name": "Work phone",
         }
-        return self.post("/auth/passkeys", json=body)
+
+    def request_enrollment(self, authenticator, challenge=None):
+        return self.post("/auth/passkeys", json=self.build_enrollment(authenticator, challenge))
+
+    def build_assertion(self, authenticator):
+        challenge = read_json(self.post("/auth/passkey/challenge"))
+        return {
+            "challenge_id": challenge["challenge_id"],
+            "credential": authenticator.create_assertion(challenge["options"]),
+            "device_id": builders.generate_id(),
+        }
 
     @contextmanager
     def open_socket(self):

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from pydantic import BaseModel, StrictBool, with_config
 from typing_extensions import TypedDict
 
@@ -16,7 +18,12 @@ class StaffProfile(BaseModel):
 
 
 class StaffCreate(StaffProfile):
+    id: UUID
     email: Email
+
+
+class InvitationCreate(BaseModel):
+    id: UUID
 
 
 class UserProvision(StaffProfile):
@@ -28,10 +35,13 @@ class UserProvision(StaffProfile):
 
 @with_config(extra="forbid")
 class StaffUpdate(TypedDict, total=False):
+    username: Username
+    display_name: Name
     role: StaffRole
     active: StrictBool
     email: Email
 
 
 class StaffAccount(StaffUser):
+    is_activated: bool
     invitation: Invitation | None

@@ -1,24 +1,44 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
-from tourcheck.accounts.schemas import StaffProfile, StaffUpdate, UserProvision
+from tourcheck.accounts.schemas import StaffCreate, StaffProfile, StaffUpdate, UserProvision
 from tourcheck.auth.sessions import end_all_sessions
+from tourcheck.auth.throttle import SecretKind, build_account_lookup, clear_failures
 from tourcheck.database import flush_or_raise
-from tourcheck.errors import DomainError, ErrorCode, NotFoundError
+from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.hashing import hash_secret
-from tourcheck.invitations.service import revoke_invitation_code
+from tourcheck.invitations.service import (
+    InvitationSender,
+    delete_invitation,
+    find_invitation,
+    invite_user,
+    is_invitation_pending,
+    revoke_invitation_code,
+)
 from tourcheck.partners.models import Partner
 from tourcheck.partners.service import get_partner_by_code
 from tourcheck.realtime.publisher import publish_session_change, publish_user_change
 from tourcheck.staff.models import StaffRole, StaffUser
 
 
+async def flush_staff_user(db_session: AsyncSession, user: StaffUser) -> None:
+    errors_by_constraint = {
+        "pk_staff_users": IdConflictError(user.id),
+        "uq_staff_users_partner_id_username": DomainError(
+            ErrorCode.DUPLICATE_USERNAME, f"username={user.username} already exists", "username"
+        ),
+    }
+    await flush_or_raise(db_session, errors_by_constraint)
+
+
 async def create_staff_user(
-    db_session: AsyncSession, partner: Partner, profile: StaffProfile
+    db_session: AsyncSession, partner: Partner, user_id: UUID, profile: StaffProfile
 ) -> StaffUser:
     user = StaffUser(
+        id=user_id,
         partner=partner,
         username=profile.username,
         display_name=profile.display_name,
@@ -26,29 +46,77 @@ async def create_staff_user(
         role=profile.role,
     )
     db_session.add(user)
-    duplicate_error = DomainError(
-        ErrorCode.DUPLICATE_USERNAME, f"username={profile.username} already exists", "username"
-    )
-    await flush_or_raise(db_session, {"uq_staff_users_partner_id_username": duplicate_error})
+    await flush_staff_user(db_session, user)
     return user
 
 
 async def provision_user(db_session: AsyncSession, request: UserProvision) -> StaffUser:
     partner = await get_partner_by_code(db_session, request.partner_code)
-    user = await create_staff_user(db_session, partner, request)
+    user = await create_staff_user(db_session, partner, uuid4(), request)
     user.password_hash = await hash_secret(request.password)
     return user
 
 
-async def lock_staff_user(db_session: AsyncSession, partner_id: UUID, user_id: UUID) -> StaffUser:
-    """Load the user under the partner row's lock, which serializes all changes to its staff."""
+async def lock_partner(db_session: AsyncSession, partner_id: UUID) -> None:
+    """Serialize all changes to the partner's staff."""
     await db_session.execute(
         select(Partner.id).where(Partner.id == partner_id).with_for_update(key_share=True)
     )
-    user = await db_session.get(StaffUser, user_id, populate_existing=True)
-    if user is None or user.partner_id != partner_id:
+
+
+async def lock_staff_user(db_session: AsyncSession, partner_id: UUID, user_id: UUID) -> StaffUser:
+    """Lock the partner, then the user's row, which sign-in and activation also lock."""
+    await lock_partner(db_session, partner_id)
+    user = await db_session.scalar(
+        select(StaffUser)
+        .options(joinedload(StaffUser.partner))
+        .where(StaffUser.id == user_id, StaffUser.partner_id == partner_id)
+        .with_for_update(of=StaffUser, key_share=True)
+        .execution_options(populate_existing=True)
+    )
+    if user is None:
         raise NotFoundError("user_id", user_id)
     return user
+
+
+async def send_new_code(
+    db_session: AsyncSession,
+    user: StaffUser,
+    invitation_id: UUID,
+    send_invitation: InvitationSender,
+) -> None:
+    """Do nothing when invitation_id is the user's invitation, because the request is a retry."""
+    invitation = await find_invitation(db_session, user)
+    if invitation is not None and invitation.id == invitation_id:
+        return
+    await clear_failures(db_session, build_account_lookup(user), SecretKind.INVITATION_CODE)
+    await invite_user(db_session, user, invitation_id, send_invitation)
+
+
+async def invite_new_user(
+    db_session: AsyncSession,
+    partner: Partner,
+    request: StaffCreate,
+    send_invitation: InvitationSender,
+) -> StaffUser:
+    """Create and invite the user, or return the existing one when request.id is a retry."""
+    await lock_partner(db_session, partner.id)
+    user = await db_session.get(StaffUser, request.id)
+    if user is None:
+        user = await create_staff_user(db_session, partner, request.id, request)
+        await send_new_code(db_session, user, uuid4(), send_invitation)
+    elif user.partner_id != partner.id:
+        raise IdConflictError(request.id)
+    return user
+
+
+async def delete_invited_user(db_session: AsyncSession, user: StaffUser) -> None:
+    """A user who was never activated has never signed in, so no history references the row."""
+    if user.is_activated:
+        raise DomainError(ErrorCode.ACCOUNT_ACTIVATED, f"user_id={user.id} has been activated")
+    await delete_invitation(db_session, user)
+    await db_session.delete(user)
+    publish_user_change(db_session, user)
 
 
 async def require_active_supervisor(db_session: AsyncSession, partner_id: UUID) -> None:
@@ -65,18 +133,29 @@ async def require_active_supervisor(db_session: AsyncSession, partner_id: UUID) 
         )
 
 
-async def update_staff_user(
-    db_session: AsyncSession, partner_id: UUID, user_id: UUID, changes: StaffUpdate
-) -> StaffUser:
-    user = await lock_staff_user(db_session, partner_id, user_id)
-    was_active, previous_email = user.active, user.email
-    user.role = changes.get("role", user.role)
-    user.active = changes.get("active", user.active)
-    user.email = changes.get("email", user.email)
-    await require_active_supervisor(db_session, partner_id)
-
-    if user.email != previous_email:
+async def replace_pending_invitation(
+    db_session: AsyncSession, user: StaffUser, send_invitation: InvitationSender
+) -> None:
+    if not is_invitation_pending(await find_invitation(db_session, user), user):
+        return
+    if user.active:
+        await send_new_code(db_session, user, uuid4(), send_invitation)
+    else:
         await revoke_invitation_code(db_session, user)
+
+
+async def update_staff_user(
+    db_session: AsyncSession,
+    user: StaffUser,
+    changes: StaffUpdate,
+    send_invitation: InvitationSender,
+) -> None:
+    was_active, previous_email, previous_username = user.active, user.email, user.username
+    for field_name, value in changes.items():
+        setattr(user, field_name, value)
+    await flush_staff_user(db_session, user)
+    await require_active_supervisor(db_session, user.partner_id)
+
     # A disabled user's sessions are kept, so that their next call gets account_disabled.
     # Enabling ends them, so that a lost phone does not regain access.
     if was_active and not user.active:
@@ -84,4 +163,6 @@ async def update_staff_user(
     if user.active and not was_active:
         await end_all_sessions(db_session, user)
     publish_user_change(db_session, user)
-    return user
+    # An earlier mail went to previous_email and names previous_username.
+    if (user.email, user.username) != (previous_email, previous_username):
+        await replace_pending_invitation(db_session, user, send_invitation)

@@ -12,7 +12,7 @@ from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.errors import DomainError, ErrorCode, TooManyAttemptsError
 
 logger = logging.getLogger(__name__)
 
@@ -35,6 +35,7 @@ CODES_BY_STATUS = {
         ErrorCode.DUPLICATE_USERNAME,
         ErrorCode.LAST_SUPERVISOR,
         ErrorCode.EMAIL_MISSING,
+        ErrorCode.ACCOUNT_ACTIVATED,
         ErrorCode.ID_CONFLICT,
     ],
     413: [ErrorCode.PAYLOAD_TOO_LARGE],
@@ -83,7 +84,11 @@ def build_error_response(
 
 
 async def handle_domain_error(_: Request, error: DomainError) -> JSONResponse:
-    headers = {"WWW-Authenticate": "Bearer"} if STATUS_BY_CODE[error.code] == 401 else None
+    headers = {}
+    if STATUS_BY_CODE[error.code] == 401:
+        headers["WWW-Authenticate"] = "Bearer"
+    if isinstance(error, TooManyAttemptsError):
+        headers["Retry-After"] = str(error.retry_after_seconds)
     return build_error_response(error.code, str(error), error.field, headers)
 
 

@@ -29,6 +29,8 @@ class StaffSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
     device_id: Mapped[UUID]
     expires_at: Mapped[datetime]
+    # The hash that this session's latest password change replaced, to recognize a repeated request.
+    replaced_password_hash: Mapped[str | None]
 
     device: Mapped[Device] = relationship(lazy="raise", viewonly=True)
     user: Mapped[StaffUser] = relationship(lazy="raise")
@@ -53,6 +55,6 @@ class SignInFailure(Base):
     __tablename__ = "sign_in_failures"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    # A hash of the typed partner code and username, which need not name an existing account.
+    # A hash of the SecretKind and the typed partner code and username, which need not exist.
     account_key: Mapped[int] = mapped_column(BigInteger, index=True)
     failed_at: Mapped[datetime] = mapped_column(index=True)

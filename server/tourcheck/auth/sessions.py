@@ -24,6 +24,7 @@ SESSION_QUERY = (
     .options(joinedload(StaffSession.user).joinedload(StaffUser.partner))
     .options(joinedload(StaffSession.device))
     .where(StaffSession.id == bindparam("session_id"), StaffSession.expires_at > bindparam("now"))
+    .execution_options(populate_existing=True)
 )
 
 
@@ -55,23 +56,34 @@ async def start_session(
     return SignInResponse(token=token, user=user, partner=user.partner)
 
 
+async def load_session(db_session: AsyncSession, session_id: UUID) -> StaffSession:
+    """Return the session, with its device, user and partner loaded."""
+    parameters = {"session_id": session_id, "now": get_current_time()}
+    session = await db_session.scalar(SESSION_QUERY, parameters)
+    if session is None:
+        raise DomainError(ErrorCode.SESSION_EXPIRED, "the token's session has ended")
+    require_active_user(session.user)
+    return session
+
+
+async def lock_session(db_session: AsyncSession, session: StaffSession) -> None:
+    """Lock the user's row and reload session, which a concurrent request may have ended."""
+    await db_session.execute(
+        select(StaffUser.id).where(StaffUser.id == session.user_id).with_for_update(key_share=True)
+    )
+    await load_session(db_session, session.id)
+
+
 async def authenticate_token(
     db_session: AsyncSession, jwt_secret: SecretStr, token: str
 ) -> StaffSession:
-    """Return the token's session, with its device, user and partner loaded."""
     try:
         claims = jwt.decode(
             token, load_signing_key(jwt_secret), [JWT_ALGORITHM], {"require": ["sid", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "token is invalid or expired") from error
-
-    parameters = {"session_id": UUID(claims["sid"]), "now": get_current_time()}
-    session = await db_session.scalar(SESSION_QUERY, parameters)
-    if session is None:
-        raise DomainError(ErrorCode.SESSION_EXPIRED, "the token's session has ended")
-    require_active_user(session.user)
-    return session
+    return await load_session(db_session, UUID(claims["sid"]))
 
 
 async def end_matching_sessions(
@@ -83,10 +95,6 @@ async def end_matching_sessions(
 
 async def end_session(db_session: AsyncSession, session: StaffSession) -> None:
     await end_matching_sessions(db_session, session.user, StaffSession.id == session.id)
-
-
-async def end_other_sessions(db_session: AsyncSession, session: StaffSession) -> None:
-    await end_matching_sessions(db_session, session.user, StaffSession.id != session.id)
 
 
 async def end_all_sessions(db_session: AsyncSession, user: StaffUser) -> None:

@@ -1,9 +1,11 @@
-"""Limits wrong passwords and invitation codes per partner code and username."""
+"""Limits wrong passwords and, separately, wrong invitation codes per partner code and username."""
 
 import hashlib
+import math
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import timedelta
+from enum import StrEnum, auto
 
 from sqlalchemy import BigInteger, delete, func, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -11,41 +13,58 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tourcheck.auth.models import SignInFailure
 from tourcheck.auth.schemas import AccountLookup
 from tourcheck.clock import get_current_time
-from tourcheck.errors import DomainError, ErrorCode
+from tourcheck.errors import DomainError, TooManyAttemptsError
+from tourcheck.staff.models import StaffUser
 
 MAX_FAILURE_COUNT = 10
-FAILURE_WINDOW_MINUTES = 15
+FAILURE_WINDOW = timedelta(minutes=15)
 
 
-def calculate_account_key(account: AccountLookup) -> int:
-    digest = hashlib.sha256(f"{account.partner_code}\0{account.username}".encode()).digest()
+class SecretKind(StrEnum):
+    PASSWORD = auto()
+    INVITATION_CODE = auto()
+
+
+def build_account_lookup(user: StaffUser) -> AccountLookup:
+    return AccountLookup(partner_code=user.partner.code, username=user.username)
+
+
+def hash_to_bigint(*parts: str) -> int:
+    digest = hashlib.sha256("\0".join(parts).encode()).digest()
     return int.from_bytes(digest[:8], signed=True)
 
 
-async def clear_failures(db_session: AsyncSession, account: AccountLookup) -> None:
-    await db_session.execute(
-        delete(SignInFailure).where(SignInFailure.account_key == calculate_account_key(account))
-    )
+def calculate_account_key(account: AccountLookup, secret_kind: SecretKind) -> int:
+    return hash_to_bigint(account.partner_code, account.username, secret_kind)
+
+
+async def clear_failures(
+    db_session: AsyncSession, account: AccountLookup, secret_kind: SecretKind
+) -> None:
+    account_key = calculate_account_key(account, secret_kind)
+    await db_session.execute(delete(SignInFailure).where(SignInFailure.account_key == account_key))
 
 
 @asynccontextmanager
-async def throttle_attempt(db_session: AsyncSession, account: AccountLookup) -> AsyncIterator[None]:
+async def throttle_attempt(
+    db_session: AsyncSession, account: AccountLookup, secret_kind: SecretKind
+) -> AsyncIterator[None]:
     """Guard a block that verifies a secret. A DomainError from the block counts as a failure."""
-    account_key = calculate_account_key(account)
-    # Serializes the account's attempts until commit, so that parallel guesses cannot exceed
-    # the limit and an invitation code cannot be redeemed twice.
-    await db_session.execute(select(func.pg_advisory_xact_lock(literal(account_key, BigInteger))))
+    # Serializes the account's attempts of both kinds until commit, so that parallel guesses
+    # cannot exceed the limit and an invitation code cannot be redeemed twice.
+    lock_key = hash_to_bigint(account.partner_code, account.username)
+    await db_session.execute(select(func.pg_advisory_xact_lock(literal(lock_key, BigInteger))))
 
     now = get_current_time()
-    window_filter = SignInFailure.failed_at > now - timedelta(minutes=FAILURE_WINDOW_MINUTES)
-    failure_counts = await db_session.scalars(
-        select(func.count()).where(SignInFailure.account_key == account_key, window_filter)
+    account_key = calculate_account_key(account, secret_kind)
+    window_filter = SignInFailure.failed_at > now - FAILURE_WINDOW
+    failure_time_query = select(SignInFailure.failed_at).where(
+        SignInFailure.account_key == account_key, window_filter
     )
-    if failure_counts.one() >= MAX_FAILURE_COUNT:
-        raise DomainError(
-            ErrorCode.TOO_MANY_ATTEMPTS,
-            f"{MAX_FAILURE_COUNT} failed attempts within {FAILURE_WINDOW_MINUTES} minutes",
-        )
+    failure_times = (await db_session.scalars(failure_time_query)).all()
+    if len(failure_times) >= MAX_FAILURE_COUNT:
+        retry_delay = min(failure_times) + FAILURE_WINDOW - now
+        raise TooManyAttemptsError(math.ceil(retry_delay.total_seconds()))
 
     try:
         yield
@@ -55,4 +74,4 @@ async def throttle_attempt(db_session: AsyncSession, account: AccountLookup) -> 
         # The request's transaction is rolled back when the error propagates.
         await db_session.commit()
         raise
-    await clear_failures(db_session, account)
+    await clear_failures(db_session, account, secret_kind)

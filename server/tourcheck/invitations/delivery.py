@@ -13,7 +13,7 @@ from sqlalchemy.orm import joinedload
 from tourcheck.clock import get_current_time
 from tourcheck.codes import generate_code
 from tourcheck.database import open_transaction
-from tourcheck.hashing import hash_secret
+from tourcheck.hashing import hash_with_shared_salt
 from tourcheck.invitations.models import DeliveryStatus, Invitation
 from tourcheck.invitations.schemas import normalize_invitation_code
 from tourcheck.invitations.service import set_delivery_status
@@ -32,6 +32,7 @@ Username: {user.username}
 Invitation code: {code}
 
 The code works once, until {expires_at:%d %B %Y at %H:%M} ({user.partner.time_zone}).
+If you have received several codes, use the newest.
 If you were not expecting this email, you can ignore it.
 """
 
@@ -66,6 +67,7 @@ async def issue_code(db_session: AsyncSession, send_mail: MailSender, invitation
         .where(
             Invitation.id == invitation_id,
             Invitation.delivery_status != DeliveryStatus.SENT,
+            Invitation.redeemed_at.is_(None),
             Invitation.expires_at > get_current_time(),
         )
         .with_for_update(of=Invitation)
@@ -74,7 +76,8 @@ async def issue_code(db_session: AsyncSession, send_mail: MailSender, invitation
         return
 
     code = generate_invitation_code()
-    invitation.code_hash = await hash_secret(normalize_invitation_code(code))
+    code_hash = await hash_with_shared_salt(normalize_invitation_code(code), invitation.code_hashes)
+    invitation.code_hashes = [*invitation.code_hashes, code_hash]
     # The code must be valid when the mail arrives, and no lock may be held during SMTP.
     await db_session.commit()
 

@@ -1,8 +1,8 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID, uuid4
+from uuid import UUID
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ARRAY, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tourcheck.database import Base
@@ -16,16 +16,17 @@ class DeliveryStatus(StrEnum):
 
 
 class Invitation(Base):
-    """A user's one unredeemed invitation. Redeeming or replacing it deletes the row."""
+    """A user's latest invitation. A redeemed one is kept to recognize a repeated activation."""
 
     __tablename__ = "invitations"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), unique=True)
-    # Null until the worker generates the code.
-    code_hash: Mapped[str | None]
+    # One per delivery attempt. All stay valid, because a mail can arrive although SMTP failed.
+    code_hashes: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     delivery_status: Mapped[DeliveryStatus]
     created_at: Mapped[datetime]
     expires_at: Mapped[datetime]
+    redeemed_at: Mapped[datetime | None]
 
     user: Mapped[StaffUser] = relationship(lazy="raise")

@@ -4,6 +4,7 @@ from uuid import UUID
 import webauthn
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from webauthn.helpers import parse_registration_credential_json
 from webauthn.helpers.structs import (
     AuthenticatorSelectionCriteria,
     PublicKeyCredentialDescriptor,
@@ -11,7 +12,8 @@ from webauthn.helpers.structs import (
     UserVerificationRequirement,
 )
 
-from tourcheck.auth.models import Passkey
+from tourcheck.auth.models import Passkey, StaffSession
+from tourcheck.auth.sessions import lock_session
 from tourcheck.config import ApiSettings
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
@@ -51,13 +53,26 @@ async def create_challenge(
     return await ceremony.store_challenge(db_session, options, user.id)
 
 
+async def find_passkey(
+    db_session: AsyncSession, user: StaffUser, credential_id: bytes
+) -> Passkey | None:
+    return await db_session.scalar(
+        select(Passkey).where(Passkey.user_id == user.id, Passkey.credential_id == credential_id)
+    )
+
+
 async def enroll_passkey(
-    db_session: AsyncSession, settings: ApiSettings, user: StaffUser, request: PasskeyCreate
+    db_session: AsyncSession, settings: ApiSettings, session: StaffSession, request: PasskeyCreate
 ) -> Passkey:
+    """Store the credential, or return its passkey when the user has already enrolled it."""
+    user = session.user
     try:
+        credential = parse_registration_credential_json(request.credential)
+        if enrolled_passkey := await find_passkey(db_session, user, credential.raw_id):
+            return enrolled_passkey
         nonce = await ceremony.consume_challenge(db_session, request.challenge_id, user.id)
         registration = webauthn.verify_registration_response(
-            credential=request.credential,
+            credential=credential,
             expected_challenge=nonce,
             expected_rp_id=settings.passkey_domain,
             expected_origin=ceremony.list_allowed_origins(settings),
@@ -70,6 +85,8 @@ async def enroll_passkey(
             ErrorCode.INVALID_PASSKEY, f"credential id exceeds {MAX_CREDENTIAL_ID_BYTES} bytes"
         )
 
+    # A device that is revoked during this request must not keep a passkey.
+    await lock_session(db_session, session)
     passkey = Passkey(
         user=user,
         name=request.name,

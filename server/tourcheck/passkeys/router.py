@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from tourcheck.api.dependencies import DbSession, Resources
 from tourcheck.api.errors import declare_errors
-from tourcheck.auth.dependencies import CurrentUser
+from tourcheck.auth.dependencies import CurrentSession, CurrentUser
 from tourcheck.auth.schemas import SignInResponse
 from tourcheck.auth.sessions import start_session
 from tourcheck.passkeys import authentication, enrollment
@@ -40,9 +40,9 @@ async def create_enrollment_challenge(
 
 @router.post("/passkeys", status_code=201)
 async def enroll_passkey(
-    db_session: DbSession, resources: Resources, user: CurrentUser, body: PasskeyCreate
+    db_session: DbSession, resources: Resources, session: CurrentSession, body: PasskeyCreate
 ) -> Passkey:
-    passkey = await enrollment.enroll_passkey(db_session, resources.settings, user, body)
+    passkey = await enrollment.enroll_passkey(db_session, resources.settings, session, body)
     return Passkey.model_validate(passkey)
 
 

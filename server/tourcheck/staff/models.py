@@ -34,3 +34,7 @@ class StaffUser(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
     partner: Mapped[Partner] = relationship(lazy="raise")
+
+    @property
+    def is_activated(self) -> bool:
+        return self.password_hash is not None

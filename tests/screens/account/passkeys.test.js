@@ -83,6 +83,16 @@ describe('Your account', () => {
     expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
   });
 
+  it('lists no passkey after a lost phone is cut off', async () => {
+    server.database.passkeys = [buildPasskey()];
+    await renderAccount();
+
+    await pressButton(/Cut off a lost phone/);
+    await pressDialogButton('Sign out your other phones?', 'Sign them out');
+
+    expect(screen.getByText('No passkeys yet')).toBeOnTheScreen();
+  });
+
   it('says that passkeys need a connection', async () => {
     server.dropRequests('GET /auth/passkeys');
 

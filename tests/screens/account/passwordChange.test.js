@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { buildPasskey } from '../../support/builders';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -13,6 +14,7 @@ let server;
 
 beforeEach(async () => {
   server = createFakeServer();
+  server.database.passkeys = [buildPasskey()];
   await renderApp(server, { initialUrl: '/account' });
   await pressButton(/Change password/);
 });
@@ -30,6 +32,12 @@ it('saves the new password', async () => {
   expect(server.listRequests('POST /auth/password')).toMatchObject([
     { body: { current_password: CURRENT_PASSWORD, new_password: NEW_PASSWORD } },
   ]);
+});
+
+it('returns to an account without passkeys', async () => {
+  await submitPasswordChange();
+
+  expect(await screen.findByText('No passkeys yet')).toBeOnTheScreen();
 });
 
 it('stays signed in after a wrong current password', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildInvitation, buildStaffUser } from '../../support/builders';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressRadio } from '../../support/userActions';
@@ -23,6 +24,17 @@ it('returns to the list, which shows the account as invited', async () => {
   await submitInvitation();
 
   expect(await screen.findByRole('button', { name: /Lena Fischer/ })).toHaveTextContent(/Invited/);
+});
+
+it('says that the email could not be sent', async () => {
+  const invitation = buildInvitation({ status: 'not_sent' });
+  server.stubResponse('POST /staff', ({ body }) =>
+    buildStaffUser({ ...body, is_activated: false, invitation }),
+  );
+
+  await submitInvitation();
+
+  expect(await screen.findByText(/^The email couldn’t be sent/)).toBeOnTheScreen();
 });
 
 it('sends the chosen role', async () => {

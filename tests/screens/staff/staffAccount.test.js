@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { buildInvitation } from '../../support/builders';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressDialogButton, pressRadio } from '../../support/userActions';
@@ -17,12 +18,6 @@ function renderStaffAccount({ id }) {
 async function confirmAction(actionTitle, dialogTitle) {
   await pressButton(new RegExp(actionTitle));
   await pressDialogButton(dialogTitle, actionTitle);
-}
-
-async function saveEmail(email) {
-  await fillField('Email', email);
-  await pressButton('Save changes');
-  await screen.findByText('Account updated');
 }
 
 it('sends only the changed role', async () => {
@@ -44,21 +39,17 @@ it('changes the role of an account without an email address', async () => {
   expect(server.guide.role).toBe('supervisor');
 });
 
-it('corrects the email of an activated account without sending a code', async () => {
+it.each([
+  ['Full name', 'display_name', 'Marta Reis Lopes'],
+  ['Username', 'username', 'marta.reis'],
+  ['Email', 'email', 'marta.reis@example.com'],
+])('corrects the field "%s"', async (label, fieldName, value) => {
   await renderStaffAccount(server.guide);
 
-  await saveEmail('marta.reis@example.com');
+  await fillField(label, value);
+  await pressButton('Save changes');
 
-  expect(server.guide).toMatchObject({ email: 'marta.reis@example.com', invitation: null });
-});
-
-it('sends a new code to the corrected email of an invited account', async () => {
-  server.sendRequestAs(server.supervisor, 'POST', `/staff/${server.guide.id}/invitation`);
-  await renderStaffAccount(server.guide);
-
-  await saveEmail('marta.reis@example.com');
-
-  expect(server.listRequests('POST /staff/{user_id}/invitation')).toHaveLength(1);
+  expect(server.guide[fieldName]).toBe(value);
 });
 
 it('sends a new code after a confirmation', async () => {
@@ -67,6 +58,30 @@ it('sends a new code after a confirmation', async () => {
   await confirmAction('Send a new code', 'Send a new code?');
 
   expect(await screen.findByText('Code valid until 15 Jan')).toBeOnTheScreen();
+});
+
+it('repeats the id of a new code until its request succeeds', async () => {
+  const route = 'POST /staff/{user_id}/invitation';
+  server.dropResponses(route, { times: 1 });
+  await renderStaffAccount(server.guide);
+
+  await confirmAction('Send a new code', 'Send a new code?');
+  await pressDialogButton('Send a new code?', 'Send a new code');
+  await confirmAction('Send a new code', 'Send a new code?');
+
+  const invitationIds = server.listRequests(route).map(({ body }) => body.id);
+  expect(invitationIds.map((id) => id === invitationIds[0])).toEqual([true, true, false]);
+});
+
+it('revokes the devices of an account after a confirmation', async () => {
+  await renderStaffAccount(server.guide);
+
+  await pressButton(/Cut off a lost phone/);
+  await pressDialogButton('Sign out Marta Reis on every phone?', 'Sign them out');
+
+  expect(server.listRequests('POST /staff/{user_id}/revoke-devices')).toMatchObject([
+    { params: { user_id: server.guide.id } },
+  ]);
 });
 
 it('disables "Send a new code" for an account without an email address', async () => {
@@ -106,6 +121,29 @@ it('says that an unknown account was not found', async () => {
   await renderStaffAccount({ id: 'unknown' });
 
   expect(await screen.findByText('Account not found')).toBeOnTheScreen();
+});
+
+describe('an invitation that was never used', () => {
+  beforeEach(async () => {
+    Object.assign(server.guide, { is_activated: false, invitation: buildInvitation() });
+    await renderApp(server, { user: server.supervisor, initialUrl: '/staff' });
+    await pressButton(/Marta Reis/);
+  });
+
+  it('leaves the list when it is deleted, also from an edited form', async () => {
+    await fillField('Username', 'marta.reis');
+
+    await confirmAction('Delete invitation', 'Delete the invitation for Marta Reis?');
+
+    expect(screen).toHavePathname('/staff');
+    expect(screen.queryByRole('button', { name: /Marta Reis/ })).not.toBeOnTheScreen();
+  });
+
+  it('says that another supervisor has deleted it', async () => {
+    await act(async () => server.sendRequestAs(server.supervisor, 'DELETE', `/staff/${server.guide.id}`));
+
+    expect(await screen.findByText('This invitation was deleted')).toBeOnTheScreen();
+  });
 });
 
 describe('the supervisor’s own account', () => {

@@ -17,7 +17,7 @@ function renderStaffList() {
 }
 
 function setGuideInvitation(status) {
-  server.guide.invitation = buildInvitation({ status });
+  Object.assign(server.guide, { is_activated: false, invitation: buildInvitation({ status }) });
 }
 
 it('marks the account of the signed-in supervisor', async () => {

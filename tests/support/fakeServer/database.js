@@ -43,7 +43,12 @@ export function deleteRow(rows, id) {
 }
 
 export function insertUser(database, fields) {
-  const user = buildStaffUser({ partner_id: database.partner.id, invitation: null, ...fields });
+  const user = buildStaffUser({
+    partner_id: database.partner.id,
+    is_activated: true,
+    invitation: null,
+    ...fields,
+  });
   return insertRow(database.users, user);
 }
 

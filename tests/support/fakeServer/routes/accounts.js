@@ -13,6 +13,22 @@ function createChallenge() {
   return { challenge_id: randomUUID(), options: {} };
 }
 
+function deleteAllPasskeys(database) {
+  database.passkeys = [];
+}
+
+function inviteUser(database, { body }) {
+  return (
+    database.users.find(({ id }) => id === body.id) ??
+    insertUser(database, { ...body, is_activated: false, invitation: buildInvitation() })
+  );
+}
+
+function deleteUser(database, { params }) {
+  database.publishMessage({ type: 'user_changed', user_id: params.user_id });
+  deleteRow(database.users, params.user_id);
+}
+
 function updateUser(database, userId, changes) {
   database.publishMessage({ type: 'user_changed', user_id: userId });
   return Object.assign(getRow(database.users, userId), changes);
@@ -23,7 +39,8 @@ export const accountRoutes = {
   'POST /auth/activate': signInByUsername,
   'GET /auth/me': ({ partner }, { session }) => ({ user: session.user, partner }),
   'POST /auth/logout': ({ sessions }, { session }) => deleteRow(sessions, session.id),
-  'POST /auth/password': () => {},
+  'POST /auth/password': deleteAllPasskeys,
+  'POST /auth/revoke-devices': deleteAllPasskeys,
 
   'POST /auth/passkey/challenge': createChallenge,
   'POST /auth/passkeys/options': createChallenge,
@@ -32,7 +49,9 @@ export const accountRoutes = {
   'DELETE /auth/passkeys/{passkey_id}': ({ passkeys }, { params }) => deleteRow(passkeys, params.passkey_id),
 
   'GET /staff': ({ users }) => users,
-  'POST /staff': (database, { body }) => insertUser(database, { ...body, invitation: buildInvitation() }),
+  'POST /staff': inviteUser,
+  'DELETE /staff/{user_id}': deleteUser,
+  'POST /staff/{user_id}/revoke-devices': () => {},
   'PATCH /staff/{user_id}': (database, { params, body }) => updateUser(database, params.user_id, body),
   'POST /staff/{user_id}/invitation': (database, { params }) =>
     updateUser(database, params.user_id, { invitation: buildInvitation() }),
