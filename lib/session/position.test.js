@@ -19,7 +19,7 @@ let guests;
 
 beforeEach(async () => {
   ({ server, device, tour, guests } = await arrangeCachedTour());
-  await device.services.preferencesStore.updatePreferences({ isLocationEnabled: true });
+  await device.services.preferencesStore.setLocationEnabled(server.guide.id, true);
 });
 
 async function checkInGuest(guest = guests[0]) {
@@ -58,12 +58,23 @@ it('sends the position with an override', async () => {
 });
 
 it('does not use the location module when the toggle is off', async () => {
-  await device.services.preferencesStore.updatePreferences({ isLocationEnabled: false });
+  await device.services.preferencesStore.setLocationEnabled(server.guide.id, false);
 
   await checkInGuest();
 
   expect(server.database.events).toMatchObject([NO_POSITION]);
   expect(getForegroundPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['secondGuide', null],
+  ['guide', CURRENT_POSITION],
+])('after the guide has signed out, gives %s the position %j', async (userKey, expectedPosition) => {
+  await device.services.sessionManager.signOut();
+
+  await device.signIn(server.partner, server[userKey]);
+
+  expect(await device.session.checkIn.getPosition()).toEqual(expectedPosition);
 });
 
 it.each(['denied', 'undetermined'])('saves no position when the permission is %s', async (status) => {

@@ -31,8 +31,8 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
     );
   }
 
-  async function getPosition() {
-    return preferencesStore.getState().isLocationEnabled ? getOptionalPosition() : null;
+  async function getPosition(userId) {
+    return preferencesStore.getState().locationUserIds.includes(userId) ? getOptionalPosition() : null;
   }
 
   async function startSession(token, account) {
@@ -44,7 +44,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
       account,
       deviceId,
       storage,
-      getPosition,
+      getPosition: () => getPosition(account.user.id),
       onSessionEnd,
     });
     const inactiveQueues = await readInactiveQueues(storage, account.user.id);

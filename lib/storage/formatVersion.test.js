@@ -4,6 +4,7 @@ import { NOW, TODAY } from '../../tests/support/builders';
 import { createDevice } from '../../tests/support/device';
 import { createFakeServer } from '../../tests/support/fakeServer';
 
+const USER_ID = '00000000-0000-4000-8000-000000000002';
 const DEVICE_ID = '00000000-0000-4000-8000-000000000003';
 const TOUR_ID = '00000000-0000-4000-8000-000000000004';
 const SCANNED_GUEST = { id: '00000000-0000-4000-8000-000000000006', qr_token: 'B'.repeat(22) };
@@ -31,9 +32,26 @@ it('restores the preferences', () => {
     deviceId: DEVICE_ID,
     partnerCode: 'HARBOUR',
     themeMode: 'dark',
-    isLocationEnabled: true,
+    locationUserIds: [USER_ID],
     isSoundEnabled: false,
   });
+});
+
+it('keeps location stamps on for the signed-in user after a sign-out and a restart', async () => {
+  await device.services.sessionManager.signOut();
+
+  await device.restartApp();
+
+  expect(device.services.preferencesStore.getState().locationUserIds).toEqual([USER_ID]);
+});
+
+it('turns location stamps off when no user is signed in', async () => {
+  const signedOutDevice = createDevice();
+  await signedOutDevice.asyncStorage.setItem('preferences', JSON.stringify(storedRecords.preferences));
+
+  await signedOutDevice.startApp();
+
+  expect(signedOutDevice.services.preferencesStore.getState().locationUserIds).toEqual([]);
 });
 
 it('restores the tour list', () => {

@@ -1,4 +1,4 @@
-import { QUEUE_KEY_PREFIX, TOUR_KEY_PREFIX } from './recordKeys';
+import { PREFERENCES_KEY, QUEUE_KEY_PREFIX, TOUR_KEY_PREFIX } from './recordKeys';
 
 export const FORMAT_VERSION = 2;
 
@@ -30,7 +30,13 @@ function upgradeTourRecordToVersion2(record) {
   return { ...record, guests, lateChanges: [] };
 }
 
+/** Version 1 has one choice for all users. `loadPreferences` replaces null with the signed-in user. */
+function upgradePreferencesToVersion2({ isLocationEnabled, ...preferences }) {
+  return { ...preferences, locationUserIds: isLocationEnabled ? null : [] };
+}
+
 function upgradeToVersion2(key, data) {
+  if (key === PREFERENCES_KEY) return upgradePreferencesToVersion2(data);
   if (key.startsWith(QUEUE_KEY_PREFIX)) return upgradeQueueToVersion2(data);
   if (key.startsWith(TOUR_KEY_PREFIX)) return upgradeTourRecordToVersion2(data);
   return data;

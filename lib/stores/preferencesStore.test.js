@@ -11,7 +11,17 @@ async function loadStore(asyncStorage) {
 it('starts with the system theme and location stamps off', async () => {
   const preferencesStore = await loadStore(createMemoryStorage());
 
-  expect(preferencesStore.getState()).toMatchObject({ themeMode: 'system', isLocationEnabled: false });
+  expect(preferencesStore.getState()).toMatchObject({ themeMode: 'system', locationUserIds: [] });
+});
+
+it('keeps the location choice of one user when another turns theirs off', async () => {
+  const preferencesStore = await loadStore(createMemoryStorage());
+  await preferencesStore.setLocationEnabled('user-1', true);
+  await preferencesStore.setLocationEnabled('user-2', true);
+
+  await preferencesStore.setLocationEnabled('user-2', false);
+
+  expect(preferencesStore.getState().locationUserIds).toEqual(['user-1']);
 });
 
 describe('with a stored choice', () => {

@@ -55,7 +55,7 @@ it('names a new passkey "Android passkey"', async () => {
 });
 
 it('requests a position with high accuracy for a check-in', async () => {
-  await renderTourOverview(server, tour, { preferences: { isLocationEnabled: true } });
+  await renderTourOverview(server, tour, { preferences: { locationUserIds: [server.guide.id] } });
 
   await pressButton('Check in Ana de la Cruz');
 

@@ -24,7 +24,7 @@ beforeEach(() => {
 function renderTourScreen(screenPath) {
   return renderApp(server, {
     initialUrl: `/tours/${tour.id}/${screenPath}`,
-    preferences: { isLocationEnabled: true },
+    preferences: { locationUserIds: [server.guide.id] },
   });
 }
 

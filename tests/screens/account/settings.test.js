@@ -8,8 +8,14 @@ import { locationPermission } from '../../support/mocks/expoLocation';
 import { renderApp } from '../../support/renderApp';
 import { pressButton, pressRadio } from '../../support/userActions';
 
+let server;
+
+beforeEach(() => {
+  server = createFakeServer();
+});
+
 function renderSettings(preferences) {
-  return renderApp(createFakeServer(), { initialUrl: '/settings', preferences });
+  return renderApp(server, { initialUrl: '/settings', preferences });
 }
 
 async function pressSwitch(name) {
@@ -71,8 +77,8 @@ describe('location stamps', () => {
     locationPermission.status = 'undetermined';
   });
 
-  it('is off by default and asks for no permission', async () => {
-    await renderSettings();
+  it('is off and asks for no permission when only another user has turned it on', async () => {
+    await renderSettings({ locationUserIds: [server.secondGuide.id] });
 
     expect(getLocationSwitch()).not.toBeChecked();
     expect(locationPermission.status).toBe('undetermined');
@@ -87,7 +93,7 @@ describe('location stamps', () => {
   });
 
   it('turns off without asking for the permission', async () => {
-    await renderSettings({ isLocationEnabled: true });
+    await renderSettings({ locationUserIds: [server.guide.id] });
 
     await pressSwitch('Location stamps');
 
@@ -107,7 +113,7 @@ describe('location stamps', () => {
 
   it('links to the system settings after the permission is revoked', async () => {
     locationPermission.status = 'granted';
-    const { adapters } = await renderSettings({ isLocationEnabled: true });
+    const { adapters } = await renderSettings({ locationUserIds: [server.guide.id] });
     await changePermissionInBackground('denied');
 
     await pressButton('Open Settings');
@@ -117,7 +123,7 @@ describe('location stamps', () => {
 
   it('removes the explanation once the system settings grant the permission', async () => {
     locationPermission.status = 'denied';
-    await renderSettings({ isLocationEnabled: true });
+    await renderSettings({ locationUserIds: [server.guide.id] });
 
     await changePermissionInBackground('granted');
 
