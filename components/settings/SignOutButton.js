@@ -12,21 +12,29 @@ import { openSync } from '../navigation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** The sync continues behind the dialog, so `pendingActionCount` can reach 0 while it is open. */
-function getDialogProps(pendingActionCount) {
-  if (pendingActionCount === 0) {
+const UNSENT_CHANGES_WARNING =
+  'Unsent changes stay on this phone, and sync only when you sign in here again. Until then, your team won’t see them.';
+const NO_SIGNAL_WARNING =
+  'Signing in again needs a signal. Without one, nobody can check guests in on this phone.';
+
+/** The sync continues behind the dialog, so both parameters can change while it is open. */
+function getDialogProps(pendingActionCount, isServerReachable) {
+  const warningProps = { confirmLabel: 'Sign out anyway', isDestructive: true };
+  if (pendingActionCount > 0) {
     return {
-      title: 'Everything has synced',
-      message: 'Your team can now see all your changes.',
-      confirmLabel: 'Sign out now',
+      ...warningProps,
+      title: `${formatCount(pendingActionCount, 'change hasn’t', 'changes haven’t')} synced`,
+      message: isServerReachable
+        ? UNSENT_CHANGES_WARNING
+        : `${UNSENT_CHANGES_WARNING}\n\n${NO_SIGNAL_WARNING}`,
     };
   }
+  if (!isServerReachable)
+    return { ...warningProps, title: 'Sign out while offline?', message: NO_SIGNAL_WARNING };
   return {
-    title: `${formatCount(pendingActionCount, 'change hasn’t', 'changes haven’t')} synced`,
-    message:
-      'Unsent changes stay on this phone, and sync only when you sign in here again. Until then, your team won’t see them.',
-    confirmLabel: 'Sign out anyway',
-    isDestructive: true,
+    title: 'Everything has synced',
+    message: 'Your team can now see all your changes.',
+    confirmLabel: 'Sign out now',
   };
 }
 
@@ -50,7 +58,15 @@ function AlertDialog({ alerts, onClose }) {
 }
 
 export function SignOutButton() {
-  const { requestSignOut, isRunning, isConfirming, newAlerts, confirmSignOut, cancelSignOut } = useSignOut();
+  const {
+    requestSignOut,
+    isRunning,
+    isConfirming,
+    isServerReachable,
+    newAlerts,
+    confirmSignOut,
+    cancelSignOut,
+  } = useSignOut();
   const { pendingActionCount } = useSyncStatus();
 
   return (
@@ -65,7 +81,7 @@ export function SignOutButton() {
       {newAlerts.length > 0 && <AlertDialog alerts={newAlerts} onClose={cancelSignOut} />}
       {isConfirming && newAlerts.length === 0 && (
         <ConfirmDialog
-          {...getDialogProps(pendingActionCount)}
+          {...getDialogProps(pendingActionCount, isServerReachable)}
           cancelLabel="Stay signed in"
           onConfirm={confirmSignOut}
           onClose={cancelSignOut}

@@ -27,6 +27,18 @@ test('settings: synced, location denied and signing out offline', async ({ partn
   await captureScreen(page, 'settings-location-denied');
 });
 
+test('settings: location on and signing out offline with nothing pending', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.guide, path: '/settings', permissions: ['geolocation'] });
+  await page.getByRole('switch', { name: 'Location stamps' }).click();
+  await page.getByRole('switch', { name: 'Scan sounds' }).click();
+  await captureScreen(page, 'settings-location-on');
+
+  await page.setAirplaneMode(true);
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('Sign out while offline?')).toBeVisible();
+  await captureScreen(page, 'settings-sign-out-offline');
+});
+
 test('account: passkeys and password change', async ({ partner, openApp }) => {
   const page = await openApp({ user: partner.guide });
   await openOwnAccount(page);
@@ -38,6 +50,10 @@ test('account: passkeys and password change', async ({ partner, openApp }) => {
 
   await getRemovePasskeyButton(page).click();
   await captureScreen(page, 'account-remove-passkey');
+
+  await getButton(page, 'Cancel').click();
+  await page.getByRole('button', { name: 'Cut off a lost phone' }).click();
+  await captureScreen(page, 'account-lost-phone');
 
   await getButton(page, 'Cancel').click();
   await submitPasswordChange(page, partner.supervisor.password, partner.secondGuide.password);

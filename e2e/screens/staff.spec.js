@@ -34,6 +34,7 @@ test('staff list, staff account and its dialogs', async ({ partner, openApp }) =
     ...(await partner.supervisor.api.listStaffUsers()),
     buildInvitedGuide(lena, 'Omar Haddad', 'not_sent'),
     buildInvitedGuide(lena, 'Sofia Almeida', 'expired'),
+    { ...buildInvitedGuide(lena, 'Paulo Nunes', 'sent'), is_activated: true },
     rui,
   ]);
   await getTab(page, 'Staff').click();
@@ -50,6 +51,32 @@ test('staff list, staff account and its dialogs', async ({ partner, openApp }) =
   await getButton(page, 'Close').click();
   await openStaffAccount(page, rui);
   await captureScreen(page, 'staff-account-disabled');
+});
+
+test('a lost phone, a new code and a deleted invitation', async ({ partner, openApp }) => {
+  const lena = await partner.supervisor.api.inviteStaffUser(INVITED_GUIDE);
+  const page = await openApp({ user: partner.supervisor });
+  await openStaffAccount(page, partner.guide);
+  await page.getByRole('button', { name: 'Cut off a lost phone' }).click();
+  await captureScreen(page, 'staff-account-lost-phone');
+
+  await confirmDialog(page, 'Sign them out');
+  await expect(page.getByText('Signed out, passkeys removed')).toBeVisible();
+  await captureScreen(page, 'staff-account-signed-out');
+
+  await getButton(page, 'Close').click();
+  await openStaffAccount(page, lena);
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await confirmDialog(page, 'Send a new code');
+  await expect(page.getByText('Code sent to lena@example.com')).toBeVisible();
+  await captureScreen(page, 'staff-account-code-sent');
+
+  await page.getByRole('button', { name: 'Delete invitation' }).click();
+  await captureScreen(page, 'staff-account-delete');
+
+  await partner.supervisor.api.deleteInvitedUser(lena.id);
+  await expect(page.getByText('This invitation was deleted')).toBeVisible();
+  await captureScreen(page, 'staff-account-deleted');
 });
 
 test('own staff account, invitation form and unknown account', async ({ partner, openApp }) => {

@@ -93,6 +93,7 @@ export async function createUserClient(credentials, today) {
       createOverrideNote: client.manifests.createOverrideNote,
       listStaffUsers: client.staff.listStaffUsers,
       inviteStaffUser: (fields) => client.staff.inviteStaffUser({ id: randomUUID(), ...fields }),
+      deleteInvitedUser: client.staff.deleteInvitedUser,
       updateStaffUser: client.staff.updateStaffUser,
       createInvitation: (userId) => client.staff.createInvitation(userId, { id: randomUUID() }),
       createTour,

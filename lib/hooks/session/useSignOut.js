@@ -1,37 +1,49 @@
 import { useState } from 'react';
 
+import { logError } from '../../logging/logger';
 import { useCommand } from '../ui/useCommand';
 import { useAlerts } from './useAlerts';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
+import { useIsOnline } from './useSyncStatus';
 
-const FLUSH_TIMEOUT_MS = 3000;
+const SERVER_TIMEOUT_MS = 3000;
 
 /**
- * Signs out after an attempt to flush the queue. Pending actions that remain, or `newAlerts` raised since
- * the request, set `isConfirming` instead.
+ * Signs out after an attempt to flush the queue. An unreachable server, pending actions that remain, or
+ * `newAlerts` raised since the request, set `isConfirming` instead.
  */
 export function useSignOut() {
   const { signOut } = useServices().sessionManager;
-  const { stores, sync } = useSession();
+  const { stores, sync, account } = useSession();
   const alerts = useAlerts();
   const [earlierAlerts, setEarlierAlerts] = useState(null);
+  const [isProbing, setIsProbing] = useState(false);
+  const isOnline = useIsOnline();
 
-  async function flushWithTimeout() {
+  /** Updates `isOnline`, which stays true on a hanging network until a request times out. */
+  async function probeServer() {
+    setIsProbing(true);
+    await account.refreshAccount().catch((error) => logError('refreshAccount', error));
+    setIsProbing(false);
+  }
+
+  /** Resolves to true when both the flush and the probe have ended within SERVER_TIMEOUT_MS. */
+  function flushAndProbe() {
     let timer;
     const timeout = new Promise((resolve) => {
-      timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      timer = setTimeout(() => resolve(false), SERVER_TIMEOUT_MS);
     });
-    await Promise.race([sync.flushAllActions(), timeout]);
-    clearTimeout(timer);
+    const completion = Promise.all([sync.flushAllActions(), probeServer()]).then(() => true);
+    return Promise.race([completion, timeout]).finally(() => clearTimeout(timer));
   }
 
   const { runCommand: requestSignOut, isRunning } = useCommand(async () => {
     const alertsBeforeFlush = stores.queueStore.getState().alerts;
-    await flushWithTimeout();
+    const hasResponded = (await flushAndProbe()) && stores.syncStatusStore.getState().isOnline;
     const queue = stores.queueStore.getState();
     const hasNewAlert = queue.alerts.some((alert) => !alertsBeforeFlush.includes(alert));
-    if (queue.actions.length > 0 || hasNewAlert) setEarlierAlerts(alertsBeforeFlush);
+    if (!hasResponded || queue.actions.length > 0 || hasNewAlert) setEarlierAlerts(alertsBeforeFlush);
     else await signOut();
   });
 
@@ -40,6 +52,7 @@ export function useSignOut() {
     requestSignOut,
     isRunning,
     isConfirming,
+    isServerReachable: isOnline && !isProbing,
     newAlerts: isConfirming ? alerts.filter((alert) => !earlierAlerts.includes(alert)) : [],
     confirmSignOut: signOut,
     cancelSignOut: () => setEarlierAlerts(null),

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { advanceTime } from '../../support/deviceEvents';
+import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
-import { pressButton, submitSignInForm } from '../../support/userActions';
+import { pressButton, pressDialogButton, submitSignInForm } from '../../support/userActions';
 
 let server;
 let guest;
@@ -24,13 +24,42 @@ async function renderSettingsAfterCheckIn() {
   await openSettingsTab();
 }
 
-it('signs out without waiting for a response when the queue is empty', async () => {
-  await renderApp(server, { initialUrl: '/settings' });
-  server.delayResponses('*', 60_000);
+describe('with an empty queue', () => {
+  beforeEach(() => renderApp(server, { initialUrl: '/settings' }));
+
+  it('signs out without a question', async () => {
+    await pressButton('Sign out');
+
+    expect(screen).toHavePathname('/auth/sign-in');
+  });
+
+  it('warns after 3 s without a response that signing in needs a signal', async () => {
+    server.delayResponses('*', 60_000);
+
+    await pressButton('Sign out');
+    await advanceTime(3000);
+
+    expect(screen.getByText(/^Signing in again needs a signal/)).toBeOnTheScreen();
+  });
+
+  it('signs out offline after a confirmation', async () => {
+    await setAirplaneMode(server, true);
+
+    await pressButton('Sign out');
+    await pressDialogButton('Sign out while offline?', 'Sign out anyway');
+
+    expect(screen).toHavePathname('/auth/sign-in');
+  });
+});
+
+it('warns offline about both the unsent change and the next sign-in', async () => {
+  server.dropRequests('POST /sync');
+  await renderSettingsAfterCheckIn();
+  await setAirplaneMode(server, true);
 
   await pressButton('Sign out');
 
-  expect(screen).toHavePathname('/auth/sign-in');
+  expect(screen.getByText(/^Unsent changes stay.*Signing in again needs a signal/)).toBeOnTheScreen();
 });
 
 it('sends pending changes before signing out', async () => {
