@@ -78,7 +78,7 @@ describe('the background task', () => {
   });
 
   it('requests no position', async () => {
-    await device.services.preferencesStore.updatePreferences({ isLocationEnabled: true });
+    await device.services.preferencesStore.setLocationEnabled(server.guide.id, true);
 
     await backgroundTask.runTask();
 

@@ -82,10 +82,10 @@ it.each([
 
 describe('STAFF_WITHOUT_EMAIL_FORM_SCHEMA', () => {
   it('accepts an empty email', () => {
-    expect(v.is(STAFF_WITHOUT_EMAIL_FORM_SCHEMA, { role: 'guide', email: '' })).toBe(true);
+    expect(v.is(STAFF_WITHOUT_EMAIL_FORM_SCHEMA.entries.email, '')).toBe(true);
   });
 
   it('validates an email that has text', () => {
-    expect(v.is(STAFF_WITHOUT_EMAIL_FORM_SCHEMA, { role: 'guide', email: 'marta' })).toBe(false);
+    expect(v.is(STAFF_WITHOUT_EMAIL_FORM_SCHEMA.entries.email, 'marta')).toBe(false);
   });
 });

@@ -148,7 +148,7 @@ describe('when the app enters the background', () => {
 
   it('sends an action that is waiting for its position', async () => {
     getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
-    await renderTourOverview(server, tour, { preferences: { isLocationEnabled: true } });
+    await renderTourOverview(server, tour, { preferences: { locationUserIds: [server.guide.id] } });
     await pressButton('Check in José Díaz');
 
     await setAppState('background');
