@@ -101,6 +101,8 @@ module.exports = defineConfig([
     'lib/api/schema.d.ts',
   ]),
   expoConfig,
+  // This rule parses every imported package, which takes a third of the run.
+  { rules: { 'import/namespace': 'off' } },
   {
     files: PRODUCT_FILES,
     ignores: ['**/*.test.js'],
