@@ -8,10 +8,12 @@ const NEXT_TOUR_SEARCH_DAY_COUNT = 400;
 /** Fetches tour lists, deltas and calendar ranges into the tour cache. */
 export function createTourRefresher({ api, tourStore, getToday, recordTaskFailure }) {
   const openedTourIds = new Set();
+  const requestedTourIds = new Set();
 
   const refreshTour = coalesceCallsByKey(async (tourId) => {
     const isOpened = openedTourIds.has(tourId);
     openedTourIds.delete(tourId);
+    requestedTourIds.add(tourId);
     try {
       await tourStore.storeDelta(
         await api.tours.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor, isOpened),
@@ -85,7 +87,9 @@ export function createTourRefresher({ api, tourStore, getToday, recordTaskFailur
 
   async function handleTourChanged({ tour_id, tour_date, version }) {
     const previousRecord = tourStore.getRecord(tour_id);
-    if (previousRecord && version > previousRecord.cursor) await refreshTour(tour_id);
+    // A first delta that is still in flight can predate the change.
+    const isStale = previousRecord ? version > previousRecord.cursor : requestedTourIds.has(tour_id);
+    if (isStale) await refreshTour(tour_id);
 
     const isListCurrent = [previousRecord, tourStore.getRecord(tour_id)].every(
       (record) => record?.tour.tour_date === tour_date,
