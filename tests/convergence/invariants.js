@@ -26,6 +26,14 @@ function findDecidingBatch(phone, action) {
   return phone.batches.find(({ request }) => request.actions.some(hasSameEventId(action)));
 }
 
+/** Includes a change that the app has left out of `batch`. */
+function listChangesStoredBefore(phone, batch) {
+  return phone.changes.filter(
+    ({ action, nextExchangeIndex }) =>
+      nextExchangeIndex <= batch.exchangeIndex || batch.request.actions.some(hasSameEventId(action)),
+  );
+}
+
 function listLastChanges(phone) {
   return [...new Map(phone.changes.map((change) => [change.startGuest.id, change])).values()];
 }
@@ -103,9 +111,9 @@ function findRepeatedOrReorderedEvents(server, phone) {
 /** A sequence that ends at the status where it began must alter no colleague's change. */
 function findOverwritesByRevertedSequences(server, phone) {
   return listOverwrites(server, phone).filter(({ change: { action, startGuest } }) => {
-    const { actions } = findDecidingBatch(phone, action).request;
-    const lastAction = actions.findLast(({ payload }) => payload.guest_id === startGuest.id);
-    return lastAction.payload.to_status === startGuest.status;
+    const storedChanges = listChangesStoredBefore(phone, findDecidingBatch(phone, action));
+    const lastChange = storedChanges.findLast((change) => change.startGuest.id === startGuest.id);
+    return lastChange.action.payload.to_status === startGuest.status;
   });
 }
 

@@ -3,7 +3,7 @@ import timers from 'node:timers/promises';
 import { getApiUrl } from '../../e2e/support/server';
 import { createDevice } from '../support/device';
 import { createDeviceEnvironment, runInEnvironment } from './deviceEnvironment';
-import { FLUSH, GO_ONLINE, REFRESH_TOUR, RESUME_SYNC } from './stepBuilders';
+import { FLUSH, GO_ONLINE, REFRESH_ACCOUNT, RESUME_SYNC } from './stepBuilders';
 import { createPhoneApiClient, mountTourScreen, runSteps } from './steps';
 
 const MS_PER_HOUR = 3_600_000;
@@ -70,8 +70,8 @@ export async function stopSimulation({ api, tour, phones }) {
 }
 
 async function reconnectPhone(phone) {
-  // FLUSH signs in again if REFRESH_TOUR finds the session expired.
-  await runSteps(phone, [GO_ONLINE, REFRESH_TOUR, FLUSH]);
+  // FLUSH signs in again if REFRESH_ACCOUNT finds the session expired.
+  await runSteps(phone, [GO_ONLINE, REFRESH_ACCOUNT, FLUSH]);
   // The app does this on a network change, instead of waiting for the socket's retry delay.
   const { socket } = phone.environment;
   if (!socket || socket.readyState > WebSocket.OPEN) await runSteps(phone, [RESUME_SYNC]);
@@ -106,6 +106,7 @@ function readPhoneOutcome({ device, tour, user, changes, shownAlerts, environmen
     batches: exchanges
       .filter(({ config, response }) => config.url === '/sync' && response.status === 200)
       .map(({ config, response }) => ({
+        exchangeIndex: environment.exchanges.findIndex((exchange) => exchange.config === config),
         request: JSON.parse(config.data),
         response: JSON.parse(response.data),
       })),

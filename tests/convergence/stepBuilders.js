@@ -3,6 +3,7 @@ export const GO_ONLINE = { type: 'setNetwork', network: 'online' };
 export const DROP_REQUESTS = { type: 'setNetwork', network: 'drops_requests' };
 export const DROP_RESPONSES = { type: 'setNetwork', network: 'drops_responses' };
 export const RESUME_SYNC = { type: 'resumeSync' };
+export const REFRESH_ACCOUNT = { type: 'refreshAccount' };
 export const REFRESH_TOUR = { type: 'refreshTour' };
 export const EXPIRE_SESSION = { type: 'expireSession' };
 export const FLUSH = { type: 'flushQueue' };

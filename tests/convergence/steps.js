@@ -53,19 +53,19 @@ async function expireSession(phone) {
  * Calls `storeAction` and records its action, with the guest as the user saw it before the action
  * (`previousGuest`) and before its sequence (`startGuest`). An Undo continues the sequence of `revertedChange`.
  */
-async function recordChange({ device, changes }, guest, storeAction, revertedChange) {
+async function recordChange({ device, environment, changes }, guest, storeAction, revertedChange) {
   const previousGuest = device.getGuest(guest);
   const precedingChange = previousGuest?.isPending
     ? changes.findLast((change) => change.startGuest.id === guest.id)
     : revertedChange;
+  const startGuest = precedingChange?.startGuest ?? previousGuest;
   const action = await storeAction();
-  if (action)
-    changes.push({
-      action,
-      previousGuest,
-      startGuest: precedingChange?.startGuest ?? previousGuest,
-      revertedChange,
-    });
+  if (!action) return;
+
+  // A batch that was selected before the action was stored leaves within this turn of the event loop.
+  await timers.setImmediate();
+  const nextExchangeIndex = environment.exchanges.length;
+  changes.push({ action, previousGuest, startGuest, revertedChange, nextExchangeIndex });
 }
 
 function changeStatus(phone, { guestIndex, toStatus, kind = 'manual', rejectReason }) {
@@ -149,6 +149,7 @@ const HANDLER_BY_STEP_TYPE = {
   restartApp,
   crashDuringSync: requireSession(crashDuringSync),
   resumeSync: requireSession(({ device }) => device.session.sync.resumeSync()),
+  refreshAccount: requireSession(({ device }) => device.session.account.refreshAccount()),
   refreshTour: requireSession(({ device, tour }) => device.session.sync.refreshTour(tour.id)),
   flushQueue: requireTour(({ device }) => device.session.sync.flushAllActions()),
   changeStatus: requireTour(changeStatus),
