@@ -38,8 +38,12 @@ const applyCommonSpellings = createReplacer({
 // The customary spellings of family names that differ from their pronunciation. The most common is last,
 // next to the given name.
 const KOREAN_FAMILY_NAMES = new Map([
+  ['권', 'gwon kwon'],
   ['김', 'gim kim'],
   ['노', 'roh noh'],
+  ['류', 'yoo ryu'],
+  ['리', 'lee ri'],
+  ['림', 'lim rim'],
   ['박', 'pak park'],
   ['이', 'rhee yi lee'],
   ['임', 'im lim'],

@@ -36,6 +36,7 @@ describe('by name', () => {
     ['gevorg harutyunyan', 'Գևորգ Հարությունյան'],
     ['beridze', 'გიორგი ბერიძე'],
     ['min-jun kim', '김민준'],
+    ['chung', '정민준'],
     ['wang', '王小明'],
     ['takahashi', 'タカハシ ケンジ'],
     ['さとう', 'サトウ ハルト'],
