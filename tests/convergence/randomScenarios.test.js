@@ -78,8 +78,8 @@ async function recordAfterClose(simulation, scenario) {
   await arrangeOfflinePhones(simulation, scenario);
   await simulation.api.closeTour(simulation.tour.id);
   await runRoundsWithLostResponses(simulation, scenario);
-  await settleSimulation(simulation);
-  await runSteps(simulation.phones[0], [RECORD_LATE_CHANGES]);
+  await Promise.all(simulation.phones.map((phone) => runSteps(phone, [GO_ONLINE, FLUSH])));
+  await runSteps(simulation.phones[0], [REFRESH_TOUR, RECORD_LATE_CHANGES]);
 }
 
 it(

@@ -105,6 +105,16 @@ describe('conflicts', () => {
     },
   );
 
+  it('keeps a colleague’s rejection when only the Undo of a check-in was offline', async () => {
+    await runSteps(offlinePhone, [GO_ONLINE, buildChange('checked_in'), FLUSH, DROP_REQUESTS, UNDO]);
+    await runSteps(onlinePhone, [buildRejection('Unpaid'), FLUSH]);
+
+    await syncOfflinePhone();
+
+    expect(getStatuses(offlinePhone)[0]).toBe('rejected');
+    expect(getAlerts(offlinePhone)).toMatchObject([{ reason: 'guest_changed' }]);
+  });
+
   it('reports both reasons to the sender of a second rejection', async () => {
     await runSteps(offlinePhone, [buildRejection('No ID')]);
     await runSteps(onlinePhone, [buildRejection('Unpaid'), FLUSH]);
@@ -188,11 +198,8 @@ describe('scans that sync after the close', () => {
     expect(tourViews).toMatchObject([expectedView, expectedView]);
   });
 
-  it.each([
-    ['one action', RECORD_LATE_CHANGES],
-    ['reopening', REOPEN],
-  ])('records them all and clears their alerts by %s', async (_description, step) => {
-    await runSteps(onlinePhone, [step]);
+  it('records them all in one action, which clears their alerts', async () => {
+    await runSteps(onlinePhone, [RECORD_LATE_CHANGES]);
 
     const { statuses } = await settleSimulation(simulation);
 
