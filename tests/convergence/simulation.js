@@ -52,7 +52,8 @@ async function startPhone(fields, clockOffsetHours = 0) {
 export async function startSimulation(partner, { users, guestCount, clockOffsetsInHours = [] }) {
   const { api } = partner.supervisor;
   const tour = await api.createTour();
-  const guests = await Promise.all(Array.from({ length: guestCount }, () => api.createGuest(tour)));
+  const guests = [];
+  while (guests.length < guestCount) guests.push(await api.createGuest(tour));
   const phones = await Promise.all(
     users.map((user, index) => startPhone({ partner, user, tour, guests }, clockOffsetsInHours[index])),
   );
