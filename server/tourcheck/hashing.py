@@ -2,6 +2,7 @@
 
 import asyncio
 import unicodedata
+from typing import cast
 
 from argon2 import PasswordHasher, extract_parameters
 from passlib.context import CryptContext
@@ -36,5 +37,5 @@ async def hash_with_shared_salt(secret: str, secret_hashes: list[str]) -> str:
     if not secret_hashes:
         return await hash_secret(secret)
     hasher = PasswordHasher.from_parameters(extract_parameters(secret_hashes[0]))
-    salt = argon2.from_string(secret_hashes[0]).salt
+    salt = cast(bytes, argon2.from_string(secret_hashes[0]).salt)
     return await asyncio.to_thread(hasher.hash, normalize_secret(secret), salt=salt)

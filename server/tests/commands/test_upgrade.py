@@ -11,27 +11,33 @@ from sqlalchemy import text, true
 
 from dev.database import create_temporary_database
 from dev.migrate import SERVER_DIRECTORY, build_alembic_config, migrate_database
-from tests.support.builders import PASSWORD, build_sequence
+from tests.support.builders import PASSWORD, build_activation, build_sequence
 from tests.support.client import list_values, pick_fields
 from tests.support.database import Database
 from tourcheck.hashing import crypt_context
 from tourcheck.staff.models import StaffUser
 
 ROWS_BY_TABLE = json.loads((SERVER_DIRECTORY / "tests/fixtures/database-0001.json").read_bytes())
+PARTNER = SimpleNamespace(**ROWS_BY_TABLE["partners"][0])
 [TOUR] = ROWS_BY_TABLE["tours"]
 # SQL that reads an original column from the column that replaced it.
 REPLACED_COLUMNS = {"code_hash": "code_hashes[1] AS code_hash"}
 
 
 @pytest.fixture
-def upgraded_database():
+def rows_by_table():
+    return ROWS_BY_TABLE
+
+
+@pytest.fixture
+def upgraded_database(rows_by_table):
     with (
         create_temporary_database("tourcheck_test") as database_url,
         closing(Database(database_url)) as database,
     ):
         command.upgrade(build_alembic_config(database_url), "0001")
         with database.begin() as db_session:
-            for table_name, rows in ROWS_BY_TABLE.items():
+            for table_name, rows in rows_by_table.items():
                 records = f"json_populate_recordset(NULL::{table_name}, :rows)"
                 statement = text(f"INSERT INTO {table_name} SELECT * FROM {records}")
                 db_session.execute(statement, {"rows": json.dumps(rows)})
@@ -44,8 +50,7 @@ def sign_in(upgraded_database, start_server, create_client):
     upgraded_database.update_rows(StaffUser, true(), password_hash=crypt_context.hash(PASSWORD))
     database_url = upgraded_database.engine.url.render_as_string(hide_password=False)
     server_url = start_server(database_url=database_url)
-    partner = SimpleNamespace(**ROWS_BY_TABLE["partners"][0])
-    return lambda username: create_client(server_url).sign_in(partner, username)
+    return lambda username: create_client(server_url).sign_in(PARTNER, username)
 
 
 def read_original_columns(database, table_name):
@@ -94,6 +99,25 @@ def test_stored_results_are_replayed(sign_in):
         ("rejected", "tour_closed", "Gina"),
         ("rejected", "tour_closed", "Sara"),
     ]
+
+
+class TestStoredInvitations:
+    @pytest.fixture
+    def rows_by_table(self):
+        """Lena's invitation has a known code, and Gina's was never delivered."""
+        [invitation] = ROWS_BY_TABLE["invitations"]
+        gina_id = ROWS_BY_TABLE["staff_users"][1]["id"]
+        invitations = [
+            {**invitation, "code_hash": crypt_context.hash("ABCDEFGHJK")},
+            {**invitation, "id": gina_id, "user_id": gina_id, "code_hash": None},
+        ]
+        return {**ROWS_BY_TABLE, "invitations": invitations}
+
+    @pytest.mark.parametrize(("username", "expected_status"), [("lena", 200), ("gina", 401)])
+    def test_only_delivered_code_activates(self, sign_in, username, expected_status):
+        body = build_activation(PARTNER, "ABCDE-FGHJK", username)
+
+        assert sign_in("sara").post("/auth/activate", json=body).status_code == expected_status
 
 
 def test_stored_conflict_notice_is_listed(sign_in):
