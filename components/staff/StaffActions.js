@@ -25,7 +25,9 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
     <ConfirmedActionRow
       icon="paper-plane-outline"
       title="Send a new code"
-      subtitle={restriction || 'For a first sign-in or a forgotten password'}
+      subtitle={
+        restriction || (staffUser.is_activated ? 'For a forgotten password' : 'For their first sign-in')
+      }
       disabled={Boolean(restriction)}
       dialog={{
         title: 'Send a new code?',

@@ -36,15 +36,13 @@ export function StaffEditor({ staffUser }) {
       <RowGroup>
         <StaffRow staffUser={staffUser} />
       </RowGroup>
-      <ProfileFields form={form} hasInvitation={hasInvitation} />
       {isOwnAccount ? (
         <OwnAccountActions userId={staffUser.id} />
       ) : (
-        <>
-          <RoleField form={form} />
-          <StaffActions staffUser={staffUser} hasUnsavedChanges={form.hasUnsavedChanges} />
-        </>
+        <StaffActions staffUser={staffUser} hasUnsavedChanges={form.hasUnsavedChanges} />
       )}
+      {!isOwnAccount && <RoleField form={form} />}
+      <ProfileFields form={form} hasInvitation={hasInvitation} />
     </FormScreen>
   );
 }

@@ -23,7 +23,7 @@ export function describeAccountState({ active, is_activated, invitation }, timeZ
       return {
         label: pendingLabel,
         tone: 'info',
-        detail: `Code valid until ${formatDate(expiryDate, 'd MMM')}`,
+        detail: `Code valid until ${formatDate(expiryDate, 'd\u00a0MMM')}`,
       };
     }
     case 'not_sent':

@@ -24,7 +24,7 @@ it('formats the expiry date of a sent code in the partner’s time zone', () => 
   const invitation = { status: 'sent', expires_at: '2027-01-15T02:00:00Z' };
 
   expect(describeAccountState({ active: true, invitation }, TIME_ZONE).detail).toBe(
-    'Code valid until 14 Jan',
+    'Code valid until 14\u00a0Jan',
   );
 });
 
