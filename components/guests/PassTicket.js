@@ -5,7 +5,6 @@ import { formatQrPayload } from '../../lib/domain/qrPayload';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { formatFullTimestamp } from '../../lib/text/dates';
-import { joinDetails } from '../../lib/text/details';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
 import { HeroGradient } from '../ui/HeaderSurface';
 import { Text } from '../ui/Text';
@@ -16,7 +15,10 @@ const MAX_CODE_SIZE = 260;
 // A payload takes at least 33 modules a side, so this margin is at least the four modules of a quiet zone.
 const QUIET_ZONE_RATIO = 1 / 8;
 
-/** The guest's ticket. It is black on white in both themes, and `ref` is the view that is shared as an image. */
+/**
+ * The guest's ticket. It is black on white in both themes, and `ref` is the view that is shared as an image.
+ * Texts of unbounded height come after the code, so that it shows without scrolling.
+ */
 export function PassTicket({ ref, guest, tour }) {
   const styles = useStyles();
   const colors = useColors();
@@ -27,14 +29,11 @@ export function PassTicket({ ref, guest, tour }) {
   return (
     <View ref={ref} collapsable={false} accessibilityIgnoresInvertColors style={styles.ticket}>
       <HeroGradient style={styles.header}>
-        <Text variant="overline" color="onHeroMuted" isScaleCapped>
+        <Text variant="overline" color="onHeroMuted" numberOfLines={2} isScaleCapped>
           {partner.name}
         </Text>
-        <Text variant="heading" color="onHero" isScaleCapped>
-          {tour.name}
-        </Text>
-        <Text variant="caption" color="onHero" isScaleCapped>
-          {joinDetails(formatFullTimestamp(tour.departure_at, timeFormat), tour.meeting_point)}
+        <Text variant="smallHeading" color="onHero" isScaleCapped>
+          {formatFullTimestamp(tour.departure_at, timeFormat)}
         </Text>
       </HeroGradient>
       <View
@@ -49,6 +48,16 @@ export function PassTicket({ ref, guest, tour }) {
           color={colors.passCode}
           backgroundColor={colors.passPaper}
         />
+      </View>
+      <View style={styles.tour}>
+        <Text variant="heading" color="passText" align="center" isScaleCapped>
+          {tour.name}
+        </Text>
+        {tour.meeting_point && (
+          <Text variant="caption" color="passTextMuted" align="center" isScaleCapped>
+            {tour.meeting_point}
+          </Text>
+        )}
       </View>
       <View style={styles.divider} />
       <View style={styles.footer}>
@@ -68,8 +77,9 @@ export function PassTicket({ ref, guest, tour }) {
 
 const useStyles = createStylesHook((colors) => ({
   ticket: { backgroundColor: colors.passPaper },
-  header: { gap: SPACING.xs, padding: 20 },
-  code: { alignSelf: 'center', marginVertical: SPACING.sm },
+  header: { gap: SPACING.xs, paddingHorizontal: 20, paddingVertical: SPACING.lg },
+  code: { alignSelf: 'center', marginTop: SPACING.xs },
+  tour: { gap: SPACING.xs, paddingHorizontal: 20, paddingBottom: 20 },
   // iOS draws a dashed border only when all four sides have one.
   divider: {
     marginHorizontal: -2,

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
+import { LONG_TOUR_NAME } from '../support/longNames';
 
 /** Runs in the page, which has a QR decoder. Returns the payload and the colors in and around the code. */
 async function inspectQrImage(imageBase64) {
@@ -37,7 +38,9 @@ let page, guest;
 
 test.beforeEach(async ({ partner, openApp }) => {
   const { api } = partner.supervisor;
-  guest = await api.createGuest(await api.createTour());
+  guest = await api.createGuest(
+    await api.createTour({ name: LONG_TOUR_NAME, meeting_point: 'Pier W '.repeat(17).trim() }),
+  );
   page = await openApp({
     user: partner.supervisor,
     colorScheme: 'dark',
@@ -70,3 +73,9 @@ for (const [imageName, captureImage] of [
     });
   });
 }
+
+test('the whole code shows without scrolling at 320 × 640, with the longest texts', async () => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await expect(page.getByRole('img', { name: 'QR code for José Díaz' })).toBeInViewport({ ratio: 1 });
+});
