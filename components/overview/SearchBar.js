@@ -32,6 +32,7 @@ export const SearchBar = memo(function SearchBar({
   onCriteriaChange,
   onFilterOpenChange,
   onAddGuest,
+  onScan,
 }) {
   const styles = useStyles();
   const isFiltered = criteria.statuses.length > 0;
@@ -48,6 +49,7 @@ export const SearchBar = memo(function SearchBar({
         onChangeText={(searchText) => onCriteriaChange({ searchText })}
         onFocus={() => onSearchingChange(true)}
         onClose={isSearching ? () => onSearchingChange(false) : null}
+        onScan={onScan}
       />
       {isFiltered && <ActiveFilterButton statuses={criteria.statuses} onPress={openFilter} />}
       {hasIconButtons && <IconButton icon="options-outline" label="Filter and sort" onPress={openFilter} />}

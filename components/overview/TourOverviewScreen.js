@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useGuestList } from '../../lib/hooks/checkIn/useGuestList';
+import { useKeyboardScanner } from '../../lib/hooks/checkIn/useKeyboardScanner';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useCollapsingHeader } from '../../lib/hooks/ui/useCollapsingHeader';
+import { KeyboardScanResult } from '../checkIn/KeyboardScanResult';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
 import { clearRouteParam, openTour } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
@@ -47,6 +49,11 @@ function TourOverview({ tourView, refresh, focus }) {
     },
   });
 
+  const keyboardScanner = useKeyboardScanner({
+    tourId: tour.id,
+    isSearchEmpty: isSearching && !guestList.query,
+  });
+
   const isOpen = tour.status === 'open';
   const canAddGuest = isSupervisor && isOpen;
   const handleAddGuest = useCallback(() => openTour(tour.id, 'guests/new'), [tour.id]);
@@ -73,8 +80,10 @@ function TourOverview({ tourView, refresh, focus }) {
           onCriteriaChange={guestList.updateCriteria}
           onFilterOpenChange={setIsFilterOpen}
           onAddGuest={canAddGuest ? handleAddGuest : null}
+          onScan={keyboardScanner.handleScan}
         />
       </Animated.View>
+      {keyboardScanner.lastResult && <KeyboardScanResult result={keyboardScanner.lastResult} />}
       <CheckInList
         tourView={tourView}
         guestList={guestList}

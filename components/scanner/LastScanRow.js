@@ -2,16 +2,16 @@ import { View } from 'react-native';
 
 import { formatScanAnnouncement } from '../../lib/text/scanResults';
 import { createStylesHook, RADIUS, SCAN_APPEARANCE, SIZE, SPACING } from '../../lib/theme';
+import { ScanRemark } from '../checkIn/ScanRemark';
 import { openGuest } from '../navigation';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { ScanRemark } from './ScanRemark';
 
 /** The last result after its banner has gone. It opens the guest, when the code named one. */
 export function LastScanRow({ result }) {
   const styles = useStyles();
-  const { severity, title, detail, remark, guest } = result;
+  const { severity, title, guestName, detail, remark, guest } = result;
   const { icon, rowIconColor } = SCAN_APPEARANCE[severity];
 
   return (
@@ -24,12 +24,19 @@ export function LastScanRow({ result }) {
       <View style={styles.content}>
         <Icon name={icon} size={24} color={rowIconColor} />
         <View style={styles.texts}>
-          <Text variant="action" color="onHero" numberOfLines={1} isScaleCapped>
+          <Text variant="action" color="onHero" isScaleCapped>
             {title}
           </Text>
-          <Text variant="caption" color="onHeroMuted" numberOfLines={2} isScaleCapped>
-            {detail}
-          </Text>
+          {guestName && (
+            <Text variant="label" color="onHero" isScaleCapped>
+              {guestName}
+            </Text>
+          )}
+          {detail && (
+            <Text variant="caption" color="onHeroMuted" numberOfLines={2} isScaleCapped>
+              {detail}
+            </Text>
+          )}
         </View>
         {guest && <Icon name="chevron-forward" color="onHeroMuted" />}
       </View>

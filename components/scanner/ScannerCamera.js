@@ -1,12 +1,15 @@
 import { CameraView } from 'expo-camera';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import { useServices } from '../../lib/hooks/session/useServices';
 import { logError } from '../../lib/logging/logger';
 
 const BARCODE_SETTINGS = { barcodeTypes: ['qr'] };
+
+// Pro iPhones do not focus closer than about 20 cm. Zoomed in, a code fills the frame from further away.
+const ZOOM = Platform.OS === 'ios' ? 0.1 : 0;
 
 // Android reports no mount error for a camera that is in use or disabled: it only never becomes ready.
 const START_TIMEOUT_MS = 10_000;
@@ -34,6 +37,7 @@ export function ScannerCamera({ isTorchOn, onBarcodeScanned, onFailure }) {
   return (
     <CameraView
       facing="back"
+      zoom={ZOOM}
       enableTorch={isTorchOn && isReady}
       barcodeScannerSettings={BARCODE_SETTINGS}
       onCameraReady={() => setIsReady(true)}

@@ -28,10 +28,18 @@ export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
 
   return (
     <LinearGradient
-      colors={[colors.cameraScrim, colors.cameraScrim, colors.cameraScrimEnd]}
+      colors={[colors.cameraScrim, colors.cameraScrimEnd]}
+      locations={[0.72, 1]}
       style={[styles.header, { paddingTop: top + SPACING.sm }]}
     >
-      <TitleBar title={tour.name} subtitle={formatProgress(totals)} actions={soundButton} isHero isModal />
+      <TitleBar
+        title={tour.name}
+        titleVariant="smallHeading"
+        subtitle={formatProgress(totals)}
+        actions={soundButton}
+        isHero
+        isModal
+      />
       <ProgressBar percent={calculateProgressPercent(totals)} isOnHero />
       <View style={styles.syncStatus}>
         <SyncChip />
@@ -42,5 +50,5 @@ export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  syncStatus: { minHeight: 72, alignItems: 'center' },
+  syncStatus: { minHeight: 28, alignItems: 'center' },
 });

@@ -1,26 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScanner } from '../../lib/hooks/checkIn/useScanner';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, RADIUS, SPACING, useColors } from '../../lib/theme';
+import { ScanBanner } from '../checkIn/ScanBanner';
 import { AlertBar } from '../sync/AlertBar';
 import { Text } from '../ui/Text';
 import { LastScanRow } from './LastScanRow';
-import { ScanBanner } from './ScanBanner';
 import { ScanFrame } from './ScanFrame';
 import { ScannerButtons } from './ScannerButtons';
 import { ScannerCamera } from './ScannerCamera';
 import { ScannerHeader } from './ScannerHeader';
+
+// The buttons, a banner and an alert bar fit in this height, so the frame does not move when they appear.
+const RESERVED_CONTROLS_HEIGHT = 220;
 
 function ScanOutcome({ lastResult, isBannerVisible }) {
   if (isBannerVisible) return <ScanBanner result={lastResult} />;
   if (lastResult) return <LastScanRow result={lastResult} />;
   return (
     <Text color="onHero" align="center">
-      Point the camera at a guest’s QR code
+      Hold a guest’s QR code in the frame
     </Text>
   );
 }
@@ -28,10 +31,13 @@ function ScanOutcome({ lastResult, isBannerVisible }) {
 /** The camera and its controls. The controls stay while the camera is stopped, for screen transitions. */
 export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   const { tour, totals } = tourView;
-  const { lastResult, isBannerVisible, handleBarcodeScanned } = useScanner(tourView, isCameraActive);
+  const { lastResult, isBannerVisible, handleFrameLayout, handleBarcodeScanned } = useScanner(
+    tour.id,
+    isCameraActive,
+  );
   const styles = useStyles();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -47,18 +53,23 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
           onFailure={onCameraFailure}
         />
       )}
-      <ScanFrame severity={isBannerVisible ? lastResult.severity : null} />
       <ScannerHeader tour={tour} totals={totals} />
+      <ScanFrame severity={isBannerVisible ? lastResult.severity : null} onLayout={handleFrameLayout} />
       <LinearGradient
-        colors={[colors.cameraScrimEnd, colors.cameraScrim, colors.cameraScrim, colors.cameraScrim]}
-        style={styles.scrim}
+        colors={[colors.cameraScrimEnd, colors.cameraScrim, colors.cameraScrim]}
+        style={[styles.scrim, { minHeight: RESERVED_CONTROLS_HEIGHT + paddingBottom }]}
       >
-        <View
-          onLayout={handleControlsLayout}
-          style={[styles.controls, { paddingBottom: Math.max(bottom, SPACING.lg) }]}
-        >
+        <View onLayout={handleControlsLayout} style={[styles.controls, { paddingBottom }]}>
           <AlertBar tourId={tour.id} style={styles.alertBar} />
-          <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
+          {/* The key resets the scroll position, so a banner starts at the guest's name. */}
+          <ScrollView
+            key={lastResult?.guest?.id}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            style={styles.outcome}
+          >
+            <ScanOutcome lastResult={lastResult} isBannerVisible={isBannerVisible} />
+          </ScrollView>
           <ScannerButtons tourId={tour.id} isTorchOn={isTorchOn} onTorchChange={setIsTorchOn} />
         </View>
       </LinearGradient>
@@ -68,7 +79,8 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
 
 const useStyles = createStylesHook((colors) => ({
   viewfinder: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.camera },
-  scrim: { paddingTop: 56 },
+  scrim: { flexShrink: 1, justifyContent: 'flex-end' },
+  outcome: { flexGrow: 0, borderRadius: RADIUS.card },
   alertBar: { borderRadius: RADIUS.card },
-  controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  controls: { flexShrink: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
 }));

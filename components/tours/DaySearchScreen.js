@@ -1,11 +1,13 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useKeyboardScanner } from '../../lib/hooks/checkIn/useKeyboardScanner';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useDaySearch } from '../../lib/hooks/tours/useDaySearch';
 import { formatDateTitle } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
+import { KeyboardScanResult } from '../checkIn/KeyboardScanResult';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
 import { NoMatches } from '../guestParts/NoMatches';
 import { ListStatusBar } from '../sync/ListStatusBar';
@@ -38,6 +40,7 @@ export function DaySearchScreen({ date, initialSearchText = '' }) {
   const searchRef = useRef(null);
   const daySearch = useDaySearch(date, searchText);
   const statusFlow = useStatusFlow({ onStatusChanged: () => searchRef.current?.selectText() });
+  const keyboardScanner = useKeyboardScanner({ dayTours: daySearch.tours, isSearchEmpty: !daySearch.query });
 
   const { query, matches, isComplete, refresh } = daySearch;
   const openTourGuests = matches
@@ -63,9 +66,11 @@ export function DaySearchScreen({ date, initialSearchText = '' }) {
             value={searchText}
             autoFocus
             onChangeText={setSearchText}
+            onScan={keyboardScanner.handleScan}
           />
         </View>
       </ScreenHeader>
+      {keyboardScanner.lastResult && <KeyboardScanResult result={keyboardScanner.lastResult} />}
       <DaySearchList
         date={date}
         matches={matches}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isDeviceOffsetDifferent } from '../../lib/domain/timeZone';
+import { isDeviceOffsetDifferent, isTimeZoneSupported } from '../../lib/domain/timeZone';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { formatDateTitle, formatTimeZone } from '../../lib/text/dates';
 import { TONES } from '../../lib/theme';
@@ -10,6 +10,11 @@ import { openDaySearch } from '../navigation';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { TabHeader } from '../ui/TabHeader';
+
+function describeTimeZone(nowMs, timeZone) {
+  if (!isTimeZoneSupported(timeZone)) return 'This phone’s time';
+  return isDeviceOffsetDifferent(nowMs, timeZone) && formatTimeZone(timeZone);
+}
 
 export function TourListHeader({ date, onSelectDate }) {
   const { today, nowMs, timeZone } = useClock();
@@ -33,7 +38,7 @@ export function TourListHeader({ date, onSelectDate }) {
   return (
     <TabHeader
       title={formatDateTitle(date, today)}
-      detail={isDeviceOffsetDifferent(nowMs, timeZone) && formatTimeZone(timeZone)}
+      detail={describeTimeZone(nowMs, timeZone)}
       actions={actions}
       isHero
     >

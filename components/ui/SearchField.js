@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { findTypedPayload } from '../../lib/domain/qrPayload';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import {
   createStylesHook,
@@ -18,6 +19,7 @@ import { Touchable } from './Touchable';
 /**
  * `ref.current.selectText()` focuses the field and selects its text, so that typing replaces it.
  * With `onClose`, the empty field has a button that ends the search.
+ * `onScan(payload)` receives a pass that a keyboard-mode scanner has typed. The field then stays focused.
  */
 export function SearchField({
   ref,
@@ -29,6 +31,7 @@ export function SearchField({
   onChangeText,
   onFocus,
   onClose,
+  onScan,
 }) {
   const styles = useStyles();
   const colors = useColors();
@@ -62,6 +65,16 @@ export function SearchField({
     onChangeText(text);
   }
 
+  function handleSubmit({ nativeEvent }) {
+    const payload = onScan && findTypedPayload(nativeEvent.text);
+    if (payload) {
+      handleChangeText('');
+      onScan(payload);
+    } else {
+      inputRef.current.blur();
+    }
+  }
+
   function handleClose() {
     inputRef.current.blur();
     onClose();
@@ -88,7 +101,9 @@ export function SearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        blurOnSubmit={false}
         onChangeText={handleChangeText}
+        onSubmitEditing={handleSubmit}
         onPressIn={() => setSelection(undefined)}
         onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}

@@ -1,6 +1,14 @@
-import { getButton } from '../support/checkInActions';
+import { formatQrPayload } from '../../lib/domain/qrPayload';
+import { getButton, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
-import { BANNER_COLORS, openScanner, scanCode, scanPass } from '../support/scannerActions';
+import { LONG_GUEST_NAME, LONG_REMARK } from '../support/longNames';
+import {
+  BANNER_COLORS,
+  openScanner,
+  scanCode,
+  scanPass,
+  waitForDecodedFrames,
+} from '../support/scannerActions';
 import { formatClockTime } from '../support/timeZone';
 
 let api, tour, guest;
@@ -59,7 +67,7 @@ test('acceptance check 5: a code from another tour is red and changes nothing', 
   expect(banner).toEqual({
     color: BANNER_COLORS.red,
     title: 'Not on this tour',
-    detail: 'This pass is for Today 14:15 · Alfama Food Walk',
+    detail: 'José Díaz · This pass is for Today 14:15 · Alfama Food Walk',
   });
   expect((await api.getTourDelta(tour.id)).events).toEqual([]);
   expect((await api.getTourDelta(otherGuest.tour_id)).events).toEqual([]);
@@ -139,4 +147,59 @@ test('a duplicate scan gives the time in the zone of the partner, not of the dev
   const banner = await scanPass(page, guest);
 
   expect(banner.title).toBe(`Already checked in at ${formatClockTime(event.at, partner.time_zone)}`);
+});
+
+test('a pass behind the buttons is checked in only once it is at the frame', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.guide });
+  await openScanner(page, tour);
+
+  await page.showCodes([{ payload: formatQrPayload(guest), center: { x: 240, y: 850 } }]);
+  await waitForDecodedFrames(page, { codeCount: 1, frameCount: 3 });
+
+  await expect(page.getByText('Hold a guest’s QR code in the frame')).toBeVisible();
+  expect(await scanPass(page, guest)).toMatchObject({ color: BANNER_COLORS.green });
+});
+
+test('a valid pass beside a pass for another tour stays the last result', async ({ partner, openApp }) => {
+  const codes = [
+    { payload: formatQrPayload(await createOtherTourGuest()), center: { x: 155, y: 428 }, scale: 4 },
+    { payload: formatQrPayload(guest), center: { x: 325, y: 428 }, scale: 4 },
+  ];
+  const page = await openApp({ user: partner.guide });
+  await openScanner(page, tour);
+
+  await page.showCodes(codes);
+  await waitForDecodedFrames(page, { codeCount: 2, frameCount: 8 });
+
+  await expect(page.getByRole('button', { name: /^Last scan: Søren Lindqvist\. Checked in/ })).toBeVisible();
+});
+
+test('the longest result covers neither the frame nor the buttons at 320 × 640', async ({
+  partner,
+  openApp,
+}) => {
+  const longGuest = await api.createGuest(tour, { full_name: LONG_GUEST_NAME, remark: LONG_REMARK });
+  const page = await openApp({ user: partner.guide });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openScanner(page, tour);
+
+  await scanPass(page, longGuest);
+
+  const frameBox = await page.getByTestId('scan-frame').boundingBox();
+  const resultBox = await page.getByRole('button', { name: /^Last scan/ }).boundingBox();
+  expect(resultBox.y).toBeGreaterThan(frameBox.y + frameBox.height);
+  await expect(getButton(page, 'Manual check-in')).toBeInViewport({ ratio: 1 });
+});
+
+test('a keyboard-mode scanner checks in from the search field', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.guide });
+  await openTourOverview(page, tour);
+  const searchField = page.getByRole('searchbox', { name: 'Search guests' });
+
+  await searchField.pressSequentially(`${formatQrPayload(guest)}\n`);
+
+  await expect(page.getByRole('alert')).toContainText('Checked in · Party of 2');
+  await expect(searchField).toHaveValue('');
+  await expect(searchField).toBeFocused();
+  await expect.poll(() => api.getTourDelta(tour.id)).toMatchObject({ events: [{ method: 'scan' }] });
 });

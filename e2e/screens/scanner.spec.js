@@ -63,7 +63,7 @@ test('scanner banners with 80-character names', async ({ partner, openApp }) => 
   });
   const rejectedGuest = await api.createGuest(tour, { full_name: LONG_GUEST_NAME });
   await api.changeGuestStatus(rejectedGuest, 'rejected', {
-    rejectReason: 'The booking is unpaid. Call the office.',
+    rejectReason: LONG_REMARK,
   });
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
@@ -81,7 +81,7 @@ test('scanner between scans', async ({ partner, openApp }) => {
   const page = await openApp({ user: partner.guide });
 
   await openScanner(page, tour);
-  await expect(page.getByText('Point the camera at a guest’s QR code')).toBeVisible();
+  await expect(page.getByText('Hold a guest’s QR code in the frame')).toBeVisible();
   await captureScreen(page, 'scanner-ready');
 
   await page.setAirplaneMode(true);
@@ -93,6 +93,21 @@ test('scanner between scans', async ({ partner, openApp }) => {
   await page.setAirplaneMode(false);
   await expect(page.getByRole('button', { name: /^Checked in twice/ })).toBeVisible();
   await captureScreen(page, 'scanner-alert');
+});
+
+test('keyboard-mode scanner', async ({ partner, openApp }) => {
+  const { tour, guestsByName } = await createSampleTour(partner);
+  const page = await openApp({ user: partner.guide });
+
+  for (const [stateName, path, guestName] of [
+    ['keyboard-scan-overview', `/tours/${tour.id}`, 'Chloé Dubois'],
+    ['keyboard-scan-day-search', `/tours/search?date=${tour.tour_date}`, 'Søren Lindqvist'],
+  ]) {
+    await page.goto(path);
+    await page.getByRole('searchbox').pressSequentially(`${formatQrPayload(guestsByName[guestName])}\n`);
+    await expect(page.getByRole('alert')).toContainText(guestName);
+    await captureScreen(page, stateName);
+  }
 });
 
 test('scanner without a camera', async ({ partner, openApp }) => {

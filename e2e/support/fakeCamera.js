@@ -1,5 +1,7 @@
 import QRCode from 'qrcode';
 
+const SCAN_FRAME_CENTER = { x: 240, y: 428 };
+
 /** Runs in the page. Replaces the camera with a canvas stream that follows `getFakeCameraState()`. */
 function replaceBrowserCamera() {
   // The initial about:blank document has no navigator.mediaDevices.
@@ -8,19 +10,22 @@ function replaceBrowserCamera() {
   const FRAME_WIDTH = 480;
   const FRAME_HEIGHT = 960;
   const FRAME_INTERVAL_MS = 50;
-  const VIEWFINDER_CENTER_Y = 440;
+
+  async function loadImage({ imageUrl, center }) {
+    const image = Object.assign(new Image(), { src: imageUrl });
+    await image.decode();
+    return { image, center };
+  }
 
   async function drawFrame(canvas) {
-    const { codeImageUrl } = await window.getFakeCameraState();
-    const image = new Image();
-    if (codeImageUrl) {
-      image.src = codeImageUrl;
-      await image.decode();
-    }
+    const { codes } = await window.getFakeCameraState();
+    const codeImages = await Promise.all(codes.map(loadImage));
     const context = canvas.getContext('2d');
     context.fillStyle = '#4B4744';
     context.fillRect(0, 0, FRAME_WIDTH, FRAME_HEIGHT);
-    context.drawImage(image, (FRAME_WIDTH - image.width) / 2, VIEWFINDER_CENTER_Y - image.height / 2);
+    for (const { image, center } of codeImages) {
+      context.drawImage(image, center.x - image.width / 2, center.y - image.height / 2);
+    }
   }
 
   navigator.mediaDevices.getUserMedia = async () => {
@@ -56,7 +61,7 @@ function replaceBrowserCamera() {
  * @param {'granted' | 'prompt' | 'denied' | 'unavailable'} initialStatus With 'prompt', a request is granted.
  */
 export async function installFakeCamera(context, initialStatus) {
-  const state = { status: initialStatus, codeImageUrl: null };
+  const state = { status: initialStatus, codes: [] };
 
   await context.exposeFunction('getFakeCameraState', () => state);
   await context.exposeFunction('requestFakeCamera', () => {
@@ -65,12 +70,21 @@ export async function installFakeCamera(context, initialStatus) {
   });
   await context.addInitScript(replaceBrowserCamera);
 
+  /** Each code is `{ payload, center?, scale? }`, in the pixels of the 480 × 960 camera image. */
+  async function showCodes(codes) {
+    state.codes = await Promise.all(
+      codes.map(async ({ payload, center = SCAN_FRAME_CENTER, scale = 5 }) => ({
+        imageUrl: await QRCode.toDataURL(payload, { scale }),
+        center,
+      })),
+    );
+  }
+
   return {
-    async showCode(payload) {
-      state.codeImageUrl = await QRCode.toDataURL(payload, { scale: 5 });
-    },
+    showCodes,
+    showCode: (payload) => showCodes([{ payload }]),
     hideCode() {
-      state.codeImageUrl = null;
+      state.codes = [];
     },
     setCameraStatus(status) {
       state.status = status;

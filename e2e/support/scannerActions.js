@@ -18,8 +18,13 @@ function observeNextBanner() {
   const observer = new MutationObserver(() => {
     const banner = [...document.querySelectorAll('[role=alert]')].find((alert) => alert.checkVisibility());
     if (!banner) return;
-    const [title, detail] = [...banner.lastChild.children].map((line) => line.textContent);
-    window.nextScanBanner = { color: getComputedStyle(banner).backgroundColor, title, detail };
+    const textLines = banner.firstChild.lastChild.children;
+    const [title, ...details] = [...textLines].map((line) => line.textContent);
+    window.nextScanBanner = {
+      color: getComputedStyle(banner).backgroundColor,
+      title,
+      detail: details.join(' · '),
+    };
     observer.disconnect();
   });
   observer.observe(document.body, { childList: true, subtree: true });
@@ -42,4 +47,20 @@ export function scanPass(page, guest) {
 
 export function getTorchSwitch(page) {
   return page.getByRole('switch', { name: 'Torch' });
+}
+
+/** Resolves when the decoder has found exactly `codeCount` codes in `frameCount` more camera images. */
+export function waitForDecodedFrames(page, expectedCounts) {
+  return page.evaluate(({ codeCount, frameCount }) => {
+    const { promise, resolve } = Promise.withResolvers();
+    const { detect } = window.BarcodeDetector.prototype;
+    let decodedFrameCount = 0;
+    window.BarcodeDetector.prototype.detect = async function countDecodedFrames(image) {
+      const codes = await detect.call(this, image);
+      if (codes.length === codeCount) decodedFrameCount += 1;
+      if (decodedFrameCount === frameCount) resolve();
+      return codes;
+    };
+    return promise;
+  }, expectedCounts);
 }

@@ -5,14 +5,17 @@ import { logError } from '../logging/logger';
 
 /** Returns the function that decides a scan from the tour cache and queues its check-in. */
 export function createScanCommand({ tourStore, queueStore, accountStore, changeGuestStatus }) {
+  function findTourView(tourId) {
+    const record = tourStore.getRecord(tourId);
+    return record && buildTourView(record, queueStore.getState().actions);
+  }
+
   /** Resolves to the scan result once a valid one is stored, so green always means saved. */
   return async function scanPayload(tourId, payload) {
-    const record = tourStore.getRecord(tourId);
-    if (!record) return { kind: 'unknown_guest' };
-
     const scanResult = resolveScan(payload, {
-      tourView: buildTourView(record, queueStore.getState().actions),
+      tourId,
       findTour: tourStore.findTour,
+      findTourView,
       actorName: accountStore.getState().user.display_name,
     });
     if (scanResult.kind !== 'valid') return scanResult;

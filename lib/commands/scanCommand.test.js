@@ -5,10 +5,11 @@ import { formatQrPayload } from '../domain/qrPayload';
 
 let server;
 let device;
+let tour;
 let guest;
 
 beforeEach(async () => {
-  ({ server, device, guest } = await arrangeCachedTour());
+  ({ server, device, tour, guest } = await arrangeCachedTour());
 });
 
 function scanGuest() {
@@ -64,4 +65,11 @@ it('returns unknown_guest when the tour has just been deleted', async () => {
   await device.session.stores.tourStore.removeTour(guest.tour_id);
 
   expect(await scanGuest()).toEqual({ kind: 'unknown_guest' });
+});
+
+it('returns tour_closed for a no-show of a closed tour', async () => {
+  server.closeTour(tour);
+  await device.session.sync.refreshTour(tour.id);
+
+  expect(await scanGuest()).toMatchObject({ kind: 'tour_closed', guest: { status: 'no_show' } });
 });

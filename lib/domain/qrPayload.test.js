@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 
-import { encodeQrToken, formatQrPayload, parseQrPayload, QR_TOKEN_LENGTH } from './qrPayload';
+import {
+  encodeQrToken,
+  findTypedPayload,
+  formatQrPayload,
+  parseQrPayload,
+  QR_TOKEN_LENGTH,
+} from './qrPayload';
 
 const TOUR_ID = '3f2b8c1e-7a4d-4e59-9b06-1c2d3e4f5a6b';
 const QR_TOKEN = 'Ab3_-Ab3_-Ab3_-Ab3_-Ab';
@@ -33,4 +39,13 @@ it.each([
   `https://example.com/TG1.${TOUR_ID}.${QR_TOKEN}`,
 ])('refuses %j', (payload) => {
   expect(parseQrPayload(payload)).toBeNull();
+});
+
+it.each([
+  [`TG1.${TOUR_ID}.${QR_TOKEN}`, `TG1.${TOUR_ID}.${QR_TOKEN}`],
+  [`marTG1.${TOUR_ID}.${QR_TOKEN}ia`, `TG1.${TOUR_ID}.${QR_TOKEN}`],
+  ['TG1.3f2b', 'TG1.3f2b'],
+  ['TG1042', null],
+])('finds in the typed text %s the payload %s', (text, expectedPayload) => {
+  expect(findTypedPayload(text)).toBe(expectedPayload);
 });

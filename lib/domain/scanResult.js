@@ -1,22 +1,33 @@
 import { buildGuestHistory } from './pendingActions';
 import { parseQrPayload } from './qrPayload';
 
+const CACHE_DEPENDENT_REFUSALS = ['duplicate', 'rejected', 'other_tour', 'tour_closed', 'unknown_guest'];
+
 /**
- * Decides a scan from cached data alone. Only the kind `valid` checks the guest in.
- * `findTour(tourId)` returns a cached tour or null; `actorName` is the signed-in user's display name.
+ * Decides a scan for the tour `tourId` from cached data alone. Only the kind `valid` checks the guest in.
+ * `findTourView` returns a tour only when its guests are cached. `actorName` is the signed-in user's name.
  */
-export function resolveScan(payload, { tourView, findTour, actorName }) {
+export function resolveScan(payload, { tourId, findTour, findTourView, actorName }) {
   const code = parseQrPayload(payload);
   if (!code) return { kind: 'unrecognized' };
-  if (code.tourId !== tourView.tour.id) return { kind: 'other_tour', tour: findTour(code.tourId) };
 
-  const guest = tourView.guests.find((candidate) => candidate.qr_token === code.qrToken);
+  const tourView = findTourView(code.tourId);
+  const guest = tourView?.guests.find((candidate) => candidate.qr_token === code.qrToken);
+  if (code.tourId !== tourId) return { kind: 'other_tour', tour: findTour(code.tourId), guest };
   if (!guest) return { kind: 'unknown_guest' };
   if (guest.status === 'rejected') return { kind: 'rejected', guest };
-  if (guest.status !== 'checked_in') return { kind: 'valid', guest };
+
+  const { tour } = tourView;
+  if (guest.status !== 'checked_in')
+    return { kind: tour.status === 'open' ? 'valid' : 'tour_closed', tour, guest };
 
   const [latestEvent] = buildGuestHistory(tourView, guest.id, actorName);
   return { kind: 'duplicate', guest, actorName: latestEvent?.actor_name ?? null };
+}
+
+/** True for a refusal that newer data can change. */
+export function isRecheckNeeded({ kind }) {
+  return CACHE_DEPENDENT_REFUSALS.includes(kind);
 }
 
 /** False once the guest's status differs from the reported one, as after the server has refused the scan. */

@@ -7,10 +7,12 @@ import { buildTourView } from './tourRecord';
 const tour = buildTour();
 const otherTour = buildTour({ name: 'Belém Walk' });
 
-function resolvePayload(payload, { guests = [], events = [], pendingActions = [] } = {}) {
+function resolvePayload(payload, { tourId = tour.id, guests = [], events = [], pendingActions = [] } = {}) {
   return resolveScan(payload, {
-    tourView: buildTourView({ tour, guests, events }, pendingActions),
-    findTour: (tourId) => [otherTour].find(({ id }) => id === tourId) ?? null,
+    tourId,
+    findTourView: (id) =>
+      id === tour.id ? buildTourView({ tour, guests, events }, pendingActions) : undefined,
+    findTour: (id) => [tour, otherTour].find((candidate) => candidate.id === id) ?? null,
     actorName: 'Marta Reis',
   });
 }
@@ -34,6 +36,14 @@ it('returns the cached tour of another tour’s code', () => {
   const payload = formatQrPayload(buildGuest({ tour_id: otherTour.id }));
 
   expect(resolvePayload(payload)).toEqual({ kind: 'other_tour', tour: otherTour });
+});
+
+it('returns the guest of another tour’s code when its guests are cached', () => {
+  const guest = buildGuest({ tour_id: tour.id });
+
+  const scanResult = resolvePayload(formatQrPayload(guest), { tourId: otherTour.id, guests: [guest] });
+
+  expect(scanResult).toMatchObject({ kind: 'other_tour', tour, guest });
 });
 
 it('reports a token that no guest of the tour has', () => {

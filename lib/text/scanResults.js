@@ -1,52 +1,59 @@
 import { formatTimestampPhrase, formatTourWithDeparture } from './dates';
-import { joinDetails } from './details';
 import { describeErrorCode } from './errors';
 
-/** Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound. */
-export function describeScanResult({ kind, guest, tour, actorName, errorCode }, { clock, isOnline }) {
+/**
+ * Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound.
+ * `isDaySearch` says that the passes of all tours of a day are valid.
+ */
+export function describeScanResult(scanResult, { clock, isOnline, isDaySearch }) {
+  const { kind, guest, tour, actorName, errorCode } = scanResult;
+  const describeRefusal = (title, detail) => ({
+    severity: 'error',
+    title,
+    guestName: guest?.full_name,
+    detail,
+  });
+
   switch (kind) {
-    case 'valid':
+    case 'valid': {
+      const summary = `Checked in · Party of ${guest.party_size}`;
       return {
         severity: 'success',
         title: guest.full_name,
-        detail: `Checked in · Party of ${guest.party_size}`,
+        detail: isDaySearch ? `${summary}\n${formatTourWithDeparture(tour, clock)}` : summary,
         remark: guest.remark,
       };
+    }
     case 'duplicate':
       return {
         severity: 'warning',
         title: `Already checked in ${formatTimestampPhrase(guest.checked_in_at, clock)}`,
-        detail: joinDetails(guest.full_name, actorName && `by ${actorName}`),
+        guestName: guest.full_name,
+        detail: actorName && `by ${actorName}`,
         remark: guest.remark,
       };
     case 'rejected':
-      return {
-        severity: 'error',
-        title: 'Guest is rejected',
-        detail: [guest.reject_reason, guest.full_name].filter(Boolean).join('\n'),
-      };
+      return describeRefusal('Guest is rejected', guest.reject_reason);
     case 'other_tour':
-      return {
-        severity: 'error',
-        title: 'Not on this tour',
-        detail: `This pass is for ${tour ? formatTourWithDeparture(tour, clock) : 'a different tour'}`,
-      };
+      return describeRefusal(
+        isDaySearch ? 'Not on this day' : 'Not on this tour',
+        `This pass is for ${tour ? formatTourWithDeparture(tour, clock) : 'a different tour'}`,
+      );
     case 'unknown_guest':
-      return {
-        severity: 'error',
-        title: 'Booking not found',
-        detail: isOnline
-          ? 'This pass isn’t on the guest list'
-          : 'You’re offline, so a new booking may be missing',
-      };
+      return describeRefusal(
+        'Booking not found',
+        isOnline ? 'This pass isn’t on the guest list' : 'You’re offline, so a new booking may be missing',
+      );
+    case 'tour_closed':
+      return describeRefusal('The manifest is closed', 'Record a late guest with an override note');
     case 'save_failed':
-      return { severity: 'error', title: 'Not checked in', detail: describeErrorCode(errorCode) };
+      return describeRefusal('Not checked in', describeErrorCode(errorCode));
     default:
-      return { severity: 'error', title: 'Unrecognized code', detail: 'This isn’t a Tour Check pass' };
+      return describeRefusal('Unrecognized code', 'This isn’t a Tour Check pass');
   }
 }
 
 /** The text of a banner, for screen readers. */
-export function formatScanAnnouncement({ title, detail, remark }) {
-  return [title, detail, remark].filter(Boolean).join('. ');
+export function formatScanAnnouncement({ title, guestName, detail, remark }) {
+  return [title, guestName, detail, remark].filter(Boolean).join('. ');
 }

@@ -18,7 +18,8 @@ it('shows the first check-in of a duplicate in the partner’s time zone', () =>
   expect(describeScanResult({ kind: 'duplicate', guest, actorName: 'Tiago Melo' }, CONTEXT)).toEqual({
     severity: 'warning',
     title: 'Already checked in at 08:42',
-    detail: 'José Díaz · by Tiago Melo',
+    guestName: 'José Díaz',
+    detail: 'by Tiago Melo',
     remark: null,
   });
 });
@@ -35,7 +36,11 @@ it.each([
 it('shows the reason of a rejected guest as an error', () => {
   const banner = describeScanResult({ kind: 'rejected', guest: buildGuest({ status: 'rejected' }) }, CONTEXT);
 
-  expect(banner).toMatchObject({ severity: 'error', detail: 'No valid ticket\nJosé Díaz' });
+  expect(banner).toMatchObject({ severity: 'error', detail: 'No valid ticket' });
+});
+
+it.each(['rejected', 'other_tour', 'tour_closed', 'save_failed'])('names the guest of a %s scan', (kind) => {
+  expect(describeScanResult({ kind, guest: buildGuest() }, CONTEXT).guestName).toBe('José Díaz');
 });
 
 it('names the right tour when it is cached', () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { formatQrPayload } from '../../lib/domain/qrPayload';
-import { scanCode } from './deviceEvents';
+import { FOREIGN_CODE_DELAY_MS } from '../../lib/domain/scanDebouncer';
+import { advanceTime, scanCode } from './deviceEvents';
 import { renderApp } from './renderApp';
 
 export function renderScanner(server, tour, options) {
@@ -10,6 +11,11 @@ export function renderScanner(server, tour, options) {
 
 export function scanPass(guest) {
   return scanCode(formatQrPayload(guest));
+}
+
+export async function scanOtherTourPass(guest) {
+  await scanPass(guest);
+  await advanceTime(FOREIGN_CODE_DELAY_MS);
 }
 
 export function getScanBanner() {

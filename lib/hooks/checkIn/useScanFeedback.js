@@ -1,6 +1,7 @@
 import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import errorSound from '../../../assets/sounds/scan-error.wav';
 import successSound from '../../../assets/sounds/scan-success.wav';
@@ -27,8 +28,8 @@ function logAudioError(error) {
   logError('playScanTone', error);
 }
 
-/** Returns the function that plays a banner's haptic pattern and tone, and announces its text. */
-export function useScanFeedback() {
+/** Plays the haptic pattern and tone of each new `result`, and announces its text. */
+export function useScanFeedback(result) {
   const [isSoundEnabled] = usePreference('isSoundEnabled');
   const playerBySeverity = {
     success: useAudioPlayer(successSound, PLAYER_OPTIONS),
@@ -40,10 +41,14 @@ export function useScanFeedback() {
     setAudioModeAsync(AUDIO_MODE).catch(logAudioError);
   }, []);
 
-  return function playScanFeedback(banner) {
+  const playScanFeedback = useLatestCallback((banner) => {
     const { severity } = banner;
     playHaptic(severity);
     AccessibilityInfo.announceForAccessibility(formatScanAnnouncement(banner));
     if (isSoundEnabled) playFromStart(playerBySeverity[severity]).catch(logAudioError);
-  };
+  });
+
+  useEffect(() => {
+    if (result) playScanFeedback(result);
+  }, [result, playScanFeedback]);
 }

@@ -1,67 +1,48 @@
-import { useEffect, useRef, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 
+import { parseQrPayload } from '../../domain/qrPayload';
 import { createScanDebouncer, SCAN_PAUSE_MS } from '../../domain/scanDebouncer';
-import { isScanResultCurrent } from '../../domain/scanResult';
-import { logError } from '../../logging/logger';
-import { describeScanResult } from '../../text/scanResults';
-import { useClock } from '../session/useClock';
-import { useSession } from '../session/useSession';
-import { useIsOnline } from '../session/useSyncStatus';
+import { isCodeAtFrame } from '../../domain/scanFrame';
 import { useScanFeedback } from './useScanFeedback';
+import { useScanResult } from './useScanResult';
 
-/** Turns camera events into check-ins. `lastResult` is the banner's content with its `guest`, or null. */
-export function useScanner({ tour, guests }, isCameraActive) {
-  const { checkIn, sync } = useSession();
-  const clock = useClock();
-  const isOnline = useIsOnline();
-  const playScanFeedback = useScanFeedback();
-  const [debouncer] = useState(createScanDebouncer);
-  const [lastResult, setLastResult] = useState(null);
+const EMPTY_AREA = { x: 0, y: 0, width: 0, height: 0 };
+
+/** Turns camera events into check-ins. `handleFrameLayout` takes a layout in the camera view's coordinates. */
+export function useScanner(tourId, isCameraActive) {
+  const { lastResult, runScan } = useScanResult({ isActive: isCameraActive });
   const [expiredResult, setExpiredResult] = useState(null);
-  const unknownPayloadRef = useRef(null);
+  const frameAreaRef = useRef(EMPTY_AREA);
+  useScanFeedback(lastResult);
+
+  const debouncer = useMemo(
+    () =>
+      createScanDebouncer({
+        isTourPass: (payload) => parseQrPayload(payload)?.tourId === tourId,
+        onAccept: (payload) => runScan(tourId, payload),
+      }),
+    [tourId, runScan],
+  );
+  useEffect(() => debouncer.cancelTimers, [debouncer, isCameraActive]);
 
   useEffect(() => {
     const timer = setTimeout(() => setExpiredResult(lastResult), SCAN_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [lastResult]);
 
-  useEffect(
-    () => () => {
-      unknownPayloadRef.current = null;
-    },
-    [isCameraActive],
-  );
+  const handleFrameLayout = useCallback((event) => {
+    frameAreaRef.current = event.nativeEvent.layout;
+  }, []);
 
-  function showResult(scanResult) {
-    const banner = describeScanResult(scanResult, { clock, isOnline });
-    setLastResult({ ...banner, kind: scanResult.kind, guest: scanResult.guest });
-    playScanFeedback(banner);
+  function handleBarcodeScanned({ data, bounds }) {
+    if (isCodeAtFrame(bounds, frameAreaRef.current)) debouncer.reportPayload(data);
+    else debouncer.retainAcceptedPayload(data);
   }
 
-  /** Finds a booking made a moment ago. It checks in only while `payload` is the running camera's last scan. */
-  async function rescanAfterRefresh(payload) {
-    await sync.refreshTour(tour.id);
-    if (unknownPayloadRef.current !== payload) return;
-    const scanResult = await checkIn.scanPayload(tour.id, payload);
-    if (scanResult.kind !== 'unknown_guest') showResult(scanResult);
-  }
-
-  const handleBarcodeScanned = useLatestCallback(async ({ data: payload }) => {
-    if (!debouncer.acceptPayload(payload, performance.now())) return;
-
-    const scanResult = await checkIn.scanPayload(tour.id, payload);
-    showResult(scanResult);
-    unknownPayloadRef.current = scanResult.kind === 'unknown_guest' ? payload : null;
-    if (unknownPayloadRef.current) {
-      await rescanAfterRefresh(payload).catch((error) => logError('rescanAfterRefresh', error));
-    }
-  });
-
-  const isResultCurrent = lastResult !== null && isScanResultCurrent(lastResult, guests);
   return {
-    lastResult: isResultCurrent ? lastResult : null,
-    isBannerVisible: isResultCurrent && lastResult !== expiredResult,
+    lastResult,
+    isBannerVisible: lastResult !== null && lastResult !== expiredResult,
+    handleFrameLayout,
     handleBarcodeScanned,
   };
 }

@@ -11,5 +11,5 @@ export function useDaySearch(date, searchText) {
   const refresh = useRefresh(useSession().sync.refreshDateWithGuests, date);
   const { tours, guests, isComplete } = useDayGuests(date);
   const query = useMemo(() => parseSearchQuery(searchText), [searchText]);
-  return { query, matches: searchDay({ tours, guests }, query), isComplete, refresh };
+  return { tours, query, matches: searchDay({ tours, guests }, query), isComplete, refresh };
 }

@@ -20,7 +20,7 @@ beforeEach(() => {
 async function scanCodesSequentially(payloads) {
   for (const payload of payloads) {
     await scanCode(payload);
-    await advanceTime(1500);
+    await advanceTime(2000);
   }
 }
 

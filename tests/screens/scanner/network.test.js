@@ -59,6 +59,21 @@ describe('in airplane mode', () => {
   });
 });
 
+it.each(['checked_in', 'rejected'])(
+  'checks in a guest whose %s status was undone while the socket was down',
+  async (status) => {
+    server.changeGuestStatus(guests[0], status);
+    await renderScanner(server, tour);
+    server.dropSocketMessages();
+    server.changeGuestStatus(guests[0], 'booked');
+
+    await scanPass(guests[0]);
+    await advanceTime(0);
+
+    expect(getScanBanner()).toHaveTextContent(/Chloé Dubois.*Checked in · Party of 4/);
+  },
+);
+
 describe('an unknown token of this tour', () => {
   async function renderStaleScanner() {
     await renderScanner(server, tour);

@@ -4,7 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
-import { getScanBanner, renderScanner, scanPass } from '../../support/scannerActions';
+import { getScanBanner, renderScanner, scanOtherTourPass, scanPass } from '../../support/scannerActions';
 import { fillField, pressButton } from '../../support/userActions';
 
 const SUCCESS_STYLE = { backgroundColor: '#15803D' };
@@ -44,7 +44,7 @@ describe('banner', () => {
 
     await scanPass(guest);
 
-    expect(getScanBanner()).toHaveTextContent(/Already checked in at 08:14.*Søren Lindqvist · by Marta Reis/);
+    expect(getScanBanner()).toHaveTextContent(/Already checked in at 08:14.*Søren Lindqvist.*by Marta Reis/);
     expect(getScanBanner()).toHaveStyle(WARNING_STYLE);
   });
 
@@ -71,14 +71,24 @@ describe('banner', () => {
     expect(getScanBanner()).toHaveTextContent(/Already checked in on 7 Jan at 18:05/);
   });
 
-  it('is red and names the right tour for a code from another tour', async () => {
+  it('is red and names the guest and their tour for a code from another tour', async () => {
     const otherGuest = server.addGuest(server.addTour({ name: 'Alfama Food Walk', departure_time: '14:15' }));
     await renderScanner(server, tour);
 
-    await scanPass(otherGuest);
+    await scanOtherTourPass(otherGuest);
 
-    expect(getScanBanner()).toHaveTextContent(/Not on this tour.*Today 14:15 · Alfama Food Walk/);
+    expect(getScanBanner()).toHaveTextContent(/Not on this tour.*José Díaz.*Today 14:15 · Alfama Food Walk/);
     expect(getScanBanner()).toHaveStyle(ERROR_STYLE);
+  });
+
+  it('opens the booking of a code from another tour', async () => {
+    const otherGuest = server.addGuest(server.addTour());
+    await renderScanner(server, tour);
+    await scanOtherTourPass(otherGuest);
+
+    await pressButton(/^Not on this tour/);
+
+    expect(screen).toHavePathname(`/tours/${otherGuest.tour_id}/guests/${otherGuest.id}`);
   });
 
   it('is red with the reason for a rejected guest', async () => {
@@ -87,7 +97,7 @@ describe('banner', () => {
 
     await scanPass(guest);
 
-    expect(getScanBanner()).toHaveTextContent(/Guest is rejected.*Unpaid booking/);
+    expect(getScanBanner()).toHaveTextContent(/Guest is rejected.*Søren Lindqvist.*Unpaid booking/);
     expect(getScanBanner()).toHaveStyle(ERROR_STYLE);
   });
 
