@@ -119,9 +119,12 @@ def test_delete_returns_409_with_checked_in_guest(supervisor, tour, guest):
 
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-@pytest.mark.parametrize("path", ["/tours/{tour_id}", "/guests/{id}"])
-def test_closed_tour_refuses_edit(supervisor, guest, manifest, method, path):
-    response = supervisor.request(method, path.format(**guest), json={})
+@pytest.mark.parametrize(
+    ("path", "changes"),
+    [("/tours/{tour_id}", {"capacity": 7}), ("/guests/{id}", {"party_size": 7})],
+)
+def test_closed_tour_refuses_edit(supervisor, guest, manifest, method, path, changes):
+    response = supervisor.request(method, path.format(**guest), json=changes)
 
     assert read_error(response) == (409, "tour_closed")
 

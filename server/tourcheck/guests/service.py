@@ -1,10 +1,11 @@
+from itertools import count
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
-from tourcheck.codes import generate_code
+from tourcheck.codes import derive_code
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.models import Guest, GuestStatus
@@ -33,9 +34,10 @@ async def list_guests(db_session: AsyncSession, tour: Tour) -> list[Guest]:
     return list(guests)
 
 
-async def lock_editable_guest(
+async def lock_guest(
     db_session: AsyncSession, partner_id: UUID, guest_id: UUID
 ) -> tuple[Tour, Guest]:
+    """Lock the guest's tour. The guest may be deleted."""
     # Only tour_id is read before the lock: the ORM would keep a loaded guest's stale values.
     tour_id = await db_session.scalar(
         select(Guest.tour_id)
@@ -45,18 +47,17 @@ async def lock_editable_guest(
     if tour_id is None:
         raise NotFoundError("guest_id", guest_id)
     tour = await lock_tour(db_session, partner_id, tour_id)
-    guest = await get_guest(db_session, tour, guest_id)
-    require_open_tour(tour)
-    return tour, guest
+    return tour, await db_session.get_one(Guest, guest_id)
 
 
-async def generate_booking_ref(db_session: AsyncSession, tour: Tour) -> str:
-    query = select(func.upper(Guest.booking_ref)).where(Guest.tour_id == tour.id)
+async def generate_booking_ref(db_session: AsyncSession, tour: Tour, guest_id: UUID) -> str:
+    """The reference derives from guest_id, so a repeated request generates the same one."""
+    query = select(func.upper(Guest.booking_ref)).where(
+        Guest.tour_id == tour.id, Guest.id != guest_id
+    )
     used_booking_refs = set(await db_session.scalars(query))
-    while True:
-        booking_ref = generate_code(BOOKING_REF_LENGTH)
-        if booking_ref not in used_booking_refs:
-            return booking_ref
+    booking_refs = (derive_code(f"{guest_id} {index}", BOOKING_REF_LENGTH) for index in count())
+    return next(ref for ref in booking_refs if ref not in used_booking_refs)
 
 
 async def save_guest(db_session: AsyncSession, tour: Tour, guest: Guest) -> None:
@@ -92,7 +93,7 @@ async def create_guest(db_session: AsyncSession, partner_id: UUID, request: Gues
 
     guest = Guest(
         **request.model_dump(exclude={"booking_ref"}),
-        booking_ref=request.booking_ref or await generate_booking_ref(db_session, tour),
+        booking_ref=request.booking_ref or await generate_booking_ref(db_session, tour, request.id),
         status=GuestStatus.BOOKED,
         created_at=get_current_time(),
     )
@@ -103,19 +104,28 @@ async def create_guest(db_session: AsyncSession, partner_id: UUID, request: Gues
 async def update_guest(
     db_session: AsyncSession, partner_id: UUID, guest_id: UUID, changes: GuestUpdate
 ) -> Guest:
-    tour, guest = await lock_editable_guest(db_session, partner_id, guest_id)
-    booking_ref = changes.get("booking_ref", guest.booking_ref)
-    guest.booking_ref = booking_ref or await generate_booking_ref(db_session, tour)
-    guest.full_name = changes.get("full_name", guest.full_name)
-    guest.phone = changes.get("phone", guest.phone)
-    guest.party_size = changes.get("party_size", guest.party_size)
-    guest.remark = changes.get("remark", guest.remark)
+    """A request that changes no value is a repeat, and succeeds on a closed tour too."""
+    tour, guest = await lock_guest(db_session, partner_id, guest_id)
+    if guest.deleted_at is not None:
+        raise NotFoundError("guest_id", guest_id)
+    values = dict(changes)
+    if changes.get("booking_ref", guest.booking_ref) is None:
+        values["booking_ref"] = await generate_booking_ref(db_session, tour, guest_id)
+    if all(getattr(guest, name) == value for name, value in values.items()):
+        return guest
+    require_open_tour(tour)
+
+    for name, value in values.items():
+        setattr(guest, name, value)
     await save_guest(db_session, tour, guest)
     return guest
 
 
 async def delete_guest(db_session: AsyncSession, partner_id: UUID, guest_id: UUID) -> None:
-    tour, guest = await lock_editable_guest(db_session, partner_id, guest_id)
+    tour, guest = await lock_guest(db_session, partner_id, guest_id)
+    if guest.deleted_at is not None:
+        return
+    require_open_tour(tour)
     if guest.status is GuestStatus.CHECKED_IN:
         raise DomainError(
             ErrorCode.GUEST_CHECKED_IN,

@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -39,18 +40,22 @@ async def create_tour(db_session: AsyncSession, partner: Partner, request: TourC
 async def update_tour(
     db_session: AsyncSession, partner: Partner, tour_id: UUID, changes: TourUpdate
 ) -> Tour:
+    """A request that changes no value is a repeat, and succeeds on a closed tour too."""
     tour = await lock_tour(db_session, partner.id, tour_id)
-    require_open_tour(tour)
-
     previous_date = tour.tour_date
     previous_time = format_departure_time(tour.departure_at, partner.time_zone)
-    tour.name = changes.get("name", tour.name)
-    tour.meeting_point = changes.get("meeting_point", tour.meeting_point)
-    tour.capacity = changes.get("capacity", tour.capacity)
-    tour.tour_date = changes.get("tour_date", previous_date)
-    tour.departure_at = calculate_departure_at(
-        tour.tour_date, changes.get("departure_time", previous_time), partner.time_zone
+    values = {name: value for name, value in changes.items() if name != "departure_time"}
+    values["departure_at"] = calculate_departure_at(
+        changes.get("tour_date", previous_date),
+        changes.get("departure_time", previous_time),
+        partner.time_zone,
     )
+    if all(getattr(tour, name) == value for name, value in values.items()):
+        return tour
+    require_open_tour(tour)
+
+    for name, value in values.items():
+        setattr(tour, name, value)
     tour.increment_version()
     await require_capacity(db_session, tour, changed_field="capacity")
     publish_tour_change(db_session, tour, previous_date)
@@ -58,6 +63,11 @@ async def update_tour(
 
 
 async def delete_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> None:
+    deleted_at = await db_session.scalar(
+        select(Tour.deleted_at).where(Tour.id == tour_id, Tour.partner_id == partner_id)
+    )
+    if deleted_at is not None:
+        return
     tour = await lock_tour(db_session, partner_id, tour_id)
     require_open_tour(tour)
     totals = await calculate_totals(db_session, tour)
