@@ -80,8 +80,11 @@ def test_value_beyond_limit_returns_422(send_field, field, value):
     assert read_field_error(send_field(field, value)) == (422, "invalid_input", field)
 
 
-@pytest.mark.parametrize("field", TEXT_FIELDS)
-@pytest.mark.parametrize("code_point", ["0000", "D800"])
+@pytest.mark.parametrize(
+    ("field", "code_point"),
+    [(field, "D800") for field in TEXT_FIELDS]
+    + [(field, "0000") for field in ("reject_reason", "text", "password")],
+)
 def test_error_names_forbidden_code_point(send_field, field, code_point):
     response = send_field(field, f"valid{chr(int(code_point, 16))}length")
 
@@ -92,6 +95,7 @@ def test_error_names_forbidden_code_point(send_field, field, code_point):
     ("field", "value"),
     [
         ("name", "   "),
+        ("full_name", "\u200b\u3164"),
         ("name", 5),
         ("capacity", 10**30),
         ("capacity", True),

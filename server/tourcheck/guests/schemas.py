@@ -11,8 +11,8 @@ from tourcheck.guests.models import EventMethod, GuestStatus
 MAX_REJECT_REASON_LENGTH = 200
 E164_PATTERN = r"^\+[1-9][0-9]{1,14}$"
 
-Phone = Annotated[Annotated[str, Field(pattern=E164_PATTERN), Trimmed] | None, BlankAsNone]
-BookingRef = Annotated[Annotated[str, Field(max_length=32), Trimmed] | None, BlankAsNone]
+Phone = Annotated[Annotated[str, Field(pattern=E164_PATTERN), SingleLine] | None, BlankAsNone]
+BookingRef = Annotated[Annotated[str, Field(max_length=32), SingleLine] | None, BlankAsNone]
 Remark = Annotated[Annotated[str, Field(max_length=200), SingleLine] | None, BlankAsNone]
 PartySize = Annotated[int, Field(strict=True, ge=1, le=50)]
 RejectReason = Annotated[str, Field(min_length=3, max_length=MAX_REJECT_REASON_LENGTH), Trimmed]

@@ -4,11 +4,11 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, BaseModel, BeforeValidator, Field
 
-from tourcheck.fields import Name, ResponseModel, Trimmed, trim_text
+from tourcheck.fields import Name, ResponseModel, Trimmed, clean_single_line
 
 
 def normalize_partner_code(value: object) -> str:
-    return trim_text(value).upper()
+    return clean_single_line(value).upper()
 
 
 def normalize_time_zone(time_zone: str) -> str:

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from pydantic import BeforeValidator, EmailStr, Field
 
-from tourcheck.fields import ResponseModel, Trimmed, require_text, trim_text
+from tourcheck.fields import ResponseModel, SingleLine, clean_single_line, require_text
 from tourcheck.staff.models import StaffRole
 
 
 def normalize_username(value: object) -> str:
-    return unicodedata.normalize("NFC", trim_text(value).lower())
+    return unicodedata.normalize("NFC", clean_single_line(value).lower())
 
 
 UsernameLookup = Annotated[str, BeforeValidator(normalize_username)]
@@ -18,7 +18,7 @@ Username = Annotated[
     str, Field(min_length=1, max_length=40, pattern=r"^\S+$"), BeforeValidator(normalize_username)
 ]
 NewPassword = Annotated[str, Field(min_length=10, max_length=128), BeforeValidator(require_text)]
-Email = Annotated[EmailStr, Trimmed]
+Email = Annotated[EmailStr, SingleLine]
 
 
 class StaffUser(ResponseModel):
