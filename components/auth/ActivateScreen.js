@@ -22,7 +22,11 @@ export function ActivateScreen() {
   const form = useSubmitForm({
     schema: ACTIVATION_FORM_SCHEMA,
     defaultValues: { partner_code: partnerCode, username: '', invitation_code: '', new_password: '' },
-    onSubmit: ({ new_password, ...values }) => activateAccount({ ...values, password: new_password }),
+    fieldAliases: { password: 'new_password' },
+    onSubmit({ new_password, ...values }, { earlierValues }) {
+      const unconfirmedPasswords = earlierValues.map((sentValues) => sentValues.new_password);
+      return activateAccount({ ...values, password: new_password }, unconfirmedPasswords);
+    },
   });
 
   return (
@@ -39,7 +43,13 @@ export function ActivateScreen() {
       />
       <PasswordField form={form} label="New password" isNew />
       <SubmitSection form={form} label="Set password and sign in" errorMessages={ERROR_MESSAGES} />
-      <Button label="Back to sign-in" variant="text" isSmall onPress={returnToSignIn} />
+      <Button
+        label="Back to sign-in"
+        variant="text"
+        isSmall
+        disabled={form.isSubmitting}
+        onPress={returnToSignIn}
+      />
       <DiscardGuard form={form} />
     </AuthScreen>
   );

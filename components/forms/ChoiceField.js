@@ -7,7 +7,13 @@ export function ChoiceField({ form, name, label, hint, ...chipsProps }) {
   const { field, fieldState } = useController({ control: form.control, name });
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <ChoiceChips label={label} selectedValues={[field.value]} onSelect={field.onChange} {...chipsProps} />
+      <ChoiceChips
+        label={label}
+        selectedValues={[field.value]}
+        disabled={form.isSubmitting}
+        onSelect={field.onChange}
+        {...chipsProps}
+      />
     </Field>
   );
 }

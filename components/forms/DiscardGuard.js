@@ -4,24 +4,41 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
-/** Asks before the screen of an edited form is left. */
+const DIALOG_BY_SAVE_STATUS = {
+  unsaved: {
+    title: 'Discard your changes?',
+    message: 'What you entered here hasn’t been saved.',
+    confirmLabel: 'Discard',
+  },
+  unconfirmed: {
+    title: 'This may already be saved',
+    message: 'The save couldn’t be confirmed. Check whether it went through before you enter it again.',
+    confirmLabel: 'Leave anyway',
+  },
+  outdated: {
+    title: 'Discard your latest edits?',
+    message: 'Your earlier save went through. Only what you changed since then is lost.',
+    confirmLabel: 'Discard',
+  },
+};
+
+/** Asks before the screen of an edited form is left, and keeps it open while the form is saving. */
 export function DiscardGuard({ form }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(form.hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, ({ data }) => {
+    if (!form.isSubmitting) setBlockedAction(data.action);
+  });
 
+  if (!blockedAction || form.saveStatus === 'saved') return null;
   return (
-    blockedAction && (
-      <ConfirmDialog
-        title="Discard your changes?"
-        message="What you entered here hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        onConfirm={() => navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(null)}
-      />
-    )
+    <ConfirmDialog
+      {...DIALOG_BY_SAVE_STATUS[form.saveStatus]}
+      cancelLabel="Keep editing"
+      isDestructive
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
   );
 }

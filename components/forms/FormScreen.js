@@ -2,6 +2,9 @@ import { useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
+import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
+import { Notice } from '../ui/Notice';
 import { SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -15,15 +18,39 @@ import { DiscardGuard } from './DiscardGuard';
 const CARET_TO_ERROR_DISTANCE = SPACING.xl;
 const MAX_ERROR_HEIGHT = 3 * TYPOGRAPHY.caption.lineHeight;
 
+function SubmitDialog({ form }) {
+  const { alternativeLabel, ...dialogTexts } = form.confirmation;
+
+  // Returns no promise, because the form shows the progress and the outcome.
+  function handleChoice(choice) {
+    form.submitChoice(choice);
+  }
+
+  return (
+    <ConfirmDialog
+      {...dialogTexts}
+      cancelLabel="Keep editing"
+      onConfirm={() => handleChoice('confirm')}
+      onClose={form.cancelSubmit}
+    >
+      {alternativeLabel && (
+        <Button label={alternativeLabel} variant="tonal" onPress={() => handleChoice('alternative')} />
+      )}
+    </ConfirmDialog>
+  );
+}
+
 /** A full-screen form whose submit button and focused field stay above the keyboard. */
 export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
+  useErrorCause(form, 'network_unavailable', !useIsOnline());
+  const isSaveOutdated = form.saveStatus === 'outdated' && form.hasUnsavedChanges && !form.submitError;
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} isModal />
+      <ScreenHeader title={title} subtitle={subtitle} isModal isDismissDisabled={form.isSubmitting} />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_TO_ERROR_DISTANCE + MAX_ERROR_HEIGHT * fontScale}
@@ -31,10 +58,13 @@ export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, chi
         // An error that appears moves the fields without a focus or keyboard event.
         onContentSizeChange={() => scrollViewRef.current?.assureFocusedInputVisible()}
       >
-        <View style={styles.fields}>{children}</View>
+        <View style={[styles.fields, form.isSubmitting && styles.lockedFields]}>{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
         <ErrorNotice error={form.submitError} />
+        {isSaveOutdated && (
+          <Notice message="Your earlier save went through. Your latest edits aren’t saved yet." />
+        )}
         <Button
           label={submitLabel}
           icon={submitIcon}
@@ -42,17 +72,13 @@ export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, chi
           onPress={form.submitForm}
         />
       </KeyboardFooter>
-      {form.confirmation && (
-        <ConfirmDialog
-          {...form.confirmation}
-          cancelLabel="Keep editing"
-          onConfirm={form.confirmSubmit}
-          onClose={form.cancelSubmit}
-        />
-      )}
+      {form.confirmation && <SubmitDialog form={form} />}
       <DiscardGuard form={form} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: SPACING.lg, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, padding: SPACING.lg },
+  lockedFields: { pointerEvents: 'none' },
+});

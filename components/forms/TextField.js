@@ -43,18 +43,27 @@ export function TextField({
 
   function handleBlur() {
     setIsFocused(false);
-    if (formatValue && formatValue(value) !== value) onChange(formatValue(value));
+    // Not onChange, whose validation would remove the server's error for the same value.
+    if (formatValue && formatValue(value) !== value) form.setValue(name, formatValue(value));
   }
 
   return (
     <Field label={label} hint={hint} errorMessage={errorMessage} counter={counter}>
-      <View style={[styles.box, isFocused && styles.focusedBox, error && styles.invalidBox]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focusedBox,
+          error && styles.invalidBox,
+          form.isSubmitting && styles.lockedBox,
+        ]}
+      >
         {icon && <Icon name={icon} color="textMuted" />}
         <Input
           ref={registerInput}
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           value={value}
+          editable={!form.isSubmitting}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

@@ -26,6 +26,7 @@ export const useFieldStyles = createStylesHook((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
+  lockedBox: { borderColor: colors.border, backgroundColor: colors.surfaceVariant, outlineWidth: 0 },
   input: {
     ...TYPOGRAPHY.input,
     flex: 1,

@@ -9,8 +9,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 export function DeleteGuestDialog({ guest, onClose }) {
   const { deleteGuest } = useSession().tours;
 
-  async function handleDelete() {
-    await deleteGuest(guest);
+  function handleDeleted() {
     goBack();
     showToast({ subject: guest.full_name, message: 'Booking deleted' });
   }
@@ -33,7 +32,8 @@ export function DeleteGuestDialog({ guest, onClose }) {
       message={`Their booking for ${formatPeople(guest.party_size)} is removed, and their QR pass stops working. This can’t be undone.`}
       confirmLabel="Delete guest"
       isDestructive
-      onConfirm={handleDelete}
+      onConfirm={() => deleteGuest(guest)}
+      onSuccess={handleDeleted}
       onClose={onClose}
     />
   );

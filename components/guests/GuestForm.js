@@ -1,6 +1,7 @@
-import { GUEST_FORM_SCHEMA, MAX_REMARK_LENGTH } from '../../lib/domain/formSchemas/guestForms';
-import { formatPhone, parsePhoneInput } from '../../lib/domain/phone';
-import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { MAX_REMARK_LENGTH } from '../../lib/domain/formSchemas/guestForms';
+import { calculateTotals } from '../../lib/domain/totals';
+import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
+import { PhoneField } from './PhoneField';
 import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
 import { FormScreen } from '../forms/FormScreen';
@@ -8,32 +9,19 @@ import { TextField } from '../forms/TextField';
 import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
 import { PartySizeField } from './PartySizeField';
 
-function formatPhoneInput(text) {
-  const phone = parsePhoneInput(text);
-  return phone ? formatPhone(phone) : text;
-}
-
-/** The Guest editor, for a new guest or, with `guest`, an existing one. */
-export function GuestForm({ tourView, guest, getConfirmation, onSubmit, onSuccess, ...screenProps }) {
+/** The fields of the Guest editor. After an unconfirmed save, a new guest's `guestId` can be on the tour too. */
+export function GuestForm({ form, tourView, guestId, isNew = false, ...screenProps }) {
   const { tour, totals } = tourView;
+  const otherGuests = tourView.guests.filter(({ id }) => id !== guestId);
   const freeSeatCount = tour.capacity - totals.pax_expected;
-  const availableSeatCount = freeSeatCount + (guest?.party_size ?? 0);
-  const capacityErrorMessage = guest
-    ? `This tour has room for a party of ${availableSeatCount} at most.`
-    : formatCapacityError(freeSeatCount);
-  const form = useSubmitForm({
-    schema: GUEST_FORM_SCHEMA,
-    defaultValues: {
-      full_name: guest?.full_name ?? '',
-      phone: formatPhoneInput(guest?.phone ?? ''),
-      party_size: String(guest?.party_size ?? 1),
-      booking_ref: guest?.booking_ref ?? '',
-      remark: guest?.remark ?? '',
-    },
-    getConfirmation,
-    onSubmit,
-    onSuccess,
-  });
+  const availableSeatCount = tour.capacity - calculateTotals(otherGuests).pax_expected;
+  const capacityErrorMessage = isNew
+    ? formatCapacityError(availableSeatCount)
+    : `This tour has room for a party of ${availableSeatCount} at most.`;
+  const bookingRef = form.fieldValues.booking_ref.trim().toUpperCase();
+  const isRefTaken = otherGuests.some((guest) => guest.booking_ref.toUpperCase() === bookingRef);
+  useErrorCause(form, 'duplicate_booking_ref', isRefTaken);
+  useErrorCause(form, 'tour_closed', tour.status === 'closed');
 
   return (
     <FormScreen
@@ -48,18 +36,9 @@ export function GuestForm({ tourView, guest, getConfirmation, onSubmit, onSucces
         nextName="phone"
         label="Full name"
         autoCapitalize="words"
-        autoFocus={!guest}
+        autoFocus={isNew}
       />
-      <TextField
-        form={form}
-        name="phone"
-        nextName="booking_ref"
-        label="Phone (optional)"
-        icon="call-outline"
-        hint="Include the country code."
-        inputMode="tel"
-        formatValue={formatPhoneInput}
-      />
+      <PhoneField form={form} nextName="booking_ref" />
       <PartySizeField
         form={form}
         availableSeatCount={availableSeatCount}

@@ -26,13 +26,15 @@ function GuestPass({ guest, tourView }) {
   // Stacked buttons would cover part of the QR code.
   const shareLabel = useIsNarrowScreen() ? 'Share' : 'Share image';
   const ticketRef = useRef(null);
-  const { runCommand: sharePass, isRunning } = useCommand(() =>
-    shareImage(ticketRef, { fileName: `pass-${guest.booking_ref}.png`, title: 'Guest pass' }).catch(
-      (error) => {
-        logError('shareImage', error);
-        showToast({ message: 'The image couldn’t be shared. Try again.', isError: true });
-      },
-    ),
+  const { runCommand: sharePass, isRunning } = useCommand(
+    () =>
+      shareImage(ticketRef, { fileName: `pass-${guest.booking_ref}.png`, title: 'Guest pass' }).catch(
+        (error) => {
+          logError('shareImage', error);
+          showToast({ message: 'The image couldn’t be shared. Try again.', isError: true });
+        },
+      ),
+    { hasTimeout: false },
   );
 
   const hasFreeSeat = totals.pax_expected < tour.capacity;

@@ -4,6 +4,7 @@ import { AccessibilityInfo, TextInput, View } from 'react-native';
 
 import { convertToAsciiDigits } from '../../lib/domain/digits';
 import { MAX_PARTY_SIZE } from '../../lib/domain/formSchemas/guestForms';
+import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { formatPeople } from '../../lib/text/counts';
 import { createStylesHook, MAX_CHROME_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Field } from '../forms/Field';
@@ -24,6 +25,8 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
     fieldState: { error },
   } = useController({ control: form.control, name: 'party_size' });
   const partySize = Number.parseInt(convertToAsciiDigits(value), 10) || 0;
+  const { isSubmitting } = form;
+  useErrorCause(form, 'capacity_exceeded', partySize > availableSeatCount);
 
   function setPartySize(size) {
     onChange(String(size));
@@ -42,13 +45,14 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
           styles.stepper,
           isFocused && fieldStyles.focusedBox,
           error && fieldStyles.invalidBox,
+          isSubmitting && fieldStyles.lockedBox,
         ]}
       >
         <IconButton
           icon="remove"
           label="One person fewer"
           isRepeatable
-          disabled={partySize <= 1}
+          disabled={isSubmitting || partySize <= 1}
           onPress={() => setPartySize(partySize - 1)}
         />
         <View style={styles.value}>
@@ -56,6 +60,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
             ref={registerInput}
             aria-label="Party size"
             value={value}
+            editable={!isSubmitting}
             inputMode="numeric"
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
@@ -72,7 +77,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
           icon="add"
           label="One person more"
           isRepeatable
-          disabled={partySize >= MAX_PARTY_SIZE}
+          disabled={isSubmitting || partySize >= MAX_PARTY_SIZE}
           onPress={() => setPartySize(partySize + 1)}
         />
       </View>

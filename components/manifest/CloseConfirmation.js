@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCloseForm } from '../../lib/hooks/forms/useCloseForm';
@@ -18,12 +19,16 @@ function ChangeNotice({ title, message }) {
 }
 
 /** The typed confirmation and the buttons of Close manifest. `guestChanges` are those since the last press. */
-export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm }) {
+export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm, onSubmittingChange }) {
   const { form, isConfirmed } = useCloseForm(tourView, onConfirm);
   const hasGuestChanges = guestChanges.length > 0 && !form.isSubmitting;
   const isErrorExplained = hasGuestChanges && form.submitError?.code === 'close_summary_changed';
   // The short label keeps both buttons on one line, which leaves that height to the list.
   const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
+
+  useEffect(() => {
+    onSubmittingChange(form.isSubmitting);
+  }, [onSubmittingChange, form.isSubmitting]);
 
   return (
     <>

@@ -38,6 +38,7 @@ function CloseManifest({ tourView }) {
   const isNarrowScreen = useIsNarrowScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
   const [confirmedGuests, setConfirmedGuests] = useState(null);
+  const [isSubmitting, setIsSubmitting] = useState(false);
 
   function renderBookedGuest(guest) {
     return (
@@ -86,6 +87,7 @@ function CloseManifest({ tourView }) {
         subtitle={formatTourWithDeparture(tour, clock)}
         isModal
         dismissLabel="Back to guest list"
+        isDismissDisabled={isSubmitting}
       />
       <CardList
         items={bookedGuests}
@@ -101,6 +103,7 @@ function CloseManifest({ tourView }) {
           newGuests={newGuests}
           guestChanges={confirmedGuests ? listGuestChanges(confirmedGuests, guests) : []}
           onConfirm={() => setConfirmedGuests(guests)}
+          onSubmittingChange={setIsSubmitting}
         />
       </KeyboardFooter>
     </Screen>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { formatCount } from '../../lib/text/counts';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -8,10 +7,11 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { Footer } from '../ui/Footer';
 
-/** Records or discards the selected late changes, by calling `onResolve('record' | 'discard')`. */
-export function LateChangesFooter({ selectedCount, onResolve }) {
+/** Records or discards `selectedChanges`. `recordCommand` is a result of useCommand. */
+export function LateChangesFooter({ selectedChanges, recordCommand, onDiscard, onDiscarded }) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const { runCommand: recordChanges, isRunning, error } = useCommand(() => onResolve('record'));
+  const { runCommand: recordChanges, isRunning, error } = recordCommand;
+  const selectedCount = selectedChanges.length;
   const hasSelection = selectedCount > 0;
 
   const discardButton = (
@@ -31,7 +31,7 @@ export function LateChangesFooter({ selectedCount, onResolve }) {
           label={hasSelection ? `Record ${formatCount(selectedCount, 'override')}` : 'Record overrides'}
           disabled={!hasSelection}
           isLoading={isRunning}
-          onPress={recordChanges}
+          onPress={() => recordChanges(selectedChanges)}
         />
       </ButtonRow>
       {isConfirmingDiscard && (
@@ -40,7 +40,8 @@ export function LateChangesFooter({ selectedCount, onResolve }) {
           message="The guests keep their present status, and a note says what was discarded. This can’t be undone."
           confirmLabel={selectedCount === 1 ? 'Discard change' : 'Discard changes'}
           isDestructive
-          onConfirm={() => onResolve('discard')}
+          onConfirm={() => onDiscard(selectedChanges)}
+          onSuccess={onDiscarded}
           onClose={() => setIsConfirmingDiscard(false)}
         />
       )}

@@ -6,6 +6,7 @@ import { calculateHeadCountChange, listLateChangesWithGuests } from '../../lib/d
 import { showToast } from '../../lib/feedback/toasts';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import {
   describeLateChange,
@@ -47,7 +48,7 @@ function HeadCountPreview({ headCount, selectedChanges }) {
   );
 }
 
-function LateChangeRow({ lateChange, description, isSelected, onToggle }) {
+function LateChangeRow({ lateChange, description, isSelected, disabled, onToggle }) {
   const { full_name, party_size } = lateChange.guest;
   return (
     <Row
@@ -63,12 +64,13 @@ function LateChangeRow({ lateChange, description, isSelected, onToggle }) {
           color={isSelected ? 'primary' : 'outline'}
         />
       }
+      disabled={disabled}
       onPress={onToggle}
     />
   );
 }
 
-function LateChangeReview({ tourView, onResolve }) {
+function LateChangeReview({ tourView, recordCommand, onDiscard, onDiscarded }) {
   const clock = useClock();
   const [deselectedIds, setDeselectedIds] = useState([]);
   const lateChanges = listLateChangesWithGuests(tourView);
@@ -86,6 +88,7 @@ function LateChangeReview({ tourView, onResolve }) {
         lateChange={lateChange}
         description={describeRow(lateChange, clock)}
         isSelected={!deselectedIds.includes(lateChange.id)}
+        disabled={recordCommand.isRunning}
         onToggle={() => toggleLateChange(lateChange.id)}
       />
     );
@@ -111,8 +114,10 @@ function LateChangeReview({ tourView, onResolve }) {
     <>
       <CardList items={lateChanges} renderRow={renderRow} header={header} footer={footer} />
       <LateChangesFooter
-        selectedCount={selectedChanges.length}
-        onResolve={(resolution) => onResolve(selectedChanges, resolution)}
+        selectedChanges={selectedChanges}
+        recordCommand={recordCommand}
+        onDiscard={onDiscard}
+        onDiscarded={onDiscarded}
       />
     </>
   );
@@ -138,18 +143,30 @@ function LateChanges({ tourView }) {
   const navigation = useNavigation();
   const clock = useClock();
 
-  async function handleResolve(selectedChanges, resolution) {
-    const requestedCount = selectedChanges.length;
-    const recordedCount = await resolveLateChanges(tour.id, selectedChanges, resolution);
-    if (requestedCount === lateChanges.length && navigation.isFocused()) goBack();
-    showToast({ message: describeResolution({ resolution, requestedCount, recordedCount }) });
+  function handleResolved(summary) {
+    if (summary.remainingCount === 0 && navigation.isFocused()) goBack();
+    showToast({ message: describeResolution(summary) });
   }
+
+  const recordCommand = useCommand((changes) => resolveLateChanges(tour.id, changes, 'record'), {
+    onSuccess: handleResolved,
+  });
 
   return (
     <Screen>
-      <ScreenHeader title="Synced after the close" subtitle={formatTourWithDeparture(tour, clock)} isModal />
+      <ScreenHeader
+        title="Synced after the close"
+        subtitle={formatTourWithDeparture(tour, clock)}
+        isModal
+        isDismissDisabled={recordCommand.isRunning}
+      />
       {lateChanges.length > 0 ? (
-        <LateChangeReview tourView={tourView} onResolve={handleResolve} />
+        <LateChangeReview
+          tourView={tourView}
+          recordCommand={recordCommand}
+          onDiscard={(changes) => resolveLateChanges(tour.id, changes, 'discard')}
+          onDiscarded={handleResolved}
+        />
       ) : (
         <NoLateChanges />
       )}

@@ -34,7 +34,7 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
       </>
     );
     return (
-      <Field label={LABEL}>
+      <Field label={LABEL} errorMessage={fieldState.error?.message}>
         <RowGroup>
           <GuestRow
             guest={selectedGuest}
@@ -48,7 +48,13 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
   }
   return (
     <Field label={LABEL} hint={describeSearch(search)} errorMessage={fieldState.error?.message}>
-      <SearchField label={LABEL} value={search.text} isOutlined onChangeText={search.setText} />
+      <SearchField
+        label={LABEL}
+        value={search.text}
+        isOutlined
+        readOnly={form.isSubmitting}
+        onChangeText={search.setText}
+      />
       {suggestions.length > 0 && (
         <RowGroup>
           {suggestions.map((guest) => (

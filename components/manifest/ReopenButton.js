@@ -20,8 +20,7 @@ export function ReopenButton({ tourView }) {
   const { reopenTour } = useSession().manifests;
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function handleReopen() {
-    await reopenTour(tourView);
+  function handleReopened() {
     returnToTour(tour.id);
     showToast({ subject: tour.name, message: 'Tour reopened' });
   }
@@ -34,7 +33,8 @@ export function ReopenButton({ tourView }) {
           title="Reopen this tour?"
           message={formatReopenMessage(lateChanges)}
           confirmLabel="Reopen tour"
-          onConfirm={handleReopen}
+          onConfirm={() => reopenTour(tourView)}
+          onSuccess={handleReopened}
           onClose={() => setIsConfirming(false)}
         />
       )}

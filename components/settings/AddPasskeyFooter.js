@@ -11,9 +11,11 @@ const PASSKEY_NAME = Platform.OS === 'ios' ? 'iPhone passkey' : 'Android passkey
 
 export function AddPasskeyFooter() {
   const { createPasskey } = useSession().account;
-  const { runCommand, isRunning, error } = useCommand(async () => {
-    const passkey = await createPasskey(PASSKEY_NAME);
-    if (passkey) showToast({ message: 'Passkey added' });
+  const { runCommand, isRunning, error } = useCommand(() => createPasskey(PASSKEY_NAME), {
+    hasTimeout: false,
+    onSuccess(passkey) {
+      if (passkey) showToast({ message: 'Passkey added' });
+    },
   });
 
   return (

@@ -12,7 +12,10 @@ export function ChangePasswordScreen() {
   const form = useSubmitForm({
     schema: PASSWORD_FORM_SCHEMA,
     defaultValues: { current_password: '', new_password: '' },
-    onSubmit: changePassword,
+    onSubmit(values, { earlierValues }) {
+      const unconfirmedPasswords = earlierValues.map((sentValues) => sentValues.new_password);
+      return changePassword(values, unconfirmedPasswords);
+    },
     onSuccess() {
       goBack();
       showToast({ message: 'Password changed' });

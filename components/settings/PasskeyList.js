@@ -19,11 +19,6 @@ function PasskeyRow({ passkey }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { name, created_at, last_used_at } = passkey;
 
-  async function handleRemove() {
-    await deletePasskey(passkey.id);
-    showToast({ message: 'Passkey removed' });
-  }
-
   return (
     <>
       <Row
@@ -43,7 +38,8 @@ function PasskeyRow({ passkey }) {
           message="It will no longer sign you in. Your password keeps working."
           confirmLabel="Remove passkey"
           isDestructive
-          onConfirm={handleRemove}
+          onConfirm={() => deletePasskey(passkey.id)}
+          onSuccess={() => showToast({ message: 'Passkey removed' })}
           onClose={() => setIsConfirming(false)}
         />
       )}

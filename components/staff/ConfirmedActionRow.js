@@ -5,7 +5,16 @@ import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 
 /** A row whose action runs after a confirmation. The row's title is the default confirm label. */
-export function ConfirmedActionRow({ icon, tone, title, subtitle, disabled = false, dialog, onConfirm }) {
+export function ConfirmedActionRow({
+  icon,
+  tone,
+  title,
+  subtitle,
+  disabled = false,
+  dialog,
+  onConfirm,
+  onSuccess,
+}) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -22,6 +31,7 @@ export function ConfirmedActionRow({ icon, tone, title, subtitle, disabled = fal
           {...dialog}
           isDestructive={tone === 'error'}
           onConfirm={onConfirm}
+          onSuccess={onSuccess}
           onClose={() => setIsConfirming(false)}
         />
       )}

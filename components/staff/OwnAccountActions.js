@@ -4,14 +4,8 @@ import { ConfirmedActionRow } from './ConfirmedActionRow';
 import { RevokeOtherDevicesRow } from './RevokeDevicesRows';
 
 /** A supervisor's changes to their own access. Only another supervisor can undo them. */
-export function OwnAccountActions({ userId }) {
-  const { staff, account } = useSession();
-
-  async function updateOwnAccount(changes) {
-    await staff.updateStaffUser(userId, changes);
-    // Applies the change on this phone even while the WebSocket is down.
-    await account.refreshAccount();
-  }
+export function OwnAccountActions() {
+  const { updateOwnAccount } = useSession().account;
 
   return (
     <RowGroup>

@@ -7,11 +7,6 @@ const ROW_PROPS = { icon: 'phone-portrait-outline', tone: 'error', title: 'Cut o
 export function RevokeOtherDevicesRow() {
   const { revokeOtherDevices } = useSession().account;
 
-  async function handleRevoke() {
-    await revokeOtherDevices();
-    showToast({ message: 'Other phones signed out, passkeys removed' });
-  }
-
   return (
     <ConfirmedActionRow
       {...ROW_PROPS}
@@ -22,18 +17,14 @@ export function RevokeOtherDevicesRow() {
           'All your passkeys and any unused code stop working too, so only your password signs you in. If it is saved on the lost phone, change it afterwards.',
         confirmLabel: 'Sign them out',
       }}
-      onConfirm={handleRevoke}
+      onConfirm={revokeOtherDevices}
+      onSuccess={() => showToast({ message: 'Other phones signed out, passkeys removed' })}
     />
   );
 }
 
 export function RevokeStaffDevicesRow({ staffUser: { id, display_name } }) {
   const { revokeStaffDevices } = useSession().staff;
-
-  async function handleRevoke() {
-    await revokeStaffDevices(id);
-    showToast({ subject: display_name, message: 'Signed out, passkeys removed' });
-  }
 
   return (
     <ConfirmedActionRow
@@ -45,7 +36,8 @@ export function RevokeStaffDevicesRow({ staffUser: { id, display_name } }) {
           'Their passkeys and any unused code stop working too, so only their password signs them in. If it is saved on the lost phone, they should change it.',
         confirmLabel: 'Sign them out',
       }}
-      onConfirm={handleRevoke}
+      onConfirm={() => revokeStaffDevices(id)}
+      onSuccess={() => showToast({ subject: display_name, message: 'Signed out, passkeys removed' })}
     />
   );
 }

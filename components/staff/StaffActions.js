@@ -16,8 +16,8 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
   const restriction =
     (hasUnsavedChanges && 'Save your changes first') || (!staffUser.email && 'Add an email address first');
 
-  async function handleSendCode() {
-    showToast(formatInvitationToast(await createInvitation(staffUser.id, invitationId)));
+  function handleCodeRequested(savedUser) {
+    showToast(formatInvitationToast(savedUser));
     setInvitationId(randomUUID());
   }
 
@@ -33,18 +33,14 @@ function SendCodeRow({ staffUser, hasUnsavedChanges }) {
         title: 'Send a new code?',
         message: `It goes to ${staffUser.email} and replaces any earlier code. Using it sets a new password and removes the account’s passkeys.`,
       }}
-      onConfirm={handleSendCode}
+      onConfirm={() => createInvitation(staffUser.id, invitationId)}
+      onSuccess={handleCodeRequested}
     />
   );
 }
 
 function EnableAccountRow({ staffUser: { id, display_name } }) {
   const { updateStaffUser } = useSession().staff;
-
-  async function handleEnable() {
-    await updateStaffUser(id, { active: true });
-    showToast({ subject: display_name, message: 'Account enabled' });
-  }
 
   return (
     <ConfirmedActionRow
@@ -56,18 +52,14 @@ function EnableAccountRow({ staffUser: { id, display_name } }) {
         title: `Enable ${display_name}?`,
         message: 'They can sign in and see your tours and guests again.',
       }}
-      onConfirm={handleEnable}
+      onConfirm={() => updateStaffUser(id, { active: true })}
+      onSuccess={() => showToast({ subject: display_name, message: 'Account enabled' })}
     />
   );
 }
 
 function DisableAccountRow({ staffUser: { id, display_name, is_activated } }) {
   const { updateStaffUser } = useSession().staff;
-
-  async function handleDisable() {
-    await updateStaffUser(id, { active: false });
-    showToast({ subject: display_name, message: 'Account disabled' });
-  }
 
   return (
     <ConfirmedActionRow
@@ -81,7 +73,8 @@ function DisableAccountRow({ staffUser: { id, display_name, is_activated } }) {
           ? 'They are signed out at once. Check-ins still waiting on their phone sync only if you enable the account again.'
           : 'They can’t use their invitation until you enable the account again.',
       }}
-      onConfirm={handleDisable}
+      onConfirm={() => updateStaffUser(id, { active: false })}
+      onSuccess={() => showToast({ subject: display_name, message: 'Account disabled' })}
     />
   );
 }
@@ -89,8 +82,7 @@ function DisableAccountRow({ staffUser: { id, display_name, is_activated } }) {
 function DeleteInvitationRow({ staffUser: { id, display_name } }) {
   const { deleteInvitedUser } = useSession().staff;
 
-  async function handleDelete() {
-    await deleteInvitedUser(id);
+  function handleDeleted() {
     goBack();
     showToast({ subject: display_name, message: 'Invitation deleted' });
   }
@@ -105,7 +97,8 @@ function DeleteInvitationRow({ staffUser: { id, display_name } }) {
         title: `Delete the invitation for ${display_name}?`,
         message: 'They leave the staff list, their code stops working, and their username is free again.',
       }}
-      onConfirm={handleDelete}
+      onConfirm={() => deleteInvitedUser(id)}
+      onSuccess={handleDeleted}
     />
   );
 }

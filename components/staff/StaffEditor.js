@@ -18,13 +18,13 @@ export function StaffEditor({ staffUser }) {
 
   const form = useSubmitForm({
     schema: staffUser.email ? STAFF_FORM_SCHEMA : STAFF_WITHOUT_EMAIL_FORM_SCHEMA,
-    defaultValues: {
+    recordValues: {
       display_name: staffUser.display_name,
       username: staffUser.username,
       email: staffUser.email ?? '',
       role: staffUser.role,
     },
-    onSubmit: (_, changedValues) => updateStaffUser(staffUser.id, changedValues),
+    onSubmit: (_, { changedValues }) => updateStaffUser(staffUser.id, changedValues),
     onSuccess() {
       goBack();
       showToast({ subject: staffUser.display_name, message: 'Account updated' });
@@ -37,7 +37,7 @@ export function StaffEditor({ staffUser }) {
         <StaffRow staffUser={staffUser} />
       </RowGroup>
       {isOwnAccount ? (
-        <OwnAccountActions userId={staffUser.id} />
+        <OwnAccountActions />
       ) : (
         <StaffActions staffUser={staffUser} hasUnsavedChanges={form.hasUnsavedChanges} />
       )}

@@ -14,12 +14,22 @@ export function DateField({ form }) {
   const styles = useFieldStyles();
   const { today } = useClock();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
-  const { field, fieldState } = useController({ control: form.control, name: 'tour_date' });
+  // A time that daylight saving skips is refused only on that date, so a new date revalidates it.
+  const { field, fieldState } = useController({
+    control: form.control,
+    name: 'tour_date',
+    rules: { deps: 'departure_time' },
+  });
   const dateText = formatShortDate(field.value, today);
 
   return (
     <Field label="Date" errorMessage={fieldState.error?.message}>
-      <Touchable aria-label={`Date: ${dateText}`} onPress={() => setIsMonthOpen(true)} style={styles.box}>
+      <Touchable
+        aria-label={`Date: ${dateText}`}
+        disabled={form.isSubmitting}
+        onPress={() => setIsMonthOpen(true)}
+        style={[styles.box, form.isSubmitting && styles.lockedBox]}
+      >
         <Icon name="calendar-outline" color="textMuted" />
         <Text variant="input" isScaleCapped>
           {dateText}

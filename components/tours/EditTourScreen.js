@@ -1,7 +1,10 @@
+import { TOUR_FORM_SCHEMA } from '../../lib/domain/formSchemas/tourForm';
 import { showToast } from '../../lib/feedback/toasts';
+import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { formatTourFields } from '../../lib/text/editorFields';
 import { goBack } from '../navigation';
-import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
 import { TourLoader } from '../tourParts/TourLoader';
 import { TourActions } from './TourActions';
 import { TourForm } from './TourForm';
@@ -11,24 +14,23 @@ function handleTourSaved() {
   showToast({ message: 'Tour saved' });
 }
 
-export function EditTourScreen({ tourId }) {
+function EditTourForm({ tourView }) {
+  const { tour } = tourView;
   const { updateTour } = useSession().tours;
+  const form = useSubmitForm({
+    schema: TOUR_FORM_SCHEMA,
+    recordValues: formatTourFields(tour, useTimeFormat()),
+    onSubmit: (_, { changedValues }) => updateTour(tour.id, changedValues),
+    onSuccess: handleTourSaved,
+  });
 
   return (
-    <TourLoader tourId={tourId}>
-      {(tourView) => (
-        <TourForm
-          title="Edit tour"
-          date={tourView.tour.tour_date}
-          sourceTour={tourView.tour}
-          bookedPeopleCount={tourView.totals.pax_expected}
-          notice={tourView.tour.status === 'closed' && <ClosedTourNotice />}
-          onSubmit={(_, changedValues) => updateTour(tourView.tour.id, changedValues)}
-          onSuccess={handleTourSaved}
-        >
-          <TourActions tourView={tourView} />
-        </TourForm>
-      )}
-    </TourLoader>
+    <TourForm form={form} title="Edit tour" tourView={tourView}>
+      <TourActions tourView={tourView} />
+    </TourForm>
   );
+}
+
+export function EditTourScreen({ tourId }) {
+  return <TourLoader tourId={tourId}>{(tourView) => <EditTourForm tourView={tourView} />}</TourLoader>;
 }

@@ -29,8 +29,7 @@ export function TourActions({ tourView }) {
   const deleteEffect =
     guests.length > 0 ? `Also removes its ${formatCount(guests.length, 'booking')}` : 'It has no bookings';
 
-  async function handleDelete() {
-    await deleteTour(tour.id);
+  function handleDeleted() {
     returnToTourList();
     showToast({ subject: tour.name, message: 'Tour deleted' });
   }
@@ -59,7 +58,8 @@ export function TourActions({ tourView }) {
           message={formatDeleteConfirmation(guests.length)}
           confirmLabel="Delete tour"
           isDestructive
-          onConfirm={handleDelete}
+          onConfirm={() => deleteTour(tour.id)}
+          onSuccess={handleDeleted}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -1,15 +1,16 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TOUR_FORM_SCHEMA } from '../../lib/domain/formSchemas/tourForm';
 import { parseTimeInput } from '../../lib/domain/timeInput';
-import { useSubmitForm } from '../../lib/hooks/forms/useSubmitForm';
+import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { describeCapacityMinimum } from '../../lib/text/counts';
-import { formatTime, formatTimeOfDay, formatTimeZone } from '../../lib/text/dates';
+import { formatTimeOfDay, formatTimeZone } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
+import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
 import { DateField } from './DateField';
+import { OutdatedPassNotice } from './OutdatedPassNotice';
 
 const MIN_COLUMN_WIDTH = 150;
 
@@ -18,35 +19,18 @@ function formatTimeInput(text, timeFormat) {
   return time ? formatTimeOfDay(time, timeFormat) : text;
 }
 
-/** The Tour editor. `sourceTour` prefills it. `notice` precedes the fields, and `children` follow them. */
-export function TourForm({
-  title,
-  date,
-  sourceTour,
-  bookedPeopleCount = 0,
-  notice,
-  onSubmit,
-  onSuccess,
-  children,
-}) {
+/** The fields of the Tour editor. `tourView` is that of an existing tour, and `children` follow the fields. */
+export function TourForm({ form, title, tourView, autoFocus = false, children }) {
   const timeFormat = useTimeFormat();
   const columnStyle = {
     flexGrow: 1,
     flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
     maxWidth: '100%',
   };
-  const form = useSubmitForm({
-    schema: TOUR_FORM_SCHEMA,
-    defaultValues: {
-      name: sourceTour?.name ?? '',
-      tour_date: date,
-      departure_time: sourceTour ? formatTime(sourceTour.departure_at, timeFormat) : '',
-      meeting_point: sourceTour?.meeting_point ?? '',
-      capacity: String(sourceTour?.capacity ?? ''),
-    },
-    onSubmit,
-    onSuccess,
-  });
+  const isClosed = tourView?.tour.status === 'closed';
+  const bookedPeopleCount = tourView?.totals.pax_expected ?? 0;
+  useErrorCause(form, 'tour_closed', isClosed);
+  useErrorCause(form, 'capacity_exceeded', Number(form.fieldValues.capacity) < bookedPeopleCount);
 
   return (
     <FormScreen
@@ -55,14 +39,14 @@ export function TourForm({
       subtitle={`Times are in ${formatTimeZone(timeFormat.timeZone)}`}
       submitLabel="Save tour"
     >
-      {notice}
+      {isClosed && <ClosedTourNotice />}
       <TextField
         form={form}
         name="name"
         nextName="departure_time"
         label="Tour name"
         autoCapitalize="words"
-        autoFocus={!sourceTour}
+        autoFocus={autoFocus}
       />
       <View style={styles.columns}>
         <View style={columnStyle}>
@@ -83,6 +67,7 @@ export function TourForm({
           />
         </View>
       </View>
+      {tourView && <OutdatedPassNotice tourView={tourView} fieldValues={form.fieldValues} />}
       <TextField
         form={form}
         name="meeting_point"

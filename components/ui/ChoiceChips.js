@@ -14,6 +14,7 @@ export function ChoiceChips({
   isMultiple = false,
   isStretched = false,
   hasTwoColumns = false,
+  disabled,
   onSelect,
 }) {
   return (
@@ -30,6 +31,7 @@ export function ChoiceChips({
             icon={isMultiple ? checkboxIcon : option.icon}
             appearance={isSelected ? SELECTED_APPEARANCE : UNSELECTED_APPEARANCE}
             isSmall
+            disabled={disabled}
             onPress={() => onSelect(option.value)}
             style={[isStretched && styles.stretchedChip, hasTwoColumns && styles.halfWidthChip]}
           />

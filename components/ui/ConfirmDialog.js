@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
@@ -11,8 +12,9 @@ import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
 /**
- * Open while it is mounted. It calls `onClose` once `onConfirm` succeeds, and shows the error when it fails.
- * Without `onConfirm`, it only explains.
+ * Open while it is mounted. Once `onConfirm` succeeds, or is found to have succeeded after a lost response, it
+ * calls `onClose` and `onSuccess(result)`. It shows the error of a failure. Without `onConfirm`, it only explains.
+ * `children` are further buttons.
  */
 export function ConfirmDialog({
   title,
@@ -21,12 +23,18 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
+  onSuccess,
   onClose,
+  children,
 }) {
   const styles = useStyles();
-  const { runCommand, isRunning, error } = useCommand(async () => {
-    await onConfirm();
-    onClose();
+  const navigation = useNavigation();
+  const { runCommand, isRunning, error } = useCommand(() => onConfirm(), {
+    onSuccess(result) {
+      onClose();
+      // A delta can remove the dialog before the response arrives, and the user can then leave the screen.
+      if (navigation.isFocused()) onSuccess?.(result);
+    },
   });
 
   useModalOverlay();
@@ -52,6 +60,7 @@ export function ConfirmDialog({
                 onPress={runCommand}
               />
             )}
+            {children}
             <Button label={cancelLabel} variant="outlined" disabled={isRunning} onPress={onClose} />
           </View>
         </ScrollView>

@@ -7,5 +7,12 @@ export function ErrorNotice({ error, errorMessages, actions }) {
   const message = error ? (errorMessages?.[error.code] ?? describeErrorCode(error.code)) : null;
   useAnnouncement(message);
 
-  return message && <Notice tone="error" message={message} actions={actions} />;
+  if (!message) return null;
+  return (
+    <Notice
+      tone={error.code === 'save_unconfirmed' ? 'warning' : 'error'}
+      message={message}
+      actions={actions}
+    />
+  );
 }

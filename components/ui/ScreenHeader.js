@@ -16,6 +16,7 @@ export const TitleBar = memo(function TitleBar({
   isHero = false,
   isModal = false,
   dismissLabel = isModal ? 'Close' : 'Back',
+  isDismissDisabled = false,
 }) {
   return (
     <View style={styles.bar}>
@@ -23,6 +24,7 @@ export const TitleBar = memo(function TitleBar({
         icon={isModal ? 'close' : 'arrow-back'}
         label={dismissLabel}
         isOnHero={isHero}
+        disabled={isDismissDisabled}
         onPress={goBack}
       />
       <View style={styles.texts}>

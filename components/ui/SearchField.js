@@ -27,6 +27,7 @@ export function SearchField({
   placeholder = 'Name, reference or phone',
   value,
   autoFocus,
+  readOnly,
   isOutlined = false,
   onChangeText,
   onFocus,
@@ -97,6 +98,7 @@ export function SearchField({
         cursorColor={colors.primary}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
         autoFocus={autoFocus}
+        readOnly={readOnly}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

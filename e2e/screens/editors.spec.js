@@ -32,6 +32,11 @@ test('existing tour', async ({ partner, openApp }) => {
   await api.createGuest(tour, { party_size: 6 });
   const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/edit` });
 
+  await getField(page, 'Departure time').fill('15:00');
+  await expect(page.getByText('Sent passes show the old departure')).toBeVisible();
+  await captureScreen(page, 'tour-editor-moved');
+
+  await getField(page, 'Departure time').fill('14:15');
   await getField(page, 'Capacity').fill('12');
   await getButton(page, 'Save tour').click();
   await expect(page.getByText('14 people are already booked.')).toBeVisible();
@@ -56,10 +61,10 @@ test('new guest', async ({ partner, openApp }) => {
   await getField(page, 'Full name').fill('Søren Lindqvist');
   await captureScreen(page, 'guest-editor');
 
-  await getField(page, 'Phone (optional)').fill('07700 900412');
+  await getField(page, 'Phone (optional)').fill('07911 12345');
   await getField(page, 'Party size').fill('12');
   await getButton(page, 'Save and show QR code').click();
-  await expect(page.getByText('Add the country code')).toBeVisible();
+  await expect(page.getByText('This number is too short')).toBeVisible();
   await captureScreen(page, 'guest-editor-errors');
 
   await getButton(page, 'Close').click();

@@ -1,6 +1,7 @@
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { createSampleTour } from '../support/sampleTours';
+import { getUnconfirmedNotice } from '../support/lostResponse';
 import { captureScreen } from '../support/screenshots';
 
 let tour;
@@ -45,7 +46,7 @@ test('review of late changes', async ({ partner, openApp }) => {
   await expect(page.getByRole('checkbox', { name: 'Haruto Sato' })).toBeVisible();
   await page.setAirplaneMode(true);
   await getButton(page, 'Record 3 overrides').click();
-  await expect(page.getByText(/^Can’t reach the server/)).toBeVisible();
+  await expect(getUnconfirmedNotice(page)).toBeVisible();
   await captureScreen(page, 'late-changes-offline');
 
   await page.setAirplaneMode(false);

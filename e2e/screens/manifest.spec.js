@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import { LONG_GUEST_NAME, LONG_TOUR_NAME } from '../support/longNames';
 import { createOverrideNote, submitCloseForm } from '../support/manifestActions';
 import { createSampleTour } from '../support/sampleTours';
+import { getUnconfirmedNotice } from '../support/lostResponse';
 import { captureScreen } from '../support/screenshots';
 
 test.describe('closed tour', () => {
@@ -72,7 +73,7 @@ test.describe('closed tour', () => {
 
     await page.setAirplaneMode(true);
     await getButton(page, 'Add note').click();
-    await expect(page.getByText(/^Can’t reach the server/)).toBeVisible();
+    await expect(getUnconfirmedNotice(page)).toBeVisible();
     await captureScreen(page, 'note-offline');
 
     await page.route('**/notes', () => {});

@@ -2,9 +2,8 @@ import { create as createAxiosInstance } from 'axios';
 
 import { AppError } from '../domain/errors';
 import { requestWithIdleTimeout } from './idleTimeout';
+import { REQUEST_TIMEOUT_MS } from '../domain/timeouts';
 
-const READ_TIMEOUT_MS = 10_000;
-const WRITE_TIMEOUT_MS = 15_000;
 const SESSION_END_CODES = ['session_expired', 'account_disabled'];
 
 /** A captive portal or a proxy answers with its own page, under any status code. */
@@ -23,23 +22,29 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     validateStatus: null,
   });
 
-  function createNetworkError(endpoint, message, cause) {
-    onReachabilityChange?.(false);
-    return new AppError('network_unavailable', `${endpoint} ${message}`, { endpoint, cause });
-  }
-
-  /** `isExpectedBody` distinguishes the API's success response from foreign JSON. */
-  async function sendRequest(method, url, { data, params, isExpectedBody = () => true } = {}) {
+  /**
+   * `isExpectedBody` distinguishes the API's success response from foreign JSON. A request that `isSave` may
+   * have been applied although no response arrived, so it rejects with save_unconfirmed.
+   */
+  async function sendRequest(method, url, options = {}) {
+    const { data, params, isExpectedBody = () => true } = options;
+    const { isSave = method !== 'GET', idleTimeoutMs = REQUEST_TIMEOUT_MS } = options;
     const endpoint = `${method} ${url}`;
-    const idleTimeoutMs = method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+
+    function createNetworkError(message, cause) {
+      onReachabilityChange?.(false);
+      const code = isSave ? 'save_unconfirmed' : 'network_unavailable';
+      return new AppError(code, `${endpoint} ${message}`, { endpoint, cause });
+    }
+
     const config = { method, url, data, params, idleTimeoutMs, signal: abortController.signal };
     const response = await requestWithIdleTimeout(axiosInstance, config).catch((cause) => {
-      throw createNetworkError(endpoint, `failed: ${cause.message}`, cause);
+      throw createNetworkError(`failed: ${cause.message}`, cause);
     });
 
     const isSuccess = response.status < 300;
     if (!isApiResponse(response) || (isSuccess && !isExpectedBody(response.data))) {
-      throw createNetworkError(endpoint, `returned status ${response.status} with an unexpected body`);
+      throw createNetworkError(`returned status ${response.status} with an unexpected body`);
     }
 
     onReachabilityChange?.(response.status < 500);

@@ -1,5 +1,7 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+const BATCH_TIMEOUT_MS = 15_000;
+
 /** @returns {Schemas['SyncAction']} */
 function omitDeviceFields({ client_event_id, kind, created_at, payload }) {
   return { client_event_id, kind, created_at, payload };
@@ -18,6 +20,8 @@ export function createSyncApi(sendRequest) {
       sendRequest('POST', '/sync', {
         data: { sent_at: new Date().toISOString(), actions: pendingActions.map(omitDeviceFields) },
         isExpectedBody: (body) => hasResultForEach(body, pendingActions),
+        isSave: false,
+        idleTimeoutMs: BATCH_TIMEOUT_MS,
       }),
 
     /** @type {() => Promise<Schemas['ConflictNotice'][]>} */

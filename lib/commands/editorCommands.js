@@ -1,50 +1,94 @@
 import { ignoreErrorCode } from '../domain/errors';
+import { hasValues } from '../domain/formValues';
 import { applyPendingActions } from '../domain/pendingActions';
+import { awaitWithTimeout, REQUEST_TIMEOUT_MS } from '../domain/timeouts';
+import { convertToTimeZone } from '../domain/timeZone';
 import { calculateTotals } from '../domain/totals';
+import { sendWrite } from './sendWrite';
 
-// not_found means that an earlier attempt or another supervisor has already deleted the row.
+// not_found means that another supervisor has already deleted the row or its tour.
 const ignoreNotFound = ignoreErrorCode('not_found');
 
 /** Writes to tours and guests. They need the network, and change nothing locally when they fail. */
-export function createEditorCommands({ api, tourStore, queueStore, refreshTour, runTourCommand, insertRow }) {
-  async function createTour(id, values) {
-    const tour = await insertRow({
-      id,
-      sendCreate: () => api.tours.createTour({ id, ...values }),
-      reconcileRow: () => api.tours.updateTour(id, values),
+export function createEditorCommands({
+  api,
+  accountStore,
+  tourStore,
+  queueStore,
+  refreshTour,
+  runTourCommand,
+}) {
+  /** A request names the wall-clock time, and a response only the instant. */
+  function addDepartureTime(tour) {
+    const { time } = convertToTimeZone(tour.departure_at, accountStore.getState().partner.time_zone);
+    return { ...tour, departure_time: time };
+  }
+
+  function createTour({ id }, values) {
+    return sendWrite({
+      async sendRequest() {
+        const tour = await api.tours.createTour({ id, ...values });
+        await tourStore.storeNewTour(tour);
+        return addDepartureTime(tour);
+      },
+      // Not refreshTour, which would take not_found for a deletion and never cache this id.
+      async findSavedResult() {
+        const delta = await api.tours.getTourDelta(id);
+        await tourStore.storeDelta(delta);
+        return addDepartureTime(delta.tour);
+      },
     });
-    await tourStore.storeNewTour(tour);
   }
 
   function updateTour(tourId, changes) {
-    return runTourCommand(tourId, async () => ({ tour: await api.tours.updateTour(tourId, changes) }));
+    return runTourCommand(tourId, {
+      sendRequest: () => api.tours.updateTour(tourId, changes),
+      getChangedRows: (tour) => ({ tour }),
+      findResult(record) {
+        const tour = addDepartureTime(record.tour);
+        return hasValues(tour, changes) && tour;
+      },
+    });
   }
 
-  async function deleteTour(tourId) {
-    await api.tours.deleteTour(tourId).catch(ignoreNotFound);
-    await tourStore.removeTour(tourId);
+  function deleteTour(tourId) {
+    return sendWrite({
+      async sendRequest() {
+        await api.tours.deleteTour(tourId).catch(ignoreNotFound);
+        await tourStore.removeTour(tourId);
+      },
+      async findSavedResult() {
+        await refreshTour(tourId);
+        return !tourStore.getRecord(tourId);
+      },
+    });
   }
 
   function createGuest({ id, tour_id, qr_token }, values) {
-    return runTourCommand(tour_id, async () => {
-      const guest = await insertRow({
-        id,
-        sendCreate: () => api.guests.createGuest({ id, tour_id, qr_token, ...values }),
-        reconcileRow: () => api.guests.updateGuest(id, values),
-      });
-      return { guests: [guest] };
+    return runTourCommand(tour_id, {
+      sendRequest: () => api.guests.createGuest({ id, tour_id, qr_token, ...values }),
+      getChangedRows: (guest) => ({ guests: [guest] }),
+      findResult: () => tourStore.findGuest(tour_id, id),
     });
   }
 
   function updateGuest(guest, changes) {
-    return runTourCommand(guest.tour_id, async () => ({
-      guests: [await api.guests.updateGuest(guest.id, changes)],
-    }));
+    /** The server replaces a null booking_ref with one that it generates. */
+    function hasChanges(row) {
+      const isRefGenerated = changes.booking_ref === null && row.booking_ref !== guest.booking_ref;
+      return hasValues(isRefGenerated ? { ...row, booking_ref: null } : row, changes);
+    }
+
+    return runTourCommand(guest.tour_id, {
+      sendRequest: () => api.guests.updateGuest(guest.id, changes),
+      getChangedRows: (updatedGuest) => ({ guests: [updatedGuest] }),
+      findResult: ({ guests }) => guests.find((row) => row.id === guest.id && hasChanges(row)),
+    });
   }
 
   /** Resolves to `{ from, to }` if `partySize` would change the head count by current data, otherwise null. */
   async function previewHeadCount(guest, partySize) {
-    await refreshTour(guest.tour_id);
+    await awaitWithTimeout(refreshTour(guest.tour_id), REQUEST_TIMEOUT_MS);
     const cachedGuests = tourStore.getRecord(guest.tour_id)?.guests ?? [];
     const guests = applyPendingActions(cachedGuests, queueStore.getState().actions);
     const editedGuests = guests.map((row) => (row.id === guest.id ? { ...row, party_size: partySize } : row));
@@ -53,10 +97,11 @@ export function createEditorCommands({ api, tourStore, queueStore, refreshTour, 
     return from === to ? null : { from, to };
   }
 
-  function deleteGuest(guest) {
-    return runTourCommand(guest.tour_id, async () => {
-      await api.guests.deleteGuest(guest.id).catch(ignoreNotFound);
-      return { deleted_guest_ids: [guest.id] };
+  function deleteGuest({ id, tour_id }) {
+    return runTourCommand(tour_id, {
+      sendRequest: () => api.guests.deleteGuest(id).catch(ignoreNotFound),
+      getChangedRows: () => ({ deleted_guest_ids: [id] }),
+      findResult: () => !tourStore.findGuest(tour_id, id),
     });
   }
 

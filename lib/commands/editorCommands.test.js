@@ -23,13 +23,13 @@ describe('when no delta follows the response', () => {
   });
 
   it('caches a created tour', async () => {
-    await device.session.tours.createTour(NEW_TOUR_ID, TOUR_VALUES);
+    await device.session.tours.createTour({ id: NEW_TOUR_ID }, TOUR_VALUES);
 
     expect(device.getTourView(NEW_TOUR_ID)).toMatchObject({ tour: { name: 'Belém Walk' }, guests: [] });
   });
 
   it('marks the date of a created tour as having tours', async () => {
-    await device.session.tours.createTour(NEW_TOUR_ID, { ...TOUR_VALUES, tour_date: '2027-02-03' });
+    await device.session.tours.createTour({ id: NEW_TOUR_ID }, { ...TOUR_VALUES, tour_date: '2027-02-03' });
 
     expect(device.session.stores.tourStore.getState().tourDates).toContain('2027-02-03');
   });
@@ -59,49 +59,41 @@ describe('when no delta follows the response', () => {
   });
 });
 
-describe('when a lost response is retried', () => {
-  beforeEach(() => {
-    server.dropResponses('*', { times: 1 });
+describe.each([
+  ['POST /tours', (tours) => tours.createTour({ id: NEW_TOUR_ID }, TOUR_VALUES)],
+  ['PATCH /tours/{tour_id}', (tours) => tours.updateTour(guest.tour_id, { departure_time: '11:30' })],
+  ['DELETE /tours/{tour_id}', (tours) => tours.deleteTour(guest.tour_id)],
+  ['POST /guests', (tours) => tours.createGuest(newGuest, GUEST_VALUES)],
+  ['PATCH /guests/{guest_id}', (tours) => tours.updateGuest(device.getGuest(guest), { booking_ref: null })],
+  ['DELETE /guests/{guest_id}', (tours) => tours.deleteGuest(guest)],
+])('%s', (route, runCommand) => {
+  it('succeeds when only the response is lost', async () => {
+    server.dropResponses(route);
+
+    await expect(runCommand(device.session.tours)).resolves.toBeTruthy();
   });
 
-  it('creates one tour, with the edited values', async () => {
-    await Promise.allSettled([device.session.tours.createTour(NEW_TOUR_ID, TOUR_VALUES)]);
+  it('is unconfirmed when the request is lost', async () => {
+    server.dropRequests(route);
 
-    await device.session.tours.createTour(NEW_TOUR_ID, { ...TOUR_VALUES, name: 'Belém Ferry' });
-
-    expect(server.database.tours.map(({ name }) => name)).toEqual(['Sintra Palaces', 'Belém Ferry']);
+    await expect(runCommand(device.session.tours)).rejects.toMatchObject({ code: 'save_unconfirmed' });
   });
+});
 
-  it('creates one guest, with the edited values', async () => {
-    await Promise.allSettled([device.session.tours.createGuest(newGuest, GUEST_VALUES)]);
+it('caches a tour whose first request was lost', async () => {
+  server.dropRequests('POST /tours', { times: 1 });
+  await Promise.allSettled([device.session.tours.createTour({ id: NEW_TOUR_ID }, TOUR_VALUES)]);
 
-    await device.session.tours.createGuest(newGuest, { ...GUEST_VALUES, party_size: 4 });
+  await device.session.tours.createTour({ id: NEW_TOUR_ID }, TOUR_VALUES);
 
-    expect(server.database.guests.map(({ party_size }) => party_size)).toEqual([1, 1, 1, 4]);
-  });
-
-  it('completes the deletion of a tour', async () => {
-    await Promise.allSettled([device.session.tours.deleteTour(guest.tour_id)]);
-
-    await device.session.tours.deleteTour(guest.tour_id);
-
-    expect(device.session.stores.tourStore.findTour(guest.tour_id)).toBeNull();
-  });
-
-  it('completes the deletion of a guest', async () => {
-    await Promise.allSettled([device.session.tours.deleteGuest(guest)]);
-
-    await device.session.tours.deleteGuest(guest);
-
-    expect(device.getGuest(guest)).toBeUndefined();
-  });
+  expect(device.getTourView(NEW_TOUR_ID).tour.name).toBe('Belém Walk');
 });
 
 it('changes nothing locally while offline', async () => {
   server.setReachable(false);
 
   await expect(device.session.tours.deleteGuest(guest)).rejects.toMatchObject({
-    code: 'network_unavailable',
+    code: 'save_unconfirmed',
   });
   expect(device.getGuest(guest).full_name).toBe('Ana de la Cruz');
 });

@@ -1,26 +1,12 @@
 import { isSameCloseSummary } from '../domain/closeSummary';
-import { AppError } from '../domain/errors';
+import { AppError, rethrowUnexpectedError } from '../domain/errors';
+import { awaitWithTimeout, REQUEST_TIMEOUT_MS } from '../domain/timeouts';
+import { sendWrite } from './sendWrite';
 
 const MAX_RETRY_COUNT = 3;
-const NOTE_FIELD_NAMES = ['guest_id', 'new_status', 'text'];
-
-/** A stored note is immutable, so edits made between two attempts cannot be applied to it. */
-function requireUneditedNote(storedNote, note) {
-  if (NOTE_FIELD_NAMES.some((name) => storedNote[name] !== (note[name] ?? null))) {
-    throw new AppError('note_already_saved', `note id=${note.id} was stored with other values`);
-  }
-  return storedNote;
-}
 
 /** Closing, reopening and overrides. They need the network, and change nothing locally when they fail. */
-export function createManifestCommands({
-  api,
-  tourStore,
-  flushAllActions,
-  refreshTour,
-  runTourCommand,
-  insertRow,
-}) {
+export function createManifestCommands({ api, tourStore, flushAllActions, refreshTour, runTourCommand }) {
   async function fetchCurrentRecord(tourId) {
     const unsentActions = await flushAllActions();
     if (unsentActions.some((action) => action.payload.tour_id === tourId)) {
@@ -34,8 +20,10 @@ export function createManifestCommands({
 
   /** Calls `sendRequest(record)` with the current record, unless the tour already has `status`. */
   async function setTourStatus(tourId, status, sendRequest) {
+    // One deadline covers every retry, so that no request starts after the screen has reported a failure.
+    const deadlineMs = Date.now() + REQUEST_TIMEOUT_MS;
     for (let retryCount = 0; ; retryCount += 1) {
-      const record = await fetchCurrentRecord(tourId);
+      const record = await awaitWithTimeout(fetchCurrentRecord(tourId), Math.max(0, deadlineMs - Date.now()));
       if (record.tour.status === status) return;
       try {
         await sendRequest(record);
@@ -52,10 +40,13 @@ export function createManifestCommands({
       if (!isSameCloseSummary(confirmedView.guests, guests)) {
         throw new AppError('close_summary_changed', `guests of tour_id=${tour.id} differ from confirmedView`);
       }
-      await runTourCommand(tour.id, async () => {
-        const manifest = await api.manifests.closeTour(tour.id, { base_version: cursor, ...position });
-        const { closed_at, closed_by, version } = manifest;
-        return { manifest, tour: { ...tour, status: 'closed', closed_at, closed_by, version } };
+      await runTourCommand(tour.id, {
+        sendRequest: () => api.manifests.closeTour(tour.id, { base_version: cursor, ...position }),
+        getChangedRows(manifest) {
+          const { closed_at, closed_by, version } = manifest;
+          return { manifest, tour: { ...tour, status: 'closed', closed_at, closed_by, version } };
+        },
+        findResult: (record) => record.tour.status === 'closed',
       });
     });
   }
@@ -67,38 +58,61 @@ export function createManifestCommands({
       if (lateChanges.some(({ id }) => !confirmedIds.has(id))) {
         throw new AppError('late_changes_added', `tour_id=${tour.id} has unconfirmed late changes`);
       }
-      await runTourCommand(tour.id, async () => ({
-        tour: await api.manifests.reopenTour(tour.id, { base_version: cursor }),
-      }));
+      await runTourCommand(tour.id, {
+        sendRequest: () => api.manifests.reopenTour(tour.id, { base_version: cursor }),
+        getChangedRows: (reopenedTour) => ({ tour: reopenedTour }),
+        findResult: (record) => record.tour.status === 'open',
+      });
     });
   }
 
   /**
    * `resolution` is 'record' or 'discard'. The server skips a late change that is already resolved, so the
-   * result comes from the delta: the number of `lateChanges` whose guest now has the offered status.
+   * result comes from the delta: `recordedCount` counts the `lateChanges` whose guest has the offered status.
    */
-  async function resolveLateChanges(tourId, lateChanges, resolution) {
+  function resolveLateChanges(tourId, lateChanges, resolution) {
     const ids = lateChanges.map(({ id }) => id);
-    await api.manifests.resolveLateChanges(tourId, {
-      record_ids: resolution === 'record' ? ids : [],
-      discard_ids: resolution === 'discard' ? ids : [],
+
+    function summarizeResolution() {
+      const recordedChanges = lateChanges.filter(
+        ({ guest_id, to_status }) => tourStore.findGuest(tourId, guest_id)?.status === to_status,
+      );
+      const remainingCount = tourStore.getRecord(tourId)?.lateChanges.length ?? 0;
+      return {
+        resolution,
+        requestedCount: ids.length,
+        recordedCount: recordedChanges.length,
+        remainingCount,
+      };
+    }
+
+    return sendWrite({
+      async sendRequest() {
+        await api.manifests.resolveLateChanges(tourId, {
+          record_ids: resolution === 'record' ? ids : [],
+          discard_ids: resolution === 'discard' ? ids : [],
+        });
+        await refreshTour(tourId).catch((cause) => {
+          rethrowUnexpectedError(cause);
+          throw new AppError('save_unconfirmed', `delta of tour_id=${tourId} failed`, { cause });
+        });
+        return summarizeResolution();
+      },
+      async findSavedResult() {
+        await refreshTour(tourId);
+        const isOffered = tourStore.getRecord(tourId)?.lateChanges.some(({ id }) => ids.includes(id));
+        return !isOffered && summarizeResolution();
+      },
     });
-    await refreshTour(tourId);
-    return lateChanges.filter(
-      ({ guest_id, to_status }) => tourStore.findGuest(tourId, guest_id)?.status === to_status,
-    ).length;
   }
 
-  async function createOverrideNote(manifest, note, position) {
+  function createOverrideNote(manifest, note, position) {
     // The position belongs to the status event, so a note without a new status sends none.
     const request = note.new_status ? { ...note, ...position } : note;
-    await runTourCommand(manifest.tour_id, async () => {
-      const storedNote = await insertRow({
-        id: note.id,
-        sendCreate: () => api.manifests.createOverrideNote(manifest.id, request),
-        reconcileRow: (firstNote) => requireUneditedNote(firstNote, note),
-      });
-      return { notes: [storedNote] };
+    return runTourCommand(manifest.tour_id, {
+      sendRequest: () => api.manifests.createOverrideNote(manifest.id, request),
+      getChangedRows: (savedNote) => ({ notes: [savedNote] }),
+      findResult: ({ notes }) => notes.find(({ id }) => id === note.id),
     });
   }
 

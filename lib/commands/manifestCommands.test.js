@@ -107,6 +107,17 @@ describe('closeTour', () => {
     await expect(closeTour()).rejects.toMatchObject({ code: 'tour_changed' });
   });
 
+  it('sends no request once it has reported a timeout', async () => {
+    await queueOffline({ server, device }, [guests[0]]);
+    server.delayResponses('*', 8000);
+    const outcomes = Promise.allSettled([closeTour()]);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(await outcomes).toMatchObject([{ reason: { code: 'request_timed_out' } }]);
+    expect(server.listRequests(CLOSE_ROUTE)).toEqual([]);
+  });
+
   it('changes nothing locally while offline', async () => {
     server.setReachable(false);
 

@@ -1,5 +1,14 @@
 import { ignoreErrorCode } from '../domain/errors';
 import { coalesceCalls } from '../sync/coalesceCalls';
+import { sendWrite } from './sendWrite';
+import { hasValues } from '../domain/formValues';
+
+/** The server stores a username, and the domain of an email address, in lower case. */
+function normalizeChanges({ username, email, ...changes }) {
+  if (username) changes.username = username.toLowerCase();
+  if (email) changes.email = email.replace(/@.*/, (domain) => domain.toLowerCase());
+  return changes;
+}
 
 /** A supervisor's reads and writes of the partner's staff accounts. They need the network. */
 export function createStaffCommands({ api, staffStore, recordTaskFailure }) {
@@ -12,24 +21,56 @@ export function createStaffCommands({ api, staffStore, recordTaskFailure }) {
     return staffUser;
   }
 
-  async function inviteStaffUser(values) {
-    return storeStaffUser(await api.staff.inviteStaffUser(values));
+  function findStaffUser(userId) {
+    return staffStore.getState().rows?.find(({ id }) => id === userId);
   }
 
-  async function updateStaffUser(userId, changes) {
-    return storeStaffUser(await api.staff.updateStaffUser(userId, changes));
+  /** After a lost response, `isSaved(staffUser)` tests the refreshed account for the write. */
+  function saveStaffUser(userId, sendRequest, isSaved) {
+    return sendWrite({
+      sendRequest: async () => storeStaffUser(await sendRequest()),
+      async findSavedResult() {
+        await refreshStaff();
+        const staffUser = findStaffUser(userId);
+        return staffUser && isSaved(staffUser) ? staffUser : null;
+      },
+    });
   }
 
-  async function createInvitation(userId, invitationId) {
-    return storeStaffUser(await api.staff.createInvitation(userId, { id: invitationId }));
+  function inviteStaffUser({ id }, values) {
+    const sendRequest = () => api.staff.inviteStaffUser({ id, ...values });
+    return saveStaffUser(id, sendRequest, () => true);
   }
 
-  async function deleteInvitedUser(userId) {
-    // not_found means that an earlier attempt or another supervisor has already deleted the user.
-    await api.staff.deleteInvitedUser(userId).catch(ignoreErrorCode('not_found'));
-    staffStore.removeRow(userId);
-    // A refresh that is already in flight can still deliver the deleted user.
-    refreshStaff().catch(recordTaskFailure);
+  function updateStaffUser(userId, changes) {
+    const sendRequest = () => api.staff.updateStaffUser(userId, changes);
+    return saveStaffUser(userId, sendRequest, (staffUser) => hasValues(staffUser, normalizeChanges(changes)));
+  }
+
+  function createInvitation(userId, invitationId) {
+    const previousExpiry = findStaffUser(userId)?.invitation?.expires_at;
+    const sendRequest = () => api.staff.createInvitation(userId, { id: invitationId });
+    return saveStaffUser(
+      userId,
+      sendRequest,
+      ({ invitation }) => invitation && invitation.expires_at !== previousExpiry,
+    );
+  }
+
+  function deleteInvitedUser(userId) {
+    return sendWrite({
+      async sendRequest() {
+        // not_found means that an earlier attempt or another supervisor has already deleted the user.
+        await api.staff.deleteInvitedUser(userId).catch(ignoreErrorCode('not_found'));
+        staffStore.removeRow(userId);
+        // A refresh that is already in flight can still deliver the deleted user.
+        refreshStaff().catch(recordTaskFailure);
+      },
+      async findSavedResult() {
+        await refreshStaff();
+        return !findStaffUser(userId);
+      },
+    });
   }
 
   async function revokeStaffDevices(userId) {

@@ -21,7 +21,7 @@ it('adds an invited user from the response alone', async () => {
   const values = { username: 'rui', display_name: 'Rui Sá', email: 'rui@example.com', role: 'guide' };
   server.dropRequests('GET /staff');
 
-  await session.staff.inviteStaffUser({ ...values, id: randomUUID() });
+  await session.staff.inviteStaffUser({ id: randomUUID() }, values);
 
   expect(listActiveUsernames()).toEqual(['ines', 'marta', 'tiago', 'rui']);
 });

@@ -1,16 +1,33 @@
+import { awaitWithTimeout, FOLLOW_UP_TIMEOUT_MS } from '../domain/timeouts';
+import { sendWrite } from './sendWrite';
+
 /** Returns the function that sends one write for a tour and brings the tour cache up to date with it. */
 export function createTourCommandRunner({ tourStore, refreshTour, recordTaskFailure }) {
-  /** `sendCommand` resolves to the rows that the write changed. */
-  return async function runTourCommand(tourId, sendCommand) {
-    try {
-      await tourStore.storeRows(tourId, await sendCommand());
-      refreshTour(tourId).catch(recordTaskFailure);
-    } catch (error) {
-      // A refusal is explained from current data, so it waits for the delta. After a network error the
-      // write may still have been committed, which a successful delta request reveals.
-      const refresh = refreshTour(tourId).catch(recordTaskFailure);
-      if (error.code !== 'network_unavailable') await refresh;
+  /**
+   * `getChangedRows(response)` returns the rows to cache. After a lost response, `findResult(record)` looks
+   * for the write in the refreshed tour record.
+   */
+  return function runTourCommand(tourId, { sendRequest, getChangedRows, findResult }) {
+    /** A refusal is explained from current data, so it waits for the delta. */
+    async function refreshAndRethrow(error) {
+      if (error.code !== 'save_unconfirmed') {
+        await awaitWithTimeout(refreshTour(tourId), FOLLOW_UP_TIMEOUT_MS).catch(recordTaskFailure);
+      }
       throw error;
     }
+
+    return sendWrite({
+      async sendRequest() {
+        const response = await sendRequest().catch(refreshAndRethrow);
+        await tourStore.storeRows(tourId, getChangedRows(response));
+        refreshTour(tourId).catch(recordTaskFailure);
+        return response;
+      },
+      async findSavedResult() {
+        await refreshTour(tourId);
+        const record = tourStore.getRecord(tourId);
+        return record && findResult(record);
+      },
+    });
   };
 }

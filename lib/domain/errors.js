@@ -9,6 +9,14 @@ export class AppError extends Error {
   }
 }
 
+/** A write without a response. `confirmSave()` resolves to `{ result }` once the server is known to have it. */
+export class UnconfirmedSaveError extends AppError {
+  constructor(cause, confirmSave) {
+    super('save_unconfirmed', cause.message, { endpoint: cause.endpoint, cause });
+    this.confirmSave = confirmSave;
+  }
+}
+
 /** Rethrows programming errors, so that a handler for expected failures cannot hide them. */
 export function rethrowUnexpectedError(error) {
   if (!(error instanceof AppError)) throw error;

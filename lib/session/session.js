@@ -2,7 +2,6 @@ import { createApiClient } from '../api/client';
 import { createAccountCommands } from '../commands/accountCommands';
 import { createEditorCommands } from '../commands/editorCommands';
 import { createManifestCommands } from '../commands/manifestCommands';
-import { createRowInserter } from '../commands/rowInserter';
 import { createScanCommand } from '../commands/scanCommand';
 import { createStaffCommands } from '../commands/staffCommands';
 import { createStatusCommands } from '../commands/statusCommands';
@@ -50,7 +49,6 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
   const unsubscribeFromTours = tourStore.subscribe(conflictNoticeSync.dismissResolvedAlerts);
 
   const runTourCommand = createTourCommandRunner({ tourStore, refreshTour, recordTaskFailure });
-  const insertRow = createRowInserter();
   const { changeGuestStatus, undoStatusChange } = createStatusCommands({
     queueStore,
     tourStore,
@@ -111,15 +109,8 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
       refreshNextTourDate: tourRefresher.refreshNextTourDate,
     },
     checkIn: { changeGuestStatus, undoStatusChange, scanPayload, getPosition },
-    tours: createEditorCommands({ api, tourStore, queueStore, refreshTour, runTourCommand, insertRow }),
-    manifests: createManifestCommands({
-      api,
-      tourStore,
-      flushAllActions,
-      refreshTour,
-      runTourCommand,
-      insertRow,
-    }),
+    tours: createEditorCommands({ api, accountStore, tourStore, queueStore, refreshTour, runTourCommand }),
+    manifests: createManifestCommands({ api, tourStore, flushAllActions, refreshTour, runTourCommand }),
     staff: staffCommands,
     account: accountCommands,
   };

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createApiClient } from '../api/client';
 import { AppError } from '../domain/errors';
+import { tryPasswords } from '../domain/passwordRetry';
 import { logError } from '../logging/logger';
 import { readInactiveQueues } from '../storage/inactiveQueues';
 import { ACCOUNT_KEY, SESSION_KEY_PREFIX } from '../storage/recordKeys';
@@ -117,8 +118,21 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
     return signIn(authApi.signInWithPassword, credentials);
   }
 
-  function activateAccount(credentials) {
-    return signIn(authApi.activateAccount, credentials);
+  /** A request whose response was lost has used the code up, and set one of `unconfirmedPasswords`. */
+  function sendActivation(request, unconfirmedPasswords) {
+    const passwords = [request.password, ...unconfirmedPasswords];
+    return tryPasswords(passwords, 'invalid_credentials', async (password) => {
+      const response = await authApi.activateAccount({ ...request, password });
+      if (password !== request.password) {
+        const { auth } = createApiClient({ apiUrl, token: response.token });
+        await auth.changePassword({ current_password: password, new_password: request.password });
+      }
+      return response;
+    });
+  }
+
+  function activateAccount(credentials, unconfirmedPasswords = []) {
+    return signIn((request) => sendActivation(request, unconfirmedPasswords), credentials);
   }
 
   async function signInWithPasskey() {

@@ -36,8 +36,6 @@ const ERROR_TEXT_BY_CODE = {
   invalid_transition: 'This guest’s status has just changed. Check it, then try again.',
   late_changes_added: 'More changes have just synced, and reopening records them too. Check, then try again.',
   network_unavailable: 'Can’t reach the server. Check your signal, then try again.',
-  note_already_saved:
-    'This note was saved before your latest edit, and notes can’t be changed. Close this form to see it.',
   passkey_biometrics_required: 'Passkeys need Face ID or Touch ID. Turn it on, or use your password.',
   passkey_exists: 'This phone already has a passkey for your account.',
   passkey_failed: 'This phone couldn’t use a passkey. Check that it has a screen lock, or use your password.',
@@ -47,11 +45,28 @@ const ERROR_TEXT_BY_CODE = {
   queue_corrupt: 'Unsent changes on this phone were damaged and can’t be sent. Check your latest check-ins.',
   record_corrupt: 'Some saved data was damaged and will be downloaded again. Your unsent changes are safe.',
   restore_failed: 'Your session couldn’t be opened. Sign in again, and any unsent check-ins will sync.',
+  request_timed_out: 'The server is taking too long to answer. Check your signal, then try again.',
+  save_unconfirmed: 'Couldn’t confirm that this was saved. Check your signal. It’s safe to try again.',
   storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',
   storage_write_failed: 'This phone’s storage is full. Free up some space so that changes can be saved.',
+  sync_incomplete: 'Some lists couldn’t be updated. Try again in a moment.',
   token_store_failed: 'This phone’s secure storage isn’t available. You may need to sign in again.',
+};
+
+const INVALID_PASSWORD_TEXT = 'This is too long or has a hidden character. Type it instead of pasting it.';
+const INVALID_INPUT_TEXT_BY_FIELD = {
+  current_password: INVALID_PASSWORD_TEXT,
+  email: 'Mail can’t be sent to this address. Check its dots, its symbols and the part after the @.',
+  invitation_code: 'This is too long for a code. Enter only the code from your email.',
+  new_password: INVALID_PASSWORD_TEXT,
+  phone: 'This number has too many digits. Check it.',
+  tour_date: 'Choose a date between the years 2000 and 2100.',
 };
 
 export function describeErrorCode(code) {
   return ERROR_TEXT_BY_CODE[code] ?? 'Something went wrong. Try again.';
+}
+
+export function describeFieldError(code, fieldName) {
+  return (code === 'invalid_input' && INVALID_INPUT_TEXT_BY_FIELD[fieldName]) || describeErrorCode(code);
 }

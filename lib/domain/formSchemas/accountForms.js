@@ -1,16 +1,16 @@
 import * as v from 'valibot';
 
-import { checkMaxLength, checkMinLength, trimmedText } from './textFields';
+import { checkMaxLength, checkMinLength, singleLineText } from './textFields';
 
 export const MIN_PASSWORD_LENGTH = 10;
 
 export const usernameSchema = v.pipe(
-  trimmedText,
+  singleLineText,
   v.nonEmpty('Enter a username.'),
   v.regex(/^\S*$/, 'A username has no spaces.'),
   checkMaxLength(40),
 );
-const partnerCodeSchema = v.pipe(trimmedText, v.nonEmpty('Enter your partner code.'));
+const partnerCodeSchema = v.pipe(singleLineText, v.nonEmpty('Enter your partner code.'));
 const currentPasswordSchema = v.pipe(v.string(), v.nonEmpty('Enter your password.'));
 const newPasswordSchema = v.pipe(
   v.string(),
@@ -27,7 +27,7 @@ export const SIGN_IN_FORM_SCHEMA = v.object({
 export const ACTIVATION_FORM_SCHEMA = v.object({
   partner_code: partnerCodeSchema,
   username: usernameSchema,
-  invitation_code: v.pipe(trimmedText, v.nonEmpty('Enter the code from your email.')),
+  invitation_code: v.pipe(singleLineText, v.nonEmpty('Enter the code from your email.')),
   new_password: newPasswordSchema,
 });
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import inputLimits from '../../../tests/cases/input-limits.json';
 import { PASSWORD_FORM_SCHEMA } from './accountForms';
-import { GUEST_FORM_SCHEMA, REJECT_FORM_SCHEMA } from './guestForms';
+import { createGuestFormSchema, REJECT_FORM_SCHEMA } from './guestForms';
 import { CLOSE_FORM_SCHEMA, NOTE_FORM_SCHEMA } from './manifestForms';
 import { STAFF_FORM_SCHEMA, STAFF_WITHOUT_EMAIL_FORM_SCHEMA } from './staffForms';
 import { TOUR_FORM_SCHEMA } from './tourForm';
@@ -11,7 +11,7 @@ import { TOUR_FORM_SCHEMA } from './tourForm';
 const ASTRAL_LETTER = '𠮷';
 const FIELD_SCHEMAS = v.entriesFromObjects([
   TOUR_FORM_SCHEMA,
-  GUEST_FORM_SCHEMA,
+  createGuestFormSchema('PT'),
   REJECT_FORM_SCHEMA,
   CLOSE_FORM_SCHEMA,
   NOTE_FORM_SCHEMA,
@@ -59,7 +59,10 @@ it.each([
   ['capacity', '1,000', 1000],
   ['party_size', '١٢', 12],
   ['departure_time', '8:30 pm', '20:30'],
+  ['booking_ref', 'K7M\u200B4QX\n', 'K7M4QX'],
+  ['username', '\u202Amarta\u202C', 'marta'],
   ['phone', '', null],
+  ['phone', '912 345 678', '+351912345678'],
   ['phone', '0044 7700 900412', '+447700900412'],
   ['confirmation', ' close ', 'CLOSE'],
   ['new_password', ' spaces are kept ', ' spaces are kept '],
@@ -71,8 +74,10 @@ it.each([
   ['full_name', '   ', 'Enter the guest’s name.'],
   ['reject_reason', ' no ', 'Choose a reason, or type at least 3 characters.'],
   ['departure_time', '25:00', 'Enter a time such as 08:30.'],
-  ['phone', '07700 900412', 'Add the country code, such as +44 or +1.'],
-  ['phone', '+44 77', 'This isn’t a full phone number. Check the digits.'],
+  ['full_name', '\u200B\u3164', 'Enter the guest’s name.'],
+  ['phone', '+44 7911 12345', 'This number is too short. Check the digits and the country code.'],
+  ['phone', '+44 7911 1234567', 'This number is too long. Check the digits and the country code.'],
+  ['email', 'kim@example.com.', 'Remove the dot or comma at the end of the address.'],
   ['confirmation', 'closed', 'Type the word CLOSE to confirm.'],
   ['username', 'marta reis', 'A username has no spaces.'],
   ['email', 'marta@example', 'Enter an address such as name@example.com.'],

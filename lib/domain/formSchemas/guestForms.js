@@ -1,38 +1,54 @@
 import * as v from 'valibot';
 
-import { hasCountryCode, parsePhoneInput } from '../phone';
+import { parsePhoneInput } from '../phone';
 import {
   checkMaxLength,
   checkMinLength,
   createCountSchema,
   createNameSchema,
   createOptionalTextSchema,
-  trimmedText,
+  singleLineText,
 } from './textFields';
 
 export const MAX_PARTY_SIZE = 50;
 export const MAX_REJECT_REASON_LENGTH = 200;
 export const MAX_REMARK_LENGTH = 200;
 
-export const GUEST_FORM_SCHEMA = v.object({
-  full_name: createNameSchema('Enter the guest’s name.'),
-  phone: v.pipe(
-    trimmedText,
-    v.check((text) => !text || hasCountryCode(text), 'Add the country code, such as +44 or +1.'),
+const PHONE_MESSAGE_BY_PROBLEM = {
+  missing_country: 'Add the country code, such as +44 or +1.',
+  not_a_number: 'Enter one phone number, without letters or an extension.',
+  too_long: 'This number is too long. Check the digits and the country code.',
+  too_short: 'This number is too short. Check the digits and the country code.',
+  unknown_country: 'No country has this code. Check the digits after the +.',
+  wrong_length: 'This number has a digit too many or too few. Check it.',
+};
+
+function createPhoneSchema(regionCode) {
+  return v.pipe(
+    singleLineText,
+    v.transform((text) => (text ? parsePhoneInput(text, regionCode) : { phone: null })),
     v.check(
-      (text) => !text || parsePhoneInput(text) !== null,
-      'This isn’t a full phone number. Check the digits.',
+      ({ problem }) => !problem,
+      ({ input }) => PHONE_MESSAGE_BY_PROBLEM[input.problem],
     ),
-    v.transform(parsePhoneInput),
-  ),
-  party_size: createCountSchema(MAX_PARTY_SIZE),
-  booking_ref: createOptionalTextSchema(32),
-  remark: createOptionalTextSchema(MAX_REMARK_LENGTH),
-});
+    v.transform(({ phone }) => phone),
+  );
+}
+
+/** A phone number without a country code is read in `regionCode`. */
+export function createGuestFormSchema(regionCode) {
+  return v.object({
+    full_name: createNameSchema('Enter the guest’s name.'),
+    phone: createPhoneSchema(regionCode),
+    party_size: createCountSchema(MAX_PARTY_SIZE),
+    booking_ref: createOptionalTextSchema(32),
+    remark: createOptionalTextSchema(MAX_REMARK_LENGTH),
+  });
+}
 
 export const REJECT_FORM_SCHEMA = v.object({
   reject_reason: v.pipe(
-    trimmedText,
+    singleLineText,
     checkMinLength(3, 'Choose a reason, or type at least 3 characters.'),
     checkMaxLength(MAX_REJECT_REASON_LENGTH),
   ),

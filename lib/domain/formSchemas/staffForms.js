@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { usernameSchema } from './accountForms';
-import { createNameSchema, trimmedText } from './textFields';
+import { createNameSchema, singleLineText } from './textFields';
 
 const emailSchema = v.pipe(
-  trimmedText,
+  singleLineText,
   v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an address such as name@example.com.'),
+  v.regex(/[^.,;]$/, 'Remove the dot or comma at the end of the address.'),
 );
 
 export const STAFF_FORM_SCHEMA = v.object({

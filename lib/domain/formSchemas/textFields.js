@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 
 import { convertToAsciiDigits } from '../digits';
+import { cleanMultilineText, cleanSingleLineText } from '../textCleaning';
 
 export function countCodePoints(text) {
   return [...text].length;
@@ -15,11 +16,8 @@ export function checkMaxLength(maxLength) {
   return v.check((text) => countCodePoints(text) <= maxLength, `Use ${maxLength} characters or fewer.`);
 }
 
-export const trimmedText = v.pipe(v.string(), v.trim());
-const singleLineText = v.pipe(
-  trimmedText,
-  v.transform((text) => text.replace(/\s+/g, ' ')),
-);
+export const multilineText = v.pipe(v.string(), v.transform(cleanMultilineText));
+export const singleLineText = v.pipe(v.string(), v.transform(cleanSingleLineText));
 
 export function createNameSchema(emptyMessage) {
   return v.pipe(singleLineText, v.nonEmpty(emptyMessage), checkMaxLength(80));
@@ -36,7 +34,7 @@ export function createOptionalTextSchema(maxLength) {
 export function createCountSchema(maximum) {
   const message = `Enter a number from 1 to ${maximum}.`;
   return v.pipe(
-    trimmedText,
+    singleLineText,
     v.transform(convertToAsciiDigits),
     v.transform((text) => text.replace(/^([1-9])[,. ](\d{3})$/, '$1$2')),
     v.digits(message),

@@ -1,60 +1,77 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
-
 import { AppError } from '../../domain/errors';
 import { NOTE_FORM_SCHEMA } from '../../domain/formSchemas/manifestForms';
+import { hasValues } from '../../domain/formValues';
 import { parseSearchQuery, searchGuests } from '../../domain/search';
 import { usePosition } from '../session/usePosition';
 import { useSession } from '../session/useSession';
-import { useNewRowId } from './useNewRowId';
-import { useSubmitForm } from './useSubmitForm';
+import { useCreateForm } from './useCreateForm';
+import { useErrorCause } from './useErrorCause';
+
+function describeSavedNote({ guest_name, text }) {
+  return {
+    title: 'Your note was already added',
+    message: `It is about ${guest_name ?? 'the whole tour'} and reads:\n\n“${text}”\n\nNotes can’t be edited, so your latest changes would need a second note.`,
+    confirmLabel: 'Keep it as it is',
+    alternativeLabel: 'Add a second note',
+  };
+}
 
 /** The Override note form. `guestId` preselects a guest. `matches` are the guests that the typed text finds. */
 export function useNoteForm({ tourView, guestId, onSuccess }) {
   const { createOverrideNote } = useSession().manifests;
   const position = usePosition();
-  const noteId = useNewRowId();
-  const [searchText, setSearchText] = useState('');
-  const query = parseSearchQuery(searchText);
-  const matches = query ? searchGuests(tourView.guests, query) : [];
   const findGuest = (id) => tourView.guests.find((guest) => guest.id === id) ?? null;
 
+  function runSearch(text) {
+    const query = parseSearchQuery(text);
+    return { text, query, matches: query ? searchGuests(tourView.guests, query) : [] };
+  }
+
   /** A note is permanent, so a guest who was typed but not tapped must not be dropped from it. */
-  function resolveTypedGuestId() {
+  function resolveTypedGuestId(searchText) {
+    const { query, matches } = runSearch(searchText);
     if (!query) return null;
     if (matches.length === 1) return matches[0].id;
     const code = matches.length === 0 ? 'guest_unmatched' : 'guest_ambiguous';
     throw new AppError(code, `searchText has ${matches.length} matches, expected 1`, { field: 'guest_id' });
   }
 
-  function saveNote({ guest_id: selectedId, new_status, text }) {
-    const guest_id = selectedId ?? resolveTypedGuestId();
-    const note = { id: noteId, guest_id, base_version: findGuest(guest_id)?.version, new_status, text };
-    return createOverrideNote(tourView.manifest, note, position);
+  function buildNote({ guest_id, guest_search, new_status, text }) {
+    return { guest_id: guest_id ?? resolveTypedGuestId(guest_search), new_status, text };
   }
 
-  const form = useSubmitForm({
+  function createNote({ id }, values) {
+    const note = buildNote(values);
+    const base_version = findGuest(note.guest_id)?.version;
+    return createOverrideNote(tourView.manifest, { id, base_version, ...note }, position);
+  }
+
+  const { form } = useCreateForm({
     schema: NOTE_FORM_SCHEMA,
-    defaultValues: { guest_id: findGuest(guestId)?.id ?? null, new_status: null, text: '' },
-    onSubmit: saveNote,
+    defaultValues: { guest_id: findGuest(guestId)?.id ?? null, guest_search: '', new_status: null, text: '' },
+    createRow: createNote,
+    // A stored note is immutable.
+    updateRow: (savedNote) => savedNote,
+    describeConflict: (savedNote, values) =>
+      hasValues(savedNote, buildNote(values)) ? null : describeSavedNote(savedNote),
     onSuccess,
   });
-  const [selectedGuestId, selectedStatus] = useWatch({
-    control: form.control,
-    name: ['guest_id', 'new_status'],
-  });
+  const { guest_id, guest_search, new_status } = form.fieldValues;
+  const selectedGuest = findGuest(guest_id);
+  useErrorCause(form, 'tour_not_closed', tourView.tour.status === 'open');
+  useErrorCause(form, 'status_unchanged', selectedGuest?.status === new_status);
 
-  function selectGuest(id, newSearchText = '') {
-    setSearchText(newSearchText);
-    form.setValue('guest_id', id, { shouldDirty: true, shouldValidate: true });
+  function selectGuest(id, searchText = '') {
+    form.setValue('guest_search', searchText);
+    form.setValue('guest_id', id, { shouldValidate: true });
     form.setValue('new_status', null);
   }
 
   return {
     form,
-    selectedGuest: findGuest(selectedGuestId),
-    selectedStatus,
+    selectedGuest,
+    selectedStatus: new_status,
     selectGuest,
-    search: { text: searchText, query, matches, setText: (text) => selectGuest(null, text) },
+    search: { ...runSearch(guest_search), setText: (text) => selectGuest(null, text) },
   };
 }

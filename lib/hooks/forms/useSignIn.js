@@ -17,16 +17,18 @@ export function useSignIn() {
   const form = useSubmitForm({
     schema: SIGN_IN_FORM_SCHEMA,
     defaultValues: { partner_code: partnerCode, username: '', current_password: '' },
+    fieldAliases: { password: 'current_password' },
     onSubmit({ current_password, ...account }) {
       setLatestMethod('password');
       return signInWithPassword({ ...account, password: current_password });
     },
   });
 
-  const passkeyCommand = useCommand(() => {
+  function submitPasskey() {
     setLatestMethod('passkey');
     return signInWithPasskey();
-  });
+  }
+  const passkeyCommand = useCommand(submitPasskey, { hasTimeout: false });
 
   const errorByMethod = {
     none: endReason && { code: endReason },

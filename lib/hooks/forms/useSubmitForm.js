@@ -1,58 +1,108 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
+import * as v from 'valibot';
 
-import { describeErrorCode } from '../../text/errors';
+import { hasValues, isSameValue, selectValues } from '../../domain/formValues';
 import { useCommand } from '../ui/useCommand';
+import { useRecordValues } from './useRecordValues';
+import { useSubmitError } from './useSubmitError';
+
+// The server also answers service_unavailable when it loses its database during the commit.
+const UNCONFIRMED_ERROR_CODES = ['save_unconfirmed', 'service_unavailable'];
 
 /**
  * A form whose fields are the entries of `schema`. A failed submit keeps the input.
- * `onSubmit(values, changedValues)` receives parsed values. A server error that names a field is shown
- * under that field; any other is returned as `submitError`. `onSuccess` may leave the screen.
- * `getConfirmation(changedValues)` may resolve to the texts of a dialog that must be confirmed first.
+ *
+ * @param {object} [options.recordValues] Replaces `defaultValues` in an editor. Untouched fields follow it.
+ * @param {object} [options.fieldAliases] The form's field name, by API field name, where they differ.
+ * @param {Function} options.onSubmit Takes the parsed values and `{ changedValues, earlierValues, choice }`.
+ *   `earlierValues` lists the values of each unconfirmed save. It may resolve to `{ confirmation }`, the texts
+ *   of a dialog, and is then called again with the `choice` 'confirm' or 'alternative'.
+ * @param {Function} [options.isResultCurrent] Whether a result that is found later holds the given values.
+ * @param {Function} [options.onSuccess] Takes the result of `onSubmit`, and may leave the screen.
  */
-export function useSubmitForm({ schema, defaultValues, getConfirmation, onSubmit, onSuccess }) {
+export function useSubmitForm({
+  schema,
+  recordValues,
+  defaultValues = recordValues,
+  fieldAliases,
+  onSubmit,
+  isResultCurrent = () => true,
+  onSuccess,
+}) {
   const fieldNames = Object.keys(schema.entries);
   const form = useForm({ defaultValues, resolver: valibotResolver(schema) });
-  const { isDirty, dirtyFields } = form.formState;
-  const [isSaved, setIsSaved] = useState(false);
+  const fieldValues = useWatch({ control: form.control });
+  const [initialValues] = useState(defaultValues);
+  const [save, setSave] = useState({ status: 'unsaved' });
   const [confirmation, setConfirmation] = useState(null);
+  const [unconfirmedAttempts, setUnconfirmedAttempts] = useState([]);
+  const latestAttemptRef = useRef(null);
 
-  async function saveValues(values, { isConfirmed }) {
-    const changedValues = Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
-    const requiredConfirmation =
-      getConfirmation && !isConfirmed ? await getConfirmation(changedValues) : null;
-    setConfirmation(requiredConfirmation);
-    if (requiredConfirmation) return;
+  const savedValues = recordValues ?? initialValues;
+  const earlierValues = unconfirmedAttempts.map((attempt) => attempt.values);
+  const isEdited = (name) => !isSameValue(fieldValues[name], savedValues[name]);
+  // The server may hold the value that was sent, so the field counts as changed whatever it shows.
+  const isUnconfirmed = (name) => unconfirmedAttempts.some((attempt) => name in attempt.changedValues);
+  const selectChanges = (values) => selectValues(values, (name) => isEdited(name) || isUnconfirmed(name));
+  useRecordValues(form, savedValues, isUnconfirmed);
 
-    await onSubmit(values, changedValues);
-    setIsSaved(true);
+  function saveValues(values, choice) {
+    const changedValues = selectChanges(values);
+    latestAttemptRef.current = { values, changedValues };
+    setConfirmation(null);
+    return onSubmit(values, { changedValues, earlierValues, choice });
   }
 
-  function showFieldError({ code, field }) {
-    if (!fieldNames.includes(field)) return;
-    form.setError(field, { type: code, message: describeErrorCode(code) }, { shouldFocus: true });
+  function isScreenSaved(result) {
+    const { success, output: values } = v.safeParse(schema, fieldValues);
+    return (
+      success &&
+      hasValues(latestAttemptRef.current.values, selectChanges(values)) &&
+      isResultCurrent(result, values, earlierValues)
+    );
   }
 
-  const { runCommand, isRunning, error } = useCommand(saveValues, { onError: showFieldError });
+  function handleResult(result, { isLate }) {
+    if (result?.confirmation) setConfirmation(result.confirmation);
+    else if (isLate && !isScreenSaved(result)) setSave({ status: 'outdated' });
+    else setSave({ status: 'saved', result });
+  }
+
+  function handleError({ code }) {
+    if (!UNCONFIRMED_ERROR_CODES.includes(code)) return;
+    setUnconfirmedAttempts([...unconfirmedAttempts, latestAttemptRef.current]);
+    setSave({ status: 'unconfirmed' });
+  }
+
+  const command = useCommand(saveValues, { onSuccess: handleResult, onError: handleError });
+  const { submitError, clearError } = useSubmitError({ form, command, fieldNames, fieldAliases });
 
   // An effect runs after the discard guard is off, and never for a screen that the user has already left.
-  const handleSuccess = useLatestCallback(() => onSuccess?.());
+  const handleSuccess = useLatestCallback((result) => onSuccess?.(result));
   useEffect(() => {
-    if (isSaved) handleSuccess();
-  }, [isSaved, handleSuccess]);
+    if (save.status === 'saved') handleSuccess(save.result);
+  }, [save, handleSuccess]);
+
+  const submitChoice = (choice) => form.handleSubmit((values) => command.runCommand(values, choice))();
 
   return {
     control: form.control,
     setFocus: form.setFocus,
     setValue: form.setValue,
-    submitForm: form.handleSubmit((values) => runCommand(values, { isConfirmed: false })),
+    fieldValues,
+    submitForm: () => submitChoice(null),
     confirmation,
-    confirmSubmit: form.handleSubmit((values) => runCommand(values, { isConfirmed: true })),
+    submitChoice,
     cancelSubmit: () => setConfirmation(null),
-    submitError: error && !fieldNames.includes(error.field) ? error : null,
-    isSubmitting: isRunning,
-    hasUnsavedChanges: isDirty && !isSaved,
+    submitError,
+    clearError,
+    isSubmitting: command.isRunning,
+    /** 'unsaved', 'unconfirmed', 'saved', or 'outdated' when the save lacks later edits. */
+    saveStatus: save.status,
+    hasUnsavedChanges:
+      save.status === 'unconfirmed' || (save.status !== 'saved' && fieldNames.some(isEdited)),
   };
 }

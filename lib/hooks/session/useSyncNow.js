@@ -1,3 +1,5 @@
+import { AppError } from '../../domain/errors';
+import { awaitWithTimeout, COMMAND_TIMEOUT_MS } from '../../domain/timeouts';
 import { showToast } from '../../feedback/toasts';
 import { describeErrorCode } from '../../text/errors';
 import { useCommand } from '../ui/useCommand';
@@ -7,11 +9,18 @@ import { useSession } from './useSession';
 export function useSyncNow() {
   const { stores, sync } = useSession();
 
-  const { runCommand, isRunning } = useCommand(async () => {
-    await sync.syncAll();
-    if (!stores.syncStatusStore.getState().isOnline) {
-      showToast({ message: describeErrorCode('network_unavailable'), isError: true });
-    }
+  async function syncOrThrow() {
+    const [unsentActions] = await Promise.all([sync.flushAllActions(), sync.syncAll()]);
+    const { isOnline, hasFailedTask } = stores.syncStatusStore.getState();
+    if (!isOnline) throw new AppError('network_unavailable', 'isOnline is false after syncAll');
+    if (unsentActions.length > 0)
+      throw new AppError('actions_pending', `${unsentActions.length} actions remain`);
+    if (hasFailedTask) throw new AppError('sync_incomplete', 'hasFailedTask is true after syncAll');
+  }
+
+  const { runCommand, isRunning } = useCommand(() => awaitWithTimeout(syncOrThrow(), COMMAND_TIMEOUT_MS), {
+    hasTimeout: false,
+    onError: ({ code }) => showToast({ message: describeErrorCode(code), isError: true }),
   });
   return { syncNow: runCommand, isSyncing: isRunning };
 }

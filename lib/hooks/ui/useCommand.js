@@ -1,31 +1,76 @@
+import { useNavigation } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
-import { rethrowUnexpectedError } from '../../domain/errors';
+import { rethrowUnexpectedError, UnconfirmedSaveError } from '../../domain/errors';
+import { awaitWithTimeout, COMMAND_TIMEOUT_MS } from '../../domain/timeouts';
 import { logError } from '../../logging/logger';
 
-/** Tracks an asynchronous user command. A call made while one is running is ignored. */
-export function useCommand(executeCommand, { onError } = {}) {
+const CONFIRMATION_INTERVAL_MS = 3000;
+
+/** A command that times out may have a write in flight, so its own outcome confirms the save. */
+function applyCommandTimeout(execution) {
+  const confirmSave = () =>
+    execution.then(
+      (result) => ({ result }),
+      (error) => error.confirmSave?.(),
+    );
+  return awaitWithTimeout(execution, COMMAND_TIMEOUT_MS, 'command_timed_out').catch((error) => {
+    throw error.code === 'command_timed_out' ? new UnconfirmedSaveError(error, confirmSave) : error;
+  });
+}
+
+/**
+ * Tracks an asynchronous user command. A call made while one is running is ignored.
+ * After an unconfirmed save it polls the server while the screen is focused, so `onSuccess(result, { isLate })`
+ * can follow `onError`. `hasTimeout` is false for a command that waits for a system prompt.
+ */
+export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onError } = {}) {
+  const navigation = useNavigation();
   const isRunningRef = useRef(false);
+  const runCountRef = useRef(0);
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
+  const handleSuccess = useLatestCallback((result, isLate) => onSuccess?.(result, { isLate }));
+
+  // Not an effect: the delta that confirms a deletion unmounts the component that requested it.
+  async function pollForSave(confirmSave) {
+    const runCount = runCountRef.current;
+    const isAwaited = () => runCount === runCountRef.current && navigation.isFocused();
+    let save = null;
+    while (!save && isAwaited()) {
+      await new Promise((resolve) => setTimeout(resolve, CONFIRMATION_INTERVAL_MS));
+      save = isAwaited() && (await confirmSave());
+    }
+    if (!save || !isAwaited()) return;
+    setError(null);
+    handleSuccess(save.result, true);
+  }
 
   async function runCommand(...parameters) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
+    runCountRef.current += 1;
     setIsRunning(true);
     setError(null);
     try {
-      await executeCommand(...parameters);
+      const execution = Promise.resolve(executeCommand(...parameters));
+      handleSuccess(await (hasTimeout ? applyCommandTimeout(execution) : execution), false);
     } catch (commandError) {
       logError('userCommand', commandError);
       rethrowUnexpectedError(commandError);
       setError(commandError);
       onError?.(commandError);
+      if (commandError instanceof UnconfirmedSaveError) pollForSave(commandError.confirmSave);
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);
     }
   }
 
-  return { runCommand, isRunning, error };
+  function clearError(code) {
+    setError((currentError) => (currentError?.code === code ? null : currentError));
+  }
+
+  return { runCommand, isRunning, error, clearError };
 }

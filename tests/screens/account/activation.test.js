@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../support/fakeServer';
+import { submitWithLostResponse } from '../../support/lostResponse';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
 
@@ -38,6 +39,37 @@ it('explains a refused code', async () => {
   await submitActivation();
 
   expect(await screen.findByText(/^That code doesn’t match this account/)).toBeOnTheScreen();
+});
+
+it('removes the refusal when the code is edited', async () => {
+  server.refuseRequests('POST /auth/activate', 'invalid_credentials');
+  await submitActivation();
+  await screen.findByText(/^That code doesn’t match/);
+
+  await fillField('Invitation code', 'K7M2Q9XW4V');
+
+  expect(screen.queryByText(/^That code doesn’t match/)).not.toBeOnTheScreen();
+});
+
+it('explains under its field a password that the server refuses', async () => {
+  server.refuseRequests('POST /auth/activate', 'invalid_input', { field: 'password' });
+
+  await submitActivation();
+
+  expect(screen.getByLabelText('New password').props.accessibilityHint).toMatch(/has a hidden character/);
+});
+
+it('sets the password on screen after a lost response has set another', async () => {
+  const [current_password, new_password] = [randomUUID(), randomUUID()];
+  await submitWithLostResponse(server, 'POST /auth/activate', () => submitActivation(current_password));
+  server.refuseRequests('POST /auth/activate', 'invalid_credentials', { times: 1 });
+
+  await submitActivation(new_password);
+
+  await screen.findByText('No tours for this date.');
+  expect(server.listRequests('POST /auth/password')).toMatchObject([
+    { body: { current_password, new_password } },
+  ]);
 });
 
 it('rejects a password of 9 characters', async () => {

@@ -36,6 +36,14 @@ describe('saving', () => {
     expect(request.body).toEqual({ departure_time: '08:30' });
   });
 
+  it('says that sent passes show the old departure', async () => {
+    await openTourEditor();
+
+    await fillField('Departure time', '15:00');
+
+    expect(screen.getByText(/^They still scan, but say .*14:15/)).toBeOnTheScreen();
+  });
+
   it('shows the minimum when the capacity is below the booked people', async () => {
     server.refuseRequests('PATCH /tours/{tour_id}', 'capacity_exceeded', { field: 'capacity' });
     await openTourEditor();

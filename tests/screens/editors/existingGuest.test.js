@@ -95,7 +95,7 @@ describe('deleting', () => {
 
     await deleteGuest();
 
-    expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Couldn’t confirm that this was saved/)).toBeOnTheScreen();
   });
 });
 

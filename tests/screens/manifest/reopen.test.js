@@ -47,9 +47,8 @@ it('shows the open tour when another supervisor reopened it first', async () => 
 
 it('navigates to the open tour when the response is lost', async () => {
   server.dropResponses('POST /tours/{tour_id}/reopen');
-  await pressButton('Reopen tour');
 
-  await pressButton('Back to guest list');
+  await pressButton('Reopen tour');
 
   expect(await screen.findByRole('button', { name: 'Scan' })).toBeOnTheScreen();
 });

@@ -62,11 +62,21 @@ it('rejects an incomplete email address', async () => {
   expect(server.listRequests('POST /staff')).toEqual([]);
 });
 
+it('explains under its field an address that the server refuses', async () => {
+  server.refuseRequests('POST /staff', 'invalid_input', { field: 'email' });
+
+  await submitInvitation({ email: 'lena..fischer@example.com' });
+
+  expect(screen.getByLabelText('Email').props.accessibilityHint).toMatch(
+    /^Mail can’t be sent to this address/,
+  );
+});
+
 it('keeps the input when the server is unreachable', async () => {
   server.dropRequests('POST /staff');
 
   await submitInvitation();
 
-  expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn’t confirm that this was saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Lena Fischer');
 });

@@ -62,7 +62,7 @@ it('sends a new code after a confirmation', async () => {
 
 it('repeats the id of a new code until its request succeeds', async () => {
   const route = 'POST /staff/{user_id}/invitation';
-  server.dropResponses(route, { times: 1 });
+  server.refuseRequests(route, 'service_unavailable', { times: 1 });
   await renderStaffAccount(server.guide);
 
   await confirmAction('Send a new code', 'Send a new code?');

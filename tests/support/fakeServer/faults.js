@@ -33,7 +33,8 @@ export function createFaults() {
     takeFaultEffect,
     faultControls: {
       dropRequests: (route, options) => addFault(route, { isRequestDropped: true }, options),
-      dropResponses: (route, options) => addFault(route, { isResponseDropped: true }, options),
+      dropResponses: (route, options) =>
+        addFault(route, { isResponseDropped: true, onDrop: options?.onDrop }, options),
       delayResponses: (route, delayMs, options) => addFault(route, { delayMs }, options),
       refuseRequests: (route, code, options) =>
         addFault(route, { refusal: new ApiError(code, options?.field) }, options),

@@ -34,6 +34,7 @@ export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRe
 
     onRequest(request);
     const response = fault.proxyResponse ?? respondToRequest(database, request, fault);
+    fault.onDrop?.();
     if (fault.isResponseDropped) throw networkError;
     if (fault.delayMs) await waitForDelay(fault.delayMs, config);
     return { ...response, headers: {}, config };

@@ -1,6 +1,6 @@
 const DEFAULT_CALENDAR = { uses24hourClock: true, firstWeekday: 2 };
 
-export const { getLocales, Weekday } = jest.requireActual('expo-localization');
+export const { getLocales, useLocales, Weekday } = jest.requireActual('expo-localization');
 export const getCalendars = jest.fn();
 
 export function setCalendarSettings(overrides) {

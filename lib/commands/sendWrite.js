@@ -1,0 +1,29 @@
+import { rethrowUnexpectedError, UnconfirmedSaveError } from '../domain/errors';
+import { awaitWithTimeout, FOLLOW_UP_TIMEOUT_MS } from '../domain/timeouts';
+import { logError } from '../logging/logger';
+
+function ignoreLookupFailure(error) {
+  logError('findSavedResult', error);
+  rethrowUnexpectedError(error);
+  return null;
+}
+
+/**
+ * Resolves to the result of `sendRequest()`. When the response is lost, `findSavedResult()` reads the server's
+ * state, and resolves to that result if the write is there, otherwise to a falsy value.
+ */
+export async function sendWrite({ sendRequest, findSavedResult }) {
+  async function confirmSave() {
+    const result = await findSavedResult().catch(ignoreLookupFailure);
+    return result ? { result } : null;
+  }
+
+  try {
+    return await sendRequest();
+  } catch (error) {
+    if (error.code !== 'save_unconfirmed') throw error;
+    const save = await awaitWithTimeout(confirmSave(), FOLLOW_UP_TIMEOUT_MS).catch(ignoreLookupFailure);
+    if (!save) throw new UnconfirmedSaveError(error, confirmSave);
+    return save.result;
+  }
+}
