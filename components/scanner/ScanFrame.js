@@ -17,14 +17,7 @@ export const ScanFrame = memo(function ScanFrame({ severity, onLayout }) {
   return (
     <View aria-hidden testID="scan-frame" onLayout={onLayout} style={styles.area}>
       <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Path
-          d={CORNERS_PATH}
-          fill="none"
-          stroke={stroke}
-          strokeWidth={5}
-          vectorEffect="non-scaling-stroke"
-          strokeLinecap="round"
-        />
+        <Path d={CORNERS_PATH} fill="none" stroke={stroke} strokeWidth={2} strokeLinecap="round" />
       </Svg>
     </View>
   );

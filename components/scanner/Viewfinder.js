@@ -60,7 +60,8 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
         style={[styles.scrim, { minHeight: RESERVED_CONTROLS_HEIGHT + paddingBottom }]}
       >
         <View onLayout={handleControlsLayout} style={[styles.controls, { paddingBottom }]}>
-          <AlertBar tourId={tour.id} style={styles.alertBar} />
+          {/* Without tourId, because an alert of another tour would be a toast that covers the frame. */}
+          <AlertBar style={styles.alertBar} />
           {/* The key resets the scroll position, so a banner starts at the guest's name. */}
           <ScrollView
             key={lastResult?.guest?.id}
