@@ -28,7 +28,7 @@ export function createSyncScheduler({
   }
 
   async function handleMessage(message) {
-    if (message.type === 'ready') await syncAll();
+    if (message.type === 'ready' || message.type === 'schedule_changed') await syncAll();
     if (message.type === 'tour_changed') await handleTourChanged(message);
     if (message.type === 'conflict_notice_created') await refreshConflictNotices();
     if (message.type === 'user_changed') await handleUserChanged();

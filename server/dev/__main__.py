@@ -56,4 +56,6 @@ def main() -> None:
     DevServer(config).run()
 
 
-main()
+# The child process of an export imports this module too.
+if __name__ == "__main__":
+    main()

@@ -2,8 +2,10 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+from anyio import CapacityLimiter
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 
 from tourcheck.accounts.router import router as accounts_router
 from tourcheck.api.body_limit import BodyLimitMiddleware
@@ -16,6 +18,9 @@ from tourcheck.config import ApiSettings
 from tourcheck.conflicts.router import router as conflicts_router
 from tourcheck.database import open_database
 from tourcheck.deltas.router import router as deltas_router
+from tourcheck.exports.router import router as exports_router
+from tourcheck.exports.service import MAX_CONCURRENT_EXPORTS
+from tourcheck.exports.workbook import XLSX_MEDIA_TYPE
 from tourcheck.guests.router import router as guests_router
 from tourcheck.hashing import MAX_CONCURRENT_HASHES
 from tourcheck.invitations.service import InvitationSender
@@ -24,6 +29,7 @@ from tourcheck.passkeys.association_router import router as association_router
 from tourcheck.passkeys.router import router as passkeys_router
 from tourcheck.realtime.listener import open_hub
 from tourcheck.schedule.router import router as schedule_router
+from tourcheck.series.router import router as series_router
 from tourcheck.sockets.router import router as sockets_router
 from tourcheck.sync.router import router as sync_router
 from tourcheck.tour_devices.router import router as tour_devices_router
@@ -33,12 +39,14 @@ ROUTERS = [
     passkeys_router,
     association_router,
     schedule_router,
+    series_router,
     deltas_router,
     tour_devices_router,
     guests_router,
     sync_router,
     conflicts_router,
     manifests_router,
+    exports_router,
     accounts_router,
     sockets_router,
     health_router,
@@ -58,6 +66,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
                 send_invitation=send_invitation,
                 hub=hub,
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
+                export_limiter=CapacityLimiter(MAX_CONCURRENT_EXPORTS),
             )
             yield {"resources": resources}
 
@@ -74,7 +83,13 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
     )
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=5)
+    app.add_middleware(
+        GZipMiddleware,
+        minimum_size=2048,
+        compresslevel=5,
+        # A workbook is a ZIP file, and the app shows its progress from Content-Length.
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, XLSX_MEDIA_TYPE),
+    )
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -39,6 +39,7 @@ export function buildTour(fields) {
   const tourDate = fields?.tour_date ?? TODAY;
   return {
     id: randomUUID(),
+    series_id: null,
     name: 'Sintra Palaces',
     tour_date: tourDate,
     departure_at: `${tourDate}T09:30:00.000Z`,

@@ -53,6 +53,7 @@ async def get_or_create_tour(
     if tour is None:
         request = TourCreate(id=tour_id, tour_date=tour_date, **vars(template))
         tour = await create_tour(db_session, partner, request)
+        tour.series_id = uuid5(partner.id, template.name) if template.is_daily else None
         db_session.add_all(build_guests(tour, template.booking_count, now - BOOKING_AGE))
     return tour
 

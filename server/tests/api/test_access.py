@@ -29,6 +29,7 @@ GUIDE_ROUTES = {
     "GET /auth/me",
     "GET /auth/passkeys",
     "GET /conflict-notices",
+    "GET /exports/guests",
     "GET /tours",
     "GET /tours/calendar",
     "GET /tours/{tour_id}/devices",

@@ -13,6 +13,7 @@ from tests.support.builders import (
     build_batch,
     build_guest,
     build_scan,
+    build_series,
 )
 from tourcheck.auth import devices
 
@@ -104,6 +105,18 @@ def test_update_tour_has_fixed_statement_count(supervisor, tour, guests):
 
 def test_delete_tour_has_fixed_statement_count(supervisor, tour, guests):
     assert count_statements(lambda: supervisor.delete(f"/tours/{tour['id']}")) == 5
+
+
+def test_create_series_has_fixed_statement_count(supervisor, row_count):
+    body = build_series([TOUR_DATE] * row_count)
+
+    assert count_statements(lambda: supervisor.post("/tours/batch", json=body)) == 7
+
+
+def test_delete_series_has_fixed_statement_count(supervisor, row_count):
+    tour = supervisor.create_series([TOUR_DATE] * row_count)[0]
+
+    assert count_statements(lambda: supervisor.delete(f"/tours/{tour['id']}/series")) == 6
 
 
 def test_create_guest_has_fixed_statement_count(supervisor, tour, guests):

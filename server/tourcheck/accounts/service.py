@@ -19,7 +19,7 @@ from tourcheck.invitations.service import (
     revoke_invitation_code,
 )
 from tourcheck.partners.models import Partner
-from tourcheck.partners.service import get_partner_by_code
+from tourcheck.partners.service import get_partner_by_code, lock_partner
 from tourcheck.realtime.publisher import publish_session_change, publish_user_change
 from tourcheck.staff.models import StaffRole, StaffUser
 
@@ -55,13 +55,6 @@ async def provision_user(db_session: AsyncSession, request: UserProvision) -> St
     user = await create_staff_user(db_session, partner, uuid4(), request)
     user.password_hash = await hash_secret(request.password)
     return user
-
-
-async def lock_partner(db_session: AsyncSession, partner_id: UUID) -> None:
-    """Serialize all changes to the partner's staff."""
-    await db_session.execute(
-        select(Partner.id).where(Partner.id == partner_id).with_for_update(key_share=True)
-    )
 
 
 async def lock_staff_user(db_session: AsyncSession, partner_id: UUID, user_id: UUID) -> StaffUser:

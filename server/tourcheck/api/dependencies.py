@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
+from anyio import CapacityLimiter
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,6 +25,7 @@ class ProcessResources:
     send_invitation: InvitationSender
     hub: Hub
     hashing_semaphore: asyncio.Semaphore
+    export_limiter: CapacityLimiter
 
 
 async def get_resources(connection: HTTPConnection) -> ProcessResources:

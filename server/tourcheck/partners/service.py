@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -22,3 +24,10 @@ async def get_partner_by_code(db_session: AsyncSession, partner_code: str) -> Pa
     if partner is None:
         raise DomainError(ErrorCode.NOT_FOUND, f"partner_code={partner_code} was not found")
     return partner
+
+
+async def lock_partner(db_session: AsyncSession, partner_id: UUID) -> None:
+    """Serialize the changes to the partner's staff, and the creation of its series."""
+    await db_session.execute(
+        select(Partner.id).where(Partner.id == partner_id).with_for_update(key_share=True)
+    )

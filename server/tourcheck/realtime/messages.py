@@ -42,6 +42,12 @@ class TourChanged(Message):
     version: int
 
 
+class ScheduleChanged(Message):
+    """Replaces the up to 366 TourChanged messages of a series that is created or deleted."""
+
+    type: Literal["schedule_changed"] = "schedule_changed"
+
+
 class ConflictNoticeCreated(Message):
     type: Literal["conflict_notice_created"] = "conflict_notice_created"
 
@@ -67,6 +73,6 @@ class Notification(BaseModel):
     partner_id: UUID
     recipient_id: UUID | None = None
     message: Annotated[
-        TourChanged | ConflictNoticeCreated | UserChanged | SessionsChanged,
+        TourChanged | ScheduleChanged | ConflictNoticeCreated | UserChanged | SessionsChanged,
         Field(discriminator="type"),
     ]

@@ -1,6 +1,7 @@
 """Collects a transaction's notifications, and sends them in one statement when it commits."""
 
 from datetime import date
+from uuid import UUID
 
 from sqlalchemy import event, text
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,6 +11,7 @@ from tourcheck.realtime.messages import (
     NOTIFY_CHANNEL,
     ConflictNoticeCreated,
     Notification,
+    ScheduleChanged,
     SessionsChanged,
     TourChanged,
     UserChanged,
@@ -42,6 +44,10 @@ def publish_tour_change(
     for tour_date in sorted({tour.tour_date, previous_date or tour.tour_date}):
         message = TourChanged(tour_id=tour.id, tour_date=tour_date, version=tour.version)
         publish_on_commit(db_session, Notification(partner_id=tour.partner_id, message=message))
+
+
+def publish_schedule_change(db_session: AsyncSession, partner_id: UUID) -> None:
+    publish_on_commit(db_session, Notification(partner_id=partner_id, message=ScheduleChanged()))
 
 
 def publish_user_change(db_session: AsyncSession, user: StaffUser) -> None:

@@ -27,6 +27,8 @@ class Tour(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     partner_id: Mapped[UUID] = mapped_column(ForeignKey(Partner.id))
+    # Shared by the tours that one request created together.
+    series_id: Mapped[UUID | None]
     name: Mapped[str] = mapped_column(String(80))
     tour_date: Mapped[date]
     departure_at: Mapped[datetime]

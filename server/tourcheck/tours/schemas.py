@@ -20,6 +20,7 @@ class Totals(ResponseModel):
 
 class TourColumns(ResponseModel):
     id: UUID
+    series_id: UUID | None
     name: str
     tour_date: date
     departure_at: datetime
