@@ -1,5 +1,6 @@
 import { hasLateChange } from '../../lib/domain/alerts';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
+import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { StatusButtons } from '../checkIn/StatusButtons';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
@@ -22,6 +23,7 @@ function GuestDetail({ guest, tourView }) {
   const alerts = useAlerts().filter(
     (alert) => alert.guest_id === guest.id && !hasLateChange(alert, tourView),
   );
+  useAlertDisplay((alert) => alert.guest_id === guest.id);
   const isTourOpen = tour.status === 'open';
   const recentChange = statusFlow.findRecentChange(guest.id);
   const canUndo = isTourOpen && recentChange?.canUndo;

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import useLatestCallback from 'use-latest-callback';
+import { AccessibilityInfo } from 'react-native';
 
 import { playHaptic } from '../../lib/feedback/haptics';
 import { hideToast, showToast } from '../../lib/feedback/toasts';
+import { isAlertDisplayed } from '../../lib/hooks/session/useAlertDisplay';
 import { useNewAlertListener } from '../../lib/hooks/session/useAlerts';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useSyncLifecycle } from '../../lib/hooks/session/useSyncLifecycle';
@@ -15,21 +16,26 @@ function announceRoleChange({ user }, { user: previousUser }) {
   if (user.role !== previousUser.role) showToast({ message: `Your role is now ${ROLE_LABELS[user.role]}` });
 }
 
+/** Shows a toast only for the alerts that the focused screen does not show. */
+function announceAlerts(alerts) {
+  playHaptic('warning');
+  const hiddenAlerts = alerts.filter((alert) => !isAlertDisplayed(alert));
+  if (hiddenAlerts.length === 0) {
+    AccessibilityInfo.announceForAccessibility(summarizeAlerts(alerts));
+    return;
+  }
+  showToast({
+    message: summarizeAlerts(hiddenAlerts),
+    action: { label: 'Review', onPress: openSync },
+    isError: true,
+  });
+}
+
 /** Mounted while a user is signed in. It runs the sync, and reports new alerts and role changes. */
 export function SessionEffects() {
   const { accountStore } = useSession().stores;
   useSyncLifecycle();
-
-  useNewAlertListener(
-    useLatestCallback((alerts) => {
-      playHaptic('warning');
-      showToast({
-        message: summarizeAlerts(alerts),
-        action: { label: 'Review', onPress: openSync },
-        isError: true,
-      });
-    }),
-  );
+  useNewAlertListener(announceAlerts);
 
   useEffect(() => accountStore.subscribe(announceRoleChange), [accountStore]);
   useEffect(() => hideToast, []);

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { selectAlertTone, summarizeAlerts } from '../../lib/text/alerts';
 import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
@@ -8,10 +9,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** One tour's alerts in a bar at the bottom of a screen, where a new alert moves no row and cannot scroll away. */
+/** The alerts of `tourId`, or of all tours, in a bottom bar that moves no row and cannot scroll away. */
 export function AlertBar({ tourId, style }) {
   const backgroundStyles = useBackgroundStyles();
   const alerts = useAlerts(tourId);
+  useAlertDisplay((alert) => !tourId || alert.tour_id === tourId);
   if (alerts.length === 0) return null;
 
   const summary = summarizeAlerts(alerts);

@@ -1,3 +1,4 @@
+import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
 import { usePendingActions } from '../../lib/hooks/session/useSyncStatus';
@@ -33,6 +34,7 @@ export function SyncScreen() {
   const alerts = useAlerts();
   const pendingActions = usePendingActions();
   const inactiveQueues = useInactiveQueues();
+  useAlertDisplay(() => true);
 
   const header = (
     <>

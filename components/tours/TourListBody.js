@@ -1,13 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { useRefresh } from '../../lib/hooks/session/useRefresh';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { useStorageError } from '../../lib/hooks/session/useStorageError';
 import { useTourList } from '../../lib/hooks/tours/useTourList';
 import { useInitialScroll } from '../../lib/hooks/ui/useInitialScroll';
 import { SPACING } from '../../lib/theme';
-import { AlertSummary } from '../sync/AlertSummary';
 import { CacheAge } from '../sync/CacheAge';
 import { ListStatusBar } from '../sync/ListStatusBar';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
@@ -21,11 +19,10 @@ import { TourListFallback } from './TourListFallback';
 export function TourListBody({ date, onSelectDate }) {
   const tourList = useTourList(date);
   const refresh = useRefresh(useSession().sync.refreshDate, date);
-  const alerts = useAlerts();
   const { storageError } = useStorageError();
   const hasLateChanges = tourList.tours.some((tour) => tour.late_change_count > 0);
   const { scrollViewRef, handleViewportLayout, handleTargetLayout } = useInitialScroll({
-    isEnabled: alerts.length === 0 && !storageError && !hasLateChanges,
+    isEnabled: !storageError && !hasLateChanges,
   });
 
   const { tours, previousDayOpenTours, refreshedAt } = tourList;
@@ -43,7 +40,6 @@ export function TourListBody({ date, onSelectDate }) {
       >
         {isEmptyDate && <ListStatusBar refreshedAt={refreshedAt} />}
         <StorageErrorNotice />
-        <AlertSummary />
         {hasTours && <TourCards date={date} tourList={tourList} onNextTourLayout={handleTargetLayout} />}
         {isEmptyDate && <EmptyDate date={date} onSelectDate={onSelectDate} />}
         {!refreshedAt && <TourListFallback refresh={refresh} onSelectDate={onSelectDate} />}

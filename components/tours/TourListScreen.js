@@ -1,4 +1,5 @@
 import { useSelectedDate } from '../../lib/hooks/tours/useSelectedDate';
+import { AlertBar } from '../sync/AlertBar';
 import { Screen } from '../ui/Screen';
 import { TourListBody } from './TourListBody';
 import { TourListHeader } from './TourListHeader';
@@ -10,6 +11,7 @@ export function TourListScreen() {
     <Screen hasDarkHeader>
       <TourListHeader date={date} onSelectDate={selectDate} />
       <TourListBody key={date} date={date} onSelectDate={selectDate} />
+      <AlertBar />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { logError } from '../../logging/logger';
 import { useCommand } from '../ui/useCommand';
+import { useAlertDisplay } from './useAlertDisplay';
 import { useAlerts } from './useAlerts';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
@@ -48,6 +49,7 @@ export function useSignOut() {
   });
 
   const isConfirming = earlierAlerts !== null;
+  useAlertDisplay(() => isRunning || isConfirming);
   return {
     requestSignOut,
     isRunning,
