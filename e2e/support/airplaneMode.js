@@ -21,8 +21,16 @@ export async function installAirplaneMode(page, apiUrl) {
 
   await page.addInitScript(overrideOnlineState);
   await page.routeWebSocket(/\/ws$/, async (pageSocket) => {
-    if (isOffline) await pageSocket.close();
-    else openSockets.push(pageSocket, pageSocket.connectToServer());
+    if (isOffline) {
+      await pageSocket.close();
+      return;
+    }
+    const serverSocket = pageSocket.connectToServer();
+    openSockets.push(pageSocket, serverSocket);
+    // Playwright would forward a message in transit to the closed serverSocket, which logs a console error.
+    pageSocket.onMessage((message) => {
+      if (openSockets.includes(serverSocket)) serverSocket.send(message);
+    });
   });
 
   return async function setAirplaneMode(isEnabled) {

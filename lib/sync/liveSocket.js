@@ -22,6 +22,11 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
     socket = null;
   }
 
+  /** A socket starts closing before its close event, which then reconnects. */
+  function sendMessage(message) {
+    if (socket && socket.readyState === WebSocket.OPEN) socket.send(JSON.stringify(message));
+  }
+
   function handleClose() {
     const wasSubscribed = isSubscribed;
     closeSocket();
@@ -41,14 +46,14 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
     restartIdleTimer();
     const message = JSON.parse(data);
     // The reply tells the server that this device still has a signal.
-    if (message.type === 'heartbeat') socket.send(data);
+    if (message.type === 'heartbeat') sendMessage(message);
     onMessage(message);
   }
 
   function openSocket() {
     closeSocket();
     socket = new WebSocket(socketUrl);
-    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onopen = () => sendMessage({ token });
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
     restartIdleTimer();

@@ -6,6 +6,9 @@ let sockets;
 let liveSocket;
 
 class StubWebSocket {
+  static OPEN = 1;
+  static CLOSING = 2;
+  readyState = StubWebSocket.OPEN;
   send = jest.fn();
   close = jest.fn();
 
@@ -44,6 +47,14 @@ it('sends the token as the first message, not in the URL', () => {
 
   expect(sockets[0].url).toBe('wss://api.example.com/ws');
   expect(sockets[0].send).toHaveBeenCalledWith('{"token":"jwt"}');
+});
+
+it('does not reply to a heartbeat on a closing socket', () => {
+  sockets[0].readyState = WebSocket.CLOSING;
+
+  receiveMessage('heartbeat');
+
+  expect(sockets[0].send).not.toHaveBeenCalled();
 });
 
 it('is not connected before the server’s first message', () => {

@@ -115,7 +115,7 @@ it.each([
   [29_999, 'booked'],
   [30_000, 'checked_in'],
 ])('polls while the socket cannot connect, and shows after %i ms: %s', async (elapsedMs, expectedStatus) => {
-  globalThis.WebSocket = jest.fn(() => ({ close: jest.fn() }));
+  globalThis.WebSocket = jest.fn(() => ({ readyState: 0, close: jest.fn() }));
   await resumeSync();
 
   server.changeGuestStatus(guest, 'checked_in');

@@ -16,6 +16,11 @@ export function createSocketHub({ isReachable, isTokenValid }) {
     emitEvent(socket, 'onmessage', { data: JSON.stringify(message) });
   }
 
+  function acceptSocket(socket) {
+    socket.readyState = FakeWebSocket.OPEN;
+    socket.onopen?.();
+  }
+
   function closeSocket(socket, code) {
     tokenBySocket.delete(socket);
     clearInterval(socket.heartbeatTimer);
@@ -35,8 +40,11 @@ export function createSocketHub({ isReachable, isTokenValid }) {
   }
 
   class FakeWebSocket {
+    static OPEN = 1;
+    readyState = 0;
+
     constructor() {
-      if (isReachable()) emitEvent(this, 'onopen');
+      if (isReachable()) Promise.resolve().then(() => acceptSocket(this));
       else closeSocket(this, ABNORMAL_CLOSE_CODE);
     }
 
