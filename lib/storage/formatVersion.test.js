@@ -70,8 +70,8 @@ it('restores the tour with its pending action', () => {
   });
 });
 
-it('adds an empty remark to each guest', () => {
-  expect(device.getTourView(TOUR_ID).guests).toMatchObject([{ remark: null }, { remark: null }]);
+it.each(['remark', 'previous_qr_token'])('adds an empty %s to each guest', (fieldName) => {
+  expect(device.getTourView(TOUR_ID).guests.map((guest) => guest[fieldName])).toEqual([null, null]);
 });
 
 it('restores the alerts', () => {

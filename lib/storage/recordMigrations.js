@@ -24,9 +24,14 @@ function upgradeQueueToVersion2({ actions, alerts, dismissedNoticeIds }) {
   };
 }
 
-/** A guest that was fetched from an upgraded server already has both fields. */
+/** A guest that was fetched from an upgraded server already has these fields. */
 function upgradeTourRecordToVersion2(record) {
-  const guests = record.guests.map((guest) => ({ remark: null, created_at: null, ...guest }));
+  const guests = record.guests.map((guest) => ({
+    remark: null,
+    created_at: null,
+    previous_qr_token: null,
+    ...guest,
+  }));
   return { ...record, guests, lateChanges: [] };
 }
 

@@ -68,6 +68,7 @@ export function buildGuest(fields) {
     status: 'booked',
     reject_reason: fields?.status === 'rejected' ? 'No valid ticket' : null,
     qr_token: encodeQrToken(randomBytes(QR_TOKEN_LENGTH)),
+    previous_qr_token: null,
     checked_in_at: fields?.status === 'checked_in' ? NOW : null,
     created_at: '2027-01-05T14:02:00.000Z',
     updated_at: NOW,

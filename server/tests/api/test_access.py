@@ -7,7 +7,14 @@ import pytest
 
 from dev.migrate import SERVER_DIRECTORY
 from tests.support.authenticator import FakeAuthenticator
-from tests.support.builders import TOUR_DATE, build_guest, build_note, generate_id
+from tests.support.builders import (
+    TOUR_DATE,
+    build_guest,
+    build_move,
+    build_note,
+    generate_id,
+    generate_qr_token,
+)
 from tests.support.client import list_values, read_error, read_json
 
 OPENAPI = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
@@ -48,6 +55,8 @@ PROTECTED_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES)
 SUPERVISOR_ROUTES = sorted(ALL_ROUTES - PUBLIC_ROUTES - GUIDE_ROUTES)
 ROUTES_WITH_ID = sorted(route for route in ALL_ROUTES if "{" in route)
 BODIES_BY_ROUTE = {
+    "POST /guests/{guest_id}/move": build_move({"id": generate_id()}),
+    "POST /guests/{guest_id}/pass": {"qr_token": generate_qr_token()},
     "POST /tours/{tour_id}/close": {"base_version": 1},
     "POST /tours/{tour_id}/reopen": {"base_version": 1},
     "POST /manifests/{manifest_id}/notes": build_note(),
@@ -102,6 +111,12 @@ def test_route_returns_404_for_id_of_other_partner(other_partner_supervisor, rou
 
 def test_create_guest_returns_404_for_tour_of_other_partner(other_partner_supervisor, tour):
     response = other_partner_supervisor.post("/guests", json=build_guest(tour))
+
+    assert read_error(response) == (404, "not_found")
+
+
+def test_guest_batch_returns_404_for_tour_of_other_partner(other_partner_supervisor, tour):
+    response = other_partner_supervisor.request_guests(tour, [build_guest(tour)])
 
     assert read_error(response) == (404, "not_found")
 

@@ -123,6 +123,12 @@ def test_create_guest_has_fixed_statement_count(supervisor, tour, guests):
     assert count_statements(lambda: supervisor.post("/guests", json=build_guest(tour))) == 8
 
 
+def test_guest_batch_has_fixed_statement_count(supervisor, tour, row_count):
+    rows = [build_guest(tour, remark="Vegan" * (index % 2)) for index in range(row_count)]
+
+    assert count_statements(lambda: supervisor.request_guests(tour, rows)) == 6
+
+
 def test_update_guest_has_fixed_statement_count(supervisor, guests):
     path = f"/guests/{guests[0]['id']}"
 

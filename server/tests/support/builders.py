@@ -13,6 +13,10 @@ def generate_id():
     return str(uuid4())
 
 
+def generate_qr_token():
+    return secrets.token_urlsafe(16)
+
+
 def build_tour(**fields):
     return {
         "id": generate_id(),
@@ -35,9 +39,13 @@ def build_guest(tour, **fields):
         "tour_id": tour["id"],
         "full_name": "José Díaz",
         "party_size": 1,
-        "qr_token": secrets.token_urlsafe(16),
+        "qr_token": generate_qr_token(),
         **fields,
     }
+
+
+def build_move(tour, **fields):
+    return {"id": generate_id(), "tour_id": tour["id"], "qr_token": generate_qr_token(), **fields}
 
 
 def build_action(guest, to_status, kind="manual", created_at=DEVICE_TIME, **payload_fields):

@@ -56,6 +56,8 @@ class Guest(Base):
     status: Mapped[GuestStatus]
     reject_reason: Mapped[str | None] = mapped_column(String(200))
     qr_token: Mapped[str] = mapped_column(String(22))
+    # The token before the latest replacement or move. It explains a refusal, and never checks in.
+    previous_qr_token: Mapped[str | None] = mapped_column(String(22))
     checked_in_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]

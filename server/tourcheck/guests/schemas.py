@@ -8,25 +8,47 @@ from typing_extensions import TypedDict
 from tourcheck.fields import BlankAsNone, Name, ResponseModel, SingleLine, Trimmed
 from tourcheck.guests.models import EventMethod, GuestStatus
 
+MAX_BATCH_GUEST_COUNT = 1000
 MAX_REJECT_REASON_LENGTH = 200
 E164_PATTERN = r"^\+[1-9][0-9]{1,14}$"
 
 Phone = Annotated[Annotated[str, Field(pattern=E164_PATTERN), SingleLine] | None, BlankAsNone]
 BookingRef = Annotated[Annotated[str, Field(max_length=32), SingleLine] | None, BlankAsNone]
 Remark = Annotated[Annotated[str, Field(max_length=200), SingleLine] | None, BlankAsNone]
+QrToken = Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{22}$")]
 PartySize = Annotated[int, Field(strict=True, ge=1, le=50)]
 RejectReason = Annotated[str, Field(min_length=3, max_length=MAX_REJECT_REASON_LENGTH), Trimmed]
 
 
-class GuestCreate(BaseModel):
+class NewGuest(BaseModel):
     id: UUID
-    tour_id: UUID
     full_name: Name
     phone: Phone = None
     party_size: PartySize
     booking_ref: BookingRef = None
     remark: Remark = None
-    qr_token: Annotated[str, Field(pattern=r"^[A-Za-z0-9_-]{22}$")]
+    qr_token: QrToken
+
+
+class GuestCreate(NewGuest):
+    tour_id: UUID
+
+
+class GuestBatchCreate(BaseModel):
+    tour_id: UUID
+    guests: Annotated[list[NewGuest], Field(min_length=1, max_length=MAX_BATCH_GUEST_COUNT)]
+
+
+class GuestMove(BaseModel):
+    """The id, tour and token of the guest that replaces the moved one."""
+
+    id: UUID
+    tour_id: UUID
+    qr_token: QrToken
+
+
+class PassReplace(BaseModel):
+    qr_token: QrToken
 
 
 @with_config(extra="forbid")
@@ -51,6 +73,7 @@ class Guest(ResponseModel):
     status: GuestStatus
     reject_reason: str | None
     qr_token: str
+    previous_qr_token: str | None
     checked_in_at: datetime | None
     created_at: datetime
     updated_at: datetime

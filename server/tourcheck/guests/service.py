@@ -1,3 +1,4 @@
+from collections.abc import Container
 from itertools import count
 from uuid import UUID
 
@@ -50,14 +51,17 @@ async def lock_guest(
     return tour, await db_session.get_one(Guest, guest_id)
 
 
+def derive_booking_ref(guest_id: UUID, used_booking_refs: Container[str]) -> str:
+    """A repeated request derives the same reference. used_booking_refs are in upper case."""
+    booking_refs = (derive_code(f"{guest_id} {index}", BOOKING_REF_LENGTH) for index in count())
+    return next(ref for ref in booking_refs if ref not in used_booking_refs)
+
+
 async def generate_booking_ref(db_session: AsyncSession, tour: Tour, guest_id: UUID) -> str:
-    """The reference derives from guest_id, so a repeated request generates the same one."""
     query = select(func.upper(Guest.booking_ref)).where(
         Guest.tour_id == tour.id, Guest.id != guest_id
     )
-    used_booking_refs = set(await db_session.scalars(query))
-    booking_refs = (derive_code(f"{guest_id} {index}", BOOKING_REF_LENGTH) for index in count())
-    return next(ref for ref in booking_refs if ref not in used_booking_refs)
+    return derive_booking_ref(guest_id, set(await db_session.scalars(query)))
 
 
 async def save_guest(db_session: AsyncSession, tour: Tour, guest: Guest) -> None:
