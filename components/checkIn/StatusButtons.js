@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { isTransitionAllowed } from '../../lib/domain/transitions';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { STATUS_CHOICE_ORDER, STATUS_TEXT, TRANSITION_HINTS } from '../../lib/text/statuses';
 import { SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { Button } from '../ui/Button';
@@ -19,6 +20,7 @@ function getCurrentStatusProps(status) {
 
 /** The four status buttons in fixed positions, under the line that explains the disabled ones. */
 export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
+  const isNarrowScreen = useIsNarrowScreen();
   const hint = isTourOpen ? TRANSITION_HINTS[guest.status] : CLOSED_HINT;
 
   return (
@@ -31,7 +33,7 @@ export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
           <Button
             key={status}
             label={STATUS_TEXT[status].buttonLabel}
-            icon={STATUS_APPEARANCE[status].actionIcon}
+            icon={isNarrowScreen ? null : STATUS_APPEARANCE[status].actionIcon}
             variant={guest.status === 'booked' && status === 'checked_in' ? 'filled' : 'outlined'}
             isSmall
             disabled={!isTourOpen || !isTransitionAllowed(guest.status, status)}

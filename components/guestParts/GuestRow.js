@@ -6,6 +6,9 @@ import { Text } from '../ui/Text';
 import { HighlightedText } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
+// A reference and a remark with more characters do not fit on one line.
+const MAX_SHARED_LINE_LENGTH = 22;
+
 function BookingIdentifiers({ guest, query }) {
   return (
     <>
@@ -20,11 +23,13 @@ function BookingIdentifiers({ guest, query }) {
  * remark. `summary` replaces the reference and phone, and `leadingControl` replaces the party size.
  */
 export function GuestRow({ guest, query, summary, detail, leadingControl, ...rowProps }) {
-  // A narrow screen omits the tile to widen the name, fits one detail, and has the remark on its own line.
+  // A narrow screen omits the tile to widen the name, and fits one detail.
   const isNarrowScreen = useIsNarrowScreen();
   const details = detail || (isNarrowScreen && !summary && formatPeople(guest.party_size));
+  const isRemarkInline =
+    !isNarrowScreen && `${guest.booking_ref}${guest.remark ?? ''}`.length <= MAX_SHARED_LINE_LENGTH;
   const remark = guest.remark && (
-    <Text variant="label" color="booked" numberOfLines={isNarrowScreen ? 1 : undefined}>
+    <Text variant="label" color="booked" numberOfLines={isRemarkInline ? undefined : 1}>
       <HighlightedText text={guest.remark} query={query} />
     </Text>
   );
@@ -38,11 +43,11 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
         <>
           {summary ?? <BookingIdentifiers guest={guest} query={query} />}
           {details && ` · ${details}`}
-          {remark && !isNarrowScreen && <> · {remark}</>}
+          {remark && isRemarkInline && <> · {remark}</>}
         </>
       }
       subtitleLineCount={1}
-      footnote={isNarrowScreen && remark}
+      footnote={!isRemarkInline && remark}
       {...rowProps}
     />
   );

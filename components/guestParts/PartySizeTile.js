@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { guardPress } from '../../lib/feedback/doubleTap';
 import { formatPeople } from '../../lib/text/counts';
 import { createStylesHook, RADIUS, SIZE, TILE_HIT_SLOP } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 function PartySize({ partySize }) {
   return (
@@ -26,18 +26,19 @@ export function PartySizeTile({ partySize }) {
   );
 }
 
-/** The tile as the button that opens the guest's status sheet. */
+/** The tile as the button that opens the guest's status sheet. It omits Touchable's ripple, to mount faster. */
 export function PartySizeButton({ guest, onPress }) {
   const styles = useStyles();
   return (
-    <Touchable
+    <Pressable
+      role="button"
       aria-label={`${formatPeople(guest.party_size)}. Options for ${guest.full_name}`}
       hitSlop={TILE_HIT_SLOP}
-      onPress={onPress}
-      style={styles.tile}
+      onPress={guardPress(onPress)}
+      style={({ pressed }) => [styles.tile, pressed && styles.pressedTile]}
     >
       <PartySize partySize={guest.party_size} />
-    </Touchable>
+    </Pressable>
   );
 }
 
@@ -52,4 +53,5 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceVariant,
   },
+  pressedTile: { backgroundColor: colors.pressed },
 }));

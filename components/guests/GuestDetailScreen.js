@@ -2,6 +2,7 @@ import { hasLateChange } from '../../lib/domain/alerts';
 import { useStatusFlow } from '../../lib/hooks/checkIn/useStatusFlow';
 import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { StatusButtons } from '../checkIn/StatusButtons';
 import { StatusPrompt } from '../checkIn/StatusPrompt';
 import { RemarkNotice } from '../guestParts/RemarkNotice';
@@ -25,6 +26,8 @@ function GuestDetail({ guest, tourView }) {
   );
   useAlertDisplay((alert) => alert.guest_id === guest.id);
   const isTourOpen = tour.status === 'open';
+  // On a short screen, four disabled buttons above Add override note would leave no room for the timeline.
+  const hasStatusButtons = !useIsShortScreen() || isTourOpen;
   const recentChange = statusFlow.findRecentChange(guest.id);
   const canUndo = isTourOpen && recentChange?.canUndo;
 
@@ -46,7 +49,9 @@ function GuestDetail({ guest, tourView }) {
         />
       </ScreenBody>
       <Footer>
-        <StatusButtons guest={guest} isTourOpen={isTourOpen} onRequestStatus={statusFlow.requestStatus} />
+        {hasStatusButtons && (
+          <StatusButtons guest={guest} isTourOpen={isTourOpen} onRequestStatus={statusFlow.requestStatus} />
+        )}
         {!isTourOpen && <AddNoteButton tourId={tour.id} guestId={guest.id} />}
       </Footer>
       {isTourOpen && <StatusPrompt statusFlow={statusFlow} guests={[guest]} />}

@@ -7,6 +7,9 @@ import { HeadCountLine } from '../tourParts/HeadCount';
 import { StatusCounters } from '../tourParts/StatusCounters';
 import { TourStatusChip } from '../tourParts/TourStatusChip';
 
+/** The height at the default text size. */
+export const OVERVIEW_SUMMARY_HEIGHT = 142;
+
 /** The head count, which continues the hero, and the counters, which filter the guest list. */
 export const OverviewSummary = memo(function OverviewSummary({
   tourStatus,

@@ -18,7 +18,7 @@ import { CheckInList } from './CheckInList';
 import { FilterSheet } from './FilterSheet';
 import { OverviewFooter } from './OverviewFooter';
 import { OverviewHeader } from './OverviewHeader';
-import { OverviewSummary } from './OverviewSummary';
+import { OVERVIEW_SUMMARY_HEIGHT, OverviewSummary } from './OverviewSummary';
 import { SearchBar } from './SearchBar';
 
 /** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
@@ -40,7 +40,10 @@ function TourOverview({ tourView, refresh, focus }) {
   // `isSearching` stays true after a blur, so the rows keep their position when a scroll closes the keyboard.
   const [isSearching, setIsSearching] = useState(false);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const collapsingHeader = useCollapsingHeader({ isHidden: isSearching });
+  const collapsingHeader = useCollapsingHeader({
+    isHidden: isSearching,
+    estimatedHeight: OVERVIEW_SUMMARY_HEIGHT,
+  });
   useSearchFocusParam(focus, searchRef);
 
   const statusFlow = useStatusFlow({

@@ -15,9 +15,10 @@ const SCROLL_THRESHOLD = 20;
  * Slides a panel above a list upward as the list scrolls, until the panel's collapsible part is hidden.
  * The list extends under the panel by `collapsibleHeight` and takes that as its top inset, so its size is
  * constant and its rows move only with the drag. `isHidden` says that the collapsible part is not rendered.
+ * An `estimatedHeight` that equals its measured height saves a second render of the list.
  */
-export function useCollapsingHeader({ isHidden }) {
-  const [measuredHeight, setMeasuredHeight] = useState(0);
+export function useCollapsingHeader({ isHidden, estimatedHeight }) {
+  const [measuredHeight, setMeasuredHeight] = useState(estimatedHeight);
   const [isScrolled, setIsScrolled] = useState(false);
   const scrollOffset = useSharedValue(0);
   const collapsibleHeight = isHidden ? 0 : measuredHeight;
