@@ -44,6 +44,7 @@ export function SearchField({
 
   useImperativeHandle(ref, () => ({
     selectText() {
+      lastTouchRef.current = null;
       inputRef.current.focus();
       setSelection({ start: 0, end: value.length });
     },

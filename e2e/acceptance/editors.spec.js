@@ -38,7 +38,7 @@ test('acceptance check 2: a supervisor adds a guest and gets a QR code', async (
   await expect(page.getByText('Party of 2')).toBeVisible();
   await getButton(page, 'Close').click();
   await expect(getButton(page, 'Check in Søren Lindqvist')).toBeVisible();
-  await expect(page.getByLabel('Booked: 1 booking')).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Booked: 1 booking' })).toBeVisible();
 });
 
 test('an edited retry after a lost response stores one guest', async ({ partner, openApp }) => {

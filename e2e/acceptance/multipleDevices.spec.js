@@ -60,6 +60,7 @@ test.describe('a check-in from a clock 2 h fast, undone on another device', () =
     await expect(firstPage.getByText(/^\d\d:\d\d$/).filter({ visible: true })).toHaveText([
       formatClockTime(undo.at, partner.time_zone),
       formatClockTime(checkIn.at, partner.time_zone),
+      formatClockTime(guest.created_at, partner.time_zone),
     ]);
   });
 });
