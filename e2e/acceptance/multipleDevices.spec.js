@@ -56,6 +56,8 @@ test.describe('a check-in from a clock 2 h fast, undone on another device', () =
 
   test('is listed in the history with the times of the server', async ({ partner }) => {
     const [checkIn, undo] = await listEvents();
+    const { guests } = await partner.supervisor.api.getTourDelta(tour.id);
+    const guest = guests.find(({ id }) => id === checkIn.guest_id);
 
     await expect(firstPage.getByText(/^\d\d:\d\d$/).filter({ visible: true })).toHaveText([
       formatClockTime(undo.at, partner.time_zone),
