@@ -10,13 +10,20 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES
 from tourcheck.accounts.router import router as accounts_router
 from tourcheck.api.body_limit import BodyLimitMiddleware
 from tourcheck.api.cache_control import NoStoreMiddleware
+from tourcheck.api.deadline import DeadlineMiddleware
 from tourcheck.api.dependencies import ProcessResources
 from tourcheck.api.errors import declare_errors, register_error_handlers
 from tourcheck.api.health import router as health_router
+from tourcheck.api.keyed_semaphores import KeyedSemaphores
+from tourcheck.api.unexpected_errors import UnexpectedErrorMiddleware
 from tourcheck.auth.router import router as auth_router
 from tourcheck.config import ApiSettings
 from tourcheck.conflicts.router import router as conflicts_router
-from tourcheck.database import open_database
+from tourcheck.database import (
+    MAX_CONCURRENT_PARTNER_REQUESTS,
+    MAX_CONCURRENT_TOUR_BATCHES,
+    open_database,
+)
 from tourcheck.deltas.router import router as deltas_router
 from tourcheck.exports.router import router as exports_router
 from tourcheck.exports.service import MAX_CONCURRENT_EXPORTS
@@ -63,6 +70,8 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
             resources = ProcessResources(
                 settings=settings,
                 db_session_factory=db_session_factory,
+                partner_semaphores=KeyedSemaphores(MAX_CONCURRENT_PARTNER_REQUESTS),
+                tour_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_BATCHES),
                 send_invitation=send_invitation,
                 hub=hub,
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
@@ -74,7 +83,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
         title="Tour Check Scanner API",
         version="1.0.0",
         lifespan=open_resources,
-        responses=declare_errors(413, 422, 503),
+        responses=declare_errors(413, 422, 500, 503),
         generate_unique_id_function=lambda route: route.name,
         # The documentation pages load scripts from a third-party CDN.
         docs_url=None,
@@ -82,6 +91,8 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
         redirect_slashes=False,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(UnexpectedErrorMiddleware)
+    app.add_middleware(DeadlineMiddleware)
     app.add_middleware(NoStoreMiddleware)
     app.add_middleware(
         GZipMiddleware,

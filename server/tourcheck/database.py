@@ -14,19 +14,27 @@ from sqlalchemy.pool import ConnectionPoolEntry
 from tourcheck.errors import DomainError
 
 POOL_SIZE = 10
+# Shares of the pool. A request that waits for a lock holds its connection meanwhile.
+MAX_CONCURRENT_PARTNER_REQUESTS = 6
+MAX_CONCURRENT_TOUR_BATCHES = 2
 POOL_TIMEOUT_SECONDS = 8
-# libpq parameters. The keepalives detect a silently dropped connection within 25 s.
+# libpq parameters. They detect a silently dropped connection after 5 s, which leaves a request
+# time to reconnect before its deadline.
 CONNECTION_PARAMETERS = {
-    "connect_timeout": 5,
-    "keepalives_idle": 10,
-    "keepalives_interval": 5,
-    "keepalives_count": 3,
+    "connect_timeout": "5",
+    "keepalives_idle": "2",
+    "keepalives_interval": "1",
+    "keepalives_count": "3",
+    # In milliseconds. TCP sends no keepalives while a query is unacknowledged.
+    "tcp_user_timeout": "5000",
+    # After a failover, a connection to the former primary would stay pooled and fail every write.
+    "target_session_attrs": "read-write",
 }
 # PostgreSQL settings of every pooled connection.
 POSTGRES_SETTINGS = {
     # psycopg returns timestamps in this zone.
     "timezone": "UTC",
-    # Requests that wait for one locked tour would otherwise hold the whole pool without limit.
+    # Also covers sockets, commands and worker tasks, which have no request deadline.
     "lock_timeout": "8s",
     # PostgreSQL's side of the keepalives, which releases the locks of an unreachable API host.
     "tcp_keepalives_idle": "10",

@@ -30,6 +30,7 @@ class ErrorCode(StrEnum):
     WRONG_PASSWORD = auto()
     INVALID_PASSKEY = auto()
     TOO_MANY_ATTEMPTS = auto()
+    INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
 
 

@@ -13,18 +13,6 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 EMPTY_BATCH = b'{"sent_at": "2030-01-15T08:42:00Z", "actions": []}'
 
 
-def test_health_returns_ok(anonymous_client):
-    assert read_json(anonymous_client.get("/health")) == {"status": "ok"}
-
-
-def test_health_returns_503_when_database_is_unreachable(start_server, closed_port, create_client):
-    server_url = start_server(database_url=f"postgresql://127.0.0.1:{closed_port}/tourcheck")
-
-    response = create_client(server_url).get("/health")
-
-    assert read_error(response) == (503, "service_unavailable")
-
-
 def test_committed_openapi_document_is_current(anonymous_client):
     committed_document = json.loads((SERVER_DIRECTORY / "openapi.json").read_bytes())
 

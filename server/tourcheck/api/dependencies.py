@@ -11,6 +11,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from tourcheck.api.keyed_semaphores import KeyedSemaphores
 from tourcheck.clock import get_current_time
 from tourcheck.config import ApiSettings
 from tourcheck.database import DbSessionFactory
@@ -22,6 +23,8 @@ from tourcheck.realtime.hub import Hub
 class ProcessResources:
     settings: ApiSettings
     db_session_factory: DbSessionFactory
+    partner_semaphores: KeyedSemaphores
+    tour_semaphores: KeyedSemaphores
     send_invitation: InvitationSender
     hub: Hub
     hashing_semaphore: asyncio.Semaphore

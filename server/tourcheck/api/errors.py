@@ -1,4 +1,4 @@
-"""Converts every failure to an ErrorResponse with its HTTP status."""
+"""Converts every expected failure to an ErrorResponse with its HTTP status."""
 
 import logging
 from collections.abc import Mapping
@@ -46,6 +46,7 @@ CODES_BY_STATUS = {
         ErrorCode.INVALID_PASSKEY,
     ],
     429: [ErrorCode.TOO_MANY_ATTEMPTS],
+    500: [ErrorCode.INTERNAL_ERROR],
     503: [ErrorCode.SERVICE_UNAVAILABLE],
 }
 STATUS_BY_CODE = {code: status for status, codes in CODES_BY_STATUS.items() for code in codes}
@@ -110,7 +111,8 @@ async def handle_http_exception(_: Request, error: HTTPException) -> JSONRespons
 
 
 async def handle_database_error(_: Request, error: Exception) -> JSONResponse:
-    logger.error("Database is unavailable: %s", error)
+    # The later lines are PostgreSQL's DETAIL and CONTEXT, which can quote the values of a row.
+    logger.error("Database is unavailable: %s", str(error).partition("\n")[0])
     return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "database is unavailable")
 
 

@@ -25,7 +25,21 @@ async def get_current_session(
     return session
 
 
-CurrentSession = Annotated[StaffSession, Depends(get_current_session)]
+async def limit_partner_requests(
+    db_session: DbSession,
+    resources: Resources,
+    session: Annotated[StaffSession, Depends(get_current_session)],
+) -> AsyncIterator[StaffSession]:
+    """Queue the requests that exceed their partner's share of the pool."""
+    semaphore = resources.partner_semaphores.get_semaphore(session.user.partner_id)
+    if semaphore.locked():
+        # Returns the connection to the pool. Only last_seen_at has been written so far.
+        await db_session.commit()
+    async with semaphore:
+        yield session
+
+
+CurrentSession = Annotated[StaffSession, Depends(limit_partner_requests, scope="function")]
 
 
 async def get_current_user(session: CurrentSession) -> StaffUser:
