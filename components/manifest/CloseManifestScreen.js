@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { listGuestChanges } from '../../lib/domain/closeSummary';
 import { useBookedGuests } from '../../lib/hooks/checkIn/useBookedGuests';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
+import { useOutage } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { formatDate, formatTourWithDeparture } from '../../lib/text/dates';
 import { formatStatusCounts } from '../../lib/text/manifest';
+import { describeOutage } from '../../lib/text/outages';
 import { ContactButton } from '../guestParts/ContactButton';
 import { GuestRow } from '../guestParts/GuestRow';
 import { TourRedirect } from '../navigation';
@@ -28,12 +29,10 @@ import { CloseConfirmation } from './CloseConfirmation';
 import { NoShowSummary } from './NoShowSummary';
 import { SilentDeviceNotices } from './SilentDeviceNotices';
 
-const OFFLINE_MESSAGE = 'You’re offline, so this list may be out of date. Closing needs a signal.';
-
 function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
-  const isOnline = useIsOnline();
+  const outage = useOutage();
   const isShortScreen = useIsShortScreen();
   const isNarrowScreen = useIsNarrowScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
@@ -64,7 +63,9 @@ function CloseManifest({ tourView }) {
           <StatusCounters totals={totals} />
         )}
       </Card>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />}
+      {outage && (
+        <Notice tone="warning" icon="cloud-offline-outline" message={describeOutage(outage).closeWarning} />
+      )}
       {tour.tour_date > clock.today && (
         <Notice
           tone="warning"
@@ -73,7 +74,7 @@ function CloseManifest({ tourView }) {
           message={`It departs on ${formatDate(tour.tour_date, 'EEEE, d MMMM')}. Once it is closed, nobody can check in.`}
         />
       )}
-      {isOnline && <SilentDeviceNotices tour={tour} />}
+      {!outage && <SilentDeviceNotices tour={tour} />}
       <InactiveQueueNotices tourId={tour.id} />
       <AlertSummary tourId={tour.id} />
       <NoShowSummary bookingCount={bookedGuests.length} />

@@ -8,29 +8,27 @@ import {
   listAlertGuestNames,
 } from '../../lib/text/alerts';
 import { formatCount } from '../../lib/text/counts';
+import { describeOutage } from '../../lib/text/outages';
 import { openSync } from '../navigation';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 const UNSENT_CHANGES_WARNING =
   'Unsent changes stay on this phone, and sync only when you sign in here again. Until then, your team won’t see them.';
-const NO_SIGNAL_WARNING =
-  'Signing in again needs a signal. Without one, nobody can check guests in on this phone.';
 
 /** The sync continues behind the dialog, so both parameters can change while it is open. */
-function getDialogProps(pendingActionCount, isServerReachable) {
+function getDialogProps(pendingActionCount, outage) {
+  const outageTexts = outage && describeOutage(outage);
   const warningProps = { confirmLabel: 'Sign out anyway', isDestructive: true };
   if (pendingActionCount > 0) {
     return {
       ...warningProps,
       title: `${formatCount(pendingActionCount, 'change hasn’t', 'changes haven’t')} synced`,
-      message: isServerReachable
-        ? UNSENT_CHANGES_WARNING
-        : `${UNSENT_CHANGES_WARNING}\n\n${NO_SIGNAL_WARNING}`,
+      message: outage ? `${UNSENT_CHANGES_WARNING}\n\n${outageTexts.signOutWarning}` : UNSENT_CHANGES_WARNING,
     };
   }
-  if (!isServerReachable)
-    return { ...warningProps, title: 'Sign out while offline?', message: NO_SIGNAL_WARNING };
+  if (outage)
+    return { ...warningProps, title: outageTexts.signOutTitle, message: outageTexts.signOutWarning };
   return {
     title: 'Everything has synced',
     message: 'Your team can now see all your changes.',
@@ -58,15 +56,8 @@ function AlertDialog({ alerts, onClose }) {
 }
 
 export function SignOutButton() {
-  const {
-    requestSignOut,
-    isRunning,
-    isConfirming,
-    isServerReachable,
-    newAlerts,
-    confirmSignOut,
-    cancelSignOut,
-  } = useSignOut();
+  const { requestSignOut, isRunning, isConfirming, outage, newAlerts, confirmSignOut, cancelSignOut } =
+    useSignOut();
   const { pendingActionCount } = useSyncStatus();
 
   return (
@@ -81,7 +72,7 @@ export function SignOutButton() {
       {newAlerts.length > 0 && <AlertDialog alerts={newAlerts} onClose={cancelSignOut} />}
       {isConfirming && newAlerts.length === 0 && (
         <ConfirmDialog
-          {...getDialogProps(pendingActionCount, isServerReachable)}
+          {...getDialogProps(pendingActionCount, outage)}
           cancelLabel="Stay signed in"
           onConfirm={confirmSignOut}
           onClose={cancelSignOut}

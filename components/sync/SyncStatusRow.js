@@ -5,12 +5,13 @@ import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/session/useSyncS
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
 import { formatTimestampPhrase } from '../../lib/text/dates';
+import { describeOutage } from '../../lib/text/outages';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 
-function selectTile({ isOnline, pendingActionCount }, hasInactiveQueue) {
-  if (!isOnline) return { icon: 'cloud-offline-outline', tone: 'warning' };
+function selectTile({ outage, pendingActionCount }, hasInactiveQueue) {
+  if (outage) return { icon: 'cloud-offline-outline', tone: 'warning' };
   if (pendingActionCount > 0 || hasInactiveQueue) return { icon: 'cloud-upload-outline', tone: 'warning' };
   return { icon: 'cloud-done-outline', tone: 'success' };
 }
@@ -27,9 +28,9 @@ export function SyncStatusRow({ onPress }) {
   const hasInactiveQueue = useInactiveQueues().length > 0;
   const isNarrowScreen = useIsNarrowScreen();
   const { syncNow, isSyncing } = useSyncNow();
-  const { isOnline, pendingActionCount } = syncStatus;
+  const { outage, pendingActionCount } = syncStatus;
   const subtitleLines = [
-    !isOnline && 'Offline',
+    outage && describeOutage(outage).label,
     lastSyncedAt && `Last synced ${formatTimestampPhrase(lastSyncedAt, clock)}`,
   ];
 

@@ -32,7 +32,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     const endpoint = `${method} ${url}`;
 
     function createNetworkError(message, cause) {
-      onReachabilityChange?.(false);
+      onReachabilityChange?.({ isOnline: false, isServerFailing: false });
       const code = isSave ? 'save_unconfirmed' : 'network_unavailable';
       return new AppError(code, `${endpoint} ${message}`, { endpoint, cause });
     }
@@ -47,7 +47,8 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
       throw createNetworkError(`returned status ${response.status} with an unexpected body`);
     }
 
-    onReachabilityChange?.(response.status < 500);
+    const isServerFailing = response.status >= 500;
+    onReachabilityChange?.({ isOnline: !isServerFailing, isServerFailing });
     if (isSuccess) return response.data;
 
     const { code, message, field } = response.data;

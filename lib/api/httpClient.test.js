@@ -47,14 +47,15 @@ it.each([
 });
 
 it.each([
-  ['invalid_input', true],
-  ['service_unavailable', false],
-])('reports the server as reachable after %s: %s', async (code, isReachable) => {
+  ['invalid_input', { isOnline: true, isServerFailing: false }],
+  ['internal_error', { isOnline: false, isServerFailing: true }],
+  ['service_unavailable', { isOnline: false, isServerFailing: true }],
+])('after %s, reports the reachability %j', async (code, reachability) => {
   server.refuseRequests('GET /tours', code);
 
   await Promise.allSettled([api.tours.listTours(TODAY)]);
 
-  expect(onReachabilityChange).toHaveBeenCalledWith(isReachable);
+  expect(onReachabilityChange).toHaveBeenCalledWith(reachability);
 });
 
 it('does not end the session for the 401 page of a captive portal', async () => {

@@ -26,7 +26,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     apiUrl,
     token,
     onSessionEnd,
-    onReachabilityChange: (isOnline) => syncStatusStore.setState({ isOnline }),
+    onReachabilityChange: (reachability) => syncStatusStore.setState(reachability),
   });
 
   /** The rejection handler of every background task. The next poll repeats the work. */

@@ -17,7 +17,12 @@ export async function loadSessionStores(storage, account) {
   return {
     accountStore: createStore(() => account),
     // Mounted screens refetch their own data when syncRevision increases.
-    syncStatusStore: createStore(() => ({ isOnline: true, hasFailedTask: false, syncRevision: 0 })),
+    syncStatusStore: createStore(() => ({
+      isOnline: true,
+      isServerFailing: false,
+      hasFailedTask: false,
+      syncRevision: 0,
+    })),
     queueStore,
     tourStore,
     staffStore: createRowListStore(),

@@ -65,6 +65,7 @@ describe('retries', () => {
     ['a dropped request', () => server.dropRequests('POST /sync', ONCE)],
     ['a lost response', () => server.dropResponses('POST /sync', ONCE)],
     ['a timeout', () => server.delayResponses('POST /sync', 60_000, ONCE)],
+    ['a 500', () => server.refuseRequests('POST /sync', 'internal_error', ONCE)],
     ['a 503', () => server.refuseRequests('POST /sync', 'service_unavailable', ONCE)],
     [
       'a 429',

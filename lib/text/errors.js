@@ -9,6 +9,7 @@ const ERROR_TEXT_BY_CODE = {
   guest_checked_in:
     'This guest is checked in. If they aren’t aboard, set them back to booked, then delete them.',
   id_conflict: 'This couldn’t be saved. Close the form, then enter it again.',
+  internal_error: 'Something went wrong on the server. Try again, and report it if it keeps happening.',
   invalid_credentials: 'Invalid credentials',
   invalid_input: 'The server didn’t accept this. Check what you entered.',
   invalid_passkey: 'That passkey couldn’t be verified. Try again.',
@@ -29,7 +30,7 @@ const ERROR_TEXT_BY_CODE = {
   wrong_password: 'That isn’t your current password.',
 
   // Device codes
-  actions_pending: 'Your latest changes haven’t reached the server. Check your signal, then try again.',
+  actions_pending: 'Your latest changes haven’t synced yet. Try again in a moment.',
   close_summary_changed: 'The guest list has changed. Check it again, then confirm.',
   guest_ambiguous: 'Several guests match. Tap the one that this note is about.',
   guest_unmatched: 'No guest matches. Correct the name, or clear it for a note about the whole tour.',

@@ -1,11 +1,12 @@
 import { formatTimestampPhrase, formatTourWithDeparture } from './dates';
 import { describeErrorCode } from './errors';
+import { describeOutage } from './outages';
 
 /**
  * Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound.
  * `isDaySearch` says that the passes of all tours of a day are valid.
  */
-export function describeScanResult(scanResult, { clock, isOnline, isDaySearch }) {
+export function describeScanResult(scanResult, { clock, outage, isDaySearch }) {
   const { kind, guest, tour, actorName, errorCode } = scanResult;
   const describeRefusal = (title, detail) => ({
     severity: 'error',
@@ -42,7 +43,9 @@ export function describeScanResult(scanResult, { clock, isOnline, isDaySearch })
     case 'unknown_guest':
       return describeRefusal(
         'Booking not found',
-        isOnline ? 'This pass isn’t on the guest list' : 'You’re offline, so a new booking may be missing',
+        outage
+          ? `${describeOutage(outage).cause}, so a new booking may be missing`
+          : 'This pass isn’t on the guest list',
       );
     case 'tour_closed':
       return describeRefusal('The manifest is closed', 'Record a late guest with an override note');

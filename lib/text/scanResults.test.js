@@ -1,7 +1,7 @@
 import { buildGuest, buildTour } from '../../tests/support/builders';
 import { describeScanResult, formatScanAnnouncement } from './scanResults';
 
-const CONTEXT = { clock: { today: '2027-01-08', timeZone: 'America/Los_Angeles' }, isOnline: true };
+const CONTEXT = { clock: { today: '2027-01-08', timeZone: 'America/Los_Angeles' }, outage: null };
 
 it('shows the name and party size of a valid scan', () => {
   expect(describeScanResult({ kind: 'valid', guest: buildGuest({ party_size: 2 }) }, CONTEXT)).toEqual({
@@ -52,7 +52,7 @@ it('names the right tour when it is cached', () => {
 });
 
 it('says that a new booking may be missing while offline', () => {
-  const { detail } = describeScanResult({ kind: 'unknown_guest' }, { ...CONTEXT, isOnline: false });
+  const { detail } = describeScanResult({ kind: 'unknown_guest' }, { ...CONTEXT, outage: 'network' });
 
   expect(detail).toBe('You’re offline, so a new booking may be missing');
 });

@@ -6,7 +6,7 @@ import { logError } from '../../logging/logger';
 import { describeScanResult } from '../../text/scanResults';
 import { useClock } from '../session/useClock';
 import { useSession } from '../session/useSession';
-import { useIsOnline } from '../session/useSyncStatus';
+import { useOutage } from '../session/useSyncStatus';
 import { useTourView } from '../tours/useTourView';
 
 /**
@@ -16,7 +16,7 @@ import { useTourView } from '../tours/useTourView';
 export function useScanResult({ isActive, isDaySearch = false }) {
   const { checkIn, sync } = useSession();
   const clock = useClock();
-  const isOnline = useIsOnline();
+  const outage = useOutage();
   const [lastResult, setLastResult] = useState(null);
   const tourView = useTourView(lastResult?.guest?.tour_id);
   const lastScanRef = useRef(null);
@@ -31,7 +31,7 @@ export function useScanResult({ isActive, isDaySearch = false }) {
   }, [isActive]);
 
   function showResult(scanResult) {
-    const banner = describeScanResult(scanResult, { clock, isOnline, isDaySearch });
+    const banner = describeScanResult(scanResult, { clock, outage, isDaySearch });
     setLastResult({ ...banner, kind: scanResult.kind, guest: scanResult.guest });
   }
 

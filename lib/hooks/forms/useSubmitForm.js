@@ -9,8 +9,8 @@ import { useCommand } from '../ui/useCommand';
 import { useRecordValues } from './useRecordValues';
 import { useSubmitError } from './useSubmitError';
 
-// The server also answers service_unavailable when it loses its database during the commit.
-const UNCONFIRMED_ERROR_CODES = ['save_unconfirmed', 'service_unavailable'];
+// The server can also fail, or reach its deadline, during or after the commit.
+const UNCONFIRMED_ERROR_CODES = ['save_unconfirmed', 'service_unavailable', 'internal_error'];
 
 /**
  * A form whose fields are the entries of `schema`. A failed submit keeps the input.

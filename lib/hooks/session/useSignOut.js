@@ -6,7 +6,7 @@ import { useAlertDisplay } from './useAlertDisplay';
 import { useAlerts } from './useAlerts';
 import { useServices } from './useServices';
 import { useSession } from './useSession';
-import { useIsOnline } from './useSyncStatus';
+import { useOutage } from './useSyncStatus';
 
 const SERVER_TIMEOUT_MS = 3000;
 
@@ -20,7 +20,7 @@ export function useSignOut() {
   const alerts = useAlerts();
   const [earlierAlerts, setEarlierAlerts] = useState(null);
   const [isProbing, setIsProbing] = useState(false);
-  const isOnline = useIsOnline();
+  const outage = useOutage();
 
   /** Updates `isOnline`, which stays true on a hanging network until a request times out. */
   async function probeServer() {
@@ -54,7 +54,7 @@ export function useSignOut() {
     requestSignOut,
     isRunning,
     isConfirming,
-    isServerReachable: isOnline && !isProbing,
+    outage: outage ?? (isProbing ? 'network' : null),
     newAlerts: isConfirming ? alerts.filter((alert) => !earlierAlerts.includes(alert)) : [],
     confirmSignOut: signOut,
     cancelSignOut: () => setEarlierAlerts(null),

@@ -11,7 +11,8 @@ export function useSyncNow() {
 
   async function syncOrThrow() {
     const [unsentActions] = await Promise.all([sync.flushAllActions(), sync.syncAll()]);
-    const { isOnline, hasFailedTask } = stores.syncStatusStore.getState();
+    const { isOnline, isServerFailing, hasFailedTask } = stores.syncStatusStore.getState();
+    if (isServerFailing) throw new AppError('service_unavailable', 'isServerFailing is true after syncAll');
     if (!isOnline) throw new AppError('network_unavailable', 'isOnline is false after syncAll');
     if (unsentActions.length > 0)
       throw new AppError('actions_pending', `${unsentActions.length} actions remain`);

@@ -9,12 +9,20 @@ export function useIsOnline() {
   return useStoreWhileFocused(useSession().stores.syncStatusStore, (status) => status.isOnline);
 }
 
+/** Returns why the session is not online, 'network' or 'server', or null while it is. */
+export function useOutage() {
+  return useStoreWhileFocused(useSession().stores.syncStatusStore, ({ isOnline, isServerFailing }) => {
+    if (isOnline) return null;
+    return isServerFailing ? 'server' : 'network';
+  });
+}
+
 export function useSyncStatus() {
   const pendingActionCount = useStoreWhileFocused(
     useSession().stores.queueStore,
     (queue) => queue.actions.length,
   );
-  return { isOnline: useIsOnline(), pendingActionCount };
+  return { outage: useOutage(), pendingActionCount };
 }
 
 /**
@@ -22,10 +30,10 @@ export function useSyncStatus() {
  * for a few milliseconds, and an indicator would only flicker.
  */
 export function useIsSyncDelayed() {
-  const { isOnline, pendingActionCount } = useSyncStatus();
+  const { outage, pendingActionCount } = useSyncStatus();
   const hasPendingActions = pendingActionCount > 0;
   const [wasDelayed, setWasDelayed] = useState(hasPendingActions);
-  const isDelayed = hasPendingActions && (wasDelayed || !isOnline);
+  const isDelayed = hasPendingActions && (wasDelayed || outage !== null);
   if (isDelayed !== wasDelayed) setWasDelayed(isDelayed);
 
   useEffect(() => {

@@ -162,7 +162,7 @@ describe('with a pending check-in', () => {
   it('does not close while the check-in cannot be sent', async () => {
     await pressButton('Close manifest');
 
-    expect(await screen.findByText(/^Your latest changes haven’t reached the server/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Your latest changes haven’t synced yet/)).toBeOnTheScreen();
     expect(server.listRequests(CLOSE_ROUTE)).toEqual([]);
   });
 });

@@ -11,6 +11,7 @@ const STATUS_BY_CODE = {
   nonexistent_time: 422,
   wrong_password: 422,
   too_many_attempts: 429,
+  internal_error: 500,
   service_unavailable: 503,
 };
 
