@@ -2,6 +2,7 @@ import { getField } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { getUnconfirmedNotice, loseNextResponse } from '../support/lostResponse';
+import { captureScreen } from '../support/screenshots';
 
 test('a new guest whose response is lost', async ({ partner, openApp }) => {
   const tour = await partner.supervisor.api.createTour({ name: 'Sintra & Cabo da Roca' });
