@@ -4,12 +4,13 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
-import { Notice } from '../ui/Notice';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { ErrorNotice } from '../ui/ErrorNotice';
 import { KeyboardFooter } from '../ui/KeyboardFooter';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { DiscardGuard } from './DiscardGuard';
@@ -17,6 +18,7 @@ import { DiscardGuard } from './DiscardGuard';
 // The scroll view keeps only the caret above `bottomOffset`. The box's padding and the error lie below it.
 const CARET_TO_ERROR_DISTANCE = SPACING.xl;
 const MAX_ERROR_HEIGHT = 3 * TYPOGRAPHY.caption.lineHeight;
+const OUTDATED_SAVE_MESSAGE = 'Your earlier save went through. Your latest edits aren’t saved yet.';
 
 function SubmitDialog({ form }) {
   const { alternativeLabel, ...dialogTexts } = form.confirmation;
@@ -47,6 +49,7 @@ export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, chi
   const scrollViewRef = useRef(null);
   useErrorCause(form, 'network_unavailable', !useIsOnline());
   const isSaveOutdated = form.saveStatus === 'outdated' && form.hasUnsavedChanges && !form.submitError;
+  useAnnouncement(isSaveOutdated ? OUTDATED_SAVE_MESSAGE : null);
 
   return (
     <Screen>
@@ -62,9 +65,7 @@ export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, chi
       </KeyboardAwareScrollView>
       <KeyboardFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
         <ErrorNotice error={form.submitError} />
-        {isSaveOutdated && (
-          <Notice message="Your earlier save went through. Your latest edits aren’t saved yet." />
-        )}
+        {isSaveOutdated && <Notice message={OUTDATED_SAVE_MESSAGE} />}
         <Button
           label={submitLabel}
           icon={submitIcon}

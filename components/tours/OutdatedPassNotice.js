@@ -2,7 +2,6 @@ import { parseTimeInput } from '../../lib/domain/timeInput';
 import { convertToTimeZone } from '../../lib/domain/timeZone';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
-import { formatCount } from '../../lib/text/counts';
 import { formatFullTimestamp } from '../../lib/text/dates';
 import { Notice } from '../ui/Notice';
 
@@ -21,7 +20,7 @@ export function OutdatedPassNotice({ tourView: { tour, guests }, fieldValues }) 
     <Notice
       tone="warning"
       title={TITLE}
-      message={`They still scan, but say ${formatFullTimestamp(tour.departure_at, timeFormat)}. Tell the guests of ${formatCount(guests.length, 'booking')}, or share their passes again.`}
+      message={`They still scan, but say ${formatFullTimestamp(tour.departure_at, timeFormat)}. Tell your guests, or share the passes again.`}
     />
   );
 }

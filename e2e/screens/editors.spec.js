@@ -1,3 +1,5 @@
+import { COMMAND_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from '../../lib/domain/timeouts';
+import { disableTimers } from '../support/timers';
 import { getField } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
@@ -83,6 +85,9 @@ test('saving a guest', async ({ partner, openApp }) => {
   await expect(page.getByRole('alert')).toContainText('Can’t reach the server');
   await captureScreen(page, 'guest-editor-offline');
 
+  await page.setAirplaneMode(false);
+  await disableTimers(page, REQUEST_TIMEOUT_MS);
+  await disableTimers(page, COMMAND_TIMEOUT_MS);
   await page.route(`**/guests/${guest.id}`, () => {});
   await getButton(page, 'Save guest').click();
   await expect(getButton(page, 'Save guest')).toBeDisabled();

@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { ignoreErrorCode } from '../../domain/errors';
+import { awaitWithTimeout } from '../../domain/timeouts';
 import { logError } from '../../logging/logger';
 import { useCommand } from '../ui/useCommand';
 import { useAlertDisplay } from './useAlertDisplay';
@@ -31,12 +33,10 @@ export function useSignOut() {
 
   /** Resolves to true when both the flush and the probe have ended within SERVER_TIMEOUT_MS. */
   function flushAndProbe() {
-    let timer;
-    const timeout = new Promise((resolve) => {
-      timer = setTimeout(() => resolve(false), SERVER_TIMEOUT_MS);
-    });
-    const completion = Promise.all([sync.flushAllActions(), probeServer()]).then(() => true);
-    return Promise.race([completion, timeout]).finally(() => clearTimeout(timer));
+    const completion = Promise.all([sync.flushAllActions(), probeServer()]);
+    return awaitWithTimeout(completion, SERVER_TIMEOUT_MS)
+      .catch(ignoreErrorCode('request_timed_out'))
+      .then(Boolean);
   }
 
   const { runCommand: requestSignOut, isRunning } = useCommand(async () => {
