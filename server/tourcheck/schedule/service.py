@@ -5,7 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
-from tourcheck.errors import DomainError, ErrorCode, IdConflictError
+from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.totals import calculate_totals, require_capacity
 from tourcheck.partners.models import Partner
 from tourcheck.realtime.publisher import publish_tour_change
@@ -63,12 +63,14 @@ async def update_tour(
 
 
 async def delete_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> None:
-    deleted_at = await db_session.scalar(
-        select(Tour.deleted_at).where(Tour.id == tour_id, Tour.partner_id == partner_id)
-    )
-    if deleted_at is not None:
+    try:
+        tour = await lock_tour(db_session, partner_id, tour_id)
+    except NotFoundError:
+        # Checked after the lock, so that a repeat that waited for the first request succeeds too.
+        query = select(Tour.deleted_at).where(Tour.id == tour_id, Tour.partner_id == partner_id)
+        if await db_session.scalar(query) is None:
+            raise
         return
-    tour = await lock_tour(db_session, partner_id, tour_id)
     require_open_tour(tour)
     totals = await calculate_totals(db_session, tour)
     if totals.checked_in > 0:
