@@ -25,6 +25,8 @@ function findPartySizeChange(action, result, guest) {
 
 function selectAlertReason({ action, result, guest, sender }) {
   if (result.status === 'rejected') return result.reason;
+  // A replay returns the stored result, although the guest has been deleted since.
+  if (!guest) return null;
   if (result.status === 'duplicate') return selectDuplicateReason(action, result.event, sender);
   if (['checked_in', 'rejected'].includes(result.replaced_event?.to_status)) return 'replaced_event';
   return findPartySizeChange(action, result, guest) && 'party_size_changed';

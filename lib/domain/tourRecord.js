@@ -35,11 +35,7 @@ function mergeGuests(record, incomingGuests, incomingDeletedIds) {
   if (newerGuests.length === 0 && incomingDeletedIds.length === 0) return record;
 
   // A deletion is permanent. Its id is kept, so that a late response cannot restore the guest.
-  const deletedIds = new Set([
-    ...record.deletedGuestIds,
-    ...incomingDeletedIds,
-    ...newerGuests.filter((guest) => guest.deleted_at).map((guest) => guest.id),
-  ]);
+  const deletedIds = new Set([...record.deletedGuestIds, ...incomingDeletedIds]);
   const guests = mergeRowsById(record.guests, newerGuests).filter((guest) => !deletedIds.has(guest.id));
   return { ...record, guests: sortGuestsByName(guests), deletedGuestIds: [...deletedIds] };
 }

@@ -32,8 +32,8 @@ describe('mergeRows', () => {
     expect(mergeRows(record, { guests: [newGuest] }).guests).toEqual([newGuest, guest]);
   });
 
-  it('removes a soft-deleted guest', () => {
-    expect(mergeRows(record, { guests: [{ ...guest, deleted_at: NOW, version: 6 }] }).guests).toEqual([]);
+  it('removes a deleted guest', () => {
+    expect(mergeRows(record, { deleted_guest_ids: [guest.id] }).guests).toEqual([]);
   });
 
   it('does not restore a deleted guest from a late response above the cursor', () => {

@@ -50,10 +50,24 @@ it('fetches the manifest after a tour_closed rejection', async () => {
   expect(device.getTourView(tour.id).manifest.closed_by_name).toBe('Tiago Melo');
 });
 
-it('removes a deleted guest from the tour cache', async () => {
-  const { device, guest } = await syncLateAction('checked_in', deleteGuest);
+it('removes a deleted guest from the tour cache without a delta', async () => {
+  const { device, guest } = await syncLateAction('checked_in', (scenario) => {
+    scenario.server.dropRequests('GET /tours/{tour_id}/guests');
+    deleteGuest(scenario);
+  });
 
   expect(device.getGuest(guest)).toBeUndefined();
+});
+
+it('dequeues a replayed check-in without an alert when its guest has been deleted since', async () => {
+  const { server, device, guest } = await syncLateAction('checked_in', ({ server }) =>
+    server.dropResponses('POST /sync', { times: 1 }),
+  );
+  deleteGuest({ server, guest });
+
+  await device.session.sync.flushAllActions();
+
+  expect(device.queue).toMatchObject({ actions: [], alerts: [] });
 });
 
 it('keeps an alert through a restart', async () => {

@@ -18,16 +18,20 @@ export function createQueueSender({ api, queueStore, tourStore, sender, onStaleT
     );
   }
 
-  async function storeResponse(batch, { results, guests }) {
+  async function storeResponse(batch, { results, guests, deleted_guest_ids }) {
     const resultsById = new Map(results.map((result) => [result.client_event_id, result]));
     const getResult = (action) => resultsById.get(action.client_event_id);
 
     // Persist the tour cache before dequeuing, so a crash between the writes only replays idempotent actions.
     for (const tourId of new Set(batch.map((action) => action.payload.tour_id))) {
-      const tourResults = batch.filter((action) => action.payload.tour_id === tourId).map(getResult);
+      const tourActions = batch.filter((action) => action.payload.tour_id === tourId);
+      const tourResults = tourActions.map(getResult);
       const isStale = !tourStore.getRecord(tourId) || tourResults.some(({ status }) => status !== 'applied');
       await tourStore.storeRows(tourId, {
         guests: guests.filter((guest) => guest.tour_id === tourId),
+        deleted_guest_ids: deleted_guest_ids.filter((id) =>
+          tourActions.some(({ payload }) => payload.guest_id === id),
+        ),
         events: tourResults.map((result) => result.event).filter(Boolean),
       });
       if (isStale) onStaleTour(tourId);
@@ -70,7 +74,7 @@ export function createQueueSender({ api, queueStore, tourStore, sender, onStaleT
       status: 'rejected',
       reason: 'invalid_input',
     }));
-    await storeResponse(batch, { results, guests: [] });
+    await storeResponse(batch, { results, guests: [], deleted_guest_ids: [] });
   }
 
   async function scheduleRetry(batch) {

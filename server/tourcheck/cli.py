@@ -4,7 +4,7 @@ import asyncio
 import getpass
 import sys
 from argparse import ArgumentParser, Namespace
-from collections.abc import Sequence
+from collections.abc import Awaitable, Callable, Sequence
 
 from pydantic import ValidationError
 from sqlalchemy.exc import DBAPIError
@@ -17,9 +17,13 @@ from tourcheck.auth.service import reset_password
 from tourcheck.config import DatabaseSettings, load_settings
 from tourcheck.database import open_transaction
 from tourcheck.errors import DomainError
+from tourcheck.guests.retention import count_erasable_values, erase_past_guest_data
+from tourcheck.guests.schemas import ErasureRequest
 from tourcheck.partners.schemas import PartnerCreate
 from tourcheck.partners.service import create_partner
 from tourcheck.staff.models import StaffRole
+
+Command = Callable[[AsyncSession, Namespace], Awaitable[str]]
 
 
 async def run_create_partner(db_session: AsyncSession, arguments: Namespace) -> str:
@@ -35,6 +39,23 @@ async def run_create_user(db_session: AsyncSession, arguments: Namespace) -> str
 async def run_reset_password(db_session: AsyncSession, arguments: Namespace) -> str:
     user = await reset_password(db_session, PasswordReset.model_validate(vars(arguments)))
     return f"Reset the password of {user.username} and revoked their sessions and passkeys"
+
+
+async def preview_erasure(db_session: AsyncSession, arguments: Namespace) -> str:
+    request = ErasureRequest.model_validate(vars(arguments))
+    counts = await count_erasable_values(db_session, request)
+    return (
+        f"Tours before {request.before}: {counts.tour_count}\n"
+        f"Phone numbers: {counts.phone_count}\n"
+        f"Remarks: {counts.remark_count}\n"
+        f"Event positions: {counts.position_count}"
+    )
+
+
+async def run_erase_guest_data(db_session: AsyncSession, arguments: Namespace) -> str:
+    request = ErasureRequest.model_validate(vars(arguments))
+    await erase_past_guest_data(db_session, request)
+    return f"Erased the phone numbers, remarks and event positions of tours before {request.before}"
 
 
 def build_parser() -> ArgumentParser:
@@ -66,6 +87,14 @@ def build_parser() -> ArgumentParser:
         "reset-password", parents=[account_options], help="set a staff user's password"
     )
     command.set_defaults(run=run_reset_password)
+
+    command = commands.add_parser(
+        "erase-guest-data", help="erase phone numbers, remarks and event positions of past tours"
+    )
+    command.add_argument("--partner-code", required=True)
+    command.add_argument("--before", required=True, help="the first date to keep, as YYYY-MM-DD")
+    command.add_argument("--yes", action="store_true", help="do not ask for confirmation")
+    command.set_defaults(run=run_erase_guest_data)
     return parser
 
 
@@ -78,10 +107,15 @@ def read_password(is_from_stdin: bool) -> str:
     return password
 
 
-async def run_command(database_url: str, arguments: Namespace) -> str:
+def confirm_erasure() -> None:
+    print("Erase these values? This cannot be undone. [y/N] ", end="", flush=True)
+    if sys.stdin.readline().strip().lower() not in ("y", "yes"):
+        sys.exit("Nothing was erased")
+
+
+async def run_command(database_url: str, command: Command, arguments: Namespace) -> str:
     async with open_transaction(database_url) as db_session:
-        summary: str = await arguments.run(db_session, arguments)
-    return summary
+        return await command(db_session, arguments)
 
 
 def main(argv: Sequence[str] | None = None) -> None:
@@ -90,7 +124,11 @@ def main(argv: Sequence[str] | None = None) -> None:
     if "password_stdin" in arguments:
         arguments.password = read_password(arguments.password_stdin)
     try:
-        print(asyncio.run(run_command(settings.database_url, arguments)))
+        if arguments.run is run_erase_guest_data:
+            print(asyncio.run(run_command(settings.database_url, preview_erasure, arguments)))
+            if not arguments.yes:
+                confirm_erasure()
+        print(asyncio.run(run_command(settings.database_url, arguments.run, arguments)))
     except ValidationError as error:
         sys.exit("\n".join(f"error: {item['loc'][0]}: {item['msg']}" for item in error.errors()))
     except DomainError as error:

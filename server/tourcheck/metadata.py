@@ -1,7 +1,6 @@
 """The complete database schema: importing a models module registers its tables."""
 
 import tourcheck.auth.models
-import tourcheck.conflicts.models
 import tourcheck.guests.models
 import tourcheck.invitations.models
 import tourcheck.late_changes.models

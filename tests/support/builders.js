@@ -72,7 +72,6 @@ export function buildGuest(fields) {
     checked_in_at: fields?.status === 'checked_in' ? NOW : null,
     created_at: '2027-01-05T14:02:00.000Z',
     updated_at: NOW,
-    deleted_at: null,
     version: 1,
     ...fields,
   };

@@ -47,7 +47,7 @@ def test_malformed_body_returns_422(anonymous_client, body):
 def test_body_of_one_megabyte_is_accepted(guide):
     response = guide.post("/sync", content=EMPTY_BATCH.ljust(1_048_576), headers=JSON_HEADERS)
 
-    assert read_json(response) == {"results": [], "guests": []}
+    assert read_json(response) == {"results": [], "guests": [], "deleted_guest_ids": []}
 
 
 def test_body_over_one_megabyte_returns_413(guide):

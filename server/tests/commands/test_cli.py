@@ -1,7 +1,5 @@
-import io
 import os
 import re
-import shlex
 import subprocess
 import sys
 from unittest.mock import patch
@@ -11,18 +9,6 @@ import pytest
 from dev.migrate import SERVER_DIRECTORY
 from tests.support.builders import NEW_PASSWORD, PASSWORD, build_login, generate_id
 from tests.support.client import read_json
-from tourcheck.cli import main
-
-
-@pytest.fixture
-def run_cli(database_url, monkeypatch):
-    monkeypatch.setenv("DATABASE_URL", database_url)
-
-    def run_command(command, stdin=""):
-        monkeypatch.setattr(sys, "stdin", io.StringIO(stdin))
-        main(shlex.split(command))
-
-    return run_command
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 import json
 from contextlib import closing
+from copy import deepcopy
 from operator import itemgetter
 from types import SimpleNamespace
 
@@ -22,6 +23,14 @@ PARTNER = SimpleNamespace(**ROWS_BY_TABLE["partners"][0])
 [TOUR] = ROWS_BY_TABLE["tours"]
 # SQL that reads an original column from the column that replaced it.
 REPLACED_COLUMNS = {"code_hash": "code_hashes[1] AS code_hash"}
+ROWS_WITH_DELETED_TOUR = {
+    **ROWS_BY_TABLE,
+    "tours": [{**TOUR, "deleted_at": TOUR["closed_at"]}],
+    "guests": [{**row, "phone": "+447700900412"} for row in ROWS_BY_TABLE["guests"]],
+    "status_events": [
+        {**row, "lat": 38.7123451, "lng": -9.1398761} for row in ROWS_BY_TABLE["status_events"]
+    ],
+}
 
 
 @pytest.fixture
@@ -65,13 +74,43 @@ def read_original_columns(database, table_name):
         return db_session.scalars(query).all()
 
 
+def build_expected_rows():
+    """Return ROWS_BY_TABLE without the values that the upgrade erases."""
+    rows_by_table = deepcopy(ROWS_BY_TABLE)
+    [deleted_guest] = [guest for guest in rows_by_table["guests"] if guest["deleted_at"]]
+    deleted_guest.update(full_name=None, booking_ref=None, qr_token=None)
+    for row in rows_by_table["processed_actions"]:
+        row["action"]["payload"].pop("qr_token", None)
+        row["action"]["payload"].pop("reject_reason", None)
+    return {table_name: sorted(rows, key=str) for table_name, rows in rows_by_table.items()}
+
+
 def test_upgrade_keeps_every_row(upgraded_database):
     rows_by_table = {
         table_name: sorted(read_original_columns(upgraded_database, table_name), key=str)
         for table_name in ROWS_BY_TABLE
     }
 
-    assert rows_by_table == {name: sorted(rows, key=str) for name, rows in ROWS_BY_TABLE.items()}
+    assert rows_by_table == build_expected_rows()
+
+
+@pytest.mark.parametrize("rows_by_table", [ROWS_WITH_DELETED_TOUR])
+def test_upgrade_erases_guests_of_deleted_tour(upgraded_database):
+    guests = ROWS_BY_TABLE["guests"]
+    erased_values = [
+        *list_values(guests, "booking_ref"),
+        *list_values(guests, "qr_token"),
+        *list_values(ROWS_BY_TABLE["conflict_notices"], "id"),
+        *("+447700900412", "No valid ticket", "38.7123451"),
+    ]
+
+    dump = upgraded_database.dump_rows()
+
+    assert [value for value in erased_values if value in dump] == []
+
+
+def test_stored_note_names_its_guest(sign_in):
+    assert list_values(sign_in("gina").get_delta(TOUR)["notes"], "guest_name") == ["Chloé Dubois"]
 
 
 def test_delta_contains_stored_rows(sign_in):

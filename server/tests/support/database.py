@@ -14,6 +14,7 @@ from tourcheck.database import build_sqlalchemy_url
 from tourcheck.guests import schemas
 from tourcheck.guests.models import Guest
 from tourcheck.hashing import crypt_context
+from tourcheck.metadata import metadata
 from tourcheck.partners.models import Partner
 from tourcheck.staff.models import StaffUser
 from tourcheck.tours.models import Tour
@@ -87,6 +88,12 @@ class Database:
 
     def count_rows(self, model, *conditions):
         return self.select_value(select(func.count()).select_from(model).where(*conditions))
+
+    def dump_rows(self):
+        """Return the text of every row of every table."""
+        selects = [f"SELECT {table_name}::text FROM {table_name}" for table_name in metadata.tables]
+        with self.begin() as db_session:
+            return "\n".join(db_session.scalars(text(" UNION ALL ".join(selects))))
 
     def wait_for_blocked_queries(self, query_count):
         wait_until(lambda: self.select_value(BLOCKED_QUERY_COUNT) >= query_count)

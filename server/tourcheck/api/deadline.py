@@ -10,8 +10,8 @@ logger = logging.getLogger(__name__)
 
 # Below the app's 10 s timeout, so that the app can tell a slow server from a lost signal.
 REQUEST_TIMEOUT_SECONDS = 9
-# The largest workbook takes about 5 s, and may wait for another one.
-TIMEOUT_SECONDS_BY_PATH = {"/exports/guests": 14}
+# The app waits 60 s for a workbook, which can hold 100 days and queue behind others.
+TIMEOUT_SECONDS_BY_PATH = {"/exports/guests": 55}
 
 
 class DeadlineMiddleware:

@@ -5,9 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
 from tourcheck.conflicts import schemas
-from tourcheck.conflicts.models import ConflictNotice
 from tourcheck.errors import NotFoundError
-from tourcheck.guests.models import Guest, StatusEvent
+from tourcheck.guests.models import ConflictNotice, Guest, StatusEvent
 from tourcheck.realtime.publisher import publish_conflict_notice
 from tourcheck.staff.models import StaffUser
 from tourcheck.tours.models import Tour

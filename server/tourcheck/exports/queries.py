@@ -86,7 +86,7 @@ def select_notes(tour_filter: ColumnElement[bool], time_zone: str) -> Query:
         select(
             OverrideNote.tour_id,
             OverrideNote.guest_id,
-            Guest.full_name.label("guest_name"),
+            OverrideNote.guest_name,
             OverrideNote.from_status,
             OverrideNote.new_status,
             OverrideNote.text,
@@ -95,7 +95,6 @@ def select_notes(tour_filter: ColumnElement[bool], time_zone: str) -> Query:
         )
         .join(Tour, Tour.id == OverrideNote.tour_id)
         .join(StaffUser, StaffUser.id == OverrideNote.actor_id)
-        .outerjoin(Guest, Guest.id == OverrideNote.guest_id)
         .where(tour_filter)
         .order_by(OverrideNote.version)
     )

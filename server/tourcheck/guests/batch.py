@@ -25,10 +25,9 @@ def validate_rows(
     tour: Tour, tour_guests: Collection[Guest], rows_by_index: dict[int, NewGuest]
 ) -> None:
     """Apply the rules of save_guest before the insert, whose errors do not identify a row."""
-    active_guests = [guest for guest in tour_guests if guest.deleted_at is None]
-    booking_refs = {guest.booking_ref.lower() for guest in active_guests}
+    booking_refs = {guest.booking_ref.lower() for guest in tour_guests}
     qr_tokens = {guest.qr_token for guest in tour_guests}
-    people_count = sum(guest.party_size for guest in active_guests)
+    people_count = sum(guest.party_size for guest in tour_guests)
     row_ids = set()
 
     for index, row in rows_by_index.items():
@@ -91,8 +90,9 @@ async def create_guests(
     A row whose id is already on the tour is a retry, and changes nothing.
     """
     tour = await lock_tour(db_session, partner_id, request.tour_id)
-    tour_guests = list(await db_session.scalars(select(Guest).where(Guest.tour_id == tour.id)))
-    guests_by_id = {guest.id: guest for guest in tour_guests}
+    stored_guests = await db_session.scalars(select(Guest).where(Guest.tour_id == tour.id))
+    guests_by_id = {guest.id: guest for guest in stored_guests}
+    tour_guests = [guest for guest in guests_by_id.values() if guest.deleted_at is None]
     new_rows_by_index = {
         index: row for index, row in enumerate(request.guests) if row.id not in guests_by_id
     }

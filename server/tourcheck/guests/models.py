@@ -1,6 +1,6 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
@@ -25,6 +25,8 @@ class EventMethod(StrEnum):
 
 
 class Guest(Base):
+    """The annotations describe a guest that is not deleted. A deleted one has NULL details."""
+
     __tablename__ = "guests"
     __table_args__ = (
         UniqueConstraint("tour_id", "qr_token"),
@@ -37,9 +39,14 @@ class Guest(Base):
             postgresql_where=text("deleted_at IS NULL"),
         ),
         CheckConstraint("full_name <> ''", name="full_name_is_not_empty"),
+        CheckConstraint(
+            "deleted_at IS NOT NULL OR num_nulls(full_name, booking_ref, qr_token) = 0",
+            name="details_are_set",
+        ),
         CheckConstraint("party_size BETWEEN 1 AND 50", name="party_size_range"),
         CheckConstraint(
-            "(status = 'rejected') = (reject_reason IS NOT NULL)", name="reject_reason_is_set"
+            "deleted_at IS NOT NULL OR (status = 'rejected') = (reject_reason IS NOT NULL)",
+            name="reject_reason_is_set",
         ),
         CheckConstraint(
             "(status = 'checked_in') = (checked_in_at IS NOT NULL)", name="checked_in_at_is_set"
@@ -48,14 +55,14 @@ class Guest(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     tour_id: Mapped[UUID] = mapped_column(ForeignKey(Tour.id))
-    booking_ref: Mapped[str] = mapped_column(String(32))
-    full_name: Mapped[str] = mapped_column(String(80))
+    booking_ref: Mapped[str] = mapped_column(String(32), nullable=True)
+    full_name: Mapped[str] = mapped_column(String(80), nullable=True)
     phone: Mapped[str | None] = mapped_column(String(16))
     party_size: Mapped[int]
     remark: Mapped[str | None] = mapped_column(String(200))
     status: Mapped[GuestStatus]
     reject_reason: Mapped[str | None] = mapped_column(String(200))
-    qr_token: Mapped[str] = mapped_column(String(22))
+    qr_token: Mapped[str] = mapped_column(String(22), nullable=True)
     # The token before the latest replacement or move. It explains a refusal, and never checks in.
     previous_qr_token: Mapped[str | None] = mapped_column(String(22))
     checked_in_at: Mapped[datetime | None]
@@ -104,3 +111,14 @@ class StatusEvent(HistoryEntry):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     client_event_id: Mapped[UUID] = mapped_column(unique=True)
+
+
+class ConflictNotice(Base):
+    __tablename__ = "conflict_notices"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    recipient_id: Mapped[UUID] = mapped_column(ForeignKey(StaffUser.id), index=True)
+    winning_event_id: Mapped[UUID] = mapped_column(ForeignKey(StatusEvent.id), unique=True)
+
+    recipient: Mapped[StaffUser] = relationship(lazy="raise")
+    winning_event: Mapped[StatusEvent] = relationship(lazy="raise")

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -7,6 +7,7 @@ from typing_extensions import TypedDict
 
 from tourcheck.fields import BlankAsNone, Name, ResponseModel, SingleLine, Trimmed
 from tourcheck.guests.models import EventMethod, GuestStatus
+from tourcheck.partners.schemas import PartnerCodeLookup
 
 MAX_BATCH_GUEST_COUNT = 1000
 MAX_REJECT_REASON_LENGTH = 200
@@ -62,6 +63,11 @@ class GuestUpdate(TypedDict, total=False):
     remark: Remark
 
 
+class ErasureRequest(BaseModel):
+    partner_code: PartnerCodeLookup
+    before: date
+
+
 class Guest(ResponseModel):
     id: UUID
     tour_id: UUID
@@ -77,7 +83,6 @@ class Guest(ResponseModel):
     checked_in_at: datetime | None
     created_at: datetime
     updated_at: datetime
-    deleted_at: datetime | None
     version: int
 
 

@@ -9,6 +9,7 @@ from tourcheck.clock import get_current_time
 from tourcheck.codes import derive_code
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
+from tourcheck.guests.deletion import delete_and_erase_guests
 from tourcheck.guests.models import Guest, GuestStatus
 from tourcheck.guests.schemas import GuestCreate, GuestUpdate
 from tourcheck.guests.totals import require_capacity
@@ -92,7 +93,8 @@ async def create_guest(db_session: AsyncSession, partner_id: UUID, request: Gues
         select(Guest).where(Guest.id == request.id, Guest.tour_id == tour.id)
     )
     if existing_guest is not None:
-        return existing_guest
+        # Raises NotFoundError if the guest has been deleted since.
+        return await get_guest(db_session, tour, existing_guest.id)
     require_open_tour(tour)
 
     guest = Guest(
@@ -135,5 +137,6 @@ async def delete_guest(db_session: AsyncSession, partner_id: UUID, guest_id: UUI
             ErrorCode.GUEST_CHECKED_IN,
             f"guest_id={guest_id} has status=checked_in, expected any other status",
         )
-    guest.deleted_at = get_current_time()
-    await save_guest(db_session, tour, guest)
+    guest.version = tour.increment_version()
+    await delete_and_erase_guests(db_session, Guest.id == guest_id)
+    publish_tour_change(db_session, tour)

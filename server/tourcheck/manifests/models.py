@@ -54,6 +54,8 @@ class OverrideNote(Base):
     manifest_id: Mapped[UUID] = mapped_column(ForeignKey(Manifest.id))
     tour_id: Mapped[UUID] = mapped_column(ForeignKey(Tour.id))
     guest_id: Mapped[UUID | None] = mapped_column(ForeignKey(Guest.id))
+    # A copy, because deleting the guest erases its name.
+    guest_name: Mapped[str | None] = mapped_column(String(80))
     from_status: Mapped[GuestStatus | None]
     new_status: Mapped[GuestStatus | None]
     text: Mapped[str] = mapped_column(String(500))
@@ -61,12 +63,7 @@ class OverrideNote(Base):
     at: Mapped[datetime]
     version: Mapped[int]
 
-    guest: Mapped[Guest | None] = relationship(lazy="joined")
     actor: Mapped[StaffUser] = relationship(lazy="joined")
-
-    @property
-    def guest_name(self) -> str | None:
-        return self.guest.full_name if self.guest else None
 
     @property
     def actor_name(self) -> str:

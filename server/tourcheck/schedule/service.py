@@ -6,6 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
+from tourcheck.guests.deletion import delete_and_erase_guests
+from tourcheck.guests.models import Guest
 from tourcheck.guests.totals import calculate_totals, require_capacity
 from tourcheck.partners.models import Partner
 from tourcheck.realtime.publisher import publish_tour_change
@@ -79,6 +81,7 @@ async def delete_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID)
             f"tour_id={tour_id} has {totals.checked_in} checked-in guests, expected 0",
         )
 
+    await delete_and_erase_guests(db_session, Guest.tour_id == tour_id)
     tour.deleted_at = get_current_time()
     tour.increment_version()
     publish_tour_change(db_session, tour)

@@ -73,3 +73,4 @@ class SyncResult(ResponseModel):
 class SyncResponse(ResponseModel):
     results: list[SyncResult]
     guests: list[Guest]
+    deleted_guest_ids: list[UUID]

@@ -18,6 +18,9 @@ from tourcheck.sync.schemas import SyncAction, SyncRequest, SyncResponse
 from tourcheck.sync.writes import execute_decision
 from tourcheck.tour_devices.service import record_status_sender
 
+# Omitted from a stored action, so that no erasure has to search processed_actions.
+PERSONAL_ACTION_FIELDS = {"payload": {"qr_token", "reject_reason", "lat", "lng"}}
+
 
 def remove_repeated_actions(actions: list[SyncAction]) -> list[SyncAction]:
     """Keep the first action of each client_event_id."""
@@ -70,7 +73,9 @@ async def store_results(
             {
                 "actor_id": batch.session.user_id,
                 "client_event_id": action.client_event_id,
-                "action": action.model_dump(mode="json", exclude_none=True),
+                "action": action.model_dump(
+                    mode="json", exclude=PERSONAL_ACTION_FIELDS, exclude_none=True
+                ),
                 "received_at": batch.received_at,
                 "status": result.status,
                 "reason": result.reason,
@@ -107,7 +112,9 @@ async def apply_sync_batch(
     if new_actions:
         await store_results(db_session, batch, new_actions)
         await record_status_sender(db_session, session, batch.tours_by_id.keys())
+    guests = batch.guests_by_id.values()
     return SyncResponse(
         results=[results[action.client_event_id] for action in request.actions],
-        guests=list(batch.guests_by_id.values()),
+        guests=[guest for guest in guests if guest.deleted_at is None],
+        deleted_guest_ids=[guest.id for guest in guests if guest.deleted_at is not None],
     )

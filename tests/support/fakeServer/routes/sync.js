@@ -43,10 +43,15 @@ function applyActionOnce(database, session, action) {
 }
 
 export const syncRoutes = {
-  'POST /sync': (database, { session, body: { actions } }) => ({
-    results: actions.map((action) => applyActionOnce(database, session, action)),
-    guests: database.guests.filter((guest) => actions.some(({ payload }) => payload.guest_id === guest.id)),
-  }),
+  'POST /sync'(database, { session, body: { actions } }) {
+    const results = actions.map((action) => applyActionOnce(database, session, action));
+    const guests = database.guests.filter(({ id }) => actions.some(({ payload }) => payload.guest_id === id));
+    return {
+      results,
+      guests: guests.filter((guest) => !guest.deleted_at),
+      deleted_guest_ids: guests.filter((guest) => guest.deleted_at).map((guest) => guest.id),
+    };
+  },
 
   'GET /conflict-notices': ({ conflictNotices }) => conflictNotices,
   'DELETE /conflict-notices/{notice_id}': ({ conflictNotices }, { params }) =>
