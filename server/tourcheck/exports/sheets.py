@@ -4,6 +4,8 @@ from collections.abc import Callable
 from datetime import date, datetime
 from typing import Any, NamedTuple
 
+from xlsxwriter.worksheet import Worksheet
+
 Row = dict[str, Any]
 
 LABEL_BY_ENUM_VALUE = {
@@ -23,6 +25,8 @@ LABEL_BY_ENUM_VALUE = {
 class CellType(NamedTuple):
     number_format: str
     parse_value: Callable[[Any], object]
+    # Not Worksheet.write, which would turn "=1+1" into a formula and "http://…" into a link.
+    write_cell: Callable[..., int]
     is_wrapped: bool = False
 
 
@@ -31,13 +35,13 @@ def parse_time_of_day(timestamp: str) -> object:
 
 
 # The format "@" keeps a value as text when its cell is edited.
-TEXT = CellType("@", str)
-LONG_TEXT = CellType("General", str, is_wrapped=True)
-LABEL = CellType("@", LABEL_BY_ENUM_VALUE.__getitem__)
-COUNT = CellType("0", int)
-DATE = CellType("ddd d mmm yyyy", date.fromisoformat)
-TIME = CellType("hh:mm", parse_time_of_day)
-TIMESTAMP = CellType("d mmm yyyy hh:mm", datetime.fromisoformat)
+TEXT = CellType("@", str, Worksheet.write_string)
+LONG_TEXT = CellType("General", str, Worksheet.write_string, is_wrapped=True)
+LABEL = CellType("@", LABEL_BY_ENUM_VALUE.__getitem__, Worksheet.write_string)
+COUNT = CellType("0", int, Worksheet.write_number)
+DATE = CellType("ddd d mmm yyyy", date.fromisoformat, Worksheet.write_datetime)
+TIME = CellType("hh:mm", parse_time_of_day, Worksheet.write_datetime)
+TIMESTAMP = CellType("d mmm yyyy hh:mm", datetime.fromisoformat, Worksheet.write_datetime)
 
 
 class Column(NamedTuple):

@@ -4,7 +4,6 @@ import json
 from io import BytesIO
 
 from xlsxwriter import Workbook
-from xlsxwriter.worksheet import Worksheet
 
 from tourcheck.exports.sheets import (
     GUEST_COLUMNS,
@@ -31,8 +30,6 @@ class SheetWriter:
         self.workbook = workbook
         self.columns = columns
         self.worksheet = workbook.add_worksheet(name)
-        # write() would turn "=1+1" and "{=1+1}" into formulas, and "http://…" into a link.
-        self.worksheet.add_write_handler(str, Worksheet.write_string)
 
     def write_table(self, rows: list[Row]) -> None:
         titles = [column.title for column in self.columns]
@@ -58,7 +55,9 @@ class SheetWriter:
             for row_index, row in enumerate(rows, start_index):
                 if row.get(key) is not None:
                     value = cell_type.parse_value(row[key])
-                    self.worksheet.write(row_index, column_index, value, cell_format)
+                    cell_type.write_cell(
+                        self.worksheet, row_index, column_index, value, cell_format
+                    )
 
 
 def build_workbook(export_json: str) -> bytes:
