@@ -71,8 +71,10 @@ export function replaceWithGuest(guest, screenName) {
   router.replace(getGuestPath(guest, screenName));
 }
 
-export function replaceWithTourCopy(sourceTourId) {
-  router.replace({ pathname: '/tours/new', params: { sourceTourId } });
+/** Leaves only Tour list behind the tour, so that copies of copies do not accumulate in the stack. */
+export function replaceStackWithTour(tourId) {
+  returnToTourList();
+  openTour(tourId);
 }
 
 export function replaceWithTourList() {

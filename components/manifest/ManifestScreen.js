@@ -3,16 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { listManifestGuests } from '../../lib/domain/manifestGuests';
 import { calculateOverriddenHeadCount } from '../../lib/domain/overrides';
-import { showToast } from '../../lib/feedback/toasts';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { useServices } from '../../lib/hooks/session/useServices';
-import { logError } from '../../lib/logging/logger';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { describeLateChangeBriefly } from '../../lib/text/lateChanges';
 import { describeOverride } from '../../lib/text/manifest';
-import { formatManifestText } from '../../lib/text/sharedManifest';
 import { SPACING } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
 import { StatusChip } from '../guestParts/StatusChip';
@@ -23,7 +19,6 @@ import { TourLoader } from '../tourParts/TourLoader';
 import { ButtonRow } from '../ui/ButtonRow';
 import { CardList } from '../ui/CardList';
 import { Footer } from '../ui/Footer';
-import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -34,6 +29,7 @@ import { ManifestSummary } from './ManifestSummary';
 import { NoteList } from './NoteList';
 import { OpenTourMessage } from './OpenTourMessage';
 import { ReopenButton } from './ReopenButton';
+import { ShareManifestButton } from './ShareManifestButton';
 
 function LateChangeText({ lateChange }) {
   const clock = useClock();
@@ -60,16 +56,8 @@ function renderManifestGuest(guest) {
 function Manifest({ tourView, refresh }) {
   const { tour, manifest, notes, refreshedAt } = tourView;
   const { isSupervisor } = useAccount();
-  const { shareText } = useServices().adapters;
   const clock = useClock();
   const manifestGuests = useMemo(() => listManifestGuests(tourView), [tourView]);
-
-  function handleShare() {
-    shareText(formatManifestText(tourView, clock)).catch((error) => {
-      logError('shareText', error);
-      showToast({ message: 'The manifest couldn’t be shared. Try again.', isError: true });
-    });
-  }
 
   const header = (
     <>
@@ -92,7 +80,7 @@ function Manifest({ tourView, refresh }) {
       <ScreenHeader
         title="Manifest"
         subtitle={formatTourWithDeparture(tour, clock)}
-        actions={<IconButton icon="share-outline" label="Share manifest" onPress={handleShare} />}
+        actions={<ShareManifestButton tourView={tourView} />}
       />
       <CardList items={manifestGuests} renderRow={renderManifestGuest} header={header} refresh={refresh} />
       <Footer>

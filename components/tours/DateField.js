@@ -10,22 +10,22 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export function DateField({ form }) {
+/** A new date revalidates the field `dependentName`. Other props, such as `hint`, go to Field. */
+export function DateField({ form, name, label, dependentName, ...fieldProps }) {
   const styles = useFieldStyles();
   const { today } = useClock();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
-  // A time that daylight saving skips is refused only on that date, so a new date revalidates it.
   const { field, fieldState } = useController({
     control: form.control,
-    name: 'tour_date',
-    rules: { deps: 'departure_time' },
+    name,
+    rules: { deps: dependentName },
   });
   const dateText = formatShortDate(field.value, today);
 
   return (
-    <Field label="Date" errorMessage={fieldState.error?.message}>
+    <Field label={label} errorMessage={fieldState.error?.message} {...fieldProps}>
       <Touchable
-        aria-label={`Date: ${dateText}`}
+        aria-label={`${label}: ${dateText}`}
         disabled={form.isSubmitting}
         onPress={() => setIsMonthOpen(true)}
         style={[styles.box, form.isSubmitting && styles.lockedBox]}

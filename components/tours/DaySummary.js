@@ -2,15 +2,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useDayTotals } from '../../lib/hooks/tours/useDayTotals';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
 import { describePeopleTotals } from '../../lib/text/tourList';
-import { SIZE, SPACING } from '../../lib/theme';
+import { SIZE, SPACING, TONES } from '../../lib/theme';
 import { openNewTour } from '../navigation';
 import { SyncChip } from '../sync/SyncChip';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { SpreadsheetButton } from './SpreadsheetButton';
 
-/** The bar above the tour list: the day's totals, the sync chip and, for a supervisor, "New tour". */
+function NewTourButton({ date }) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const buttonProps = { label: 'New tour', icon: 'add', onPress: () => openNewTour(date) };
+  if (isNarrowScreen) return <IconButton tone={TONES.primary} {...buttonProps} />;
+  return <Button variant="tonal" isSmall {...buttonProps} />;
+}
+
+/** The bar above the tour list: the day's totals, the sync chip and a supervisor's actions. */
 export function DaySummary({ date, tours }) {
   const { isSupervisor } = useAccount();
   const totals = useDayTotals(tours);
@@ -32,9 +42,8 @@ export function DaySummary({ date, tours }) {
           </Text>
         )}
       </View>
-      {isSupervisor && (
-        <Button label="New tour" icon="add" variant="tonal" isSmall onPress={() => openNewTour(date)} />
-      )}
+      {isSupervisor && <SpreadsheetButton date={date} />}
+      {isSupervisor && <NewTourButton date={date} />}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { useSession } from '../../lib/hooks/session/useSession';
 import { formatTourFields } from '../../lib/text/editorFields';
 import { goBack } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
-import { TourActions } from './TourActions';
+import { DeleteTourRow } from './DeleteTourRow';
 import { TourForm } from './TourForm';
 
 function handleTourSaved() {
@@ -26,7 +26,7 @@ function EditTourForm({ tourView }) {
 
   return (
     <TourForm form={form} title="Edit tour" tourView={tourView}>
-      <TourActions tourView={tourView} />
+      <DeleteTourRow tourView={tourView} />
     </TourForm>
   );
 }

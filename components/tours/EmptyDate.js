@@ -4,6 +4,7 @@ import { formatDate } from '../../lib/text/dates';
 import { openNewTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { SpreadsheetButton } from './SpreadsheetButton';
 
 export function EmptyDate({ date, onSelectDate }) {
   const { isSupervisor } = useAccount();
@@ -26,6 +27,7 @@ export function EmptyDate({ date, onSelectDate }) {
           onPress={() => onSelectDate(nextDate)}
         />
       )}
+      {isSupervisor && <SpreadsheetButton date={date} hasLabel />}
     </EmptyState>
   );
 }

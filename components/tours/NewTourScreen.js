@@ -1,12 +1,14 @@
 import { shiftDate } from '../../lib/domain/calendar';
-import { TOUR_FORM_SCHEMA } from '../../lib/domain/formSchemas/tourForm';
+import { isRepeating } from '../../lib/domain/series';
 import { showToast } from '../../lib/feedback/toasts';
-import { useCreateForm } from '../../lib/hooks/forms/useCreateForm';
-import { useTimeFormat } from '../../lib/hooks/session/useClock';
-import { useSession } from '../../lib/hooks/session/useSession';
+import { useNewTourForm } from '../../lib/hooks/forms/useNewTourForm';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { useTourRecord } from '../../lib/hooks/tours/useTourView';
+import { formatCount } from '../../lib/text/counts';
 import { EMPTY_TOUR_FIELDS, formatTourFields } from '../../lib/text/editorFields';
-import { replaceWithTour } from '../navigation';
+import { describeSkippedTime, formatSeriesSubmitLabel } from '../../lib/text/series';
+import { replaceStackWithTour, returnToTourList } from '../navigation';
+import { RepeatFields } from './RepeatFields';
 import { TourForm } from './TourForm';
 
 /** A copy is for the day after `sourceTour`, unless that day is before `date`. */
@@ -14,23 +16,34 @@ function selectInitialDate(date, sourceTour) {
   return sourceTour && sourceTour.tour_date >= date ? shiftDate(sourceTour.tour_date, 1) : date;
 }
 
-function handleTourCreated(tour) {
-  replaceWithTour(tour.id);
-  showToast({ message: 'Tour created' });
+function handleCreated(tour) {
+  if (tour.series_id) {
+    returnToTourList();
+    showToast({ subject: tour.name, message: `${formatCount(tour.tourCount, 'tour')} created` });
+  } else {
+    replaceStackWithTour(tour.id);
+    showToast({ message: 'Tour created' });
+  }
 }
 
 export function NewTourScreen({ date, sourceTourId }) {
-  const { createTour, updateTour } = useSession().tours;
-  const timeFormat = useTimeFormat();
+  const clock = useClock();
   const sourceTour = useTourRecord(sourceTourId)?.tour;
-  const initialFields = sourceTour ? formatTourFields(sourceTour, timeFormat) : EMPTY_TOUR_FIELDS;
-  const { form } = useCreateForm({
-    schema: TOUR_FORM_SCHEMA,
-    defaultValues: { ...initialFields, tour_date: selectInitialDate(date, sourceTour) },
-    createRow: createTour,
-    updateRow: (tour, edits) => updateTour(tour.id, edits),
-    onSuccess: handleTourCreated,
+  const tourFields = sourceTour ? formatTourFields(sourceTour, clock) : EMPTY_TOUR_FIELDS;
+  const { form, seriesDates, refusedDate } = useNewTourForm({
+    initialFields: { ...tourFields, tour_date: selectInitialDate(date, sourceTour) },
+    onSuccess: handleCreated,
   });
 
-  return <TourForm form={form} title={sourceTour ? 'Copy tour' : 'New tour'} autoFocus={!sourceTour} />;
+  return (
+    <TourForm
+      form={form}
+      title={sourceTour ? 'Copy tour' : 'New tour'}
+      submitLabel={isRepeating(form.fieldValues) ? formatSeriesSubmitLabel(seriesDates) : undefined}
+      timeErrorMessages={refusedDate && { nonexistent_time: describeSkippedTime(refusedDate, clock.today) }}
+      autoFocus={!sourceTour}
+    >
+      <RepeatFields form={form} seriesDates={seriesDates} />
+    </TourForm>
+  );
 }

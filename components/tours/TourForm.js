@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { parseTimeInput } from '../../lib/domain/timeInput';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
@@ -20,7 +20,15 @@ function formatTimeInput(text, timeFormat) {
 }
 
 /** The fields of the Tour editor. `tourView` is that of an existing tour, and `children` follow the fields. */
-export function TourForm({ form, title, tourView, autoFocus = false, children }) {
+export function TourForm({
+  form,
+  title,
+  submitLabel = 'Save tour',
+  tourView,
+  timeErrorMessages,
+  autoFocus = false,
+  children,
+}) {
   const timeFormat = useTimeFormat();
   const columnStyle = {
     flexGrow: 1,
@@ -37,7 +45,7 @@ export function TourForm({ form, title, tourView, autoFocus = false, children })
       form={form}
       title={title}
       subtitle={`Times are in ${formatTimeZone(timeFormat.timeZone)}`}
-      submitLabel="Save tour"
+      submitLabel={submitLabel}
     >
       {isClosed && <ClosedTourNotice />}
       <TextField
@@ -50,7 +58,8 @@ export function TourForm({ form, title, tourView, autoFocus = false, children })
       />
       <View style={styles.columns}>
         <View style={columnStyle}>
-          <DateField form={form} />
+          {/* A time that daylight saving skips is refused only on that date. */}
+          <DateField form={form} name="tour_date" label="Date" dependentName="departure_time" />
         </View>
         <View style={columnStyle}>
           <TextField
@@ -63,6 +72,7 @@ export function TourForm({ form, title, tourView, autoFocus = false, children })
             // Android has no such keyboard and shows its full one, which "8:30 pm" needs.
             keyboardType="numbers-and-punctuation"
             autoCapitalize="none"
+            errorMessages={timeErrorMessages}
             formatValue={(text) => formatTimeInput(text, timeFormat)}
           />
         </View>
@@ -82,6 +92,8 @@ export function TourForm({ form, title, tourView, autoFocus = false, children })
         icon="people-outline"
         hint="The most people this tour can take."
         inputMode="numeric"
+        // The repeat fields of a new tour follow, so the return key must not save it yet.
+        {...(!tourView && { onSubmitEditing: Keyboard.dismiss })}
         errorMessages={{ capacity_exceeded: describeCapacityMinimum(bookedPeopleCount) }}
       />
       {children}

@@ -6,9 +6,17 @@ import { Touchable } from './Touchable';
 
 const SURFACE_TONE = { color: 'text', background: 'surfaceVariant' };
 
-export function IconButton({ icon, label, isOnHero = false, disabled = false, isRepeatable, onPress }) {
+export function IconButton({
+  icon,
+  label,
+  isOnHero = false,
+  tone = SURFACE_TONE,
+  disabled = false,
+  isRepeatable,
+  onPress,
+}) {
   const backgroundStyles = useBackgroundStyles();
-  const { color, background } = isOnHero ? TONES.hero : SURFACE_TONE;
+  const { color, background } = isOnHero ? TONES.hero : tone;
 
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import { shareImage, shareText } from './sharing';
+import { shareImage, shareText, shareWorkbook } from './sharing';
 import { tokenStore } from './tokenStore';
 
 /** The browser's implementation of the `adapters` parameter of `registerApp`. */
@@ -8,6 +8,8 @@ export const previewAdapters = {
   backgroundTask: { defineTask: () => {}, registerTask: async () => {}, unregisterTask: async () => {} },
   shareImage,
   shareText,
+  shareWorkbook,
+  deleteSharedFiles: async () => {},
   openSettings: async () => alert('On a phone, this opens the system settings for Tour Check.'),
   activateKeepAwake: async () => {},
   deactivateKeepAwake: async () => {},

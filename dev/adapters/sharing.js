@@ -8,9 +8,13 @@ export async function shareText(text) {
   downloadFile(`data:text/plain;charset=utf-8,${encodeURIComponent(text)}`, 'shared-text.txt');
 }
 
-function downloadFile(dataUrl, fileName) {
+export async function shareWorkbook(bytes, { fileName }) {
+  downloadFile(URL.createObjectURL(new Blob([bytes])), fileName);
+}
+
+function downloadFile(url, fileName) {
   const link = document.createElement('a');
-  link.href = dataUrl;
+  link.href = url;
   link.download = fileName;
   link.click();
 }

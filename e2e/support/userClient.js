@@ -84,6 +84,7 @@ export async function createUserClient(credentials, today) {
     api: {
       changePassword: client.auth.changePassword,
       getAccount: client.auth.getAccount,
+      listTours: client.tours.listTours,
       getTourDelta: client.tours.getTourDelta,
       updateTour: client.tours.updateTour,
       deleteTour: client.tours.deleteTour,

@@ -1,4 +1,5 @@
 import { createAuthApi } from './auth';
+import { createExportsApi } from './exports';
 import { createGuestsApi } from './guests';
 import { createHttpClient } from './httpClient';
 import { createManifestsApi } from './manifests';
@@ -11,6 +12,7 @@ export function createApiClient(options) {
   const { sendRequest, abortRequests } = createHttpClient(options);
   return {
     auth: createAuthApi(sendRequest),
+    exports: createExportsApi(sendRequest),
     guests: createGuestsApi(sendRequest),
     manifests: createManifestsApi(sendRequest),
     staff: createStaffApi(sendRequest),

@@ -13,6 +13,13 @@ function isApiResponse({ status, data }) {
   return status < 300 || typeof data.code === 'string';
 }
 
+/** A request for a file gets its errors as JSON. */
+function decodeFileResponse(buffer, _headers, status) {
+  return status < 300 ? new Uint8Array(buffer) : JSON.parse(new TextDecoder().decode(buffer));
+}
+
+const FILE_CONFIG = { responseType: 'arraybuffer', transformResponse: decodeFileResponse };
+
 /** Every request resolves to the response body or rejects with an AppError. */
 export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityChange }) {
   const abortController = new AbortController();
@@ -27,7 +34,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
    * have been applied although no response arrived, so it rejects with save_unconfirmed.
    */
   async function sendRequest(method, url, options = {}) {
-    const { data, params, isExpectedBody = () => true } = options;
+    const { data, params, isFile = false, onProgress, isExpectedBody = () => true } = options;
     const { isSave = method !== 'GET', idleTimeoutMs = REQUEST_TIMEOUT_MS } = options;
     const endpoint = `${method} ${url}`;
 
@@ -37,7 +44,16 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
       return new AppError(code, `${endpoint} ${message}`, { endpoint, cause });
     }
 
-    const config = { method, url, data, params, idleTimeoutMs, signal: abortController.signal };
+    const config = {
+      method,
+      url,
+      data,
+      params,
+      idleTimeoutMs,
+      onProgress,
+      signal: abortController.signal,
+      ...(isFile && FILE_CONFIG),
+    };
     const response = await requestWithIdleTimeout(axiosInstance, config).catch((cause) => {
       throw createNetworkError(`failed: ${cause.message}`, cause);
     });

@@ -1,8 +1,12 @@
 /**
  * Sends the axios request `config`, and aborts it after `idleTimeoutMs` without upload or download progress.
  * On Android, axios's own `timeout` limits the whole call, which a large tour exceeds on a slow network.
+ * `onProgress` takes the downloaded fraction.
  */
-export async function requestWithIdleTimeout(axiosInstance, { idleTimeoutMs, signal, ...config }) {
+export async function requestWithIdleTimeout(
+  axiosInstance,
+  { idleTimeoutMs, signal, onProgress, ...config },
+) {
   const abortController = new AbortController();
   const abortRequest = () => abortController.abort();
   let timer = null;
@@ -20,7 +24,10 @@ export async function requestWithIdleTimeout(axiosInstance, { idleTimeoutMs, sig
       ...config,
       signal: abortController.signal,
       onUploadProgress: restartTimer,
-      onDownloadProgress: restartTimer,
+      onDownloadProgress({ progress }) {
+        restartTimer();
+        onProgress?.(progress);
+      },
     });
   } finally {
     clearTimeout(timer);

@@ -11,3 +11,7 @@ export function isAccount(body) {
 export function isEmptyBody(body) {
   return !body;
 }
+
+export function isZipFile(body) {
+  return String.fromCharCode(body[0], body[1]) === 'PK';
+}

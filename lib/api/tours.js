@@ -30,6 +30,15 @@ export function createToursApi(sendRequest) {
     /** @type {(tourId: string, data: Schemas['TourUpdate']) => Promise<Schemas['Tour']>} */
     updateTour: (tourId, data) => sendRequest('PATCH', `/tours/${tourId}`, { data, isExpectedBody: isRow }),
 
+    /** @type {(data: Schemas['SeriesCreate']) => Promise<Schemas['Tour'][]>} */
+    createSeries: (data) => sendRequest('POST', '/tours/batch', { data, isExpectedBody: Array.isArray }),
+
+    /** @type {(tourId: string) => Promise<Schemas['SeriesDeletion']>} */
+    deleteSeries: (tourId) =>
+      sendRequest('DELETE', `/tours/${tourId}/series`, {
+        isExpectedBody: (body) => Number.isInteger(body.kept_count),
+      }),
+
     deleteTour: (tourId) => sendRequest('DELETE', `/tours/${tourId}`, { isExpectedBody: isEmptyBody }),
   };
 }

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings } from 'expo-linking';
 
 import { backgroundTask } from './backgroundTask';
-import { shareImage, shareText } from './sharing';
+import { deleteSharedFiles, shareImage, shareText, shareWorkbook } from './sharing';
 import { tokenStore } from './tokenStore';
 
 const KEEP_AWAKE_TAG = 'scanner';
@@ -14,6 +14,8 @@ export const deviceAdapters = {
   backgroundTask,
   shareImage,
   shareText,
+  shareWorkbook,
+  deleteSharedFiles,
   openSettings,
   activateKeepAwake: () => activateKeepAwakeAsync(KEEP_AWAKE_TAG),
   deactivateKeepAwake: () => deactivateKeepAwake(KEEP_AWAKE_TAG),

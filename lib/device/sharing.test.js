@@ -2,7 +2,8 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import { shareImage } from './sharing';
+import { WORKBOOK_BYTES } from '../../tests/support/builders';
+import { deleteSharedFiles, shareImage, shareWorkbook } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -45,4 +46,18 @@ it('overwrites an earlier file of the same name', async () => {
   await shareImage(viewRef, { fileName: 'pass.png', title: 'Guest pass' });
 
   expect(await getSharedFile().text()).toBe('second capture');
+});
+
+it('shares a file that holds the bytes of a workbook', async () => {
+  await shareWorkbook(WORKBOOK_BYTES, { fileName: 'bookings.xlsx' });
+
+  expect(await getSharedFile().bytes()).toEqual(WORKBOOK_BYTES);
+});
+
+it('deletes the files that it shared', async () => {
+  await shareWorkbook(WORKBOOK_BYTES, { fileName: 'bookings.xlsx' });
+
+  await deleteSharedFiles();
+
+  expect(getSharedFile().exists).toBe(false);
 });

@@ -22,6 +22,11 @@ export function shiftDate(date, dayCount) {
   return formatIsoDate(addDays(parseISO(date), dayCount));
 }
 
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date) {
+  return parseISO(date).getDay();
+}
+
 export function getMonthStart(date) {
   return `${date.slice(0, 7)}-01`;
 }

@@ -8,7 +8,7 @@ import { createSessionManager } from './sessionManager';
 
 /** Creates the state that the screens and the background task share. `adapters` come from the entry point. */
 export function createServices(adapters, asyncStorage) {
-  const { apiUrl, tokenStore, backgroundTask } = adapters;
+  const { apiUrl, tokenStore, backgroundTask, deleteSharedFiles } = adapters;
   const storageErrorStore = createStore(() => ({ error: null }));
 
   /** queue_corrupt reports lost changes, so it stays until the user dismisses it. */
@@ -19,7 +19,13 @@ export function createServices(adapters, asyncStorage) {
 
   const storage = createRecordStorage(asyncStorage, reportStorageError);
   const preferencesStore = createPreferencesStore(storage);
-  const sessionManager = createSessionManager({ apiUrl, tokenStore, storage, preferencesStore });
+  const sessionManager = createSessionManager({
+    apiUrl,
+    tokenStore,
+    storage,
+    preferencesStore,
+    deleteSharedFiles,
+  });
 
   return {
     adapters,

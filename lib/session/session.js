@@ -1,8 +1,10 @@
 import { createApiClient } from '../api/client';
 import { createAccountCommands } from '../commands/accountCommands';
 import { createEditorCommands } from '../commands/editorCommands';
+import { createExportCommands } from '../commands/exportCommands';
 import { createManifestCommands } from '../commands/manifestCommands';
 import { createScanCommand } from '../commands/scanCommand';
+import { createSeriesCommands } from '../commands/seriesCommands';
 import { createStaffCommands } from '../commands/staffCommands';
 import { createStatusCommands } from '../commands/statusCommands';
 import { createTourCommandRunner } from '../commands/tourCommandRunner';
@@ -110,6 +112,16 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     },
     checkIn: { changeGuestStatus, undoStatusChange, scanPayload, getPosition },
     tours: createEditorCommands({ api, accountStore, tourStore, queueStore, refreshTour, runTourCommand }),
+    series: createSeriesCommands({
+      api,
+      accountStore,
+      tourStore,
+      refreshTour,
+      refreshDate: tourRefresher.refreshDate,
+      syncAll: syncScheduler.syncAll,
+      recordTaskFailure,
+    }),
+    exports: createExportCommands({ api, flushAllActions }),
     manifests: createManifestCommands({ api, tourStore, flushAllActions, refreshTour, runTourCommand }),
     staff: staffCommands,
     account: accountCommands,

@@ -13,7 +13,7 @@ import { getOptionalPosition } from './position';
 import { openSession } from './session';
 
 /** Starts, restores and ends sessions. Only a server response or sign-out ends one. */
-export function createSessionManager({ apiUrl, tokenStore, storage, preferencesStore }) {
+export function createSessionManager({ apiUrl, tokenStore, storage, preferencesStore, deleteSharedFiles }) {
   // `session` outlives the status 'signed_in', because screens and sheets render while they animate out.
   const sessionStore = createStore(() => ({
     status: 'loading',
@@ -62,6 +62,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
   /** Queues are stored outside the session's records and stay. */
   async function deleteSessionData() {
     await tokenStore.deleteToken().catch(reportTokenStoreError);
+    await deleteSharedFiles().catch((error) => logError('deleteSharedFiles', error));
     await Promise.all((await storage.listKeys(SESSION_KEY_PREFIX)).map(storage.removeRecord));
   }
 

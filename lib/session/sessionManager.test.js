@@ -98,6 +98,15 @@ describe('sign-out', () => {
     expect(server.database.sessions).toEqual([]);
   });
 
+  it('deletes the shared passes and spreadsheets', async () => {
+    const { adapters, sessionManager } = device.services;
+    adapters.deleteSharedFiles.mockClear();
+
+    await sessionManager.signOut();
+
+    expect(adapters.deleteSharedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it('keeps only the preferences and the queue, also offline', async () => {
     server.setReachable(false);
     await device.changeStatus(guests[0], 'checked_in');

@@ -35,7 +35,7 @@ export function formatDateTitle(date, today) {
   return date === today ? `Today, ${formatDate(date, 'd MMM')}` : formatShortDate(date, today);
 }
 
-function formatRelativeDate(date, today) {
+export function formatRelativeDate(date, today) {
   if (date === today) return 'Today';
   if (date === shiftDate(today, 1)) return 'Tomorrow';
   if (date === shiftDate(today, -1)) return 'Yesterday';

@@ -48,6 +48,7 @@ const ERROR_TEXT_BY_CODE = {
   restore_failed: 'Your session couldn’t be opened. Sign in again, and any unsent check-ins will sync.',
   request_timed_out: 'The server is taking too long to answer. Check your signal, then try again.',
   save_unconfirmed: 'Couldn’t confirm that this was saved. Check your signal. It’s safe to try again.',
+  share_failed: 'This phone couldn’t share the file. Check that it has free space, then try again.',
   storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',
   storage_write_failed: 'This phone’s storage is full. Free up some space so that changes can be saved.',
   sync_incomplete: 'Some lists couldn’t be updated. Try again in a moment.',

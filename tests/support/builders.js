@@ -6,6 +6,8 @@ import { calculateTotals } from '../../lib/domain/totals';
 /** The time at the start of every screen test: 08:14 on a Friday in the default partner's time zone. */
 export const NOW = '2027-01-08T08:14:00.000Z';
 export const TODAY = '2027-01-08';
+/** The ZIP signature, and a byte that is invalid in UTF-8. */
+export const WORKBOOK_BYTES = Uint8Array.of(0x50, 0x4b, 0x03, 0x04, 0xff);
 
 let guestCount = 0;
 

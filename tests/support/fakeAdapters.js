@@ -34,6 +34,8 @@ export function createFakeAdapters() {
     backgroundTask: createFakeBackgroundTask(),
     shareImage: jest.fn(async () => {}),
     shareText: jest.fn(async () => {}),
+    shareWorkbook: jest.fn(async () => {}),
+    deleteSharedFiles: jest.fn(async () => {}),
     openSettings: jest.fn(async () => {}),
     activateKeepAwake: jest.fn(async () => {}),
     deactivateKeepAwake: jest.fn(async () => {}),

@@ -19,6 +19,10 @@ export async function pressRadio(name) {
   await userEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export async function pressCheckbox(name) {
+  await userEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
 /** Replaces the text of the field that has `label`. */
 export async function fillField(label, text) {
   await userEvent.paste(await screen.findByLabelText(label), text);

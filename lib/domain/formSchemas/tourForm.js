@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { isRepeating, listSeriesDates, MAX_SERIES_TOUR_COUNT, NO_REPEAT } from '../series';
 import { parseTimeInput } from '../timeInput';
 import { createCountSchema, createNameSchema, createOptionalTextSchema, singleLineText } from './textFields';
 
@@ -14,3 +15,20 @@ export const TOUR_FORM_SCHEMA = v.object({
   meeting_point: createOptionalTextSchema(120),
   capacity: createCountSchema(1000),
 });
+
+/** Returns the error of the end date for the `dates` of a series, or null. */
+export function describeSeriesError(dates) {
+  if (dates.length < 2) return 'Choose a later date, so that the tour runs at least twice.';
+  if (dates.length <= MAX_SERIES_TOUR_COUNT) return null;
+  return `Choose an earlier date. You can create up to ${MAX_SERIES_TOUR_COUNT} tours at once.`;
+}
+
+function hasValidEndDate(values) {
+  return !isRepeating(values) || describeSeriesError(listSeriesDates(values)) === null;
+}
+
+export const NEW_TOUR_FORM_SCHEMA = v.pipe(
+  v.object({ ...TOUR_FORM_SCHEMA.entries, weekdays: v.array(v.number()), end_date: v.nullable(v.string()) }),
+  v.forward(v.check(hasValidEndDate), ['end_date']),
+  v.transform((values) => (isRepeating(values) ? values : { ...values, ...NO_REPEAT })),
+);

@@ -9,7 +9,9 @@ import { useSubmitForm } from './useSubmitForm';
  * first request that arrived, and the edits since then are applied to it.
  *
  * @param {Function} options.createRow Takes the identity and the values, and resolves to the stored row.
- * @param {Function} options.updateRow Takes the stored row and the edits, and resolves to the updated row.
+ * @param {Function} options.updateRow Takes the stored row, the edits and `{ values, createAnotherRow }`, and
+ *   resolves to the updated row.
+ * @param {Function} [options.getStoredValues] Converts a stored row to the form's values, where they differ.
  * @param {Function} [options.describeConflict] Takes the stored row and the values. When they may be meant as
  *   another row, it returns the texts of a dialog, whose alternative creates that row.
  */
@@ -17,6 +19,7 @@ export function useCreateForm({
   createIdentity = () => ({ id: randomUUID() }),
   createRow,
   updateRow,
+  getStoredValues = (row) => row,
   describeConflict,
   ...formOptions
 }) {
@@ -32,16 +35,17 @@ export function useCreateForm({
     if (choice === 'alternative') return createAnotherRow(values);
 
     const row = await createRow(identity, values);
-    const edits = selectUnsavedEdits(row, values, earlierValues);
+    const edits = selectUnsavedEdits(getStoredValues(row), values, earlierValues);
     if (!edits) return row;
     const confirmation = choice === 'confirm' ? null : describeConflict?.(row, values);
-    return confirmation ? { confirmation } : updateRow(row, edits);
+    return confirmation ? { confirmation } : updateRow(row, edits, { values, createAnotherRow });
   }
 
   const form = useSubmitForm({
     ...formOptions,
     onSubmit: saveRow,
-    isResultCurrent: (row, values, earlierValues) => !selectUnsavedEdits(row, values, earlierValues),
+    isResultCurrent: (row, values, earlierValues) =>
+      !selectUnsavedEdits(getStoredValues(row), values, earlierValues),
   });
   return { form, identity };
 }

@@ -66,11 +66,20 @@ describe('saving', () => {
 });
 
 describe('copying', () => {
+  async function openCopyForm() {
+    await pressButton('Tour details');
+    await pressButton('Copy tour');
+  }
+
+  async function renderCopyForm(sourceTour) {
+    await renderApp(server, { user: server.supervisor });
+    await act(async () => router.push(`/tours/${sourceTour.id}`));
+    await openCopyForm();
+  }
+
   it('creates an open tour with the details of a closed one on the next day', async () => {
     server.closeTour(tour);
-    await renderApp(server, { user: server.supervisor, initialUrl: `/tours/${tour.id}` });
-    await pressButton('Tour details');
-    await pressButton('Copy to another date');
+    await renderCopyForm(tour);
 
     await pressButton('Save tour');
 
@@ -84,10 +93,19 @@ describe('copying', () => {
     });
   });
 
-  it('proposes today for a copy of a past tour', async () => {
-    await openTourEditor(server.addTour({ tour_date: '2027-01-04' }));
+  it('goes back to Tour list from a copy of a copy', async () => {
+    await renderCopyForm(tour);
+    await pressButton('Save tour');
+    await openCopyForm();
+    await pressButton('Save tour');
 
-    await pressButton(/^Copy to another date/);
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('proposes today for a copy of a past tour', async () => {
+    await renderCopyForm(server.addTour({ tour_date: '2027-01-04' }));
 
     expect(await screen.findByRole('button', { name: 'Date: Fri, 8 Jan' })).toBeOnTheScreen();
   });
@@ -150,7 +168,6 @@ describe('leaving an edited form', () => {
   it.each([
     ['Close', () => pressButton('Close')],
     ['the system back action', () => act(async () => router.back())],
-    ['Copy to another date', () => pressButton(/^Copy to another date/)],
   ])('asks first on %s', async (_, leaveForm) => {
     await leaveForm();
 

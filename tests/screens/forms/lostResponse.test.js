@@ -1,10 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen } from '@testing-library/react-native';
 
 import { buildInvitation, buildPasskey } from '../../support/builders';
 import { submitWithLostResponse, UNCONFIRMED_TEXT, waitForSaveLookup } from '../../support/lostResponse';
 import { arrangePartlyCheckedInTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton, pressDialogButton } from '../../support/userActions';
+import { fillField, pressButton, pressCheckbox, pressDialogButton } from '../../support/userActions';
 
 let server, tour, guest;
 
@@ -20,7 +22,7 @@ function arrangeLateChange() {
   server.addLateChange(guest);
 }
 
-// `buttons` are pressed after `fields` are filled, and `submit` then sends the request to `route`.
+// `checkboxes` and `buttons` are pressed after `fields` are filled, and `submit` then sends the request to `route`.
 const FORMS_WITH_LOOKUP = [
   {
     name: 'New tour',
@@ -29,6 +31,23 @@ const FORMS_WITH_LOOKUP = [
     submit: () => pressButton('Save tour'),
     route: 'POST /tours',
     successText: 'Tour created',
+  },
+  {
+    name: 'New series',
+    getPath: () => '/tours/new',
+    fields: { 'Tour name': 'Belém Walk', 'Departure time': '11:00', Capacity: '20' },
+    checkboxes: ['Sunday'],
+    submit: () => pressButton('Save 4 tours'),
+    route: 'POST /tours/batch',
+    successText: '4 tours created',
+  },
+  {
+    name: 'Delete series',
+    getPath: () => `/tours/${server.addTour({ series_id: randomUUID() }).id}/edit`,
+    buttons: [/^Delete tour/, 'This and later ones…'],
+    submit: () => pressButton('Delete tours'),
+    route: 'DELETE /tours/{tour_id}/series',
+    successText: '1 tour deleted',
   },
   {
     name: 'Edit tour',
@@ -207,10 +226,20 @@ const FORMS_WITHOUT_LOOKUP = [
   },
 ];
 
-async function submitUnconfirmed({ getPath, arrange, appOptions, fields = {}, buttons = [], submit, route }) {
+async function submitUnconfirmed({
+  getPath,
+  arrange,
+  appOptions,
+  fields = {},
+  checkboxes = [],
+  buttons = [],
+  submit,
+  route,
+}) {
   arrange?.();
   await renderApp(server, { user: server.supervisor, initialUrl: getPath(), ...appOptions });
   for (const [label, text] of Object.entries(fields)) await fillField(label, text);
+  for (const checkboxName of checkboxes) await pressCheckbox(checkboxName);
   for (const buttonName of buttons) await pressButton(buttonName);
   await submitWithLostResponse(server, route, submit);
 }

@@ -72,6 +72,7 @@ it('shares the manifest as plain text', async () => {
   await screen.findByText('Tour note');
 
   await pressButton('Share manifest');
+  await pressButton('Share as text');
 
   expect(adapters.shareText).toHaveBeenCalledWith(`Manifest: Sintra Palaces
 Departure: Fri, 8 Jan 2027 · 09:30 (Lisbon time)
@@ -91,6 +92,7 @@ Override notes
 
 it('omits overrides from the shared text when there is no note', async () => {
   await pressButton('Share manifest');
+  await pressButton('Share as text');
 
   expect(adapters.shareText).toHaveBeenCalledWith(expect.not.stringMatching(/override/i));
 });
@@ -100,6 +102,7 @@ it('reports a failure of the share sheet', async () => {
   adapters.shareText.mockRejectedValue(new Error('Share.share failed'));
 
   await pressButton('Share manifest');
+  await pressButton('Share as text');
 
   expect(await screen.findByText('The manifest couldn’t be shared. Try again.')).toBeOnTheScreen();
 });

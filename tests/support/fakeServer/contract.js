@@ -43,6 +43,6 @@ export function assertValidRequest({ operation, body }) {
 export function assertValidResponse(operation, { status, data }) {
   const description = `the ${status} response of ${operation.route}`;
   if (!operation.responses[status]) throw new Error(`${description} is not in openapi.json`);
-  if (operation.responses[status].content)
+  if (operation.responses[status].content?.['application/json'])
     assertJsonBody(`${operation.pointer}/responses/${status}`, data, description);
 }

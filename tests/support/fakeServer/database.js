@@ -20,6 +20,7 @@ export function createDatabase(partner, publishMessage) {
     lateChanges: [],
     conflictNotices: [],
     syncResults: [],
+    seriesDeletions: new Map(),
   };
 }
 

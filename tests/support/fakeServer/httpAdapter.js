@@ -37,7 +37,9 @@ export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRe
     fault.onDrop?.();
     if (fault.isResponseDropped) throw networkError;
     if (fault.delayMs) await waitForDelay(fault.delayMs, config);
-    return { ...response, headers: {}, config };
+    const isEncoded = config.responseType === 'arraybuffer' && typeof response.data === 'string';
+    const data = isEncoded ? new TextEncoder().encode(response.data) : response.data;
+    return { ...response, data, headers: {}, config };
   }
 
   return (config) =>

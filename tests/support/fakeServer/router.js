@@ -30,9 +30,10 @@ function buildResponse(database, request, { refusal, buildBody }) {
   }
 }
 
-/** Returns `{ status, data }` with `data` as JSON text. */
+/** Returns `{ status, data }` with `data` as JSON text, or as the bytes of a file. */
 export function respondToRequest(database, request, faultEffect) {
   const response = buildResponse(database, request, faultEffect);
   assertValidResponse(request.operation, response);
+  if (response.data instanceof Uint8Array) return response;
   return { status: response.status, data: JSON.stringify(response.data) ?? '' };
 }

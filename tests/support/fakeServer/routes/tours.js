@@ -1,4 +1,5 @@
-import { buildGuest, buildTour } from '../../builders';
+import { buildGuest, buildTour, WORKBOOK_BYTES } from '../../builders';
+import { ApiError } from '../apiError';
 import { commitChange, deleteRow, findRow, getRow, insertRow, listLateChanges } from '../database';
 
 /** Stores `departure_time` as UTC, which is the offset of the default partner in winter. */
@@ -47,6 +48,28 @@ function getTourDelta(database, { params, query }) {
   };
 }
 
+function insertSeries(database, { body: { series_id, tours } }) {
+  const storedTour = findRow(database.tours, tours[0].id);
+  if (storedTour && storedTour.series_id !== series_id) throw new ApiError('id_conflict');
+  const silentDatabase = { ...database, publishMessage: () => {} };
+  if (!storedTour) tours.forEach((tour) => insertTour(silentDatabase, { ...tour, series_id }));
+  database.publishMessage({ type: 'schedule_changed' });
+  return database.tours.filter((tour) => tour.series_id === series_id);
+}
+
+/** Keeps no tour. A repeated request gets the first response. */
+function deleteSeries(database, { params: { tour_id } }) {
+  if (!database.seriesDeletions.has(tour_id)) {
+    const { series_id, tour_date } = getRow(database.tours, tour_id);
+    const isLater = (tour) => series_id && tour.series_id === series_id && tour.tour_date > tour_date;
+    const tours = database.tours.filter((tour) => tour.id === tour_id || isLater(tour));
+    tours.forEach((tour) => deleteRow(database.tours, tour.id));
+    database.seriesDeletions.set(tour_id, { deleted_count: tours.length, kept_count: 0 });
+    database.publishMessage({ type: 'schedule_changed' });
+  }
+  return database.seriesDeletions.get(tour_id);
+}
+
 export const tourRoutes = {
   'GET /tours': (database, { query }) => listToursOnDate(database, query.date),
   'GET /tours/calendar': listTourDates,
@@ -59,6 +82,10 @@ export const tourRoutes = {
     commitChange(database, params.tour_id, {});
     deleteRow(database.tours, params.tour_id);
   },
+
+  'POST /tours/batch': insertSeries,
+  'DELETE /tours/{tour_id}/series': deleteSeries,
+  'GET /exports/guests': () => WORKBOOK_BYTES,
 
   'POST /guests': (database, { body }) => findRow(database.guests, body.id) ?? insertGuest(database, body),
   'PATCH /guests/{guest_id}': (database, { params, body }) =>
