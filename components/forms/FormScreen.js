@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -43,10 +43,11 @@ function SubmitDialog({ form }) {
 }
 
 /** A full-screen form whose submit button and focused field stay above the keyboard. */
-export function FormScreen({ form, title, subtitle, submitLabel, submitIcon, children }) {
+export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
+  useImperativeHandle(ref, () => ({ scrollToEnd: () => scrollViewRef.current.scrollToEnd() }), []);
   useErrorCause(form, 'network_unavailable', !useIsOnline());
   const isSaveOutdated = form.saveStatus === 'outdated' && form.hasUnsavedChanges && !form.submitError;
   useAnnouncement(isSaveOutdated ? OUTDATED_SAVE_MESSAGE : null);

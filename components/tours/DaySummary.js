@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useDayTotals } from '../../lib/hooks/tours/useDayTotals';
-import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
 import { describePeopleTotals } from '../../lib/text/tourList';
 import { SIZE, SPACING, TONES } from '../../lib/theme';
@@ -13,10 +12,13 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { SpreadsheetButton } from './SpreadsheetButton';
 
+// On a narrower screen, the label would make the day's totals wrap.
+const MIN_WIDTH_FOR_LABEL = 375;
+
 function NewTourButton({ date }) {
-  const isNarrowScreen = useIsNarrowScreen();
+  const { width, fontScale } = useWindowDimensions();
   const buttonProps = { label: 'New tour', icon: 'add', onPress: () => openNewTour(date) };
-  if (isNarrowScreen) return <IconButton tone={TONES.primary} {...buttonProps} />;
+  if (width / fontScale < MIN_WIDTH_FOR_LABEL) return <IconButton tone={TONES.primary} {...buttonProps} />;
   return <Button variant="tonal" isSmall {...buttonProps} />;
 }
 

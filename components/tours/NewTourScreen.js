@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { shiftDate } from '../../lib/domain/calendar';
 import { isRepeating } from '../../lib/domain/series';
 import { showToast } from '../../lib/feedback/toasts';
@@ -27,6 +29,7 @@ function handleCreated(tour) {
 }
 
 export function NewTourScreen({ date, sourceTourId }) {
+  const screenRef = useRef(null);
   const clock = useClock();
   const sourceTour = useTourRecord(sourceTourId)?.tour;
   const tourFields = sourceTour ? formatTourFields(sourceTour, clock) : EMPTY_TOUR_FIELDS;
@@ -37,13 +40,18 @@ export function NewTourScreen({ date, sourceTourId }) {
 
   return (
     <TourForm
+      ref={screenRef}
       form={form}
       title={sourceTour ? 'Copy tour' : 'New tour'}
       submitLabel={isRepeating(form.fieldValues) ? formatSeriesSubmitLabel(seriesDates) : undefined}
       timeErrorMessages={refusedDate && { nonexistent_time: describeSkippedTime(refusedDate, clock.today) }}
       autoFocus={!sourceTour}
     >
-      <RepeatFields form={form} seriesDates={seriesDates} />
+      <RepeatFields
+        form={form}
+        seriesDates={seriesDates}
+        scrollIntoView={() => screenRef.current.scrollToEnd()}
+      />
     </TourForm>
   );
 }

@@ -1,5 +1,6 @@
+import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { describeSeriesError } from '../../lib/domain/formSchemas/tourForm';
 import { isRepeating, suggestEndDate } from '../../lib/domain/series';
@@ -10,10 +11,15 @@ import { DateField } from './DateField';
 import { WeekdayPicker } from './WeekdayPicker';
 
 /** The weekdays and the end date of a series, with the tours that they give. */
-export function RepeatFields({ form, seriesDates }) {
+export function RepeatFields({ form, seriesDates, scrollIntoView }) {
   const { getLastEndDate } = useSession().series;
   const { today } = useClock();
   const { field } = useController({ control: form.control, name: 'weekdays' });
+  const {
+    field: { ref: registerEndDate },
+  } = useController({ control: form.control, name: 'end_date' });
+  // A failed submit focuses its first invalid field.
+  useImperativeHandle(registerEndDate, () => ({ focus: scrollIntoView }));
   const errorMessage = describeSeriesError(seriesDates);
 
   function handleWeekdaysChange(weekdays) {
@@ -28,13 +34,15 @@ export function RepeatFields({ form, seriesDates }) {
     <>
       <WeekdayPicker weekdays={field.value} disabled={form.isSubmitting} onChange={handleWeekdaysChange} />
       {isRepeating(form.fieldValues) && (
-        <DateField
-          form={form}
-          name="end_date"
-          label="Until"
-          hint={errorMessage ? null : describeSeriesDates(seriesDates, today)}
-          errorMessage={errorMessage}
-        />
+        <View onLayout={scrollIntoView}>
+          <DateField
+            form={form}
+            name="end_date"
+            label="Until"
+            hint={errorMessage ? null : describeSeriesDates(seriesDates, today)}
+            errorMessage={errorMessage}
+          />
+        </View>
       )}
     </>
   );

@@ -21,6 +21,7 @@ function formatTimeInput(text, timeFormat) {
 
 /** The fields of the Tour editor. `tourView` is that of an existing tour, and `children` follow the fields. */
 export function TourForm({
+  ref,
   form,
   title,
   submitLabel = 'Save tour',
@@ -42,6 +43,7 @@ export function TourForm({
 
   return (
     <FormScreen
+      ref={ref}
       form={form}
       title={title}
       subtitle={`Times are in ${formatTimeZone(timeFormat.timeZone)}`}

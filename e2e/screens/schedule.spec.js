@@ -34,6 +34,15 @@ test('repeating tour', async ({ partner, openApp }) => {
   await captureScreen(page, 'series-deleted');
 });
 
+test('repeating tour that would run once', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor, path: '/tours/new' });
+  await page.getByRole('checkbox', { name: 'Every day' }).click();
+  await page.getByRole('button', { name: /^Until:/ }).click();
+  await getButton(page, 'Today').click();
+  await expect(page.getByText('Choose a later date')).toBeInViewport({ ratio: 1 });
+  await captureScreen(page, 'tour-editor-repeat-error');
+});
+
 test('spreadsheet of a period', async ({ partner, openApp }) => {
   await createSampleSchedule(partner);
   const page = await openApp({ user: partner.supervisor });
