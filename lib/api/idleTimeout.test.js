@@ -18,7 +18,7 @@ describe.each(['onDownloadProgress', 'onUploadProgress'])('after %s at 9 s', (ca
   ])('the request is aborted %i ms later: %s', (elapsedMs, isAborted) => {
     const config = startRequest();
     jest.advanceTimersByTime(9000);
-    config[callbackName]();
+    config[callbackName]({ progress: 0.5 });
 
     jest.advanceTimersByTime(elapsedMs);
 
@@ -33,4 +33,14 @@ it('aborts a request whose signal is already aborted', () => {
   const config = startRequest(abortController.signal);
 
   expect(config.signal.aborted).toBe(true);
+});
+
+it('reports the downloaded fraction', async () => {
+  const onProgress = jest.fn();
+  const request = async (config) => config.onDownloadProgress({ progress: 0.25 });
+  const { signal } = new AbortController();
+
+  await requestWithIdleTimeout({ request }, { idleTimeoutMs: 10_000, signal, onProgress });
+
+  expect(onProgress).toHaveBeenCalledWith(0.25);
 });

@@ -68,7 +68,7 @@ it('shares nothing after the sheet is closed', async () => {
   const adapters = await openPeriodSheet();
   await pressButton(/^This month/);
 
-  fireEvent(screen.getByText('This month'), 'accessibilityEscape');
+  fireEvent(screen.getByText(/^Tour totals/), 'accessibilityEscape');
   await advanceTime(2000);
 
   expect(adapters.shareWorkbook).not.toHaveBeenCalled();
