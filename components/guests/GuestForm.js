@@ -1,4 +1,3 @@
-import { MAX_REMARK_LENGTH } from '../../lib/domain/formSchemas/guestForms';
 import { calculateTotals } from '../../lib/domain/totals';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { PhoneField } from './PhoneField';
@@ -59,7 +58,6 @@ export function GuestForm({ form, tourView, guestId, isNew = false, ...screenPro
         label="Remark (optional)"
         placeholder="Wheelchair, allergy, pickup…"
         hint="Staff see it. It isn’t on the pass."
-        counterLimit={MAX_REMARK_LENGTH}
         multiline
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"

@@ -12,7 +12,6 @@ import {
 
 export const MAX_PARTY_SIZE = 50;
 export const MAX_REJECT_REASON_LENGTH = 200;
-export const MAX_REMARK_LENGTH = 200;
 
 const PHONE_MESSAGE_BY_PROBLEM = {
   missing_country: 'Add the country code, such as +44 or +1.',
@@ -42,7 +41,7 @@ export function createGuestFormSchema(regionCode) {
     phone: createPhoneSchema(regionCode),
     party_size: createCountSchema(MAX_PARTY_SIZE),
     booking_ref: createOptionalTextSchema(32),
-    remark: createOptionalTextSchema(MAX_REMARK_LENGTH),
+    remark: createOptionalTextSchema(200),
   });
 }
 
