@@ -2,8 +2,11 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { expect } from '@playwright/test';
 
-// Long enough for a sheet to close and for the next screen to render between the taps.
+import { disableTimers } from './timers';
+
 const TAP_INTERVAL_MS = 300;
+// The value in lib/feedback/doubleTap.js, which cannot be imported without React Native.
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** Waits until `locator` is stable and receives input, and returns its center as [x, y]. */
 export async function getTapPoint(locator) {
@@ -27,4 +30,14 @@ export function tapPoints(page, points) {
 export async function sendDoubleTap(locator) {
   const point = await getTapPoint(locator);
   await tapPoints(locator.page(), [point, point]);
+}
+
+/** A double tap whose second tap follows the removal of `locator`. The app's interval is frozen for that wait. */
+export async function sendDoubleTapAcrossRemoval(locator) {
+  const page = locator.page();
+  const point = await getTapPoint(locator);
+  await disableTimers(page, DOUBLE_TAP_INTERVAL_MS);
+  await page.touchscreen.tap(...point);
+  await expect(locator).toBeHidden();
+  await page.touchscreen.tap(...point);
 }
