@@ -1,7 +1,9 @@
 """A request whose response was lost is sent again. It succeeds and changes nothing."""
 
+import pytest
+
 from tests.support.authenticator import FakeAuthenticator
-from tests.support.builders import build_login, build_staff_user, generate_id
+from tests.support.builders import NEW_PASSWORD, build_login, build_staff_user, generate_id
 from tests.support.client import read_error, read_json
 from tests.support.database import build_row_lock
 from tourcheck.partners.models import Partner
@@ -70,6 +72,22 @@ def test_repeated_activation_keeps_session_and_passkey(code, redeem_code, create
     read_json(redeem_code(code))
 
     assert read_json(client.get("/auth/passkeys")) == [passkey]
+
+
+@pytest.mark.parametrize(
+    ("password", "expected_status"),
+    [("an edited password", 200), (NEW_PASSWORD, 401)],
+    ids=["current", "replaced"],
+)
+def test_repeated_activation_after_password_change_needs_current_password(
+    code, redeem_code, create_client, partner, password, expected_status
+):
+    redeem_code(code)
+    client = create_client().sign_in(partner, "lena", password=NEW_PASSWORD)
+    change = {"current_password": NEW_PASSWORD, "new_password": "an edited password"}
+    client.post("/auth/password", json=change)
+
+    assert redeem_code(code, password=password).status_code == expected_status
 
 
 def test_redeemed_code_with_wrong_password_counts_as_wrong_password(

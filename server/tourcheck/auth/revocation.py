@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import Passkey, StaffSession
 from tourcheck.auth.sessions import end_matching_sessions
-from tourcheck.invitations.service import delete_invitation
+from tourcheck.invitations.service import delete_unused_invitation
 from tourcheck.realtime.publisher import publish_user_change
 from tourcheck.staff.models import StaffUser
 
@@ -22,6 +22,6 @@ async def revoke_devices(
     # Passkeys sync between devices, so none can be attributed to one device.
     await delete_all_passkeys(db_session, user)
     # A device's mail app may hold an unused code.
-    await delete_invitation(db_session, user)
+    await delete_unused_invitation(db_session, user)
     await end_matching_sessions(db_session, user, StaffSession.id != current_session.id)
     publish_user_change(db_session, user)

@@ -72,6 +72,12 @@ async def delete_invitation(db_session: AsyncSession, user: StaffUser) -> None:
     await db_session.execute(delete(Invitation).where(Invitation.user_id == user.id))
 
 
+async def delete_unused_invitation(db_session: AsyncSession, user: StaffUser) -> None:
+    await db_session.execute(
+        delete(Invitation).where(Invitation.user_id == user.id, Invitation.redeemed_at.is_(None))
+    )
+
+
 async def revoke_invitation_code(db_session: AsyncSession, user: StaffUser) -> None:
     """Replace the user's invitation with one that has no code and the status not_sent."""
     await delete_invitation(db_session, user)
