@@ -3,13 +3,6 @@ import { coalesceCalls } from '../sync/coalesceCalls';
 import { sendWrite } from './sendWrite';
 import { hasValues } from '../domain/formValues';
 
-/** The server stores a username, and the domain of an email address, in lower case. */
-function normalizeChanges({ username, email, ...changes }) {
-  if (username) changes.username = username.toLowerCase();
-  if (email) changes.email = email.replace(/@.*/, (domain) => domain.toLowerCase());
-  return changes;
-}
-
 /** A supervisor's reads and writes of the partner's staff accounts. They need the network. */
 export function createStaffCommands({ api, staffStore, recordTaskFailure }) {
   const refreshStaff = coalesceCalls(async () => staffStore.replaceRows(await api.staff.listStaffUsers()));
@@ -44,7 +37,7 @@ export function createStaffCommands({ api, staffStore, recordTaskFailure }) {
 
   function updateStaffUser(userId, changes) {
     const sendRequest = () => api.staff.updateStaffUser(userId, changes);
-    return saveStaffUser(userId, sendRequest, (staffUser) => hasValues(staffUser, normalizeChanges(changes)));
+    return saveStaffUser(userId, sendRequest, (staffUser) => hasValues(staffUser, changes));
   }
 
   function createInvitation(userId, invitationId) {

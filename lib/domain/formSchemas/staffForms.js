@@ -3,15 +3,18 @@ import * as v from 'valibot';
 import { usernameSchema } from './accountForms';
 import { createNameSchema, singleLineText } from './textFields';
 
+// The transforms give the form that the server stores, so that a sent value equals the saved one.
+const storedUsernameSchema = v.pipe(usernameSchema, v.toLowerCase(), v.normalize('NFC'));
 const emailSchema = v.pipe(
   singleLineText,
   v.regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an address such as name@example.com.'),
   v.regex(/[^.,;]$/, 'Remove the dot or comma at the end of the address.'),
+  v.transform((email) => email.replace(/@.*/, (domain) => domain.toLowerCase())),
 );
 
 export const STAFF_FORM_SCHEMA = v.object({
   display_name: createNameSchema('Enter their name.'),
-  username: usernameSchema,
+  username: storedUsernameSchema,
   email: emailSchema,
   role: v.picklist(['guide', 'supervisor']),
 });

@@ -131,6 +131,21 @@ it('keeps one invited user, with the corrected address', async () => {
   expect(server.database.users.slice(3)).toMatchObject([{ email: 'kim@example.com' }]);
 });
 
+it('confirms a second unconfirmed invitation whose username was typed with a capital', async () => {
+  await renderApp(server, { user: server.supervisor, initialUrl: '/staff/invite' });
+  await fillField('Full name', 'Kim Park');
+  await fillField('Username', 'kim');
+  await fillField('Email', 'kim@example.com');
+  server.dropRequests('POST /staff', { times: 1 });
+  await pressButton('Send invitation');
+  await fillField('Username', 'KimP');
+  await submitWithLostResponse(server, 'POST /staff', () => pressButton('Send invitation'));
+
+  await waitForSaveLookup();
+
+  expect(await screen.findByText(/^Code .* kim@example.com/)).toBeOnTheScreen();
+});
+
 it('replaces the password that the unconfirmed change has set', async () => {
   const fields = { 'Current password': 'old password', 'New password': 'first password' };
   await submitUnconfirmed('/account/password', fields, 'Save password', 'POST /auth/password');

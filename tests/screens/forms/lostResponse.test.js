@@ -144,7 +144,7 @@ const FORMS_WITH_LOOKUP = [
   {
     name: 'Staff account',
     getPath: getStaffPath,
-    fields: { Email: 'reis@example.com' },
+    fields: { Username: 'Reis', Email: 'reis@Example.com' },
     submit: () => pressButton('Save changes'),
     route: 'PATCH /staff/{user_id}',
     successText: 'Account updated',
@@ -156,6 +156,23 @@ const FORMS_WITH_LOOKUP = [
     submit: () => pressDialogButton('Disable Marta Reis?', 'Disable account'),
     route: 'PATCH /staff/{user_id}',
     successText: 'Account disabled',
+  },
+  {
+    name: 'Enable account',
+    getPath: getStaffPath,
+    arrange: () => Object.assign(server.guide, { active: false }),
+    buttons: [/^Enable account/],
+    submit: () => pressDialogButton('Enable Marta Reis?', 'Enable account'),
+    route: 'PATCH /staff/{user_id}',
+    successText: 'Account enabled',
+  },
+  {
+    name: 'Become a guide',
+    getPath: () => `/staff/${server.supervisor.id}`,
+    buttons: [/^Become a guide/],
+    submit: () => pressDialogButton('Become a guide?', 'Become a guide'),
+    route: 'PATCH /staff/{user_id}',
+    successText: 'Your role is now Guide',
   },
   {
     name: 'Send a new code',
@@ -223,6 +240,14 @@ const FORMS_WITHOUT_LOOKUP = [
     submit: () => pressButton('Sign them out'),
     route: 'POST /staff/{user_id}/revoke-devices',
     successText: 'Signed out, passkeys removed',
+  },
+  {
+    name: 'Cut off a lost phone in Your account',
+    getPath: () => '/account',
+    buttons: [/^Cut off a lost phone/],
+    submit: () => pressButton('Sign them out'),
+    route: 'POST /auth/revoke-devices',
+    successText: 'Other phones signed out, passkeys removed',
   },
 ];
 
