@@ -20,6 +20,11 @@ function decodeFileResponse(buffer, _headers, status) {
 
 const FILE_CONFIG = { responseType: 'arraybuffer', transformResponse: decodeFileResponse };
 
+function calculateRetryAtMs({ headers }) {
+  const delaySeconds = Number(headers['retry-after']);
+  return delaySeconds > 0 ? Date.now() + delaySeconds * 1000 : null;
+}
+
 /** Every request resolves to the response body or rejects with an AppError. */
 export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityChange }) {
   const abortController = new AbortController();
@@ -69,7 +74,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
 
     const { code, message, field } = response.data;
     if (SESSION_END_CODES.includes(code)) onSessionEnd?.(code);
-    throw new AppError(code, message, { field, endpoint });
+    throw new AppError(code, message, { field, endpoint, retryAtMs: calculateRetryAtMs(response) });
   }
 
   return { sendRequest, abortRequests: () => abortController.abort() };

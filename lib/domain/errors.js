@@ -1,11 +1,12 @@
 /** An expected failure. `code` is a server error code or a device one, and selects the text for the user. */
 export class AppError extends Error {
-  constructor(code, message, { field = null, endpoint, cause } = {}) {
+  constructor(code, message, { field = null, endpoint, retryAtMs = null, cause } = {}) {
     super(message, { cause });
     this.name = 'AppError';
     this.code = code;
     this.field = field;
     this.endpoint = endpoint;
+    this.retryAtMs = retryAtMs;
   }
 }
 

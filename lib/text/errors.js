@@ -1,3 +1,5 @@
+import { formatCount } from './counts';
+
 const ERROR_TEXT_BY_CODE = {
   // Server codes
   account_activated: 'They have already used their invitation. Disable the account instead.',
@@ -22,7 +24,7 @@ const ERROR_TEXT_BY_CODE = {
   service_unavailable: 'The server is having trouble. Try again in a moment.',
   session_expired: 'Your session has ended. Sign in again, and any unsent check-ins will sync.',
   status_unchanged: 'The guest already has this status. Choose another, or No change.',
-  too_many_attempts: 'Too many attempts. Wait up to 15 minutes, or ask a supervisor for a new code.',
+  too_many_attempts: 'Too many attempts. Try again later, or ask a supervisor for a new code.',
   tour_changed: 'Someone is still changing this tour. Wait a moment, then try again.',
   tour_closed: 'The manifest has been closed, so this tour can’t be changed.',
   tour_has_checked_in_guests: 'This tour can’t be deleted, because a guest is checked in.',
@@ -71,4 +73,8 @@ export function describeErrorCode(code) {
 
 export function describeFieldError(code, fieldName) {
   return (code === 'invalid_input' && INVALID_INPUT_TEXT_BY_FIELD[fieldName]) || describeErrorCode(code);
+}
+
+export function formatThrottleMessage(minuteCount) {
+  return `Too many attempts. Try again in ${formatCount(minuteCount, 'minute')}, or ask a supervisor for a new code.`;
 }

@@ -35,5 +35,6 @@ def create_dev_app(database_url: str) -> FastAPI:
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Retry-After"],
     )
     return app

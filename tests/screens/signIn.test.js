@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '../support/deviceEvents';
 import { createFakeServer } from '../support/fakeServer';
 import { renderApp } from '../support/renderApp';
 import { pressButton, submitSignInForm } from '../support/userActions';
@@ -39,13 +40,27 @@ it('shows "Access revoked" for a disabled account', async () => {
   expect(await screen.findByText('Access revoked – contact your partner')).toBeOnTheScreen();
 });
 
-it('says how long to wait when sign-in is throttled', async () => {
-  server.refuseRequests('POST /auth/login', 'too_many_attempts');
-  await renderApp(server, { user: null });
+describe('a throttled sign-in with Retry-After of 250 s', () => {
+  beforeEach(async () => {
+    server.refuseRequests('POST /auth/login', 'too_many_attempts', { headers: { 'retry-after': '250' } });
+    await renderApp(server, { user: null });
+    await submitSignInForm(server.partner, server.guide);
+  });
 
-  await submitSignInForm(server.partner, server.guide);
+  it.each([
+    [0, /^Too many attempts. Try again in 5 minutes,/],
+    [200_000, /^Too many attempts. Try again in 1 minute,/],
+  ])('shows the remaining minutes after %i ms', async (elapsedMs, expectedText) => {
+    await advanceTime(elapsedMs);
 
-  expect(await screen.findByText(/^Too many attempts. Wait up to 15 minutes/)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('removes the error when the delay has passed', async () => {
+    await advanceTime(255_000);
+
+    expect(screen.queryByText(/^Too many attempts/)).not.toBeOnTheScreen();
+  });
 });
 
 it('says that the server is unreachable when offline', async () => {

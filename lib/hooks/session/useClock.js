@@ -1,20 +1,9 @@
 import { useMemo, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { convertToTimeZone, MS_PER_MINUTE } from '../../domain/timeZone';
+import { subscribeToClock } from '../ui/clockSubscription';
 import { useCalendarSettings } from '../ui/useCalendarSettings';
 import { useAccount } from './useAccount';
-
-const CLOCK_POLL_INTERVAL_MS = 5000;
-
-function subscribeToClock(listener) {
-  const timer = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
-  return () => {
-    clearInterval(timer);
-    subscription.remove();
-  };
-}
 
 function getMinuteStartMs() {
   return Math.floor(Date.now() / MS_PER_MINUTE) * MS_PER_MINUTE;

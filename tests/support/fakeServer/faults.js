@@ -37,7 +37,7 @@ export function createFaults() {
         addFault(route, { isResponseDropped: true, onDrop: options?.onDrop }, options),
       delayResponses: (route, delayMs, options) => addFault(route, { delayMs }, options),
       refuseRequests: (route, code, options) =>
-        addFault(route, { refusal: new ApiError(code, options?.field) }, options),
+        addFault(route, { refusal: new ApiError(code, options?.field), headers: options?.headers }, options),
       /** `buildBody({ params, query, body })` replaces the route's handler, by default for one request. */
       stubResponse: (route, buildBody, options) => addFault(route, { buildBody }, { times: 1, ...options }),
       /** `proxyResponse` is the `{ status, data }` of a proxy or captive portal, so it is not validated. */

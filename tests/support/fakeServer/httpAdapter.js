@@ -39,7 +39,7 @@ export function createHttpAdapter({ database, isReachable, takeFaultEffect, onRe
     if (fault.delayMs) await waitForDelay(fault.delayMs, config);
     const isEncoded = config.responseType === 'arraybuffer' && typeof response.data === 'string';
     const data = isEncoded ? new TextEncoder().encode(response.data) : response.data;
-    return { ...response, data, headers: {}, config };
+    return { ...response, data, headers: fault.headers ?? {}, config };
   }
 
   return (config) =>
