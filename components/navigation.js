@@ -77,6 +77,27 @@ export function replaceStackWithTour(tourId) {
   openTour(tourId);
 }
 
+function getBatchPassesRoute(guests) {
+  return {
+    pathname: getGuestPath(guests[0], 'pass'),
+    params: { batchIds: guests.map(({ id }) => id).join() },
+  };
+}
+
+export function openBatchPasses(guests) {
+  router.navigate(getBatchPassesRoute(guests));
+}
+
+export function replaceWithBatchPasses(guests) {
+  router.replace(getBatchPassesRoute(guests));
+}
+
+/** Also removes the Guest detail of `previousGuest`, which the move has deleted. */
+export function replaceWithMovedPass(previousGuest, movedGuest) {
+  router.dismissTo(getGuestPath(previousGuest));
+  replaceWithGuest(movedGuest, 'pass');
+}
+
 export function replaceWithTourList() {
   router.replace('/');
 }

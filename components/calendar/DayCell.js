@@ -6,18 +6,20 @@ import { createStylesHook, RADIUS, SIZE } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** On the hero, where no heading row names the weekdays, a cell shows its own. */
+/** `hasWeekday` is for a week without a heading row that names the weekdays. */
 export const DayCell = memo(function DayCell({
   date,
   isSelected,
   isToday,
   hasTours,
+  hasWeekday,
   isOnHero,
   disabled,
   onSelect,
 }) {
   const styles = useStyles();
   const numberColor = isOnHero ? 'onHero' : 'text';
+  const weekdayColor = isOnHero ? 'onHeroMuted' : 'textMuted';
   const label = [formatDate(date, 'EEEE, d MMMM'), isToday && 'today', hasTours && 'has tours']
     .filter(Boolean)
     .join(', ');
@@ -31,8 +33,8 @@ export const DayCell = memo(function DayCell({
       onPress={() => onSelect(date)}
       style={[styles.cell, isToday && styles.todayCell, isSelected && styles.selectedCell]}
     >
-      {isOnHero && (
-        <Text variant="caption" color={isSelected ? 'onPrimary' : 'onHeroMuted'} isScaleCapped>
+      {hasWeekday && (
+        <Text variant="caption" color={isSelected ? 'onPrimary' : weekdayColor} isScaleCapped>
           {formatDate(date, 'EEE')}
         </Text>
       )}

@@ -16,7 +16,7 @@ const VELOCITY_PROJECTION_SECONDS = 0.1;
 const TIMING_CONFIG = { duration: MOTION_DURATION_MS };
 
 /** The week of `selectedDate`. A swipe selects the same weekday of the previous or next week. */
-export function WeekStrip({ selectedDate, today, onSelect }) {
+export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = false, onSelect }) {
   const { width } = useWindowDimensions();
   const { weekStartsOn } = useCalendarSettings();
   const tourDates = useTourDates(selectedDate);
@@ -34,6 +34,7 @@ export function WeekStrip({ selectedDate, today, onSelect }) {
   }
 
   const swipeGesture = Gesture.Pan()
+    .enabled(!disabled)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .onUpdate(({ translationX }) => scrollOffset.set(weekOffset - translationX / width))
     .onEnd(({ translationX, velocityX }) => {
@@ -64,8 +65,9 @@ export function WeekStrip({ selectedDate, today, onSelect }) {
               selectedDate={selectedDate}
               today={today}
               tourDates={tourDates}
-              isOnHero
-              disabled={weekStep !== 0}
+              hasWeekday
+              isOnHero={isOnHero}
+              disabled={disabled || weekStep !== 0}
               onSelect={onSelect}
             />
           </Animated.View>

@@ -22,13 +22,18 @@ const DIALOG_BY_SAVE_STATUS = {
   },
 };
 
-/** Asks before the screen of an edited form is left, and keeps it open while the form is saving. */
-export function DiscardGuard({ form }) {
+/**
+ * Asks before the screen of an edited form is left, and keeps it open while the form is saving.
+ * With `onBack`, the form is a later step of its screen, and leaving calls that instead.
+ */
+export function DiscardGuard({ form, onBack }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
 
-  usePreventRemove(form.hasUnsavedChanges || form.isSubmitting, ({ data }) => {
-    if (!form.isSubmitting) setBlockedAction(data.action);
+  usePreventRemove(form.hasUnsavedChanges || form.isSubmitting || Boolean(onBack), ({ data }) => {
+    if (form.isSubmitting) return;
+    if (form.hasUnsavedChanges) setBlockedAction(data.action);
+    else onBack();
   });
 
   if (!blockedAction || form.saveStatus === 'saved') return null;
@@ -37,7 +42,7 @@ export function DiscardGuard({ form }) {
       {...DIALOG_BY_SAVE_STATUS[form.saveStatus]}
       cancelLabel="Keep editing"
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={onBack ?? (() => navigation.dispatch(blockedAction))}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -43,7 +43,7 @@ function SubmitDialog({ form }) {
 }
 
 /** A full-screen form whose submit button and focused field stay above the keyboard. */
-export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon, children }) {
+export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon, onBack, children }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
@@ -54,7 +54,12 @@ export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon
 
   return (
     <Screen>
-      <ScreenHeader title={title} subtitle={subtitle} isModal isDismissDisabled={form.isSubmitting} />
+      <ScreenHeader
+        title={title}
+        subtitle={subtitle}
+        isModal={!onBack}
+        isDismissDisabled={form.isSubmitting}
+      />
       <KeyboardAwareScrollView
         ref={scrollViewRef}
         bottomOffset={footerHeight + CARET_TO_ERROR_DISTANCE + MAX_ERROR_HEIGHT * fontScale}
@@ -75,7 +80,7 @@ export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon
         />
       </KeyboardFooter>
       {form.confirmation && <SubmitDialog form={form} />}
-      <DiscardGuard form={form} />
+      <DiscardGuard form={form} onBack={onBack} />
     </Screen>
   );
 }

@@ -11,6 +11,11 @@ export function BookingCard({ guest }) {
         <LabeledValue label="Party size" value={formatPeople(guest.party_size)} />
       </ValueRow>
       <PhoneRow guest={guest} />
+      {guest.previous_qr_token && (
+        <ValueRow>
+          <LabeledValue label="Pass" value="Reissued. The old one no longer works." />
+        </ValueRow>
+      )}
     </RowGroup>
   );
 }

@@ -1,24 +1,42 @@
 import { useState } from 'react';
 
+import { MOVE_ERROR_MESSAGES } from '../../lib/text/rebooking';
 import { openGuest } from '../navigation';
 import { RowGroup } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { DeleteGuestDialog } from './DeleteGuestDialog';
+import { ReplacePassDialog } from './ReplacePassDialog';
 
-function GuestMenu({ guest, onDelete, onClose }) {
+const MENU_ITEMS = [
+  { action: 'move', icon: 'swap-horizontal', title: 'Move booking', subtitle: 'To another tour or date' },
+  { action: 'replace', icon: 'refresh', title: 'Replace pass', subtitle: 'If someone else has the QR code' },
+  {
+    action: 'delete',
+    icon: 'trash-outline',
+    tone: 'error',
+    title: 'Delete guest',
+    subtitle: 'Removes the booking and its QR pass',
+  },
+];
+
+function GuestMenu({ guest, onSelect, onClose }) {
   return (
     <Sheet title={guest.full_name} onClose={onClose}>
       <RowGroup>
-        <Row
-          aria-label="Delete guest"
-          leading={<IconTile icon="trash-outline" tone="error" />}
-          title="Delete guest"
-          subtitle="Removes the booking and its QR pass"
-          onPress={onDelete}
-        />
+        {MENU_ITEMS.map(({ action, icon, tone, title, subtitle }) => (
+          <Row
+            key={action}
+            aria-label={title}
+            leading={<IconTile icon={icon} tone={tone} />}
+            title={title}
+            subtitle={subtitle}
+            onPress={() => onSelect(action)}
+          />
+        ))}
       </RowGroup>
     </Sheet>
   );
@@ -26,12 +44,16 @@ function GuestMenu({ guest, onDelete, onClose }) {
 
 /** The supervisor's buttons in the header of Guest detail. */
 export function GuestActions({ guest, isTourOpen }) {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [overlay, setOverlay] = useState(null);
+  const closeOverlay = () => setOverlay(null);
 
-  function handleDelete() {
-    setIsMenuOpen(false);
-    setIsConfirming(true);
+  function handleSelect(action) {
+    if (action === 'move' && guest.status !== 'checked_in') {
+      closeOverlay();
+      openGuest(guest, 'move');
+    } else {
+      setOverlay(action);
+    }
   }
 
   return (
@@ -55,13 +77,22 @@ export function GuestActions({ guest, isTourOpen }) {
           icon="ellipsis-horizontal"
           label="More actions"
           isOnHero
-          onPress={() => setIsMenuOpen(true)}
+          onPress={() => setOverlay('menu')}
         />
       )}
-      {isTourOpen && isMenuOpen && (
-        <GuestMenu guest={guest} onDelete={handleDelete} onClose={() => setIsMenuOpen(false)} />
+      {isTourOpen && overlay === 'menu' && (
+        <GuestMenu guest={guest} onSelect={handleSelect} onClose={closeOverlay} />
       )}
-      {isConfirming && <DeleteGuestDialog guest={guest} onClose={() => setIsConfirming(false)} />}
+      {overlay === 'move' && (
+        <ConfirmDialog
+          title={`${guest.full_name} can’t be moved`}
+          message={MOVE_ERROR_MESSAGES.guest_checked_in}
+          cancelLabel="OK"
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'replace' && <ReplacePassDialog guest={guest} onClose={closeOverlay} />}
+      {overlay === 'delete' && <DeleteGuestDialog guest={guest} onClose={closeOverlay} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
 import { PartySizeField } from './PartySizeField';
 
 /** The fields of the Guest editor. After an unconfirmed save, a new guest's `guestId` can be on the tour too. */
-export function GuestForm({ form, tourView, guestId, isNew = false, ...screenProps }) {
+export function GuestForm({ form, tourView, guestId, isNew = false, children, ...screenProps }) {
   const { tour, totals } = tourView;
   const otherGuests = tourView.guests.filter(({ id }) => id !== guestId);
   const freeSeatCount = tour.capacity - totals.pax_expected;
@@ -29,6 +29,7 @@ export function GuestForm({ form, tourView, guestId, isNew = false, ...screenPro
       {...screenProps}
     >
       {tour.status === 'closed' && <ClosedTourNotice />}
+      {children}
       <TextField
         form={form}
         name="full_name"

@@ -10,7 +10,7 @@ function GuestFallback({ tour }) {
       <EmptyState
         icon="person-remove-outline"
         title="Guest not found"
-        message="This booking may have been deleted."
+        message="This booking may have been deleted or moved to another tour."
       >
         <Button label="Back to guest list" onPress={() => returnToTour(tour.id)} />
       </EmptyState>
@@ -18,10 +18,10 @@ function GuestFallback({ tour }) {
   );
 }
 
-/** Renders `children(guest, tourView)` from the tour cache. */
-export function GuestLoader({ tourId, guestId, children }) {
+/** Renders `children(guest, tourView)` from the tour cache. `retainedGuest` outlasts its removal from it. */
+export function GuestLoader({ tourId, guestId, retainedGuest, children }) {
   function renderGuest(tourView) {
-    const guest = tourView.guests.find(({ id }) => id === guestId);
+    const guest = tourView.guests.find(({ id }) => id === guestId) ?? retainedGuest;
     return guest ? children(guest, tourView) : <GuestFallback tour={tourView.tour} />;
   }
 

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { showToast } from '../../lib/feedback/toasts';
 import { useServices } from '../../lib/hooks/session/useServices';
@@ -14,13 +14,36 @@ import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
 import { RowGroup } from '../ui/Card';
 import { Footer } from '../ui/Footer';
+import { IconButton } from '../ui/IconButton';
 import { Screen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { GuestLoader } from './GuestLoader';
 import { PassTicket } from './PassTicket';
 
-function GuestPass({ guest, tourView }) {
+function PassStepper({ guestIds, guestIndex, disabled, onSelect, children }) {
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous pass"
+        isRepeatable
+        disabled={disabled || guestIndex === 0}
+        onPress={() => onSelect(guestIds[guestIndex - 1])}
+      />
+      <View style={styles.stepperButton}>{children}</View>
+      <IconButton
+        icon="chevron-forward"
+        label="Next pass"
+        isRepeatable
+        disabled={disabled || guestIndex === guestIds.length - 1}
+        onPress={() => onSelect(guestIds[guestIndex + 1])}
+      />
+    </View>
+  );
+}
+
+function GuestPass({ guest, tourView, batchIds, onSelectGuest }) {
   const { tour, totals } = tourView;
   const { shareImage } = useServices().adapters;
   // Stacked buttons would cover part of the QR code.
@@ -37,6 +60,14 @@ function GuestPass({ guest, tourView }) {
     { hasTimeout: false },
   );
 
+  const tourGuestIds = new Set(tourView.guests.map(({ id }) => id));
+  const guestIds = batchIds.filter((id) => tourGuestIds.has(id));
+  const guestIndex = guestIds.indexOf(guest.id);
+  const isBatch = guestIds.length > 1;
+  const shareButton = (
+    <Button label={shareLabel} icon="share-outline" isLoading={isRunning} onPress={sharePass} />
+  );
+
   const hasFreeSeat = totals.pax_expected < tour.capacity;
   const addAnotherButton = tour.status === 'open' && hasFreeSeat && (
     <Button label="Add another" variant="outlined" onPress={() => replaceWithTour(tour.id, 'guests/new')} />
@@ -45,7 +76,7 @@ function GuestPass({ guest, tourView }) {
   return (
     <Screen>
       <ScreenHeader
-        title="Guest pass"
+        title={isBatch ? `Pass ${guestIndex + 1} of ${guestIds.length}` : 'Guest pass'}
         subtitle={joinDetails(guest.full_name, STATUS_TEXT[guest.status].label)}
         isModal
       />
@@ -55,22 +86,37 @@ function GuestPass({ guest, tourView }) {
         </RowGroup>
       </ScreenBody>
       <Footer>
-        <ButtonRow secondary={addAnotherButton}>
-          <Button label={shareLabel} icon="share-outline" isLoading={isRunning} onPress={sharePass} />
-        </ButtonRow>
+        {isBatch ? (
+          <PassStepper
+            guestIds={guestIds}
+            guestIndex={guestIndex}
+            disabled={isRunning}
+            onSelect={onSelectGuest}
+          >
+            {shareButton}
+          </PassStepper>
+        ) : (
+          <ButtonRow secondary={addAnotherButton}>{shareButton}</ButtonRow>
+        )}
       </Footer>
     </Screen>
   );
 }
 
-export function GuestPassScreen({ tourId, guestId }) {
+/** With `batchIds`, it steps through the passes of those guests, from `guestId`. */
+export function GuestPassScreen({ tourId, guestId, batchIds = [] }) {
+  const [selectedGuestId, setSelectedGuestId] = useState(null);
   return (
-    <GuestLoader tourId={tourId} guestId={guestId}>
-      {(guest, tourView) => <GuestPass guest={guest} tourView={tourView} />}
+    <GuestLoader tourId={tourId} guestId={selectedGuestId ?? guestId}>
+      {(guest, tourView) => (
+        <GuestPass guest={guest} tourView={tourView} batchIds={batchIds} onSelectGuest={setSelectedGuestId} />
+      )}
     </GuestLoader>
   );
 }
 
 const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  stepperButton: { flex: 1 },
   body: { justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
 });

@@ -1,19 +1,13 @@
-import { getRandomValues, randomUUID } from 'expo-crypto';
-
 import { createGuestFormSchema } from '../../lib/domain/formSchemas/guestForms';
-import { encodeQrToken, QR_TOKEN_LENGTH } from '../../lib/domain/qrPayload';
+import { createGuestIdentity } from '../../lib/hooks/forms/guestIdentity';
 import { useCreateForm } from '../../lib/hooks/forms/useCreateForm';
 import { useRegionCode } from '../../lib/hooks/forms/useRegionCode';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { EMPTY_GUEST_FIELDS } from '../../lib/text/editorFields';
-import { replaceWithGuest } from '../navigation';
+import { replaceWithGuest, replaceWithTour } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
+import { Button } from '../ui/Button';
 import { GuestForm } from './GuestForm';
-
-function createGuestIdentity(tour) {
-  const qr_token = encodeQrToken(getRandomValues(new Uint8Array(QR_TOKEN_LENGTH)));
-  return { id: randomUUID(), tour_id: tour.id, qr_token };
-}
 
 function describeNameConflict(savedGuest, { full_name }) {
   if (savedGuest.full_name === full_name) return null;
@@ -30,7 +24,7 @@ function NewGuestForm({ tourView }) {
   const { form, identity } = useCreateForm({
     schema: createGuestFormSchema(useRegionCode()),
     defaultValues: EMPTY_GUEST_FIELDS,
-    createIdentity: () => createGuestIdentity(tourView.tour),
+    createIdentity: () => ({ ...createGuestIdentity(), tour_id: tourView.tour.id }),
     createRow: createGuest,
     updateRow: updateGuest,
     describeConflict: describeNameConflict,
@@ -46,7 +40,15 @@ function NewGuestForm({ tourView }) {
       title="Add guest"
       submitLabel="Save and show QR code"
       submitIcon="qr-code-outline"
-    />
+    >
+      <Button
+        label="Add several guests"
+        icon="list"
+        variant="tonal"
+        isSmall
+        onPress={() => replaceWithTour(tourView.tour.id, 'guests/batch')}
+      />
+    </GuestForm>
   );
 }
 

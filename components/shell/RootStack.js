@@ -36,7 +36,9 @@ export function RootStack() {
         <Stack.Screen name="tours/new" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/edit" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/guests/new" options={MODAL_OPTIONS} />
+        <Stack.Screen name="tours/[tourId]/guests/batch" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/guests/[guestId]/edit" options={MODAL_OPTIONS} />
+        <Stack.Screen name="tours/[tourId]/guests/[guestId]/move" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/guests/[guestId]/pass" options={MODAL_OPTIONS} />
       </Stack.Protected>
       <Stack.Protected guard={!isSignedIn}>

@@ -2,11 +2,13 @@ import { hasLateChange } from '../../lib/domain/alerts';
 import { hideToast, showErrorToast } from '../../lib/feedback/toasts';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { useRebooking } from '../../lib/hooks/tours/useRebooking';
 import { useTourView } from '../../lib/hooks/tours/useTourView';
 import {
   formatAlertContext,
   formatAlertMessage,
   formatAlertTitle,
+  formatMovedBookingMessage,
   selectAlertTone,
 } from '../../lib/text/alerts';
 import { openGuest, openTour } from '../navigation';
@@ -17,6 +19,7 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
   const { dismissAlerts } = useSession().sync;
   const clock = useClock();
   const tourView = useTourView(alert.tour_id);
+  const movedBooking = useRebooking(alert.reason === 'guest_not_found' ? alert.qr_token : null);
 
   function handleDismiss() {
     // The toast that announced this alert may still offer to review it.
@@ -27,6 +30,8 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
   const actions = [{ label: 'Dismiss', onPress: handleDismiss }];
   if (hasLateChange(alert, tourView)) {
     actions.push({ label: 'Record as override', onPress: () => openTour(alert.tour_id, 'late-changes') });
+  } else if (movedBooking) {
+    actions.push({ label: 'View guest', onPress: () => openGuest(movedBooking.guest) });
   } else if (hasGuestLink && alert.reason !== 'guest_not_found') {
     actions.push({
       label: 'View guest',
@@ -38,7 +43,11 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     <Notice
       tone={selectAlertTone([alert])}
       title={formatAlertTitle(alert)}
-      message={formatAlertMessage(alert, clock)}
+      message={
+        movedBooking
+          ? formatMovedBookingMessage(alert, movedBooking.tour, clock)
+          : formatAlertMessage(alert, clock)
+      }
       detail={formatAlertContext(alert, tourView, clock)}
       actions={actions}
     />

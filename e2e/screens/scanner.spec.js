@@ -138,3 +138,24 @@ test('scanner of a tour closed on another device', async ({ partner, openApp }) 
   await expect(page.getByRole('heading', { name: 'The manifest is closed' })).toBeVisible();
   await captureScreen(page, 'scanner-closed');
 });
+
+test('old passes', async ({ partner, openApp }) => {
+  const { api } = partner.supervisor;
+  const tour = await api.createTour();
+  const guest = await api.createGuest(tour, { full_name: 'Amara Okafor' });
+  const movedGuest = await api.createGuest(tour, { full_name: 'Katharine Nielsen' });
+  await api.replacePass(guest);
+  await api.moveGuest(
+    movedGuest,
+    await api.createTour({ name: 'Alfama Food Walk', departure_time: '14:15' }),
+  );
+  const page = await openApp({ user: partner.guide });
+  await openTourOverview(page, tour);
+  await freezeBanners(page);
+
+  await captureBanner(page, 'scanner-pass-replaced', { guest, expectedText: 'This pass was replaced' });
+  await captureBanner(page, 'scanner-booking-moved', {
+    guest: movedGuest,
+    expectedText: 'This booking has moved',
+  });
+});

@@ -11,6 +11,10 @@ import { getApiUrl } from './server';
 // Node's default agent reuses an idle connection that the server may be closing at that moment.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
+function generateQrToken() {
+  return encodeQrToken(randomBytes(QR_TOKEN_LENGTH));
+}
+
 /** Signs in through the API with a new device id. */
 export async function createDeviceSession({ partner_code, username, password }) {
   const deviceId = randomUUID();
@@ -46,7 +50,7 @@ export async function createUserClient(credentials, today) {
       tour_id: tour.id,
       full_name: 'José Díaz',
       party_size: 1,
-      qr_token: encodeQrToken(randomBytes(QR_TOKEN_LENGTH)),
+      qr_token: generateQrToken(),
       ...fields,
     });
   }
@@ -90,6 +94,13 @@ export async function createUserClient(credentials, today) {
       deleteTour: client.tours.deleteTour,
       updateGuest: client.guests.updateGuest,
       deleteGuest: client.guests.deleteGuest,
+      moveGuest: (guest, tour) =>
+        client.guests.moveGuest(guest.id, {
+          id: randomUUID(),
+          tour_id: tour.id,
+          qr_token: generateQrToken(),
+        }),
+      replacePass: (guest) => client.guests.replacePass(guest.id, { qr_token: generateQrToken() }),
       reopenTour,
       createOverrideNote: client.manifests.createOverrideNote,
       listStaffUsers: client.staff.listStaffUsers,

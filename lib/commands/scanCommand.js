@@ -1,4 +1,5 @@
 import { rethrowUnexpectedError } from '../domain/errors';
+import { findRebooking } from '../domain/rebooking';
 import { resolveScan } from '../domain/scanResult';
 import { buildTourView } from '../domain/tourRecord';
 import { logError } from '../logging/logger';
@@ -16,6 +17,7 @@ export function createScanCommand({ tourStore, queueStore, accountStore, changeG
       tourId,
       findTour: tourStore.findTour,
       findTourView,
+      findRebooking: (qrToken) => findRebooking(tourStore.getState(), qrToken),
       actorName: accountStore.getState().user.display_name,
     });
     if (scanResult.kind !== 'valid') return scanResult;

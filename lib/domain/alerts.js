@@ -49,6 +49,7 @@ export function buildSyncAlert({ action, result, guest, tour, sender }) {
     tour_name: tour?.name ?? null,
     guest_id: payload.guest_id,
     guest_name: action.guest_name,
+    qr_token: action.qr_token,
     guest_status: guest?.status ?? null,
     // A replay returns the stored result with the present guest, whose version can be later.
     version: result.event?.version ?? guest?.version ?? null,
@@ -69,6 +70,7 @@ export function buildConflictAlert(conflictNotice) {
     tour_name: conflictNotice.tour_name,
     guest_id: conflictNotice.guest_id,
     guest_name: conflictNotice.guest_name,
+    qr_token: null,
     guest_status: conflictNotice.to_status,
     version: conflictNotice.version,
     to_status: conflictNotice.overwritten_status,

@@ -18,6 +18,11 @@ export class UnconfirmedSaveError extends AppError {
   }
 }
 
+/** The server can also fail, or reach its deadline, during or after the commit. */
+export function isSaveUnconfirmed(error) {
+  return ['save_unconfirmed', 'service_unavailable', 'internal_error'].includes(error?.code);
+}
+
 /** Rethrows programming errors, so that a handler for expected failures cannot hide them. */
 export function rethrowUnexpectedError(error) {
   if (!(error instanceof AppError)) throw error;

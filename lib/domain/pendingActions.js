@@ -1,6 +1,6 @@
 export const UNDO_TIMEOUT_MS = 10_000;
 
-/** Builds the queue entry for a status change. `guest_name` and `party_size` stay on the device, for alerts. */
+/** Builds the queue entry for a status change. The guest's fields outside `payload` are kept for alerts. */
 export function buildPendingAction({ clientEventId, createdAt, guest, change, pendingActions }) {
   const { kind, toStatus, rejectReason, baseVersion = guest.version } = change;
   const oldestAction = pendingActions.find((action) => action.payload.guest_id === guest.id);
@@ -11,6 +11,7 @@ export function buildPendingAction({ clientEventId, createdAt, guest, change, pe
     attempts: 0,
     guest_name: guest.full_name,
     party_size: guest.party_size,
+    qr_token: guest.qr_token,
     payload: {
       tour_id: guest.tour_id,
       guest_id: guest.id,

@@ -1,15 +1,36 @@
 import { buildGuestHistory } from './pendingActions';
 import { parseQrPayload } from './qrPayload';
 
-const CACHE_DEPENDENT_REFUSALS = ['duplicate', 'rejected', 'other_tour', 'tour_closed', 'unknown_guest'];
+const CACHE_DEPENDENT_REFUSALS = [
+  'duplicate',
+  'rejected',
+  'other_tour',
+  'tour_closed',
+  'unknown_guest',
+  'pass_replaced',
+  'booking_moved',
+];
 
 /**
  * Decides a scan for the tour `tourId` from cached data alone. Only the kind `valid` checks the guest in.
  * `findTourView` returns a tour only when its guests are cached. `actorName` is the signed-in user's name.
  */
-export function resolveScan(payload, { tourId, findTour, findTourView, actorName }) {
+export function resolveScan(payload, { tourId, findTour, findTourView, findRebooking, actorName }) {
   const code = parseQrPayload(payload);
   if (!code) return { kind: 'unrecognized' };
+
+  // Checked first, because the cache of a moved booking's former tour may still list it.
+  const rebooking = findRebooking(code.qrToken);
+  if (rebooking) {
+    const { tour, guests } = findTourView(rebooking.tour.id);
+    const kind = tour.id === code.tourId ? 'pass_replaced' : 'booking_moved';
+    return {
+      kind,
+      tour,
+      guest: guests.find(({ id }) => id === rebooking.guest.id),
+      isOnTour: tour.id === tourId,
+    };
+  }
 
   const tourView = findTourView(code.tourId);
   const guest = tourView?.guests.find((candidate) => candidate.qr_token === code.qrToken);

@@ -1,6 +1,7 @@
 import { buildGuest, buildStatusEvent, buildTour } from '../../tests/support/builders';
 import { buildAction } from '../../tests/support/syncBuilders';
 import { formatQrPayload } from './qrPayload';
+import { findRebooking } from './rebooking';
 import { resolveScan } from './scanResult';
 import { buildTourView } from './tourRecord';
 
@@ -13,6 +14,8 @@ function resolvePayload(payload, { tourId = tour.id, guests = [], events = [], p
     findTourView: (id) =>
       id === tour.id ? buildTourView({ tour, guests, events }, pendingActions) : undefined,
     findTour: (id) => [tour, otherTour].find((candidate) => candidate.id === id) ?? null,
+    findRebooking: (qrToken) =>
+      findRebooking({ recordsByTourId: new Map([[tour.id, { tour, guests }]]) }, qrToken),
     actorName: 'Marta Reis',
   });
 }
@@ -26,6 +29,27 @@ it.each([
   const guest = buildGuest({ tour_id: tour.id, status });
 
   expect(resolvePayload(formatQrPayload(guest), { guests: [guest] })).toMatchObject({ kind, guest });
+});
+
+describe('an old pass', () => {
+  const { qr_token } = buildGuest();
+  const guest = buildGuest({ tour_id: tour.id, previous_qr_token: qr_token });
+
+  it.each([
+    ['pass_replaced', tour],
+    ['booking_moved', otherTour],
+  ])('resolves as %s', (kind, passTour) => {
+    const payload = formatQrPayload({ tour_id: passTour.id, qr_token });
+
+    expect(resolvePayload(payload, { guests: [guest] })).toEqual({ kind, guest, tour, isOnTour: true });
+  });
+
+  it('returns its guest with the pending actions applied', () => {
+    const payload = formatQrPayload({ tour_id: tour.id, qr_token });
+    const pendingActions = [buildAction(guest, 'checked_in')];
+
+    expect(resolvePayload(payload, { guests: [guest], pendingActions }).guest.status).toBe('checked_in');
+  });
 });
 
 it('does not recognize other text', () => {

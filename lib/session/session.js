@@ -1,5 +1,6 @@
 import { createApiClient } from '../api/client';
 import { createAccountCommands } from '../commands/accountCommands';
+import { createBookingCommands } from '../commands/bookingCommands';
 import { createEditorCommands } from '../commands/editorCommands';
 import { createExportCommands } from '../commands/exportCommands';
 import { createManifestCommands } from '../commands/manifestCommands';
@@ -112,6 +113,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     },
     checkIn: { changeGuestStatus, undoStatusChange, scanPayload, getPosition },
     tours: createEditorCommands({ api, accountStore, tourStore, queueStore, refreshTour, runTourCommand }),
+    bookings: createBookingCommands({ api, tourStore, refreshTour, runTourCommand, recordTaskFailure }),
     series: createSeriesCommands({
       api,
       accountStore,

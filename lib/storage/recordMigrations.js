@@ -7,6 +7,7 @@ function upgradeAlertToVersion2({ winning_event, ...alert }) {
   return {
     ...alert,
     tour_name: null,
+    qr_token: null,
     guest_status: null,
     version: null,
     other_event: winning_event && { ...winning_event, reject_reason: null },
@@ -18,7 +19,11 @@ function upgradeAlertToVersion2({ winning_event, ...alert }) {
 function upgradeQueueToVersion2({ actions, alerts, dismissedNoticeIds }) {
   return {
     owner: null,
-    actions: actions.map((action) => ({ ...action, party_size: null })),
+    actions: actions.map((action) => ({
+      ...action,
+      party_size: null,
+      qr_token: action.payload.qr_token ?? null,
+    })),
     alerts: alerts.map(upgradeAlertToVersion2),
     dismissedNoticeIds,
   };

@@ -10,6 +10,10 @@ function formatReason(rejectReason) {
   return rejectReason ? ` (${rejectReason})` : '';
 }
 
+function formatChange({ created_at, to_status, reject_reason }, timeFormat) {
+  return `${formatTime(created_at, timeFormat)} ${STATUS_TEXT[to_status].changeNoun}${formatReason(reject_reason)}`;
+}
+
 function describeOtherEvent({ guest_name, other_event: event }, timeFormat) {
   if (!event) return `${guest_name}’s status was changed on another phone`;
   const { pastTense } = STATUS_TEXT[event.to_status];
@@ -43,8 +47,7 @@ export function formatAlertTitle({ reason, to_status, other_event }) {
 
 export function formatAlertMessage(alert, timeFormat) {
   const { guest_name, closed_by_name } = alert;
-  const { changeNoun } = STATUS_TEXT[alert.to_status];
-  const change = `${formatTime(alert.created_at, timeFormat)} ${changeNoun}${formatReason(alert.reject_reason)}`;
+  const change = formatChange(alert, timeFormat);
   const otherEvent = describeOtherEvent(alert, timeFormat);
 
   switch (alert.reason) {
@@ -65,12 +68,17 @@ export function formatAlertMessage(alert, timeFormat) {
     case 'tour_closed':
       return `${closed_by_name ?? 'Someone'} closed the manifest before ${guest_name}’s ${change} could sync.`;
     case 'guest_not_found':
-      return `${guest_name}’s booking was deleted before your ${change} could sync.`;
+      return `${guest_name}’s booking was deleted or moved before your ${change} could sync.`;
     case 'invalid_qr_token':
-      return `The code scanned for ${guest_name} isn’t valid. Check them in by hand.`;
+      return `${guest_name}’s pass was replaced, and your ${change} used the old one. Check who boarded, then check them in by hand.`;
     default:
       return `The server didn’t accept ${guest_name}’s ${change}. Set the status again.`;
   }
+}
+
+/** Replaces the message of a guest_not_found alert when the booking's new `tour` is cached. */
+export function formatMovedBookingMessage(alert, tour, clock) {
+  return `${alert.guest_name}’s booking was moved to ${formatTourWithDeparture(tour, clock)} before your ${formatChange(alert, clock)} could sync.`;
 }
 
 /** The guest's present status and the tour. `tourView` is null when the tour is not cached. */

@@ -44,8 +44,12 @@ it.each([
     { closed_by_name: 'Tiago' },
     'Tiago closed the manifest before Ana’s 09:14 check-in could sync.',
   ],
-  ['guest_not_found', {}, 'Ana’s booking was deleted before your 09:14 check-in could sync.'],
-  ['invalid_qr_token', {}, 'The code scanned for Ana isn’t valid. Check them in by hand.'],
+  ['guest_not_found', {}, 'Ana’s booking was deleted or moved before your 09:14 check-in could sync.'],
+  [
+    'invalid_qr_token',
+    {},
+    'Ana’s pass was replaced, and your 09:14 check-in used the old one. Check who boarded, then check them in by hand.',
+  ],
   ['invalid_input', {}, 'The server didn’t accept Ana’s 09:14 check-in. Set the status again.'],
 ])('explains a %s alert', (reason, fields, expectedMessage) => {
   expect(formatAlertMessage(buildAlert({ reason, ...fields }), clock)).toBe(expectedMessage);

@@ -2,6 +2,14 @@ import { formatTimestampPhrase, formatTourWithDeparture } from './dates';
 import { describeErrorCode } from './errors';
 import { describeOutage } from './outages';
 
+function describeOldPassAction({ guest, tour, isOnTour }, clock) {
+  if (!isOnTour) return `Now for ${formatTourWithDeparture(tour, clock)}`;
+  if (guest.status === 'checked_in')
+    return `Already checked in ${formatTimestampPhrase(guest.checked_in_at, clock)}`;
+  if (guest.status === 'rejected') return `Rejected: ${guest.reject_reason}`;
+  return 'Check their ID, then tap to check in';
+}
+
 /**
  * Returns the banner for a scan result. `severity` selects its color, haptic pattern and sound.
  * `isDaySearch` says that the passes of all tours of a day are valid.
@@ -39,6 +47,13 @@ export function describeScanResult(scanResult, { clock, outage, isDaySearch }) {
       return describeRefusal(
         isDaySearch ? 'Not on this day' : 'Not on this tour',
         `This pass is for ${tour ? formatTourWithDeparture(tour, clock) : 'a different tour'}`,
+      );
+    case 'pass_replaced':
+      return describeRefusal('This pass was replaced', describeOldPassAction(scanResult, clock));
+    case 'booking_moved':
+      return describeRefusal(
+        scanResult.isOnTour ? 'Old pass, moved to this tour' : 'This booking has moved',
+        describeOldPassAction(scanResult, clock),
       );
     case 'unknown_guest':
       return describeRefusal(

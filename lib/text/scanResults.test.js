@@ -43,6 +43,17 @@ it.each(['rejected', 'other_tour', 'tour_closed', 'save_failed'])('names the gue
   expect(describeScanResult({ kind, guest: buildGuest() }, CONTEXT).guestName).toBe('José Díaz');
 });
 
+it.each([
+  ['pass_replaced', true, 'booked', 'This pass was replaced', 'Check their ID, then tap to check in'],
+  ['pass_replaced', true, 'checked_in', 'This pass was replaced', 'Already checked in at 00:14'],
+  ['booking_moved', true, 'rejected', 'Old pass, moved to this tour', 'Rejected: No valid ticket'],
+  ['booking_moved', false, 'booked', 'This booking has moved', 'Now for Today 01:30 · Sintra Palaces'],
+])('shows %s (isOnTour: %s) of a %s guest as an error', (kind, isOnTour, status, title, detail) => {
+  const scanResult = { kind, isOnTour, guest: buildGuest({ status }), tour: buildTour() };
+
+  expect(describeScanResult(scanResult, CONTEXT)).toMatchObject({ severity: 'error', title, detail });
+});
+
 it('names the right tour when it is cached', () => {
   const tour = buildTour({ departure_at: '2027-01-08T19:00:00Z' });
 

@@ -30,6 +30,7 @@ export function buildAlert(fields) {
     tour_name: 'Sintra Palaces',
     guest_id: 'guest-1',
     guest_name: 'Ana',
+    qr_token: null,
     guest_status: 'rejected',
     version: 5,
     to_status: 'checked_in',

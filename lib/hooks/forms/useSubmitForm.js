@@ -4,13 +4,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import useLatestCallback from 'use-latest-callback';
 import * as v from 'valibot';
 
+import { isSaveUnconfirmed } from '../../domain/errors';
 import { hasValues, isSameValue, selectValues } from '../../domain/formValues';
 import { useCommand } from '../ui/useCommand';
 import { useRecordValues } from './useRecordValues';
 import { useSubmitError } from './useSubmitError';
-
-// The server can also fail, or reach its deadline, during or after the commit.
-const UNCONFIRMED_ERROR_CODES = ['save_unconfirmed', 'service_unavailable', 'internal_error'];
 
 /**
  * A form whose fields are the entries of `schema`. A failed submit keeps the input.
@@ -71,8 +69,8 @@ export function useSubmitForm({
     else setSave({ status: 'saved', result });
   }
 
-  function handleError({ code }) {
-    if (!UNCONFIRMED_ERROR_CODES.includes(code)) return;
+  function handleError(error) {
+    if (!isSaveUnconfirmed(error)) return;
     setUnconfirmedAttempts([...unconfirmedAttempts, latestAttemptRef.current]);
     setSave({ status: 'unconfirmed' });
   }

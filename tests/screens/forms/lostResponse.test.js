@@ -6,7 +6,13 @@ import { buildInvitation, buildPasskey } from '../../support/builders';
 import { submitWithLostResponse, UNCONFIRMED_TEXT, waitForSaveLookup } from '../../support/lostResponse';
 import { arrangePartlyCheckedInTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
-import { fillField, pressButton, pressCheckbox, pressDialogButton } from '../../support/userActions';
+import {
+  fillField,
+  pressButton,
+  pressCheckbox,
+  pressDialogButton,
+  pressRadio,
+} from '../../support/userActions';
 
 let server, tour, guest;
 
@@ -22,7 +28,7 @@ function arrangeLateChange() {
   server.addLateChange(guest);
 }
 
-// `checkboxes` and `buttons` are pressed after `fields` are filled, and `submit` then sends the request to `route`.
+// `checkboxes`, `buttons` and `radios` are pressed after `fields` are filled. `submit` then requests `route`.
 const FORMS_WITH_LOOKUP = [
   {
     name: 'New tour',
@@ -89,6 +95,32 @@ const FORMS_WITH_LOOKUP = [
     submit: () => pressDialogButton('Delete Amara Okafor?', 'Delete guest'),
     route: 'DELETE /guests/{guest_id}',
     successText: 'Booking deleted',
+  },
+  {
+    name: 'Add several guests',
+    getPath: () => `/tours/${tour.id}/guests/batch`,
+    fields: { 'One booking a line': 'Omar Haddad\nKim Park' },
+    buttons: ['Preview'],
+    submit: () => pressButton('Add 2 guests'),
+    route: 'POST /guests/batch',
+    successText: 'Pass 1 of 2',
+  },
+  {
+    name: 'Move booking',
+    getPath: () => `${getGuestPath()}/move`,
+    arrange: () => server.addTour({ name: 'Belém Walk' }),
+    radios: [/Belém Walk/],
+    submit: () => pressButton('Move and show new pass'),
+    route: 'POST /guests/{guest_id}/move',
+    successText: 'Guest pass',
+  },
+  {
+    name: 'Replace pass',
+    getPath: getGuestPath,
+    buttons: ['More actions', 'Replace pass'],
+    submit: () => pressDialogButton('Replace the pass?', 'Replace pass'),
+    route: 'POST /guests/{guest_id}/pass',
+    successText: 'Guest pass',
   },
   {
     name: 'Close manifest',
@@ -258,6 +290,7 @@ async function submitUnconfirmed({
   fields = {},
   checkboxes = [],
   buttons = [],
+  radios = [],
   submit,
   route,
 }) {
@@ -266,6 +299,7 @@ async function submitUnconfirmed({
   for (const [label, text] of Object.entries(fields)) await fillField(label, text);
   for (const checkboxName of checkboxes) await pressCheckbox(checkboxName);
   for (const buttonName of buttons) await pressButton(buttonName);
+  for (const radioName of radios) await pressRadio(radioName);
   await submitWithLostResponse(server, route, submit);
 }
 

@@ -23,6 +23,24 @@ export function insertGuest(database, fields) {
   return updateGuest(database, insertRow(database.guests, buildGuest(fields)), {});
 }
 
+function deleteGuest(database, guestId) {
+  updateGuest(database, getRow(database.guests, guestId), { deleted_at: new Date().toISOString() });
+}
+
+function moveGuest(database, guestId, identity) {
+  const { full_name, phone, party_size, booking_ref, remark, qr_token } = getRow(database.guests, guestId);
+  deleteGuest(database, guestId);
+  return insertGuest(database, {
+    full_name,
+    phone,
+    party_size,
+    booking_ref,
+    remark,
+    previous_qr_token: qr_token,
+    ...identity,
+  });
+}
+
 function listToursOnDate(database, date) {
   return database.tours.filter((tour) => tour.tour_date === date);
 }
@@ -90,7 +108,14 @@ export const tourRoutes = {
   'POST /guests': (database, { body }) => findRow(database.guests, body.id) ?? insertGuest(database, body),
   'PATCH /guests/{guest_id}': (database, { params, body }) =>
     updateGuest(database, getRow(database.guests, params.guest_id), body),
-  'DELETE /guests/{guest_id}': (database, { params }) => {
-    updateGuest(database, getRow(database.guests, params.guest_id), { deleted_at: new Date().toISOString() });
+  'DELETE /guests/{guest_id}': (database, { params }) => deleteGuest(database, params.guest_id),
+  'POST /guests/batch': (database, { body: { tour_id, guests } }) =>
+    guests.map((row) => findRow(database.guests, row.id) ?? insertGuest(database, { tour_id, ...row })),
+  'POST /guests/{guest_id}/move': (database, { params, body }) =>
+    findRow(database.guests, body.id) ?? moveGuest(database, params.guest_id, body),
+  'POST /guests/{guest_id}/pass': (database, { params, body: { qr_token } }) => {
+    const guest = getRow(database.guests, params.guest_id);
+    if (guest.qr_token === qr_token) return guest;
+    return updateGuest(database, guest, { qr_token, previous_qr_token: guest.qr_token });
   },
 };

@@ -3,6 +3,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { GuestPassScreen } from '../../../../../components/guests/GuestPassScreen';
 
 export default function GuestPassRoute() {
-  const { tourId, guestId } = useLocalSearchParams();
-  return <GuestPassScreen tourId={tourId} guestId={guestId} />;
+  const { tourId, guestId, batchIds } = useLocalSearchParams();
+  return <GuestPassScreen tourId={tourId} guestId={guestId} batchIds={batchIds?.split(',')} />;
 }

@@ -1,0 +1,26 @@
+import { readGuestTable } from './table';
+
+it.each([
+  ['a header', 'Name,Pax\nAna,2\nMei,1'],
+  ['a title and a date above a header', 'Morning group\nDate:,Friday\nName,Pax\nAna,2\nMei,1'],
+  ['a repeated header and a total', 'Name,Pax\nAna,2\nName,Pax\nMei,1\nTotal,3'],
+  ['the header of one column', 'Names\nAna\nMei'],
+  ['the tour’s name', 'Sintra Palaces\nAna\nMei'],
+  ['a date', 'Saturday 9 January\nAna\nMei'],
+  ['a title before a blank line', 'Morning group\n\nAna,2\nMei,1'],
+  ['a title above a wide table', 'Morning group\nAna,2,R-1\nMei,1,R-2'],
+  ['a mail around the list', 'Hi Inês,\nHere they are:\nAna,2\nMei\nThanks,\nRui Costa\n+351 912 345 678'],
+  ['no plain name above a longer line', 'Ana\nMei,1'],
+  ['no plain name before a blank line', 'Ana\n\nMei'],
+])('leaves out %s', (_, text) => {
+  const bookingRows = readGuestTable(text, 'Sintra Palaces').rows.filter((row) => row.isBooking);
+
+  expect(bookingRows.map((row) => row.cells[0])).toEqual(['Ana', 'Mei']);
+});
+
+it.each(['April Jones', 'Sum Yi Wong', 'Hilda Dear', 'Martin Luther King Jr.'])(
+  'reads %s as a booking',
+  (name) => {
+    expect(readGuestTable(name).rows).toMatchObject([{ isBooking: true }]);
+  },
+);
