@@ -14,7 +14,7 @@ const OPEN_TOUR_SCREENS = [
   ['Tour list', '/', 'Sintra & Cabo da Roca'],
   ['Tour overview', '/tours/[tourId]', 'Amara Okafor'],
   ['Tour editor', '/tours/[tourId]/edit', 'Save tour'],
-  ['Scanner', '/tours/[tourId]/scan', 'Point the camera at a guest’s QR code'],
+  ['Scanner', '/tours/[tourId]/scan', 'Hold a guest’s QR code in the frame'],
   ['Close manifest', '/tours/[tourId]/close', 'Amara Okafor'],
   ['Guest detail', '/tours/[tourId]/guests/[guestId]', 'By hand · Tiago Melo'],
   ['Guest editor', '/tours/[tourId]/guests/[guestId]/edit', 'Save guest'],

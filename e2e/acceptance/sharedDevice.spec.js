@@ -34,7 +34,7 @@ test('a second user does not see the pending changes of the first', async () => 
 
 test('a second user does not send the pending changes of the first', async () => {
   await getTab(page, 'Settings').click();
-  await page.getByText('Nothing pending').waitFor();
+  await page.getByText('Nothing of yours pending').waitFor();
 
   await signOut(page);
 

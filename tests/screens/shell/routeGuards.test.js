@@ -14,6 +14,7 @@ const GUIDE_PATHS = [
   '/tours/tourId',
   '/tours/tourId/close',
   '/tours/tourId/guests/guestId',
+  '/tours/tourId/late-changes',
   '/tours/tourId/manifest',
   '/tours/tourId/note',
   '/tours/tourId/scan',
