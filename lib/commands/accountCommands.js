@@ -1,11 +1,11 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { ignoreErrorCode } from '../domain/errors';
+import { ignoreErrorCode, isSaveUnconfirmed } from '../domain/errors';
+import { hasValues } from '../domain/formValues';
+import { tryPasswords } from '../domain/passwordRetry';
 import { ACCOUNT_KEY } from '../storage/recordKeys';
 import { coalesceCalls } from '../sync/coalesceCalls';
 import { sendWrite } from './sendWrite';
-import { hasValues } from '../domain/formValues';
-import { tryPasswords } from '../domain/passwordRetry';
 
 /** Reads and writes of the signed-in user's own account and passkeys. They need the network. */
 export function createAccountCommands({
@@ -50,7 +50,7 @@ export function createAccountCommands({
     return sendWrite({
       async sendRequest() {
         const passkey = await api.auth.createPasskey(request).catch((error) => {
-          if (error.code !== 'save_unconfirmed') unconfirmedEnrollment = null;
+          if (!isSaveUnconfirmed(error)) unconfirmedEnrollment = null;
           throw error;
         });
         unconfirmedEnrollment = null;

@@ -1,4 +1,4 @@
-import { rethrowUnexpectedError, UnconfirmedSaveError } from '../domain/errors';
+import { isSaveUnconfirmed, rethrowUnexpectedError, UnconfirmedSaveError } from '../domain/errors';
 import { awaitWithTimeout, FOLLOW_UP_TIMEOUT_MS } from '../domain/timeouts';
 import { logError } from '../logging/logger';
 
@@ -9,8 +9,8 @@ function ignoreLookupFailure(error) {
 }
 
 /**
- * Resolves to the result of `sendRequest()`. When the response is lost, `findSavedResult()` reads the server's
- * state, and resolves to that result if the write is there, otherwise to a falsy value.
+ * Resolves to the result of `sendRequest()`. After a lost response or a server failure, `findSavedResult()`
+ * reads the server's state, and resolves to that result if the write is there, otherwise to a falsy value.
  */
 export async function sendWrite({ sendRequest, findSavedResult }) {
   async function confirmSave() {
@@ -21,9 +21,9 @@ export async function sendWrite({ sendRequest, findSavedResult }) {
   try {
     return await sendRequest();
   } catch (error) {
-    if (error.code !== 'save_unconfirmed') throw error;
+    if (!isSaveUnconfirmed(error)) throw error;
     const save = await awaitWithTimeout(confirmSave(), FOLLOW_UP_TIMEOUT_MS).catch(ignoreLookupFailure);
-    if (!save) throw new UnconfirmedSaveError(error, confirmSave);
+    if (!save) throw new UnconfirmedSaveError(error.code, error, confirmSave);
     return save.result;
   }
 }

@@ -1,3 +1,4 @@
+import { isSaveUnconfirmed } from '../domain/errors';
 import { awaitWithTimeout, FOLLOW_UP_TIMEOUT_MS } from '../domain/timeouts';
 import { sendWrite } from './sendWrite';
 
@@ -10,7 +11,7 @@ export function createTourCommandRunner({ tourStore, refreshTour, recordTaskFail
   return function runTourCommand(tourId, { sendRequest, getChangedRows, findResult }) {
     /** A refusal is explained from current data, so it waits for the delta. */
     async function refreshAndRethrow(error) {
-      if (error.code !== 'save_unconfirmed') {
+      if (!isSaveUnconfirmed(error)) {
         await awaitWithTimeout(refreshTour(tourId), FOLLOW_UP_TIMEOUT_MS).catch(recordTaskFailure);
       }
       throw error;

@@ -10,10 +10,10 @@ export class AppError extends Error {
   }
 }
 
-/** A write without a response. `confirmSave()` resolves to `{ result }` once the server is known to have it. */
+/** A write with an unknown outcome. `confirmSave()` resolves to `{ result }` once it finds the write. */
 export class UnconfirmedSaveError extends AppError {
-  constructor(cause, confirmSave) {
-    super('save_unconfirmed', cause.message, { endpoint: cause.endpoint, cause });
+  constructor(code, cause, confirmSave) {
+    super(code, cause.message, { endpoint: cause.endpoint, cause });
     this.confirmSave = confirmSave;
   }
 }

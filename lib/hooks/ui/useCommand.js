@@ -8,15 +8,16 @@ import { logError } from '../../logging/logger';
 
 const CONFIRMATION_INTERVAL_MS = 3000;
 
-/** A command that times out may have a write in flight, so its own outcome confirms the save. */
+/** A command that times out may have a write in flight, so its own `{ result }` or `{ error }` is polled. */
 function applyCommandTimeout(execution) {
   const confirmSave = () =>
     execution.then(
       (result) => ({ result }),
-      (error) => error.confirmSave?.(),
+      (error) => (error instanceof UnconfirmedSaveError ? error.confirmSave() : { error }),
     );
   return awaitWithTimeout(execution, COMMAND_TIMEOUT_MS, 'command_timed_out').catch((error) => {
-    throw error.code === 'command_timed_out' ? new UnconfirmedSaveError(error, confirmSave) : error;
+    if (error.code !== 'command_timed_out') throw error;
+    throw new UnconfirmedSaveError('save_unconfirmed', error, confirmSave);
   });
 }
 
@@ -33,18 +34,26 @@ export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onErr
   const [error, setError] = useState(null);
   const handleSuccess = useLatestCallback((result, isLate) => onSuccess?.(result, { isLate }));
 
+  function handleError(commandError) {
+    logError('userCommand', commandError);
+    rethrowUnexpectedError(commandError);
+    setError(commandError);
+    onError?.(commandError);
+  }
+
   // Not an effect: the delta that confirms a deletion unmounts the component that requested it.
   async function pollForSave(confirmSave) {
     const runCount = runCountRef.current;
     const isAwaited = () => runCount === runCountRef.current && navigation.isFocused();
-    let save = null;
-    while (!save && isAwaited()) {
+    let outcome = null;
+    while (!outcome && isAwaited()) {
       await new Promise((resolve) => setTimeout(resolve, CONFIRMATION_INTERVAL_MS));
-      save = isAwaited() && (await confirmSave());
+      outcome = isAwaited() && (await confirmSave());
     }
-    if (!save || !isAwaited()) return;
+    if (!outcome || !isAwaited()) return;
     setError(null);
-    handleSuccess(save.result, true);
+    if (outcome.error) handleError(outcome.error);
+    else handleSuccess(outcome.result, true);
   }
 
   async function runCommand(...parameters) {
@@ -57,10 +66,7 @@ export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onErr
       const execution = Promise.resolve(executeCommand(...parameters));
       handleSuccess(await (hasTimeout ? applyCommandTimeout(execution) : execution), false);
     } catch (commandError) {
-      logError('userCommand', commandError);
-      rethrowUnexpectedError(commandError);
-      setError(commandError);
-      onError?.(commandError);
+      handleError(commandError);
       if (commandError instanceof UnconfirmedSaveError) pollForSave(commandError.confirmSave);
     } finally {
       isRunningRef.current = false;

@@ -80,3 +80,28 @@ describe('Edit guest, whose head count check and save take 8 s each', () => {
     expect(await screen.findByText(/^Guest saved/)).toBeOnTheScreen();
   });
 });
+
+it('shows a refusal that arrives after the command has timed out', async () => {
+  await openScreen(`${tourPath}/guests/${guest.id}/edit`);
+  await fillField('Party size', '3');
+  server.delayResponses(DELTA_ROUTE, 8000, { times: 1 });
+  server.refuseRequests('PATCH /guests/{guest_id}', 'permission_denied', { delayMs: 8000 });
+  await pressButton('Save guest');
+
+  await advanceTime(17_500);
+
+  expect(screen.getByText('Only a supervisor can do this.')).toBeOnTheScreen();
+});
+
+it('finds a save that the server commits after its deadline', async () => {
+  await openScreen(`${tourPath}/edit`);
+  await fillField('Capacity', '10');
+  server.refuseRequests('PATCH /tours/{tour_id}', 'service_unavailable');
+  await pressButton('Save tour');
+  await screen.findByText(/^The server is having trouble/);
+  await act(async () => server.sendRequestAs(server.supervisor, 'PATCH', tourPath, { capacity: 10 }));
+
+  await waitForSaveLookup();
+
+  expect(await screen.findByText('Tour saved')).toBeOnTheScreen();
+});

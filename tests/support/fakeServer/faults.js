@@ -36,8 +36,8 @@ export function createFaults() {
       dropResponses: (route, options) =>
         addFault(route, { isResponseDropped: true, onDrop: options?.onDrop }, options),
       delayResponses: (route, delayMs, options) => addFault(route, { delayMs }, options),
-      refuseRequests: (route, code, options) =>
-        addFault(route, { refusal: new ApiError(code, options?.field), headers: options?.headers }, options),
+      refuseRequests: (route, code, { field, headers, delayMs, ...options } = {}) =>
+        addFault(route, { refusal: new ApiError(code, field), headers, delayMs }, options),
       /** `buildBody({ params, query, body })` replaces the route's handler, by default for one request. */
       stubResponse: (route, buildBody, options) => addFault(route, { buildBody }, { times: 1, ...options }),
       /** `proxyResponse` is the `{ status, data }` of a proxy or captive portal, so it is not validated. */
