@@ -10,7 +10,7 @@ export function ChoiceField({ form, name, label, hint, ...chipsProps }) {
       <ChoiceChips
         label={label}
         selectedValues={[field.value]}
-        disabled={form.isSubmitting}
+        disabled={form.isLocked}
         onSelect={field.onChange}
         {...chipsProps}
       />

@@ -43,7 +43,17 @@ function SubmitDialog({ form }) {
 }
 
 /** A full-screen form whose submit button and focused field stay above the keyboard. */
-export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon, onBack, children }) {
+export function FormScreen({
+  ref,
+  form,
+  title,
+  subtitle,
+  submitLabel,
+  submitIcon,
+  readOnlyNotice,
+  onBack,
+  children,
+}) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
   const scrollViewRef = useRef(null);
@@ -70,11 +80,12 @@ export function FormScreen({ ref, form, title, subtitle, submitLabel, submitIcon
         <View style={[styles.fields, form.isSubmitting && styles.lockedFields]}>{children}</View>
       </KeyboardAwareScrollView>
       <KeyboardFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-        <ErrorNotice error={form.submitError} />
+        {form.isReadOnly ? readOnlyNotice : <ErrorNotice error={form.submitError} />}
         {isSaveOutdated && <Notice message={OUTDATED_SAVE_MESSAGE} />}
         <Button
           label={submitLabel}
           icon={submitIcon}
+          disabled={form.isReadOnly}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />

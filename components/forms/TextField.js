@@ -54,7 +54,7 @@ export function TextField({
           styles.box,
           isFocused && styles.focusedBox,
           error && styles.invalidBox,
-          form.isSubmitting && styles.lockedBox,
+          form.isLocked && styles.lockedBox,
         ]}
       >
         {icon && <Icon name={icon} color="textMuted" />}
@@ -63,7 +63,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={errorMessage ?? hint}
           value={value}
-          editable={!form.isSubmitting}
+          editable={!form.isLocked}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

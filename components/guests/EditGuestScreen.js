@@ -33,8 +33,9 @@ function EditGuestForm({ guest, tourView }) {
   }
 
   const form = useSubmitForm({
-    schema: createGuestFormSchema(useRegionCode()),
+    schema: createGuestFormSchema(useRegionCode(), guest.phone),
     recordValues: formatGuestFields(guest),
+    isReadOnly: tourView.tour.status === 'closed',
     onSubmit: saveGuest,
     onSuccess: handleGuestSaved,
   });

@@ -1,12 +1,13 @@
+import { cleanSingleLineText } from '../../lib/domain/textCleaning';
 import { calculateTotals } from '../../lib/domain/totals';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
-import { PhoneField } from './PhoneField';
 import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
+import { ClosedTourNotice } from '../manifest/ClosedTourNotice';
 import { PartySizeField } from './PartySizeField';
+import { PhoneField } from './PhoneField';
 
 /** The fields of the Guest editor. After an unconfirmed save, a new guest's `guestId` can be on the tour too. */
 export function GuestForm({ form, tourView, guestId, isNew = false, children, ...screenProps }) {
@@ -17,18 +18,18 @@ export function GuestForm({ form, tourView, guestId, isNew = false, children, ..
   const capacityErrorMessage = isNew
     ? formatCapacityError(availableSeatCount)
     : `This tour has room for a party of ${availableSeatCount} at most.`;
-  const bookingRef = form.fieldValues.booking_ref.trim().toUpperCase();
+  const bookingRef = cleanSingleLineText(form.fieldValues.booking_ref).toUpperCase();
   const isRefTaken = otherGuests.some((guest) => guest.booking_ref.toUpperCase() === bookingRef);
   useErrorCause(form, 'duplicate_booking_ref', isRefTaken);
-  useErrorCause(form, 'tour_closed', tour.status === 'closed');
+  useErrorCause(form, 'tour_closed', form.isReadOnly);
 
   return (
     <FormScreen
       form={form}
       subtitle={joinDetails(formatSeatsLeft(freeSeatCount), tour.name)}
+      readOnlyNotice={<ClosedTourNotice tourView={tourView} />}
       {...screenProps}
     >
-      {tour.status === 'closed' && <ClosedTourNotice />}
       {children}
       <TextField
         form={form}

@@ -24,6 +24,7 @@ function NewGuestForm({ tourView }) {
   const { form, identity } = useCreateForm({
     schema: createGuestFormSchema(useRegionCode()),
     defaultValues: EMPTY_GUEST_FIELDS,
+    isReadOnly: tourView.tour.status === 'closed',
     createIdentity: () => ({ ...createGuestIdentity(), tour_id: tourView.tour.id }),
     createRow: createGuest,
     updateRow: updateGuest,

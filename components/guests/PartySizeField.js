@@ -25,7 +25,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
     fieldState: { error },
   } = useController({ control: form.control, name: 'party_size' });
   const partySize = Number.parseInt(convertToAsciiDigits(value), 10) || 0;
-  const { isSubmitting } = form;
+  const { isLocked } = form;
   useErrorCause(form, 'capacity_exceeded', partySize > availableSeatCount);
 
   function setPartySize(size) {
@@ -45,14 +45,14 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
           styles.stepper,
           isFocused && fieldStyles.focusedBox,
           error && fieldStyles.invalidBox,
-          isSubmitting && fieldStyles.lockedBox,
+          isLocked && fieldStyles.lockedBox,
         ]}
       >
         <IconButton
           icon="remove"
           label="One person fewer"
           isRepeatable
-          disabled={isSubmitting || partySize <= 1}
+          disabled={isLocked || partySize <= 1}
           onPress={() => setPartySize(partySize - 1)}
         />
         <View style={styles.value}>
@@ -60,7 +60,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
             ref={registerInput}
             aria-label="Party size"
             value={value}
-            editable={!isSubmitting}
+            editable={!isLocked}
             inputMode="numeric"
             selectTextOnFocus
             maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
@@ -77,7 +77,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
           icon="add"
           label="One person more"
           isRepeatable
-          disabled={isSubmitting || partySize >= MAX_PARTY_SIZE}
+          disabled={isLocked || partySize >= MAX_PARTY_SIZE}
           onPress={() => setPartySize(partySize + 1)}
         />
       </View>

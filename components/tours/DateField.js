@@ -26,9 +26,9 @@ export function DateField({ form, name, label, dependentName, ...fieldProps }) {
     <Field label={label} errorMessage={fieldState.error?.message} {...fieldProps}>
       <Touchable
         aria-label={`${label}: ${dateText}`}
-        disabled={form.isSubmitting}
+        disabled={form.isLocked}
         onPress={() => setIsMonthOpen(true)}
-        style={[styles.box, form.isSubmitting && styles.lockedBox]}
+        style={[styles.box, form.isLocked && styles.lockedBox]}
       >
         <Icon name="calendar-outline" color="textMuted" />
         <Text variant="input" isScaleCapped>

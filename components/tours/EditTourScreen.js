@@ -20,6 +20,7 @@ function EditTourForm({ tourView }) {
   const form = useSubmitForm({
     schema: TOUR_FORM_SCHEMA,
     recordValues: formatTourFields(tour, useTimeFormat()),
+    isReadOnly: tour.status === 'closed',
     onSubmit: (_, { changedValues }) => updateTour(tour.id, changedValues),
     onSuccess: handleTourSaved,
   });

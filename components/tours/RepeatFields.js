@@ -32,7 +32,7 @@ export function RepeatFields({ form, seriesDates, scrollIntoView }) {
 
   return (
     <>
-      <WeekdayPicker weekdays={field.value} disabled={form.isSubmitting} onChange={handleWeekdaysChange} />
+      <WeekdayPicker weekdays={field.value} disabled={form.isLocked} onChange={handleWeekdaysChange} />
       {isRepeating(form.fieldValues) && (
         <View onLayout={scrollIntoView}>
           <DateField

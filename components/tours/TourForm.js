@@ -8,7 +8,7 @@ import { formatTimeOfDay, formatTimeZone } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
-import { ClosedTourNotice } from '../tourParts/ClosedTourNotice';
+import { ClosedTourNotice } from '../manifest/ClosedTourNotice';
 import { DateField } from './DateField';
 import { OutdatedPassNotice } from './OutdatedPassNotice';
 
@@ -36,9 +36,8 @@ export function TourForm({
     flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
     maxWidth: '100%',
   };
-  const isClosed = tourView?.tour.status === 'closed';
   const bookedPeopleCount = tourView?.totals.pax_expected ?? 0;
-  useErrorCause(form, 'tour_closed', isClosed);
+  useErrorCause(form, 'tour_closed', form.isReadOnly);
   useErrorCause(form, 'capacity_exceeded', Number(form.fieldValues.capacity) < bookedPeopleCount);
 
   return (
@@ -48,8 +47,8 @@ export function TourForm({
       title={title}
       subtitle={`Times are in ${formatTimeZone(timeFormat.timeZone)}`}
       submitLabel={submitLabel}
+      readOnlyNotice={<ClosedTourNotice tourView={tourView} />}
     >
-      {isClosed && <ClosedTourNotice />}
       <TextField
         form={form}
         name="name"

@@ -50,7 +50,7 @@ test('existing tour', async ({ partner, openApp }) => {
 
   await getButton(page, 'Cancel').click();
   await api.closeTour(tour.id);
-  await expect(page.getByText('Reopen it to change this tour')).toBeVisible();
+  await expect(page.getByText('Reopen it to save changes.')).toBeVisible();
   await captureScreen(page, 'tour-editor-closed');
 });
 

@@ -12,7 +12,7 @@ import {
 import { SPACING } from '../../../lib/theme';
 import { DiscardGuard } from '../../forms/DiscardGuard';
 import { openTour } from '../../navigation';
-import { ClosedTourNotice } from '../../tourParts/ClosedTourNotice';
+import { ClosedTourNotice } from '../../manifest/ClosedTourNotice';
 import { Button } from '../../ui/Button';
 import { ButtonRow } from '../../ui/ButtonRow';
 import { CardList } from '../../ui/CardList';
@@ -49,6 +49,7 @@ export function BatchPreview({ draft, tourView, subtitle, onEditList, onEditLine
   const { isLocked } = request;
   const readyLines = selectLines(lines, 'ready');
   const peopleCount = countPeople(readyLines);
+  const isClosed = tour.status === 'closed';
   const isOverCapacity = peopleCount > freeSeatCount;
 
   function renderSectionHeader({ status }) {
@@ -63,7 +64,7 @@ export function BatchPreview({ draft, tourView, subtitle, onEditList, onEditLine
 
   const header = (
     <View style={styles.header}>
-      {tour.status === 'closed' && <ClosedTourNotice />}
+      {isClosed && <ClosedTourNotice tourView={tourView} />}
       {isOverCapacity && (
         <Notice
           tone="error"
@@ -103,7 +104,8 @@ export function BatchPreview({ draft, tourView, subtitle, onEditList, onEditLine
         >
           <Button
             label={readyLines.length > 0 ? `Add ${formatCount(readyLines.length, 'guest')}` : 'Nobody to add'}
-            disabled={readyLines.length === 0 || isOverCapacity}
+            // The server also confirms an earlier batch on a closed tour.
+            disabled={readyLines.length === 0 || isOverCapacity || (isClosed && !isLocked)}
             isLoading={request.isSubmitting}
             onPress={addReadyLines}
           />

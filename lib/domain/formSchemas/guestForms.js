@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { parsePhoneInput } from '../phone';
+import { formatPhone, parsePhoneInput } from '../phone';
 import {
   checkMaxLength,
   checkMinLength,
@@ -22,10 +22,16 @@ const PHONE_MESSAGE_BY_PROBLEM = {
   wrong_length: 'This number has a digit too many or too few. Check it.',
 };
 
-function createPhoneSchema(regionCode) {
+function createPhoneSchema(regionCode, storedPhone) {
+  function parseField(text) {
+    if (!text) return { phone: null };
+    if (storedPhone && text === formatPhone(storedPhone)) return { phone: storedPhone };
+    return parsePhoneInput(text, regionCode);
+  }
+
   return v.pipe(
     singleLineText,
-    v.transform((text) => (text ? parsePhoneInput(text, regionCode) : { phone: null })),
+    v.transform(parseField),
     v.check(
       ({ problem }) => !problem,
       ({ input }) => PHONE_MESSAGE_BY_PROBLEM[input.problem],
@@ -34,11 +40,14 @@ function createPhoneSchema(regionCode) {
   );
 }
 
-/** A phone number without a country code is read in `regionCode`. */
-export function createGuestFormSchema(regionCode) {
+/**
+ * A phone number without a country code is read in `regionCode`. `storedPhone` always passes, because the
+ * server accepts numbers that this schema refuses.
+ */
+export function createGuestFormSchema(regionCode, storedPhone = null) {
   return v.object({
     full_name: createNameSchema('Enter the guest’s name.'),
-    phone: createPhoneSchema(regionCode),
+    phone: createPhoneSchema(regionCode, storedPhone),
     party_size: createCountSchema(MAX_PARTY_SIZE),
     booking_ref: createOptionalTextSchema(32),
     remark: createOptionalTextSchema(200),

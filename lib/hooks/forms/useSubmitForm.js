@@ -15,6 +15,7 @@ import { useSubmitError } from './useSubmitError';
  *
  * @param {object} [options.recordValues] Replaces `defaultValues` in an editor. Untouched fields follow it.
  * @param {object} [options.fieldAliases] The form's field name, by API field name, where they differ.
+ * @param {boolean} [options.isReadOnly] Locks the fields, which keep their input.
  * @param {Function} options.onSubmit Takes the parsed values and `{ changedValues, earlierValues, choice }`.
  *   `earlierValues` lists the values of each unconfirmed save. It may resolve to `{ confirmation }`, the texts
  *   of a dialog, and is then called again with the `choice` 'confirm' or 'alternative'.
@@ -26,6 +27,7 @@ export function useSubmitForm({
   recordValues,
   defaultValues = recordValues,
   fieldAliases,
+  isReadOnly = false,
   onSubmit,
   isResultCurrent = () => true,
   onSuccess,
@@ -98,6 +100,8 @@ export function useSubmitForm({
     submitError,
     clearError,
     isSubmitting: command.isRunning,
+    isReadOnly,
+    isLocked: command.isRunning || isReadOnly,
     /** 'unsaved', 'unconfirmed', 'saved', or 'outdated' when the save lacks later edits. */
     saveStatus: save.status,
     hasUnsavedChanges:

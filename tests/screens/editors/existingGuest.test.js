@@ -25,6 +25,17 @@ async function openGuestDetail() {
   return app;
 }
 
+it('saves an edit of a guest whose stored phone number is too short', async () => {
+  guest.phone = '+44791112345';
+  await openGuestDetail();
+  await pressButton('Edit guest');
+  await fillField('Full name', 'Søren Berg');
+
+  await pressButton('Save guest');
+
+  expect(guest).toMatchObject({ full_name: 'Søren Berg', phone: '+44791112345' });
+});
+
 describe('editing', () => {
   beforeEach(async () => {
     await openGuestDetail();

@@ -61,3 +61,31 @@ it('removes the capacity error when another device raises the capacity', async (
 
   expect(screen.queryByText(/^This tour has room/)).not.toBeOnTheScreen();
 });
+
+describe.each([
+  ['Edit tour', () => 'edit', 'Tour name', 'Save tour', 'Tour saved'],
+  ['Edit guest', () => `guests/${guest.id}/edit`, 'Full name', 'Save guest', /^Guest saved/],
+  ['Add guest', () => 'guests/new', 'Full name', 'Save and show QR code', 'Guest pass'],
+])('%s, when another device closes the tour', (_, getSubpath, fieldLabel, submitLabel, successText) => {
+  beforeEach(async () => {
+    await openScreen(`/tours/${tour.id}/${getSubpath()}`);
+    await fillField(fieldLabel, 'Belém');
+    server.closeTour(tour);
+    await screen.findByText('The manifest is closed');
+  });
+
+  it('locks the fields and the submit button', () => {
+    expect(screen.getByLabelText(fieldLabel)).toBeDisabled();
+    expect(screen.getByRole('button', { name: submitLabel })).toBeDisabled();
+  });
+
+  it('saves the typed input after a reopen', async () => {
+    await pressButton('Reopen');
+    await pressButton('Reopen tour');
+    expect(screen.getByLabelText(fieldLabel)).toHaveDisplayValue('Belém');
+
+    await pressButton(submitLabel);
+
+    expect(await screen.findByText(successText)).toBeOnTheScreen();
+  });
+});
