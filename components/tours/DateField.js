@@ -10,8 +10,11 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-/** A new date revalidates the field `dependentName`. Other props, such as `hint`, go to Field. */
-export function DateField({ form, name, label, dependentName, ...fieldProps }) {
+/**
+ * A new date revalidates the field `dependentName`. `disabledText` disables the field and replaces its date.
+ * Other props, such as `hint`, go to Field.
+ */
+export function DateField({ form, name, label, dependentName, disabledText, ...fieldProps }) {
   const styles = useFieldStyles();
   const { today } = useClock();
   const [isMonthOpen, setIsMonthOpen] = useState(false);
@@ -20,18 +23,19 @@ export function DateField({ form, name, label, dependentName, ...fieldProps }) {
     name,
     rules: { deps: dependentName },
   });
-  const dateText = formatShortDate(field.value, today);
+  const dateText = disabledText ?? formatShortDate(field.value, today);
+  const isDisabled = form.isLocked || Boolean(disabledText);
 
   return (
     <Field label={label} errorMessage={fieldState.error?.message} {...fieldProps}>
       <Touchable
         aria-label={`${label}: ${dateText}`}
-        disabled={form.isLocked}
+        disabled={isDisabled}
         onPress={() => setIsMonthOpen(true)}
-        style={[styles.box, form.isLocked && styles.lockedBox]}
+        style={[styles.box, isDisabled && styles.lockedBox]}
       >
         <Icon name="calendar-outline" color="textMuted" />
-        <Text variant="input" isScaleCapped>
+        <Text variant="input" color={disabledText ? 'textMuted' : 'text'} isScaleCapped>
           {dateText}
         </Text>
       </Touchable>

@@ -18,6 +18,16 @@ function selectInitialDate(date, sourceTour) {
   return sourceTour && sourceTour.tour_date >= date ? shiftDate(sourceTour.tour_date, 1) : date;
 }
 
+function describeNameConflict(savedTour, { name }) {
+  if (savedTour.name === name) return null;
+  return {
+    title: `${savedTour.name} was already created`,
+    message: `Your earlier save went through. Is ${name} a correction of it, or another tour?`,
+    confirmLabel: 'Correct the tour',
+    alternativeLabel: 'Save as another tour',
+  };
+}
+
 function handleCreated(tour) {
   if (tour.series_id) {
     returnToTourList();
@@ -35,6 +45,7 @@ export function NewTourScreen({ date, sourceTourId }) {
   const tourFields = sourceTour ? formatTourFields(sourceTour, clock) : EMPTY_TOUR_FIELDS;
   const { form, seriesDates, refusedDate } = useNewTourForm({
     initialFields: { ...tourFields, tour_date: selectInitialDate(date, sourceTour) },
+    describeConflict: describeNameConflict,
     onSuccess: handleCreated,
   });
 

@@ -1,6 +1,6 @@
 import { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { describeSeriesError } from '../../lib/domain/formSchemas/tourForm';
 import { isRepeating, suggestEndDate } from '../../lib/domain/series';
@@ -20,7 +20,12 @@ export function RepeatFields({ form, seriesDates, scrollIntoView }) {
   } = useController({ control: form.control, name: 'end_date' });
   // A failed submit focuses its first invalid field.
   useImperativeHandle(registerEndDate, () => ({ focus: scrollIntoView }));
-  const errorMessage = describeSeriesError(seriesDates);
+
+  function describeEndDate() {
+    if (!isRepeating(form.fieldValues)) return { disabledText: 'Doesn’t repeat', errorMessage: null };
+    const errorMessage = describeSeriesError(seriesDates);
+    return { errorMessage, hint: errorMessage ? null : describeSeriesDates(seriesDates, today) };
+  }
 
   function handleWeekdaysChange(weekdays) {
     const { tour_date, end_date } = form.fieldValues;
@@ -33,17 +38,8 @@ export function RepeatFields({ form, seriesDates, scrollIntoView }) {
   return (
     <>
       <WeekdayPicker weekdays={field.value} disabled={form.isLocked} onChange={handleWeekdaysChange} />
-      {isRepeating(form.fieldValues) && (
-        <View onLayout={scrollIntoView}>
-          <DateField
-            form={form}
-            name="end_date"
-            label="Until"
-            hint={errorMessage ? null : describeSeriesDates(seriesDates, today)}
-            errorMessage={errorMessage}
-          />
-        </View>
-      )}
+      {/* Always shown: on a small phone, a field that appears later would be below the visible area. */}
+      <DateField form={form} name="end_date" label="Until" {...describeEndDate()} />
     </>
   );
 }

@@ -18,9 +18,9 @@ export const TOUR_FORM_SCHEMA = v.object({
 
 /** Returns the error of the end date for the `dates` of a series, or null. */
 export function describeSeriesError(dates) {
-  if (dates.length < 2) return 'Choose a later date, so that the tour runs at least twice.';
+  if (dates.length < 2) return 'Choose a later date, so that the tour repeats.';
   if (dates.length <= MAX_SERIES_TOUR_COUNT) return null;
-  return `Choose an earlier date. You can create up to ${MAX_SERIES_TOUR_COUNT} tours at once.`;
+  return `Choose an earlier date, for ${MAX_SERIES_TOUR_COUNT} tours at most.`;
 }
 
 function hasValidEndDate(values) {

@@ -18,7 +18,7 @@ function omitRepeatValues(values) {
 }
 
 /** The form that creates one tour or a series. `refusedDate` is the date that the server's refusal names. */
-export function useNewTourForm({ initialFields, onSuccess }) {
+export function useNewTourForm({ initialFields, describeConflict, onSuccess }) {
   const { tours, series } = useSession();
   const [refusedDate, setRefusedDate] = useState(null);
 
@@ -45,6 +45,7 @@ export function useNewTourForm({ initialFields, onSuccess }) {
     createRow,
     updateRow,
     getStoredValues: (tour) => (tour.series_id ? tour : { ...tour, ...NO_REPEAT }),
+    describeConflict,
     onSuccess,
   });
 

@@ -75,7 +75,7 @@ it('sends nothing while the tour would run only once', async () => {
 
   await pressButton('Save tours');
 
-  expect(screen.getByText('Choose a later date, so that the tour runs at least twice.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a later date, so that the tour repeats.')).toBeOnTheScreen();
   expect(server.database.tours).toEqual([]);
 });
 
@@ -107,6 +107,18 @@ it.each([
     expect(listStoredDays()).toEqual(expectedDays);
   },
 );
+
+it('keeps the first series when a retry with another name is another tour', async () => {
+  await renderFilledForm(['Sunday']);
+  await submitWithLostResponse(server, BATCH_ROUTE, () => pressButton('Save 4 tours'));
+  await fillField('Tour name', 'Belém by Bike');
+  await pressButton('Save 4 tours');
+
+  await pressButton('Save as another tour');
+
+  await screen.findByText('4 tours created');
+  expect(server.database.tours).toHaveLength(8);
+});
 
 it('says how many tours the deletion of a series kept', async () => {
   const tour = server.addTour({ series_id: randomUUID() });
