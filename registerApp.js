@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { ServicesContext } from './lib/hooks/session/useServices';
+import { logError } from './lib/logging/logger';
 import { createServices } from './lib/session/services';
 
 /** Starts the app. `adapters` are the API URL and the device functions; see lib/device. */
@@ -20,6 +21,6 @@ export function registerApp(adapters) {
     );
   }
 
-  preventAutoHideAsync();
+  preventAutoHideAsync().catch((error) => logError('preventAutoHide', error));
   registerRootComponent(App);
 }

@@ -17,6 +17,7 @@ import { SessionEffects } from '../components/shell/SessionEffects';
 import { DoubleTapGuard } from '../components/ui/DoubleTapGuard';
 import { ToastHost } from '../components/ui/ToastHost';
 import { useServices } from '../lib/hooks/session/useServices';
+import { logError } from '../lib/logging/logger';
 
 export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 
@@ -31,6 +32,10 @@ export default function RootLayout() {
   useEffect(() => {
     restoreSession();
   }, [restoreSession]);
+
+  useEffect(() => {
+    if (fontError) logError('loadFonts', fontError);
+  }, [fontError]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -1,11 +1,11 @@
-import { useServices } from '../../lib/hooks/session/useServices';
+import { useOpenSettings } from '../../lib/hooks/session/useOpenSettings';
 import { Button } from '../ui/Button';
 import { ManualCheckInButton } from './ManualCheckInButton';
 import { ScannerMessage } from './ScannerMessage';
 
 /** On Android, a denied permission can be requested again after one refusal or an expired one-time grant. */
 export function CameraPermissionMessage({ tour, permission, onRequestPermission }) {
-  const { openSettings } = useServices().adapters;
+  const openSettings = useOpenSettings();
   const { status, canAskAgain } = permission;
   const isDenied = status === 'denied';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useLocationSetting } from '../../lib/hooks/session/useLocationSetting';
-import { useServices } from '../../lib/hooks/session/useServices';
+import { useOpenSettings } from '../../lib/hooks/session/useOpenSettings';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { SPACING } from '../../lib/theme';
 import { Notice } from '../ui/Notice';
@@ -10,7 +10,7 @@ import { SwitchRow } from '../ui/SwitchRow';
 const DENIAL_TITLE = 'Location access is off';
 
 export function LocationSetting() {
-  const { openSettings } = useServices().adapters;
+  const openSettings = useOpenSettings();
   const { isLocationEnabled, isDenied, setLocationEnabled } = useLocationSetting();
   useAnnouncement(isDenied ? DENIAL_TITLE : null);
 

@@ -16,7 +16,7 @@ export function useLocationSetting() {
   const [wasRequestDenied, setWasRequestDenied] = useState(false);
 
   async function setLocationEnabled(isEnabled) {
-    const isGranted = isEnabled && (await requestPermission()).granted;
+    const isGranted = isEnabled && (await requestPermission());
     setWasRequestDenied(isEnabled && !isGranted);
     preferencesStore.setLocationEnabled(userId, isGranted);
   }
