@@ -8,7 +8,7 @@ import {
 import { openTour } from '../navigation';
 import { Notice } from '../ui/Notice';
 
-/** The closed tour's late changes, or with `guestId` that guest's, and the way to their review. */
+/** The closed tour's late changes, or with `guestId` that guest's, with a link to their review. */
 export function LateChangeNotice({ tourView, guestId }) {
   const clock = useClock();
   const lateChanges = listLateChangesWithGuests(tourView).filter(

@@ -9,7 +9,8 @@ import { Footer } from '../ui/Footer';
 
 /** Records or discards `selectedChanges`. `recordCommand` is a result of useCommand. */
 export function LateChangesFooter({ selectedChanges, recordCommand, onDiscard, onDiscarded }) {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  // Copied at the press, so that a late change that arrives behind the dialog is not discarded unseen.
+  const [changesToDiscard, setChangesToDiscard] = useState(null);
   const { runCommand: recordChanges, isRunning, error } = recordCommand;
   const selectedCount = selectedChanges.length;
   const hasSelection = selectedCount > 0;
@@ -19,7 +20,7 @@ export function LateChangesFooter({ selectedChanges, recordCommand, onDiscard, o
       label="Discard"
       variant="outlined"
       disabled={!hasSelection || isRunning}
-      onPress={() => setIsConfirmingDiscard(true)}
+      onPress={() => setChangesToDiscard(selectedChanges)}
     />
   );
 
@@ -34,15 +35,15 @@ export function LateChangesFooter({ selectedChanges, recordCommand, onDiscard, o
           onPress={() => recordChanges(selectedChanges)}
         />
       </ButtonRow>
-      {isConfirmingDiscard && (
+      {changesToDiscard && (
         <ConfirmDialog
-          title={`Discard ${formatCount(selectedCount, 'change')}?`}
+          title={`Discard ${formatCount(changesToDiscard.length, 'change')}?`}
           message="The guests keep their present status, and a note says what was discarded. This can’t be undone."
-          confirmLabel={selectedCount === 1 ? 'Discard change' : 'Discard changes'}
+          confirmLabel={changesToDiscard.length === 1 ? 'Discard change' : 'Discard changes'}
           isDestructive
-          onConfirm={() => onDiscard(selectedChanges)}
+          onConfirm={() => onDiscard(changesToDiscard)}
           onSuccess={onDiscarded}
-          onClose={() => setIsConfirmingDiscard(false)}
+          onClose={() => setChangesToDiscard(null)}
         />
       )}
     </Footer>

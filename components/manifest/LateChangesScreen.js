@@ -1,5 +1,6 @@
 import { useNavigation } from 'expo-router';
-import { useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { calculateHeadCountChange, listLateChangesWithGuests } from '../../lib/domain/lateChanges';
@@ -31,7 +32,7 @@ import { LabeledCount } from './LabeledCount';
 import { LateChangesFooter } from './LateChangesFooter';
 
 function HeadCountPreview({ headCount, selectedChanges }) {
-  const headCountChange = calculateHeadCountChange(selectedChanges);
+  const { addedCount, removedCount } = calculateHeadCountChange(selectedChanges);
   return (
     <Card>
       <View style={styles.counts}>
@@ -39,8 +40,8 @@ function HeadCountPreview({ headCount, selectedChanges }) {
         <Icon name="arrow-forward" size={22} color="textMuted" />
         <LabeledCount
           label="After recording"
-          value={headCount + headCountChange}
-          color={headCountChange > 0 ? 'checkedIn' : 'text'}
+          value={headCount + addedCount - removedCount}
+          color={addedCount > removedCount ? 'checkedIn' : 'text'}
           align="right"
         />
       </View>
@@ -142,15 +143,23 @@ function LateChanges({ tourView }) {
   const { resolveLateChanges } = useSession().manifests;
   const navigation = useNavigation();
   const clock = useClock();
+  const [isComplete, setIsComplete] = useState(false);
 
   function handleResolved(summary) {
-    if (summary.remainingCount === 0 && navigation.isFocused()) goBack();
+    setIsComplete(summary.remainingCount === 0);
     showToast({ message: describeResolution(summary) });
   }
 
   const recordCommand = useCommand((changes) => resolveLateChanges(tour.id, changes, 'record'), {
     onSuccess: handleResolved,
   });
+  // A delta can show the result before the response arrives.
+  const isLocked = recordCommand.isRunning && lateChanges.length > 0;
+  usePreventRemove(isLocked, () => {});
+  // An effect runs after the lock is released.
+  useEffect(() => {
+    if (isComplete && navigation.isFocused()) goBack();
+  }, [isComplete, navigation]);
 
   return (
     <Screen>
@@ -158,7 +167,7 @@ function LateChanges({ tourView }) {
         title="Synced after the close"
         subtitle={formatTourWithDeparture(tour, clock)}
         isModal
-        isDismissDisabled={recordCommand.isRunning}
+        isDismissDisabled={isLocked}
       />
       {lateChanges.length > 0 ? (
         <LateChangeReview

@@ -22,6 +22,7 @@ const OPEN_TOUR_SCREENS = [
 ];
 const CLOSED_TOUR_SCREENS = [
   ['Manifest', '/tours/[tourId]/manifest', 'Train was delayed.'],
+  ['Late changes', '/tours/[tourId]/late-changes', 'Amara Okafor'],
   ['Override note', '/tours/[tourId]/note', '0 / 500'],
 ];
 
@@ -62,6 +63,7 @@ for (const [screenName, path, loadedText] of CLOSED_TOUR_SCREENS) {
   test(`${screenName} passes the axe audit`, async ({ partner, openApp }) => {
     const sample = await createSampleTour(partner);
     await createOverrideNote(partner.guide, await partner.guide.api.closeTour(sample.tour.id));
+    await partner.secondGuide.api.changeGuestStatus(sample.guestsByName['Amara Okafor'], 'checked_in');
 
     const page = await openApp({ user: partner.supervisor, path: buildPath(path, sample) });
 

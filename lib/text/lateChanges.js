@@ -9,11 +9,13 @@ export function formatLateChangeCount(lateChanges) {
   return `${formatCount(lateChanges.length, noun)} synced after the close`;
 }
 
-export function describeHeadCountChange(headCountChange) {
-  const subject = formatCount(Math.abs(headCountChange), 'person is', 'people are');
-  if (headCountChange > 0) return `${subject} not counted yet.`;
-  if (headCountChange < 0) return `${subject} still counted as aboard.`;
-  return 'Not recorded yet.';
+export function describeHeadCountChange({ addedCount, removedCount }) {
+  const formatSubject = (count) => formatCount(count, 'person is', 'people are');
+  const sentences = [
+    addedCount > 0 && `${formatSubject(addedCount)} not counted yet.`,
+    removedCount > 0 && `${formatSubject(removedCount)} still counted as aboard.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'Not recorded yet.';
 }
 
 function formatLateAction({ method, to_status }) {

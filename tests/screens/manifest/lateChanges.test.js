@@ -1,5 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
+import { advanceTime } from '../../support/deviceEvents';
 import { arrangeClosedTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
@@ -7,6 +9,11 @@ import { pressButton } from '../../support/userActions';
 const RESOLVE_ROUTE = 'POST /tours/{tour_id}/late-changes/resolve';
 
 let server, tourPath, noShowGuest, lateChange;
+
+/** For Chloé Dubois, the checked-in party of 4. */
+function addLateNoShow() {
+  server.addLateChange(server.database.guests[0], { to_status: 'no_show', method: 'manual' });
+}
 
 beforeEach(() => {
   ({ server, tourPath, noShowGuest } = arrangeClosedTour());
@@ -22,6 +29,22 @@ it.each(['', '/scan', '/manifest'])(
     expect(screen.getByText('2 people are not counted yet.')).toBeOnTheScreen();
   },
 );
+
+it('counts the people to add and to remove separately', async () => {
+  addLateNoShow();
+
+  await renderApp(server, { initialUrl: `${tourPath}/manifest` });
+
+  expect(
+    screen.getByText('2 people are not counted yet. 4 people are still counted as aboard.'),
+  ).toBeOnTheScreen();
+});
+
+it('marks the guest’s row on the manifest', async () => {
+  await renderApp(server, { initialUrl: `${tourPath}/manifest` });
+
+  expect(screen.getByRole('button', { name: /Amara Okafor/ })).toHaveTextContent(/Scanned by Tiago, /);
+});
 
 it('says in the reopen dialog that late changes are recorded first', async () => {
   await renderApp(server, { user: server.supervisor, initialUrl: `${tourPath}/manifest` });
@@ -49,7 +72,7 @@ describe('the review', () => {
   });
 
   it('leaves a deselected late change open', async () => {
-    server.addLateChange(server.database.guests[0], { to_status: 'no_show', method: 'manual' });
+    addLateNoShow();
     await userEvent.press(await screen.findByRole('checkbox', { name: /Chloé Dubois/ }));
 
     await pressButton('Record 1 override');
@@ -66,6 +89,26 @@ describe('the review', () => {
       record_ids: [],
       discard_ids: [lateChange.id],
     });
+  });
+
+  it('does not discard a late change that arrives behind the dialog', async () => {
+    await pressButton('Discard');
+    addLateNoShow();
+    await advanceTime(0);
+
+    await pressButton(/^Discard change/);
+
+    expect(server.database.lateChanges).toMatchObject([{ to_status: 'no_show' }]);
+  });
+
+  it('ignores the system back action while it saves', async () => {
+    server.dropSocketMessages();
+    server.delayResponses(RESOLVE_ROUTE, 5000);
+    await pressButton('Record 1 override');
+
+    await act(async () => router.back());
+
+    expect(screen.getByRole('button', { name: 'Record 1 override' })).toBeBusy();
   });
 
   it('does not claim to have recorded what a colleague has just discarded', async () => {
