@@ -1,9 +1,12 @@
+import { useState } from 'react';
+
 import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
 import { usePendingActions } from '../../lib/hooks/session/useSyncStatus';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { StatusChangeRow } from '../guestParts/StatusChangeRow';
+import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { CardList } from '../ui/CardList';
 import { EmptyState } from '../ui/EmptyState';
@@ -14,6 +17,31 @@ import { AlertNotice } from './AlertNotice';
 import { InactiveQueueNotices } from './InactiveQueueNotices';
 import { StorageErrorNotice } from './StorageErrorNotice';
 import { SyncStatusRow } from './SyncStatusRow';
+
+// A phone that syncs after a close has one alert per guest, and the list's header is not virtualized.
+const ALERT_PAGE_SIZE = 10;
+
+function AlertSection({ alerts }) {
+  const [visibleCount, setVisibleCount] = useState(ALERT_PAGE_SIZE);
+  const newestAlerts = alerts.slice(-visibleCount).reverse();
+  const hiddenCount = alerts.length - newestAlerts.length;
+
+  return (
+    <>
+      <SectionTitle>Needs your attention</SectionTitle>
+      {newestAlerts.map((alert) => (
+        <AlertNotice key={alert.id} alert={alert} />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show more (${hiddenCount} left)`}
+          variant="outlined"
+          onPress={() => setVisibleCount(visibleCount + ALERT_PAGE_SIZE)}
+        />
+      )}
+    </>
+  );
+}
 
 function getActionId(action) {
   return action.client_event_id;
@@ -43,10 +71,7 @@ export function SyncScreen() {
       </RowGroup>
       <StorageErrorNotice />
       <InactiveQueueNotices />
-      {alerts.length > 0 && <SectionTitle>Needs your attention</SectionTitle>}
-      {alerts.map((alert) => (
-        <AlertNotice key={alert.id} alert={alert} />
-      ))}
+      {alerts.length > 0 && <AlertSection alerts={alerts} />}
       {pendingActions.length > 0 && <SectionTitle>Waiting to sync</SectionTitle>}
     </>
   );

@@ -10,6 +10,7 @@ import {
   renderTourOverview,
 } from '../../support/checkInScenario';
 import { advanceTime, setAirplaneMode } from '../../support/deviceEvents';
+import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
 
 const DUPLICATE_MESSAGE = /^José Díaz was checked in by Tiago Melo at 08:14, before your 08:14 check-in/;
@@ -46,6 +47,24 @@ it('alerts the user whose check-in is replaced by a later write', async () => {
   expect(
     screen.getByText('José Díaz was rejected by Tiago Melo at 08:14 (No valid ticket).'),
   ).toBeOnTheScreen();
+});
+
+describe('Sync with 12 alerts', () => {
+  beforeEach(async () => {
+    const guests = Array.from({ length: 12 }, () => server.addGuest(tour));
+    for (const guest of guests) server.addConflictNotice(buildConflictNotice(guest));
+    await renderApp(server, { initialUrl: '/sync' });
+  });
+
+  it('renders 10 at first', () => {
+    expect(screen.getAllByText('Your check-in was replaced')).toHaveLength(10);
+  });
+
+  it('renders the rest on request', async () => {
+    await pressButton('Show more (2 left)');
+
+    expect(screen.getAllByText('Your check-in was replaced')).toHaveLength(12);
+  });
 });
 
 describe('after a check-in in airplane mode', () => {
