@@ -2,9 +2,11 @@ import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useCloseForm } from '../../lib/hooks/forms/useCloseForm';
+import { useOutage } from '../../lib/hooks/session/useSyncStatus';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { describeGuestChanges, describeNewGuests } from '../../lib/text/manifest';
+import { describeOutage } from '../../lib/text/outages';
 import { TextField } from '../forms/TextField';
 import { goBack } from '../navigation';
 import { Button } from '../ui/Button';
@@ -18,11 +20,32 @@ function ChangeNotice({ title, message }) {
   return <Notice tone="warning" title={title} message={message} />;
 }
 
+/** Renders only the most important message, so that an outage is stated once and the list stays visible. */
+function CloseMessage({ error, guestChanges, newGuests }) {
+  const outage = useOutage();
+
+  if (guestChanges.length > 0 && !outage) {
+    return (
+      <ChangeNotice title="Not closed yet: the list changed" message={describeGuestChanges(guestChanges)} />
+    );
+  }
+  if (error) {
+    const errorMessages = outage && {
+      actions_pending: `Your latest changes haven’t synced yet. ${describeOutage(outage).cause}.`,
+    };
+    return <ErrorNotice error={error} errorMessages={errorMessages} />;
+  }
+  if (outage) {
+    return (
+      <Notice tone="warning" icon="cloud-offline-outline" message={describeOutage(outage).closeWarning} />
+    );
+  }
+  return newGuests.length > 0 && <ChangeNotice message={describeNewGuests(newGuests)} />;
+}
+
 /** The typed confirmation and the buttons of Close manifest. `guestChanges` are those since the last press. */
 export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm, onSubmittingChange }) {
   const { form, isConfirmed } = useCloseForm(tourView, onConfirm);
-  const hasGuestChanges = guestChanges.length > 0 && !form.isSubmitting;
-  const isErrorExplained = hasGuestChanges && form.submitError?.code === 'close_summary_changed';
   // The short label keeps both buttons on one line, which leaves that height to the list.
   const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
 
@@ -32,13 +55,11 @@ export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm
 
   return (
     <>
-      {hasGuestChanges && (
-        <ChangeNotice title="Not closed yet: the list changed" message={describeGuestChanges(guestChanges)} />
-      )}
-      {!hasGuestChanges && newGuests.length > 0 && !isConfirmed && (
-        <ChangeNotice message={describeNewGuests(newGuests)} />
-      )}
-      {!isErrorExplained && <ErrorNotice error={form.submitError} />}
+      <CloseMessage
+        error={form.submitError}
+        guestChanges={form.isSubmitting ? [] : guestChanges}
+        newGuests={isConfirmed ? [] : newGuests}
+      />
       <TextField
         form={form}
         name="confirmation"

@@ -1,40 +1,59 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { listGuestChanges } from '../../lib/domain/closeSummary';
 import { useBookedGuests } from '../../lib/hooks/checkIn/useBookedGuests';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { useOutage } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
-import { formatDate, formatTourWithDeparture } from '../../lib/text/dates';
+import { formatTourWithDeparture } from '../../lib/text/dates';
 import { formatStatusCounts } from '../../lib/text/manifest';
-import { describeOutage } from '../../lib/text/outages';
+import { RADIUS } from '../../lib/theme';
 import { ContactButton } from '../guestParts/ContactButton';
 import { GuestRow } from '../guestParts/GuestRow';
 import { TourRedirect } from '../navigation';
+import { AlertBar } from '../sync/AlertBar';
 import { AlertSummary } from '../sync/AlertSummary';
-import { InactiveQueueNotices } from '../sync/InactiveQueueNotices';
-import { HeadCount } from '../tourParts/HeadCount';
+import { HeadCount, HeadCountLine } from '../tourParts/HeadCount';
 import { StatusCounters } from '../tourParts/StatusCounters';
 import { TourLoader } from '../tourParts/TourLoader';
 import { Card } from '../ui/Card';
 import { CardList } from '../ui/CardList';
 import { Chip } from '../ui/Chip';
 import { KeyboardFooter } from '../ui/KeyboardFooter';
-import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { CloseConfirmation } from './CloseConfirmation';
+import { CloseWarnings } from './CloseWarnings';
 import { NoShowSummary } from './NoShowSummary';
-import { SilentDeviceNotices } from './SilentDeviceNotices';
+
+function CloseTotals({ totals, isCompact }) {
+  const suffix = useIsNarrowScreen() ? '' : ' checked in';
+
+  if (isCompact) {
+    return (
+      <View>
+        <HeadCountLine totals={totals} suffix={suffix} />
+        <Text variant="caption" color="textMuted">
+          {formatStatusCounts(totals)}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <Card>
+      <HeadCount totals={totals} suffix={suffix} />
+      <StatusCounters totals={totals} />
+    </Card>
+  );
+}
 
 function CloseManifest({ tourView }) {
   const { tour, totals, guests } = tourView;
   const clock = useClock();
-  const outage = useOutage();
-  const isShortScreen = useIsShortScreen();
-  const isNarrowScreen = useIsNarrowScreen();
+  // At full size, the totals and messages would move the booked guests out of a short viewport.
+  const isCompact = useIsShortScreen();
   const { bookedGuests, newGuests, listRevision } = useBookedGuests(guests);
   const [confirmedGuests, setConfirmedGuests] = useState(null);
   const [isSubmitting, setIsSubmitting] = useState(false);
@@ -52,31 +71,9 @@ function CloseManifest({ tourView }) {
 
   const header = (
     <>
-      <Card>
-        <HeadCount totals={totals} suffix={isNarrowScreen ? '' : ' checked in'} />
-        {/* On a short screen, the counters would move the booked guests out of the viewport. */}
-        {isShortScreen ? (
-          <Text variant="caption" color="textMuted">
-            {formatStatusCounts(totals)}
-          </Text>
-        ) : (
-          <StatusCounters totals={totals} />
-        )}
-      </Card>
-      {outage && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={describeOutage(outage).closeWarning} />
-      )}
-      {tour.tour_date > clock.today && (
-        <Notice
-          tone="warning"
-          icon="calendar"
-          title="This tour isn’t today"
-          message={`It departs on ${formatDate(tour.tour_date, 'EEEE, d MMMM')}. Once it is closed, nobody can check in.`}
-        />
-      )}
-      {!outage && <SilentDeviceNotices tour={tour} />}
-      <InactiveQueueNotices tourId={tour.id} />
-      <AlertSummary tourId={tour.id} />
+      <CloseTotals totals={totals} isCompact={isCompact} />
+      <CloseWarnings tour={tour} isCompact={isCompact} />
+      {isCompact ? <AlertBar tourId={tour.id} style={styles.alertBar} /> : <AlertSummary tourId={tour.id} />}
       <NoShowSummary bookingCount={bookedGuests.length} />
     </>
   );
@@ -125,3 +122,5 @@ export function CloseManifestScreen({ tourId }) {
     </TourLoader>
   );
 }
+
+const styles = StyleSheet.create({ alertBar: { borderRadius: RADIUS.field } });

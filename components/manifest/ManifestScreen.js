@@ -8,8 +8,8 @@ import { useClock } from '../../lib/hooks/session/useClock';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { describeLateChangeBriefly } from '../../lib/text/lateChanges';
-import { describeOverride } from '../../lib/text/manifest';
-import { SPACING } from '../../lib/theme';
+import { formatPresentStatus } from '../../lib/text/statuses';
+import { SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
 import { StatusChip } from '../guestParts/StatusChip';
 import { openGuest } from '../navigation';
@@ -21,12 +21,11 @@ import { CardList } from '../ui/CardList';
 import { Footer } from '../ui/Footer';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
-import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { AddNoteButton } from './AddNoteButton';
 import { LateChangeNotice } from './LateChangeNotice';
+import { LatestNote } from './LatestNote';
 import { ManifestSummary } from './ManifestSummary';
-import { NoteList } from './NoteList';
 import { OpenTourMessage } from './OpenTourMessage';
 import { ReopenButton } from './ReopenButton';
 import { ShareManifestButton } from './ShareManifestButton';
@@ -40,13 +39,21 @@ function LateChangeText({ lateChange }) {
   );
 }
 
+function OverrideText({ status }) {
+  return (
+    <Text variant="label" color={TONES[STATUS_APPEARANCE[status].tone].color}>
+      {formatPresentStatus(status)}
+    </Text>
+  );
+}
+
 function renderManifestGuest(guest) {
   return (
     <GuestRow
       guest={guest}
-      detail={describeOverride(guest)}
       {...(guest.lateChange && { subtitle: <LateChangeText lateChange={guest.lateChange} /> })}
       subtitleLineCount={2}
+      footnote={guest.overrideStatus && <OverrideText status={guest.overrideStatus} />}
       trailing={<StatusChip status={guest.status} />}
       onPress={() => openGuest(guest)}
     />
@@ -64,8 +71,7 @@ function Manifest({ tourView, refresh }) {
       <LateChangeNotice tourView={tourView} />
       <ManifestSummary manifest={manifest} overriddenHeadCount={calculateOverriddenHeadCount(tourView)} />
       <AlertSummary tourId={tour.id} />
-      {notes.length > 0 && <SectionTitle>Override notes</SectionTitle>}
-      {notes.length > 0 && <NoteList notes={notes} />}
+      <LatestNote tourId={tour.id} notes={notes} />
       <View style={styles.listTitle}>
         <ListStatusBar
           title={`${formatCount(manifest.guests.length, 'booking')} at close`}

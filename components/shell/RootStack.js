@@ -26,6 +26,7 @@ export function RootStack() {
         <Stack.Screen name="tours/[tourId]/scan" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/close" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/manifest" />
+        <Stack.Screen name="tours/[tourId]/notes" />
         <Stack.Screen name="tours/[tourId]/late-changes" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/note" options={MODAL_OPTIONS} />
         <Stack.Screen name="tours/[tourId]/guests/[guestId]/index" />

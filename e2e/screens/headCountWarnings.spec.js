@@ -31,6 +31,10 @@ test('close with a silent phone', async ({ partner, openApp }) => {
 
   await expect(page.getByText(/^Tiago Melo’s phone last synced/)).toBeVisible();
   await captureScreen(page, 'close-silent-phone');
+
+  await partner.supervisor.api.updateTour(tour.id, { tour_date: shiftDate(partner.today, 1) });
+  await expect(page.getByText('This tour isn’t today')).toBeVisible();
+  await captureScreen(page, 'close-two-warnings');
 });
 
 test('close of a later date, with a change after the press', async ({ partner, openApp }) => {
@@ -79,7 +83,8 @@ test('sign-out with unsent and with refused changes', async ({ partner, openApp 
 test('deleting and resizing a checked-in party', async ({ partner, openApp }) => {
   const path = `/tours/${tour.id}/guests/${guestsByName['Pieter Mulder'].id}`;
   const page = await openApp({ user: partner.supervisor, path });
-  await getButton(page, 'Delete guest').click();
+  await getButton(page, 'More actions').click();
+  await page.getByRole('button', { name: 'Delete guest' }).click();
   await captureScreen(page, 'guest-delete-refused');
 
   await getButton(page, 'OK').click();

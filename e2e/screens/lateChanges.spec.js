@@ -60,6 +60,9 @@ test('review of late changes', async ({ partner, openApp }) => {
   await expect(page.getByLabel('With overrides: 14')).toBeVisible();
   await captureScreen(page, 'manifest-late-changes-resolved');
 
+  await getButton(page, 'See all 4 notes').click();
+  await captureScreen(page, 'note-list');
+
   await page.goto(`/tours/${tour.id}/late-changes`);
   await expect(page.getByText('Nothing left to review')).toBeVisible();
   await captureScreen(page, 'late-changes-empty');

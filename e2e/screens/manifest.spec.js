@@ -91,6 +91,7 @@ test('80-character names', async ({ partner, openApp }) => {
   await page.getByText('Nobody left to check in').waitFor();
   await partner.supervisor.api.createGuest(tour, {
     full_name: LONG_GUEST_NAME,
+    booking_ref: 'GYG-2027-0108-ABCDEFGH',
     party_size: 48,
     phone: '+447700900412',
   });

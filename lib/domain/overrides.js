@@ -23,3 +23,7 @@ export function calculateOverriddenHeadCount(tourView) {
   const headCount = calculateTotals(guests).pax_checked_in;
   return headCount === tourView.manifest.totals.pax_checked_in ? null : headCount;
 }
+
+export function sortNotesNewestFirst(notes) {
+  return [...notes].sort((left, right) => right.version - left.version);
+}

@@ -1,6 +1,6 @@
 import { formatCount } from './counts';
-import { formatTimestampPhrase } from './dates';
-import { formatPresentStatus, STATUS_TEXT } from './statuses';
+import { formatDate, formatTimestampPhrase } from './dates';
+import { STATUS_TEXT } from './statuses';
 
 const MAX_LISTED_CHANGE_COUNT = 2;
 
@@ -38,7 +38,16 @@ export function describeGuestChanges(guestChanges) {
   ].join(' ');
 }
 
-/** "Now checked-in", or null for a guest of the snapshot whose status no override note has changed. */
-export function describeOverride({ overrideStatus }) {
-  return overrideStatus && formatPresentStatus(overrideStatus);
+export function describeFutureTour(tour) {
+  return {
+    title: 'This tour isn’t today',
+    message: `It departs on ${formatDate(tour.tour_date, 'EEEE, d MMMM')}.`,
+  };
+}
+
+export function describeSilentDevice({ actor_name, last_seen_at }, clock) {
+  return {
+    title: `${actor_name}’s phone last synced ${formatTimestampPhrase(last_seen_at, clock)}`,
+    message: 'It may hold check-ins. Ask them to open the app with a signal.',
+  };
 }

@@ -1,5 +1,5 @@
 import { listManifestGuests } from '../domain/manifestGuests';
-import { calculateOverriddenHeadCount } from '../domain/overrides';
+import { calculateOverriddenHeadCount, sortNotesNewestFirst } from '../domain/overrides';
 import { GUEST_STATUSES } from '../domain/transitions';
 import { formatCount, formatPeople } from './counts';
 import { formatFullTimestamp, formatTimeZone } from './dates';
@@ -33,7 +33,7 @@ function formatNoteLine(note, timeFormat) {
 
 function formatNoteSection(notes, timeFormat) {
   if (notes.length === 0) return [];
-  const sortedNotes = [...notes].sort((left, right) => left.version - right.version);
+  const sortedNotes = sortNotesNewestFirst(notes).reverse();
   return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeFormat))];
 }
 

@@ -1,7 +1,7 @@
 import { formatCount, formatPeople } from './counts';
 import { joinDetails } from './details';
 
-export function formatCheckedInPeople({ pax_checked_in, pax_expected }) {
+function formatCheckedInPeople({ pax_checked_in, pax_expected }) {
   return `${pax_checked_in} of ${formatPeople(pax_expected)}`;
 }
 

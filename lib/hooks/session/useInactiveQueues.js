@@ -1,5 +1,7 @@
 import { useStore } from 'zustand';
 
+import { describeInactiveQueue } from '../../text/inactiveQueues';
+import { usePreference } from './usePreference';
 import { useServices } from './useServices';
 
 /** The queues of signed-out users, as `{ key, owner, actionCount }`. `tourId` limits them to one tour. */
@@ -12,4 +14,16 @@ export function useInactiveQueues(tourId) {
       actionCount: actionTourIds.filter((id) => !tourId || id === tourId).length,
     }))
     .filter(({ actionCount }) => actionCount > 0);
+}
+
+/** One `{ key, icon, title, message }` per result of useInactiveQueues. */
+export function useInactiveQueueWarnings(tourId) {
+  // The partner of the current session or, on Sign-in, of the last one.
+  const [partnerCode] = usePreference('partnerCode');
+
+  return useInactiveQueues(tourId).map(({ key, owner, actionCount }) => ({
+    key,
+    icon: 'cloud-upload',
+    ...describeInactiveQueue({ owner, actionCount, partnerCode }),
+  }));
 }

@@ -93,12 +93,13 @@ describe('without pending actions', () => {
     expect(await screen.findByText(/Closing needs a signal\.$/)).toBeOnTheScreen();
   });
 
-  it('shows a retry message when the server is unreachable', async () => {
+  it('replaces the offline warning with a retry message after a press', async () => {
     await setAirplaneMode(server, true);
 
     await submitCloseForm();
 
     expect(await screen.findByText(/^Can’t reach the server/)).toBeOnTheScreen();
+    expect(screen.queryByText(/offline/)).not.toBeOnTheScreen();
   });
 
   it('retries a failed close with one tap', async () => {
@@ -157,6 +158,14 @@ describe('with a pending check-in', () => {
 
     expect(await screen.findByText('Amara Okafor was deleted. Check, then confirm again.')).toBeOnTheScreen();
     expect(tour.status).toBe('open');
+  });
+
+  it('names the outage once when the check-in cannot be sent offline', async () => {
+    await setAirplaneMode(server, true);
+
+    await pressButton('Close manifest');
+
+    expect(await screen.findByText(/offline/)).toHaveTextContent(/^Your latest changes haven’t synced yet/);
   });
 
   it('does not close while the check-in cannot be sent', async () => {

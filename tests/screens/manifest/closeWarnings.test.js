@@ -1,17 +1,29 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { createFakeServer } from '../../support/fakeServer';
 import { arrangePartlyCheckedInTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
+import { pressButton } from '../../support/userActions';
+
+const DEVICES_ROUTE = 'GET /tours/{tour_id}/devices';
+
+function buildSilentDevice(actor_name) {
+  return {
+    device_id: randomUUID(),
+    actor_name,
+    last_seen_at: '2027-01-08T07:41:00Z',
+    may_hold_changes: true,
+  };
+}
 
 it('names only the devices that may hold changes', async () => {
   const { server, tourPath } = arrangePartlyCheckedInTour();
-  const last_seen_at = '2027-01-08T07:41:00Z';
-  server.stubResponse('GET /tours/{tour_id}/devices', () => [
-    { device_id: randomUUID(), actor_name: 'Tiago Melo', last_seen_at, may_hold_changes: true },
-    { device_id: randomUUID(), actor_name: 'Inês Carvalho', last_seen_at, may_hold_changes: false },
+  server.stubResponse(DEVICES_ROUTE, () => [
+    buildSilentDevice('Tiago Melo'),
+    { ...buildSilentDevice('Inês Carvalho'), may_hold_changes: false },
   ]);
 
   await renderApp(server, { initialUrl: `${tourPath}/close` });
@@ -36,4 +48,29 @@ it('says that a tour of a later date is not today’s', async () => {
   await renderApp(server, { initialUrl: `/tours/${tour.id}/close` });
 
   expect(screen.getByText(/^It departs on Sunday, 10 January/)).toBeOnTheScreen();
+});
+
+describe('two warnings on a short screen', () => {
+  const regularWindow = Dimensions.get('window');
+
+  beforeEach(async () => {
+    Dimensions.set({ window: { ...regularWindow, height: 640 } });
+    const server = createFakeServer();
+    const tour = server.addTour({ tour_date: '2027-01-10' });
+    server.stubResponse(DEVICES_ROUTE, () => [buildSilentDevice('Tiago Melo')]);
+    await renderApp(server, { initialUrl: `/tours/${tour.id}/close` });
+  });
+
+  afterAll(() => Dimensions.set({ window: regularWindow }));
+
+  it('collapse into one notice', async () => {
+    expect(await screen.findByText('1 more warning')).toBeOnTheScreen();
+    expect(screen.queryByText(/phone last synced/)).not.toBeOnTheScreen();
+  });
+
+  it('expand on Show', async () => {
+    await pressButton('Show');
+
+    expect(screen.getByText(/phone last synced/)).toBeOnTheScreen();
+  });
 });

@@ -34,20 +34,30 @@ it('shows an overridden guest’s current status beside the snapshot status', as
   );
 });
 
-it('lists the newest note first', async () => {
-  addNote({ text: 'Coach left 10 minutes late.' });
-  addNote({ text: 'Coach arrived on time.' });
+describe('with two notes', () => {
+  beforeEach(() => {
+    addNote({ text: 'Coach left 10 minutes late.' });
+    addNote({ text: 'Coach arrived on time.' });
+    return screen.findByText('Coach arrived on time.');
+  });
 
-  const [firstNote, secondNote] = await screen.findAllByText(/^Coach/);
+  it('shows only the newest above the guests', () => {
+    expect(screen.getByText(/^Coach/)).toHaveTextContent('Coach arrived on time.');
+  });
 
-  expect(firstNote).toHaveTextContent('Coach arrived on time.');
-  expect(secondNote).toHaveTextContent('Coach left 10 minutes late.');
+  it('lists both on a screen of their own, newest first', async () => {
+    await pressButton('See all 2 notes');
+
+    const [firstNote, secondNote] = screen.getAllByText(/^Coach/);
+    expect(firstNote).toHaveTextContent('Coach arrived on time.');
+    expect(secondNote).toHaveTextContent('Coach left 10 minutes late.');
+  });
 });
 
 it('opens Guest detail, which lists only that guest’s notes', async () => {
   addNote({ text: 'Coach left 10 minutes late.' });
   addNote({ guest_id: noShowGuest.id, text: 'Called twice, no answer.' });
-  await screen.findByText('Tour note');
+  await screen.findByText('See all 2 notes');
 
   await pressButton(/Amara Okafor/);
 

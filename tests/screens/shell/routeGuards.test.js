@@ -17,6 +17,7 @@ const GUIDE_PATHS = [
   '/tours/tourId/late-changes',
   '/tours/tourId/manifest',
   '/tours/tourId/note',
+  '/tours/tourId/notes',
   '/tours/tourId/scan',
 ];
 

@@ -6,15 +6,14 @@ import { joinDetails } from '../../lib/text/details';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { SPACING } from '../../lib/theme';
 import { StatusChip } from '../guestParts/StatusChip';
-import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function NoteCard({ note }) {
+export function NoteRow({ note }) {
   const clock = useClock();
 
   return (
-    <Card>
+    <View style={styles.row}>
       <View style={styles.header}>
         <Text variant="rowTitle" style={styles.text}>
           {note.guest_name ?? 'Tour note'}
@@ -36,18 +35,12 @@ function NoteCard({ note }) {
         </View>
       )}
       <Text selectable>{note.text}</Text>
-    </Card>
+    </View>
   );
 }
 
-/** Override notes, newest first. */
-export function NoteList({ notes }) {
-  return [...notes]
-    .sort((left, right) => right.version - left.version)
-    .map((note) => <NoteCard key={note.id} note={note} />);
-}
-
 const styles = StyleSheet.create({
+  row: { gap: SPACING.md, padding: SPACING.lg },
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
