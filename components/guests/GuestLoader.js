@@ -18,7 +18,7 @@ function GuestFallback({ tour }) {
   );
 }
 
-/** Renders `children(guest, tourView)` from the tour cache. `retainedGuest` outlasts its removal from it. */
+/** Renders `children(guest, tourView)` from the tour cache. `retainedGuest` replaces a removed guest. */
 export function GuestLoader({ tourId, guestId, retainedGuest, children }) {
   function renderGuest(tourView) {
     const guest = tourView.guests.find(({ id }) => id === guestId) ?? retainedGuest;

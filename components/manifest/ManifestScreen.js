@@ -8,7 +8,7 @@ import { useClock } from '../../lib/hooks/session/useClock';
 import { formatCount } from '../../lib/text/counts';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { describeLateChangeBriefly } from '../../lib/text/lateChanges';
-import { formatPresentStatus } from '../../lib/text/statuses';
+import { formatCurrentStatus } from '../../lib/text/statuses';
 import { SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
 import { StatusChip } from '../guestParts/StatusChip';
@@ -42,7 +42,7 @@ function LateChangeText({ lateChange }) {
 function OverrideText({ status }) {
   return (
     <Text variant="label" color={TONES[STATUS_APPEARANCE[status].tone].color}>
-      {formatPresentStatus(status)}
+      {formatCurrentStatus(status)}
     </Text>
   );
 }

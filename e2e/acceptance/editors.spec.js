@@ -1,7 +1,7 @@
 import { getField } from '../support/accountActions';
 import { getButton, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
-import { getUnconfirmedNotice, loseNextResponse } from '../support/lostResponse';
+import { dropNextResponse, getUnconfirmedNotice } from '../support/lostResponse';
 
 const SAVE_GUEST_LABEL = 'Save and show QR code';
 
@@ -46,7 +46,7 @@ test('an edited retry after a lost response stores one guest', async ({ partner,
   const tour = await api.createTour({ capacity: 2 });
   const page = await openApp({ user: partner.supervisor });
   await fillGuestForm(page, tour, 'Søren Lindqvist');
-  await loseNextResponse(page, '/guests');
+  await dropNextResponse(page, '/guests');
   await getButton(page, SAVE_GUEST_LABEL).click();
   await getUnconfirmedNotice(page).waitFor();
   await getButton(page, 'One person fewer').click();

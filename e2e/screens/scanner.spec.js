@@ -19,8 +19,8 @@ function reportEachCodeOnce() {
   };
 }
 
-/** A capture outlasts a banner and pauses decoding, after which the same code would be scanned again. */
-async function freezeBanners(page) {
+/** A capture exceeds SCAN_PAUSE_MS and pauses decoding, after which the same code would be scanned again. */
+async function disableBannerTimeout(page) {
   await disableTimers(page, SCAN_PAUSE_MS);
   await page.evaluate(reportEachCodeOnce);
 }
@@ -40,7 +40,7 @@ test('scanner banners', async ({ partner, openApp }) => {
   const otherGuest = await api.createGuest(await api.createTour({ name: 'Alfama Food Walk' }));
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
-  await freezeBanners(page);
+  await disableBannerTimeout(page);
 
   await captureBanner(page, 'scanner-valid', {
     guest: guestsByName['Søren Lindqvist'],
@@ -67,7 +67,7 @@ test('scanner banners with 80-character names', async ({ partner, openApp }) => 
   });
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
-  await freezeBanners(page);
+  await disableBannerTimeout(page);
 
   await captureBanner(page, 'scanner-long-names', { guest, expectedText: 'Party of 12' });
   await captureBanner(page, 'scanner-rejected-long-names', {
@@ -151,7 +151,7 @@ test('old passes', async ({ partner, openApp }) => {
   );
   const page = await openApp({ user: partner.guide });
   await openTourOverview(page, tour);
-  await freezeBanners(page);
+  await disableBannerTimeout(page);
 
   await captureBanner(page, 'scanner-pass-replaced', { guest, expectedText: 'This pass was replaced' });
   await captureBanner(page, 'scanner-booking-moved', {

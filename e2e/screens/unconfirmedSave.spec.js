@@ -1,7 +1,7 @@
 import { getField } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
-import { getUnconfirmedNotice, loseNextResponse } from '../support/lostResponse';
+import { dropNextResponse, getUnconfirmedNotice } from '../support/lostResponse';
 import { captureScreen } from '../support/screenshots';
 
 test('a new guest whose response is lost', async ({ partner, openApp }) => {
@@ -11,7 +11,7 @@ test('a new guest whose response is lost', async ({ partner, openApp }) => {
   await getField(page, 'Phone (optional)').fill('07911 123456');
   await captureScreen(page, 'guest-editor-national-phone');
 
-  await loseNextResponse(page, '/guests');
+  await dropNextResponse(page, '/guests');
   await getButton(page, 'Save and show QR code').click();
   await expect(getUnconfirmedNotice(page)).toBeVisible();
   await captureScreen(page, 'unconfirmed-save');
@@ -37,7 +37,7 @@ test('a note that is edited after a lost response', async ({ partner, openApp })
   const manifest = await api.closeTour(tour.id);
   const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/note` });
   await getField(page, 'What happened?').fill('Coach left 10 minutes late');
-  await loseNextResponse(page, `/manifests/${manifest.id}/notes`);
+  await dropNextResponse(page, `/manifests/${manifest.id}/notes`);
   await getButton(page, 'Add note').click();
   await expect(getUnconfirmedNotice(page)).toBeVisible();
 

@@ -1,14 +1,14 @@
 import fs from 'node:fs';
 
 import { startPreview } from './preview';
-import { buildThrowawayDatabaseUrl, runServerModule, startServerProcess } from './server';
+import { buildTemporaryDatabaseUrl, runServerModule, startServerProcess } from './server';
 
 const SERVER_PROCESS_COUNT = 2;
 
 /** Starts the preview and the server processes, and passes their addresses to the workers in `process.env`. */
 export default async function setUpRun() {
   fs.mkdirSync(process.env.E2E_RUN_DIRECTORY, { recursive: true });
-  process.env.DATABASE_URL = buildThrowawayDatabaseUrl();
+  process.env.DATABASE_URL = buildTemporaryDatabaseUrl();
 
   const preview = await startPreview();
   const serverProcesses = [];

@@ -1,5 +1,5 @@
 /** The server applies the next request to `pathname`, and `page` enters airplane mode before the response. */
-export function loseNextResponse(page, pathname) {
+export function dropNextResponse(page, pathname) {
   async function dropResponse(route) {
     await page.setAirplaneMode(true);
     await route.fetch();

@@ -13,7 +13,7 @@ const START_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 100;
 
 /** Returns the URL of a database with a random name, on the PostgreSQL server of DATABASE_URL. */
-export function buildThrowawayDatabaseUrl() {
+export function buildTemporaryDatabaseUrl() {
   const databaseUrl = new URL(process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL);
   databaseUrl.pathname = `tourcheck_e2e_${randomBytes(6).toString('hex')}`;
   return databaseUrl.href;

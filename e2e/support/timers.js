@@ -1,4 +1,4 @@
-/** Disables the page's new timers of `disabledDelayMs`, so that a temporary state outlasts its capture. */
+/** Disables the page's new timers of `disabledDelayMs`, so that a temporary state persists for its capture. */
 export function disableTimers(page, disabledDelayMs) {
   return page.evaluate((ignoredDelayMs) => {
     const setBrowserTimeout = window.setTimeout;

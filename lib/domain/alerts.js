@@ -51,7 +51,7 @@ export function buildSyncAlert({ action, result, guest, tour, sender }) {
     guest_name: action.guest_name,
     qr_token: action.qr_token,
     guest_status: guest?.status ?? null,
-    // A replay returns the stored result with the present guest, whose version can be later.
+    // A replay returns the stored result with the current guest, whose version can be later.
     version: result.event?.version ?? guest?.version ?? null,
     to_status: payload.to_status,
     reject_reason: payload.reject_reason ?? null,
@@ -91,17 +91,17 @@ export function isWarningAlert(alert) {
 }
 
 /**
- * Whether `alert` reports the refusal of a change that a later one of `answeredActions` has followed.
+ * Whether `alert` reports the refusal of a change that a later one of `processedActions` has followed.
  * The user no longer intends that status, and the later action's result has its own alert if it needs one.
  */
-export function isAlertSuperseded(alert, answeredActions) {
+export function isAlertSuperseded(alert, processedActions) {
   if (isWarningAlert(alert) || isConflictAlert(alert)) return false;
-  const lastAction = answeredActions.findLast((action) => action.payload.guest_id === alert.guest_id);
+  const lastAction = processedActions.findLast((action) => action.payload.guest_id === alert.guest_id);
   return lastAction !== undefined && lastAction.client_event_id !== alert.id;
 }
 
 function isOlderAlert(alert, otherAlert) {
-  // A notice is created with its event, so it precedes the result of any action that met that event.
+  // A notice is created with its event, so it precedes the result of any action decided against that event.
   if (alert.version === otherAlert.version) return isConflictAlert(alert);
   return alert.version !== null && alert.version < otherAlert.version;
 }
@@ -133,8 +133,8 @@ export function isAlertResolved(alert, guest) {
   return hasChosenStatus && !hasOtherReason;
 }
 
-/** Returns the present status of the alert's guest, or null when the guest is deleted or not in `tourView`. */
-export function getPresentStatus(alert, tourView) {
+/** Returns the current status of the alert's guest, or null when the guest is deleted or not in `tourView`. */
+export function getCurrentStatus(alert, tourView) {
   const guest = tourView?.guests.find(({ id }) => id === alert.guest_id);
   if (!guest) return null;
   // A conflict notice can arrive before the delta that contains its event.

@@ -2,7 +2,7 @@ import { buildGuest, buildStatusEvent } from '../../tests/support/builders';
 import { buildAction, buildAlert } from '../../tests/support/syncBuilders';
 import {
   buildSyncAlert,
-  getPresentStatus,
+  getCurrentStatus,
   hasLateChange,
   isAlertResolved,
   isAlertSuperseded,
@@ -75,7 +75,7 @@ describe('buildSyncAlert', () => {
     });
   });
 
-  it('takes the version of a replayed result from its event, not from the present guest', () => {
+  it('takes the version of a replayed result from its event, not from the current guest', () => {
     const result = {
       status: 'applied',
       event: { ...ownCheckIn, version: 3 },
@@ -106,7 +106,7 @@ describe('mergeAlerts', () => {
     expect(mergeAlerts([storedAlert], [buildAlert({ version: 4 })])).toEqual([storedAlert]);
   });
 
-  it('drops a conflict notice about the event that a refused action has met', () => {
+  it('drops a conflict notice about the event that caused an action’s refusal', () => {
     expect(mergeAlerts([storedAlert], [buildAlert({ reason: 'overwritten', version: 5 })])).toEqual([
       storedAlert,
     ]);
@@ -179,11 +179,11 @@ it.each([
   [4, 'rejected'],
   [6, 'no_show'],
 ])(
-  'takes the present status from the newer of the alert and a guest of version %i',
+  'takes the current status from the newer of the alert and a guest of version %i',
   (version, expectedStatus) => {
     const guests = [buildGuest({ id: 'guest-1', status: 'no_show', version })];
 
-    expect(getPresentStatus(buildAlert({ guest_status: 'rejected', version: 5 }), { guests })).toBe(
+    expect(getCurrentStatus(buildAlert({ guest_status: 'rejected', version: 5 }), { guests })).toBe(
       expectedStatus,
     );
   },

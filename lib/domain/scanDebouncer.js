@@ -52,7 +52,7 @@ export function createScanDebouncer({ isTourPass, onAccept }) {
     acceptCodeIfDue(code, nowMs);
   }
 
-  /** For a code outside the frame. An accepted pass that drifts out and back is the same presentation. */
+  /** For a code outside the frame. An accepted pass that leaves it and returns is the same presentation. */
   function retainAcceptedPayload(payload) {
     const nowMs = performance.now();
     const code = findVisibleCode(payload, nowMs);

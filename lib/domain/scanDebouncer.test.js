@@ -72,7 +72,7 @@ it('does not accept a waiting foreign code after cancelTimers', () => {
   expect(acceptedScans).toEqual([]);
 });
 
-it('accepts a pass once when it drifts out of the frame and back', () => {
+it('accepts a pass once when it leaves the frame and returns', () => {
   debouncer.reportPayload('A');
   jest.advanceTimersByTime(1000);
   debouncer.retainAcceptedPayload('A');

@@ -119,7 +119,7 @@ export function createSessionManager({ apiUrl, tokenStore, storage, preferencesS
     return signIn(authApi.signInWithPassword, credentials);
   }
 
-  /** A request whose response was lost has used the code up, and set one of `unconfirmedPasswords`. */
+  /** A request whose response was lost has redeemed the code, and set one of `unconfirmedPasswords`. */
   function sendActivation(request, unconfirmedPasswords) {
     const passwords = [request.password, ...unconfirmedPasswords];
     return tryPasswords(passwords, 'invalid_credentials', async (password) => {

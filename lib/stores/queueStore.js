@@ -112,10 +112,10 @@ export function createQueueStore({ storage, account, findGuest }) {
   /** One write removes the actions and adds their alerts, so a rejection is never lost in between. */
   function dequeueActions(clientEventIds, newAlerts) {
     return updateQueue(({ actions, alerts, dismissedNoticeIds }) => {
-      const answeredActions = actions.filter((action) => clientEventIds.includes(action.client_event_id));
-      const isCurrent = (alert) => !isAlertSuperseded(alert, answeredActions);
+      const processedActions = actions.filter((action) => clientEventIds.includes(action.client_event_id));
+      const isCurrent = (alert) => !isAlertSuperseded(alert, processedActions);
       return {
-        actions: actions.filter((action) => !answeredActions.includes(action)),
+        actions: actions.filter((action) => !processedActions.includes(action)),
         ...addAlerts({ alerts: alerts.filter(isCurrent), dismissedNoticeIds }, newAlerts.filter(isCurrent)),
       };
     });

@@ -5,7 +5,7 @@ export function createConflictNoticeSync({ api, queueStore, refreshTour, recordT
   const refreshConflictNotices = coalesceCalls(async () => {
     await queueStore.storeConflictNotices(await api.sync.listConflictNotices());
     await Promise.all(queueStore.getState().dismissedNoticeIds.map(api.sync.deleteConflictNotice));
-    // An alert states its guest's present status, also on a tour that is not prefetched.
+    // An alert states its guest's current status, also on a tour that is not prefetched.
     const alertTourIds = new Set(queueStore.getState().alerts.map((alert) => alert.tour_id));
     await Promise.all([...alertTourIds].map(refreshTour));
   });

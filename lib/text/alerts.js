@@ -1,8 +1,8 @@
-import { getPresentStatus, isWarningAlert } from '../domain/alerts';
+import { getCurrentStatus, isWarningAlert } from '../domain/alerts';
 import { formatCount, formatPeople } from './counts';
 import { formatTime, formatTourWithDeparture } from './dates';
 import { joinDetails } from './details';
-import { formatPresentStatus, STATUS_TEXT } from './statuses';
+import { formatCurrentStatus, STATUS_TEXT } from './statuses';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -81,11 +81,11 @@ export function formatMovedBookingMessage(alert, tour, clock) {
   return `${alert.guest_name}’s booking was moved to ${formatTourWithDeparture(tour, clock)} before your ${formatChange(alert, clock)} could sync.`;
 }
 
-/** The guest's present status and the tour. `tourView` is null when the tour is not cached. */
+/** The guest's current status and the tour. `tourView` is null when the tour is not cached. */
 export function formatAlertContext(alert, tourView, clock) {
-  const status = getPresentStatus(alert, tourView);
+  const status = getCurrentStatus(alert, tourView);
   return joinDetails(
-    status && formatPresentStatus(status),
+    status && formatCurrentStatus(status),
     tourView ? formatTourWithDeparture(tourView.tour, clock) : alert.tour_name,
   );
 }

@@ -55,7 +55,7 @@ it.each([
   expect(formatAlertMessage(buildAlert({ reason, ...fields }), clock)).toBe(expectedMessage);
 });
 
-it('states the guest’s present status and the tour', () => {
+it('states the guest’s current status and the tour', () => {
   const tourView = {
     tour: buildTour(),
     guests: [buildGuest({ id: 'guest-1', status: 'no_show', version: 9 })],

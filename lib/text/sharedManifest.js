@@ -37,7 +37,7 @@ function formatNoteSection(notes, timeFormat) {
   return ['Override notes', ...sortedNotes.map((note) => formatNoteLine(note, timeFormat))];
 }
 
-/** The manifest as plain text, for the share sheet: the figures at close, then guests by present status. */
+/** The manifest as plain text, for the share sheet: the figures at close, then guests by current status. */
 export function formatManifestText(tourView, timeFormat) {
   const { tour, manifest, notes, lateChanges } = tourView;
   const { totals } = manifest;

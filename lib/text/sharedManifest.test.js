@@ -41,7 +41,7 @@ it('adds the checked-in count that overrides have changed', () => {
   expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain('With overrides: 5 people');
 });
 
-it('lists an overridden guest under the present status', () => {
+it('lists an overridden guest under the current status', () => {
   const guests = [{ id: 'guest-1', status: 'rejected', version: 11 }];
 
   expect(formatManifestText({ ...TOUR_VIEW, guests }, TIME_FORMAT)).toContain(

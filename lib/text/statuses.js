@@ -42,7 +42,7 @@ export const TRANSITION_HINTS = {
   rejected: 'To mark a no-show, set this guest back to booked first.',
 };
 
-export function formatPresentStatus(status) {
+export function formatCurrentStatus(status) {
   return `Now ${STATUS_TEXT[status].label.toLowerCase()}`;
 }
 

@@ -88,7 +88,7 @@ def test_reset_clears_sign_in_failures(run_cli, reset_command, anonymous_client,
     assert anonymous_client.post("/auth/login", json=login).status_code == 200
 
 
-def test_unreachable_database_exits_with_remedy(run_cli, monkeypatch, closed_port):
+def test_unreachable_database_exits_with_hint(run_cli, monkeypatch, closed_port):
     monkeypatch.setenv("DATABASE_URL", f"postgresql://127.0.0.1:{closed_port}/tourcheck")
 
     with pytest.raises(SystemExit, match="Check DATABASE_URL"):
