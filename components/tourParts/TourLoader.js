@@ -1,5 +1,6 @@
 import { useRefresh } from '../../lib/hooks/session/useRefresh';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { useTourSubscription } from '../../lib/hooks/tours/useTourSubscription';
 import { useIsTourDeleted, useTourView } from '../../lib/hooks/tours/useTourView';
 import { returnToTourList } from '../navigation';
 import { Button } from '../ui/Button';
@@ -28,11 +29,13 @@ function TourFallback({ tourId, refresh, skeleton }) {
   );
 }
 
-/** Renders `children(tourView, refresh)` from the tour cache, and refreshes the tour in the background. */
+/** Renders `children(tourView, refresh)` from the tour cache, and keeps the tour up to date. */
 export function TourLoader({ tourId, skeleton = <RowsSkeleton />, children }) {
   const { stores, sync } = useSession();
   const tourView = useTourView(tourId);
   const refresh = useRefresh(sync.refreshOpenedTour, tourId);
+  // A tourId from a deep link can be malformed, which would make the server close the socket.
+  useTourSubscription(tourView ? [tourId] : []);
 
   if (tourView) return children(tourView, refresh);
   return (

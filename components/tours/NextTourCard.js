@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { useTourView } from '../../lib/hooks/tours/useTourView';
+import { useTourTotals } from '../../lib/hooks/tours/useTourView';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCountdown, formatTime } from '../../lib/text/dates';
 import { describePeopleTotals } from '../../lib/text/tourList';
@@ -20,7 +20,7 @@ export function NextTourCard({ tour, onLayout }) {
   const styles = useStyles();
   const clock = useClock();
   const isNarrowScreen = useIsNarrowScreen();
-  const totals = useTourView(tour.id)?.totals ?? tour.totals;
+  const totals = useTourTotals(tour);
 
   return (
     <Touchable onPress={() => openTour(tour.id)} onLayout={onLayout} style={styles.card}>

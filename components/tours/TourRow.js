@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
-import { useTourView } from '../../lib/hooks/tours/useTourView';
+import { useTourTotals } from '../../lib/hooks/tours/useTourView';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatTime } from '../../lib/text/dates';
 import { STATUS_TEXT } from '../../lib/text/statuses';
@@ -56,7 +56,7 @@ function StatusCounts({ totals, isNarrow }) {
 export const TourRow = memo(function TourRow({ tour, overdueText }) {
   const styles = useStyles();
   const isNarrowScreen = useIsNarrowScreen();
-  const totals = useTourView(tour.id)?.totals ?? tour.totals;
+  const totals = useTourTotals(tour);
 
   const texts = (
     <View style={!isNarrowScreen && styles.textColumn}>

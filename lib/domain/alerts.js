@@ -117,6 +117,13 @@ export function mergeAlerts(alerts, newAlerts) {
   return mergedAlerts;
 }
 
+/** Lowers a version that a restore of the server has lost. `delta` is a whole tour from that server. */
+export function rebaseAlert(alert, delta) {
+  if (alert.tour_id !== delta.tour.id) return alert;
+  const { version } = delta.guests.find((guest) => guest.id === alert.guest_id) ?? delta.tour;
+  return alert.version > version ? { ...alert, version } : alert;
+}
+
 function getStatusAfterClose(status) {
   return status === 'booked' ? 'no_show' : status;
 }

@@ -1,6 +1,8 @@
 import { buildGuest, buildTour, NOW, TODAY } from '../../tests/support/builders';
+import { buildAction } from '../../tests/support/syncBuilders';
 import {
   calculateDayTotals,
+  calculateTourTotals,
   findNextDeparture,
   findNextTourDate,
   isOverdue,
@@ -10,6 +12,7 @@ import {
 function buildTourCache(toursByDate, recordTours = []) {
   return {
     tourListsByDate: new Map(Object.entries(toursByDate).map(([date, tours]) => [date, { tours }])),
+    summariesByTourId: new Map(),
     recordsByTourId: new Map(recordTours.map((tour) => [tour.id, { tour }])),
   };
 }
@@ -82,4 +85,21 @@ it('sums a cached tour with its pending check-in and an uncached tour', () => {
   });
 
   expect(totals).toEqual({ pax_checked_in: 5, pax_expected: 14 });
+});
+
+describe('calculateTourTotals with pushed totals above the cursor', () => {
+  const guest = buildGuest({ version: 5 });
+  const tour = buildTour({ version: 9, totals: { checked_in: 0 } });
+
+  it('counts a pending action', () => {
+    const record = { cursor: 5, guests: [guest] };
+
+    expect(calculateTourTotals(tour, record, [buildAction(guest, 'checked_in')]).checked_in).toBe(1);
+  });
+
+  it('counts a synced action that is newer than those totals', () => {
+    const record = { cursor: 5, guests: [{ ...guest, status: 'checked_in', version: 10 }] };
+
+    expect(calculateTourTotals(tour, record, []).checked_in).toBe(1);
+  });
 });

@@ -64,6 +64,16 @@ export function mergeDelta(record, delta, refreshedAt) {
   };
 }
 
+/**
+ * Whether `events` show that the server was restored and has reused versions: the record holds every event up
+ * to its cursor, so it can lack one only if that event replaces a lost one.
+ */
+export function hasDivergedFrom(record, events) {
+  return events.some(
+    (event) => event.version <= record.cursor && !record.events.some(({ id }) => id === event.id),
+  );
+}
+
 /** A tour view is what screens show: the tour record with that tour's pending actions applied. */
 export function buildTourView(record, pendingActions) {
   const guests = applyPendingActions(record.guests, pendingActions);

@@ -14,7 +14,10 @@ import { logError } from '../logging/logger';
 import { createConflictNoticeSync } from '../sync/conflictNotices';
 import { createQueueSender } from '../sync/queueSender';
 import { createSyncScheduler } from '../sync/syncScheduler';
+import { createTourFetcher } from '../sync/tourFetcher';
+import { createTourPushHandler } from '../sync/tourPushes';
 import { createTourRefresher } from '../sync/tourRefresher';
+import { createTourSubscriptions } from '../sync/tourSubscriptions';
 import { promptForNewPasskey } from './passkeys';
 import { loadSessionStores } from './sessionStores';
 
@@ -39,13 +42,27 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
   }
 
   const getToday = () => getCurrentDate(accountStore.getState().partner.time_zone);
-  const tourRefresher = createTourRefresher({ api, tourStore, getToday, recordTaskFailure });
-  const { refreshTour } = tourRefresher;
+  const { getHighestVersion, refreshTour, refreshOpenedTour, reloadRestoredTour } = createTourFetcher({
+    api,
+    tourStore,
+    queueStore,
+    recordTaskFailure,
+  });
+  const tourRefresher = createTourRefresher({
+    api,
+    tourStore,
+    refreshTour,
+    getHighestVersion,
+    getToday,
+    recordTaskFailure,
+  });
+  const tourPushHandler = createTourPushHandler({ tourStore, refreshTour, getToday });
   const { flushQueue, flushAllActions, deferAction, stopSending } = createQueueSender({
     api,
     queueStore,
     tourStore,
     sender: { userId: account.user.id, deviceId },
+    reloadRestoredTour,
     onStaleTour: (tourId) => refreshTour(tourId).catch(recordTaskFailure),
   });
   const conflictNoticeSync = createConflictNoticeSync({ api, queueStore, refreshTour, recordTaskFailure });
@@ -83,9 +100,15 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     refreshAccount: accountCommands.refreshAccount,
     refreshConflictNotices: conflictNoticeSync.refreshConflictNotices,
     prefetchTours: tourRefresher.prefetchTours,
-    handleTourChanged: tourRefresher.handleTourChanged,
+    refreshStaleTours: tourPushHandler.refreshStaleTours,
+    handleDeltaPush: tourPushHandler.handleDeltaPush,
+    handleSummaryPush: tourPushHandler.handleSummaryPush,
     handleUserChanged,
     recordTaskFailure,
+  });
+  const { subscribeToTours } = createTourSubscriptions({
+    queueStore,
+    onChange: syncScheduler.setSubscribedTourIds,
   });
 
   async function closeSession() {
@@ -105,7 +128,8 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
       flushAllActions,
       dismissAlerts: conflictNoticeSync.dismissAlerts,
       refreshTour,
-      refreshOpenedTour: tourRefresher.refreshOpenedTour,
+      refreshOpenedTour,
+      subscribeToTours,
       refreshDate: tourRefresher.refreshDate,
       refreshDateWithGuests: tourRefresher.refreshDateWithGuests,
       refreshCalendar: tourRefresher.refreshCalendar,

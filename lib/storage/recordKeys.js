@@ -12,6 +12,14 @@ export function getTourKey(tourId) {
   return `${TOUR_KEY_PREFIX}${tourId}`;
 }
 
+export function getTourPageKey(tourId, pageIndex) {
+  return `${getTourKey(tourId)}/${pageIndex}`;
+}
+
+export function getTourListKey(date) {
+  return `${TOUR_LISTS_KEY}/${date}`;
+}
+
 export function getQueueKey(userId) {
   return `${QUEUE_KEY_PREFIX}${userId}`;
 }

@@ -1,4 +1,4 @@
-import { PREFERENCES_KEY, QUEUE_KEY_PREFIX, TOUR_KEY_PREFIX } from './recordKeys';
+import { PREFERENCES_KEY, QUEUE_KEY_PREFIX, TOUR_KEY_PREFIX, TOUR_LISTS_KEY } from './recordKeys';
 
 export const FORMAT_VERSION = 2;
 
@@ -29,15 +29,21 @@ function upgradeQueueToVersion2({ actions, alerts, dismissedNoticeIds }) {
   };
 }
 
-/** A guest that was fetched from an upgraded server already has these fields. */
-function upgradeTourRecordToVersion2(record) {
-  const guests = record.guests.map((guest) => ({
-    remark: null,
-    created_at: null,
-    previous_qr_token: null,
-    ...guest,
-  }));
-  return { ...record, guests, lateChanges: [] };
+/** Version 1 stores a tour as one record. Its next write moves `inlinePage` into pages. */
+function upgradeTourRecordToVersion2({ guests, events, manifest, notes, ...headFields }) {
+  const inlinePage = {
+    // A guest that was fetched from an upgraded server already has these fields.
+    guests: guests.map((guest) => ({ remark: null, previous_qr_token: null, created_at: null, ...guest })),
+    events,
+    manifests: manifest ? [manifest] : [],
+    notes,
+  };
+  return { ...headFields, lateChanges: [], pageIndexes: [], inlinePage };
+}
+
+/** Version 1 stores all tour lists as one record. Its next write gives each of `inlineLists` its own. */
+function upgradeTourListsToVersion2({ tourListsByDate, ...headFields }) {
+  return { ...headFields, inlineLists: tourListsByDate.map(([date, tourList]) => ({ date, ...tourList })) };
 }
 
 /** Version 1 has one choice for all users. `loadPreferences` replaces null with the signed-in user. */
@@ -47,6 +53,7 @@ function upgradePreferencesToVersion2({ isLocationEnabled, ...preferences }) {
 
 function upgradeToVersion2(key, data) {
   if (key === PREFERENCES_KEY) return upgradePreferencesToVersion2(data);
+  if (key === TOUR_LISTS_KEY) return upgradeTourListsToVersion2(data);
   if (key.startsWith(QUEUE_KEY_PREFIX)) return upgradeQueueToVersion2(data);
   if (key.startsWith(TOUR_KEY_PREFIX)) return upgradeTourRecordToVersion2(data);
   return data;

@@ -42,18 +42,25 @@ export const QUEUE_SCHEMA = v.object({
   dismissedNoticeIds: v.array(v.string()),
 });
 
-export const TOUR_LISTS_SCHEMA = v.object({
-  tourListsByDate: v.array(v.tuple([v.string(), v.object({ tours: v.array(tour) })])),
+export const TOUR_LIST_SCHEMA = v.object({ date: v.string(), tours: v.array(tour) });
+
+export const TOUR_LISTS_HEAD_SCHEMA = v.object({
   tourDates: v.array(v.string()),
+  inlineLists: v.optional(v.array(TOUR_LIST_SCHEMA)),
 });
 
-export const TOUR_RECORD_SCHEMA = v.object({
-  tour,
+export const TOUR_PAGE_SCHEMA = v.object({
   guests: v.array(guest),
-  deletedGuestIds: v.array(v.string()),
   events: v.array(row),
-  manifest: v.nullable(row),
+  manifests: v.array(row),
   notes: v.array(row),
+});
+
+export const TOUR_HEAD_SCHEMA = v.object({
+  tour,
+  deletedGuestIds: v.array(v.string()),
   lateChanges: v.array(v.object({ id: v.string(), guest_id: v.string(), to_status: guestStatus })),
   cursor: v.number(),
+  pageIndexes: v.array(v.number()),
+  inlinePage: v.optional(TOUR_PAGE_SCHEMA),
 });

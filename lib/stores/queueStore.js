@@ -130,6 +130,10 @@ export function createQueueStore({ storage, account, findGuest }) {
     });
   }
 
+  function updateAlerts(updateAlert) {
+    return updateQueue(({ alerts }) => ({ alerts: alerts.map(updateAlert) }));
+  }
+
   function removeAlerts(alertIds) {
     return updateQueue((queue) => {
       const keptAlerts = queue.alerts.filter((alert) => !alertIds.includes(alert.id));
@@ -157,6 +161,7 @@ export function createQueueStore({ storage, account, findGuest }) {
     updateActions,
     dequeueActions,
     storeConflictNotices,
+    updateAlerts,
     removeAlerts,
     listResolvedAlerts,
     closeStore,

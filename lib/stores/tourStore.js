@@ -2,31 +2,47 @@ import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
 import { shiftDate } from '../domain/calendar';
-import { listCachedTours } from '../domain/tourList';
+import { isTourListed, listCachedTours, omitTour, selectToursOnDate } from '../domain/tourList';
 import { createTourRecord, mergeDelta, mergeRows } from '../domain/tourRecord';
-import { readTourCache, writeTourLists, writeTourRecord } from '../storage/tourCache';
+import { createTourCacheStorage } from '../storage/tourCache';
 
 const RETENTION_DAY_COUNT = 7;
 
-/** The tour cache of one session: tour records, tour lists by date, and the dates that have tours. */
+/**
+ * The tour cache of one session: tour records, tour lists by date, and the dates that have tours.
+ * A summary is a tour as the socket last pushed it. Summaries are never written to storage.
+ */
 export function createTourStore(storage) {
   const store = createStore(() => ({
     recordsByTourId: new Map(),
     tourListsByDate: new Map(),
+    summariesByTourId: new Map(),
     tourDates: new Set(),
     deletedTourIds: new Set(),
     lastSyncedAt: null,
   }));
+  const cacheStorage = createTourCacheStorage(storage);
   const writeMutex = new Mutex();
   let isClosed = false;
 
-  function persistState(writeState, tourId) {
-    return writeMutex.runExclusive(() => (isClosed ? null : writeState(storage, store.getState(), tourId)));
+  function runWrite(write) {
+    return writeMutex.runExclusive(() => (isClosed ? null : write()));
+  }
+
+  function persistRecord(tourId) {
+    return runWrite(() => {
+      const record = getRecord(tourId);
+      return record ? cacheStorage.writeTourRecord(record) : cacheStorage.removeTourRecord(tourId);
+    });
+  }
+
+  function persistTourLists() {
+    return runWrite(() => cacheStorage.writeTourLists(store.getState()));
   }
 
   async function loadTourCache(today, retainedTourIds) {
     const oldestDate = shiftDate(today, -RETENTION_DAY_COUNT);
-    store.setState(await readTourCache(storage, { oldestDate, retainedTourIds }));
+    store.setState(await cacheStorage.readTourCache({ oldestDate, retainedTourIds }));
   }
 
   function getRecord(tourId) {
@@ -41,22 +57,26 @@ export function createTourStore(storage) {
     return listCachedTours(store.getState()).find((tour) => tour.id === tourId) ?? null;
   }
 
+  function addTourDate({ tour_date }) {
+    const { tourDates } = store.getState();
+    if (!tourDates.has(tour_date)) store.setState({ tourDates: new Set(tourDates).add(tour_date) });
+  }
+
   function setRecord(record) {
-    const { recordsByTourId, tourDates, deletedTourIds } = store.getState();
+    const { recordsByTourId, deletedTourIds } = store.getState();
     if (deletedTourIds.has(record.tour.id)) return;
     store.setState({
       recordsByTourId: new Map(recordsByTourId).set(record.tour.id, record),
       lastSyncedAt: new Date().toISOString(),
     });
-    const { tour_date } = record.tour;
-    if (!tourDates.has(tour_date)) store.setState({ tourDates: new Set(tourDates).add(tour_date) });
+    addTourDate(record.tour);
   }
 
   async function storeDelta(delta) {
     const refreshedAt = new Date().toISOString();
     const cachedRecord = getRecord(delta.tour.id);
     setRecord(mergeDelta(cachedRecord ?? createTourRecord(delta.tour, refreshedAt), delta, refreshedAt));
-    if (delta.tour.version !== cachedRecord?.cursor) await persistState(writeTourRecord, delta.tour.id);
+    if (delta.tour.version !== cachedRecord?.cursor) await persistRecord(delta.tour.id);
   }
 
   /** Rows of an uncached tour are dropped, because a partial record would look like a complete one. */
@@ -64,7 +84,7 @@ export function createTourStore(storage) {
     const record = getRecord(tourId);
     if (!record) return;
     setRecord(mergeRows(record, rows));
-    await persistState(writeTourRecord, tourId);
+    await persistRecord(tourId);
   }
 
   async function storeNewTour(tour) {
@@ -72,19 +92,51 @@ export function createTourStore(storage) {
     await storeRows(tour.id, { tour });
   }
 
+  /** `previousDates` are those that a moved or deleted tour has left. */
+  function removeEmptyTourDates(previousDates) {
+    const cache = store.getState();
+    const emptyDates = previousDates.filter(
+      (date) => cache.tourListsByDate.has(date) && selectToursOnDate(cache, date).length === 0,
+    );
+    if (emptyDates.length === 0) return;
+    store.setState({ tourDates: new Set([...cache.tourDates].filter((date) => !emptyDates.includes(date))) });
+  }
+
+  function setSummaries(pushedTours) {
+    const cache = store.getState();
+    const tours = pushedTours.filter((tour) => !cache.deletedTourIds.has(tour.id));
+    const toursById = new Map(tours.map((tour) => [tour.id, tour]));
+    const movedTours = listCachedTours(cache).filter(
+      ({ id, tour_date }) => toursById.has(id) && toursById.get(id).tour_date !== tour_date,
+    );
+    store.setState({ summariesByTourId: new Map([...cache.summariesByTourId, ...toursById]) });
+    tours.forEach(addTourDate);
+    removeEmptyTourDates(movedTours.map((tour) => tour.tour_date));
+  }
+
   async function removeTour(tourId) {
-    store.setState(({ recordsByTourId, tourListsByDate, deletedTourIds }) => ({
-      recordsByTourId: new Map([...recordsByTourId].filter(([id]) => id !== tourId)),
-      tourListsByDate: new Map(
-        [...tourListsByDate].map(([date, tourList]) => [
-          date,
-          { ...tourList, tours: tourList.tours.filter((tour) => tour.id !== tourId) },
-        ]),
-      ),
-      deletedTourIds: new Set(deletedTourIds).add(tourId),
-    }));
-    await persistState(writeTourRecord, tourId);
-    await persistState(writeTourLists);
+    const cache = store.getState();
+    const tour = findTour(tourId);
+    store.setState({ ...omitTour(cache, tourId), deletedTourIds: new Set(cache.deletedTourIds).add(tourId) });
+    if (tour) removeEmptyTourDates([tour.tour_date]);
+    await persistRecord(tourId);
+    if (isTourListed(cache, tourId)) await persistTourLists();
+  }
+
+  /** Replaces every cached copy of the tour with its whole `delta`, even copies of a higher version. */
+  async function replaceTour(delta) {
+    const tourId = delta.tour.id;
+    const refreshedAt = new Date().toISOString();
+    const cache = omitTour(store.getState(), tourId);
+    cache.recordsByTourId.set(
+      tourId,
+      mergeDelta(createTourRecord(delta.tour, refreshedAt), delta, refreshedAt),
+    );
+    store.setState(cache);
+    // The stored record goes first, so that a crash cannot mix its pages with the new ones.
+    await runWrite(() => cacheStorage.removeTourRecord(tourId));
+    await persistRecord(tourId);
+    await persistTourLists();
   }
 
   /** Replaces the dates with tours from `startDate` to `endDate`, inclusive. */
@@ -94,7 +146,7 @@ export function createTourStore(storage) {
       tourDates: new Set([...otherDates, ...datesInRange]),
       lastSyncedAt: new Date().toISOString(),
     });
-    await persistState(writeTourLists);
+    await persistTourLists();
   }
 
   async function storeTourList(date, listedTours) {
@@ -123,7 +175,9 @@ export function createTourStore(storage) {
     storeDelta,
     storeRows,
     storeNewTour,
+    setSummaries,
     removeTour,
+    replaceTour,
     storeTourDates,
     storeTourList,
     closeStore,

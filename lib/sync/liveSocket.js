@@ -1,19 +1,22 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { calculateRetryDelayMs } from '../domain/retryDelay';
 
 // The server sends a heartbeat every 20 s. A socket that loses its signal gets no close event.
 const IDLE_TIMEOUT_MS = 45_000;
 
-/** A WebSocket that reconnects with backoff. `onDisconnect` reports the loss of a subscribed socket. */
+/** A WebSocket that reconnects with backoff. `onDisconnect` reports the loss of a socket that was ready. */
 export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
   const socketUrl = `${apiUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/ws`;
   let socket = null;
   let timer = null;
   let attemptCount = 0;
-  let isSubscribed = false;
+  let isReady = false;
+  let subscribedTourIds = [];
 
   function closeSocket() {
     clearTimeout(timer);
-    isSubscribed = false;
+    isReady = false;
     if (!socket) return;
     socket.onopen = null;
     socket.onmessage = null;
@@ -28,11 +31,11 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
   }
 
   function handleClose() {
-    const wasSubscribed = isSubscribed;
+    const wasReady = isReady;
     closeSocket();
     timer = setTimeout(openSocket, calculateRetryDelayMs(attemptCount));
     attemptCount += 1;
-    if (wasSubscribed) onDisconnect();
+    if (wasReady) onDisconnect();
   }
 
   function restartIdleTimer() {
@@ -41,7 +44,7 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
   }
 
   function handleMessage({ data }) {
-    isSubscribed = true;
+    isReady = true;
     attemptCount = 0;
     restartIdleTimer();
     const message = JSON.parse(data);
@@ -53,11 +56,18 @@ export function createLiveSocket({ apiUrl, token, onMessage, onDisconnect }) {
   function openSocket() {
     closeSocket();
     socket = new WebSocket(socketUrl);
-    socket.onopen = () => sendMessage({ token });
+    socket.onopen = () => sendMessage({ token, tour_ids: subscribedTourIds });
     socket.onmessage = handleMessage;
     socket.onclose = handleClose;
     restartIdleTimer();
   }
 
-  return { openSocket, closeSocket, isConnected: () => isSubscribed };
+  /** Replaces the subscriptions of this socket and of every later one. */
+  function setSubscribedTourIds(tourIds) {
+    if (shallow(tourIds, subscribedTourIds)) return;
+    subscribedTourIds = tourIds;
+    sendMessage({ type: 'subscribe', tour_ids: tourIds });
+  }
+
+  return { openSocket, closeSocket, setSubscribedTourIds, isConnected: () => isReady };
 }

@@ -46,7 +46,7 @@ it('sends the token as the first message, not in the URL', () => {
   sockets[0].onopen();
 
   expect(sockets[0].url).toBe('wss://api.example.com/ws');
-  expect(sockets[0].send).toHaveBeenCalledWith('{"token":"jwt"}');
+  expect(sockets[0].send).toHaveBeenCalledWith('{"token":"jwt","tour_ids":[]}');
 });
 
 it('does not reply to a heartbeat on a closing socket', () => {

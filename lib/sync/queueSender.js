@@ -1,13 +1,14 @@
 import { buildSyncAlert } from '../domain/alerts';
 import { calculateRetryDelayMs, MAX_RETRY_DELAY_MS } from '../domain/retryDelay';
 import { groupIntoSequences, selectSyncBatch } from '../domain/syncBatch';
+import { hasDivergedFrom } from '../domain/tourRecord';
 import { logError } from '../logging/logger';
 import { coalesceCalls } from './coalesceCalls';
 
 const INVALID_BATCH_CODES = ['invalid_input', 'payload_too_large'];
 
 /** Replays the queue in order, with one /sync request in flight. `sender` is `{ userId, deviceId }`. */
-export function createQueueSender({ api, queueStore, tourStore, sender, onStaleTour }) {
+export function createQueueSender({ api, queueStore, tourStore, sender, reloadRestoredTour, onStaleTour }) {
   const deferralByActionId = new Map();
   let retryTimer = null;
   let isStopped = false;
@@ -26,13 +27,16 @@ export function createQueueSender({ api, queueStore, tourStore, sender, onStaleT
     for (const tourId of new Set(batch.map((action) => action.payload.tour_id))) {
       const tourActions = batch.filter((action) => action.payload.tour_id === tourId);
       const tourResults = tourActions.map(getResult);
-      const isStale = !tourStore.getRecord(tourId) || tourResults.some(({ status }) => status !== 'applied');
+      const events = tourResults.map((result) => result.event).filter(Boolean);
+      const record = tourStore.getRecord(tourId);
+      if (record && hasDivergedFrom(record, events)) await reloadRestoredTour(tourId);
+      const isStale = !record || tourResults.some(({ status }) => status !== 'applied');
       await tourStore.storeRows(tourId, {
         guests: guests.filter((guest) => guest.tour_id === tourId),
         deleted_guest_ids: deleted_guest_ids.filter((id) =>
           tourActions.some(({ payload }) => payload.guest_id === id),
         ),
-        events: tourResults.map((result) => result.event).filter(Boolean),
+        events,
       });
       if (isStale) onStaleTour(tourId);
     }

@@ -1,6 +1,7 @@
 import { createLiveSocket } from './liveSocket';
 
 const POLL_INTERVAL_MS = 30_000;
+const STALE_TOUR_INTERVAL_MS = 60_000;
 
 /** Decides when to sync: on start, on socket messages, on reconnect, and by polling while anything fails. */
 export function createSyncScheduler({
@@ -11,11 +12,14 @@ export function createSyncScheduler({
   refreshAccount,
   refreshConflictNotices,
   prefetchTours,
-  handleTourChanged,
+  refreshStaleTours,
+  handleDeltaPush,
+  handleSummaryPush,
   handleUserChanged,
   recordTaskFailure,
 }) {
   let pollTimer = null;
+  let staleTourTimer = null;
 
   /** Never rejects on an expected failure; `syncStatusStore` holds the outcome. */
   async function syncAll() {
@@ -29,7 +33,8 @@ export function createSyncScheduler({
 
   async function handleMessage(message) {
     if (message.type === 'ready' || message.type === 'schedule_changed') await syncAll();
-    if (message.type === 'tour_changed') await handleTourChanged(message);
+    if (message.type === 'tour_delta') await handleDeltaPush(message);
+    if (message.type === 'tours_changed') await handleSummaryPush(message);
     if (message.type === 'conflict_notice_created') await refreshConflictNotices();
     if (message.type === 'user_changed') await handleUserChanged();
   }
@@ -51,15 +56,17 @@ export function createSyncScheduler({
 
   function pauseSync() {
     clearInterval(pollTimer);
+    clearInterval(staleTourTimer);
     liveSocket.closeSocket();
   }
 
   function resumeSync() {
     pauseSync();
     pollTimer = setInterval(pollServer, POLL_INTERVAL_MS);
+    staleTourTimer = setInterval(() => refreshStaleTours().catch(recordTaskFailure), STALE_TOUR_INTERVAL_MS);
     liveSocket.openSocket();
     syncAll();
   }
 
-  return { syncAll, pauseSync, resumeSync };
+  return { syncAll, pauseSync, resumeSync, setSubscribedTourIds: liveSocket.setSubscribedTourIds };
 }

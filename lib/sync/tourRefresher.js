@@ -1,51 +1,26 @@
 import { shiftDate } from '../domain/calendar';
+import { isPrefetchedTour, listPrefetchDates } from '../domain/prefetch';
 import { findNextTourDate, selectToursOnDate } from '../domain/tourList';
 import { coalesceCallsByKey } from './coalesceCalls';
 
 const CALENDAR_RANGE_DAY_COUNT = 100;
 const NEXT_TOUR_SEARCH_DAY_COUNT = 400;
 
-/** Fetches tour lists, deltas and calendar ranges into the tour cache. */
-export function createTourRefresher({ api, tourStore, getToday, recordTaskFailure }) {
-  const openedTourIds = new Set();
-  const requestedTourIds = new Set();
-
-  const refreshTour = coalesceCallsByKey(async (tourId) => {
-    const isOpened = openedTourIds.has(tourId);
-    openedTourIds.delete(tourId);
-    requestedTourIds.add(tourId);
-    try {
-      await tourStore.storeDelta(
-        await api.tours.getTourDelta(tourId, tourStore.getRecord(tourId)?.cursor, isOpened),
-      );
-    } catch (error) {
-      // invalid_input means a malformed tourId from a deep link.
-      if (error.code !== 'not_found' && error.code !== 'invalid_input') throw error;
-      await tourStore.removeTour(tourId);
-    }
-  });
-
-  /** Also reports that the user has the tour on screen, so that Close manifest can name this device. */
-  function refreshOpenedTour(tourId) {
-    openedTourIds.add(tourId);
-    return refreshTour(tourId);
-  }
-
-  function listPrefetchDates() {
-    const today = getToday();
-    return [today, shiftDate(today, 1), shiftDate(today, -1)];
-  }
-
-  function isPrefetchedTour(tour) {
-    const isFinished = tour.tour_date < getToday() && tour.status === 'closed';
-    return listPrefetchDates().includes(tour.tour_date) && !isFinished;
-  }
-
+/** Fetches tour lists and calendar ranges into the tour cache, with the deltas that a list calls for. */
+export function createTourRefresher({
+  api,
+  tourStore,
+  refreshTour,
+  getHighestVersion,
+  getToday,
+  recordTaskFailure,
+}) {
   function isDeltaNeeded(tour, listedTours) {
+    const listedTour = listedTours.find(({ id }) => id === tour.id);
+    // The delta tells a moved tour from a deleted one, and a slow list response from a restored server.
+    if (!listedTour || listedTour.version < getHighestVersion(tour.id)) return true;
     const record = tourStore.getRecord(tour.id);
-    if (!record) return isPrefetchedTour(tour);
-    // A cached tour that left the list was moved or deleted, and its delta distinguishes the two.
-    return tour.version > record.cursor || !listedTours.some((listedTour) => listedTour.id === tour.id);
+    return record ? tour.version > record.cursor : isPrefetchedTour(tour, getToday());
   }
 
   const refreshDate = coalesceCallsByKey(async (date) => {
@@ -82,29 +57,8 @@ export function createTourRefresher({ api, tourStore, getToday, recordTaskFailur
   }
 
   function prefetchTours() {
-    return Promise.all(listPrefetchDates().map((date) => refreshDate(date)));
+    return Promise.all(listPrefetchDates(getToday()).map((date) => refreshDate(date)));
   }
 
-  async function handleTourChanged({ tour_id, tour_date, version }) {
-    const previousRecord = tourStore.getRecord(tour_id);
-    // A first delta that is still in flight can predate the change.
-    const isStale = previousRecord ? version > previousRecord.cursor : requestedTourIds.has(tour_id);
-    if (isStale) await refreshTour(tour_id);
-
-    const isListCurrent = [previousRecord, tourStore.getRecord(tour_id)].every(
-      (record) => record?.tour.tour_date === tour_date,
-    );
-    if (!isListCurrent) await refreshDate(tour_date);
-  }
-
-  return {
-    refreshTour,
-    refreshOpenedTour,
-    refreshDate,
-    refreshDateWithGuests,
-    refreshCalendar,
-    refreshNextTourDate,
-    prefetchTours,
-    handleTourChanged,
-  };
+  return { refreshDate, refreshDateWithGuests, refreshCalendar, refreshNextTourDate, prefetchTours };
 }

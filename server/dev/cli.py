@@ -50,7 +50,9 @@ def main() -> None:
         port=arguments.port,
         log_level=arguments.log_level,
         access_log=False,
-        # Socket messages are about 120 bytes, so compressing them only costs CPU time.
+        # Each socket would compress its own copy of every push.
         ws_per_message_deflate=False,
+        # uvicorn otherwise waits without limit for a client that has stopped sending or reading.
+        timeout_graceful_shutdown=5,
     )
     DevServer(config).run()

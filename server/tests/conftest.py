@@ -15,6 +15,7 @@ from tests.support.database import Database, build_row_lock
 from tests.support.server_thread import run_server_thread
 from tourcheck.app import create_app
 from tourcheck.config import ApiSettings
+from tourcheck.deltas import pusher
 from tourcheck.hashing import crypt_context
 from tourcheck.invitations.delivery import deliver_invitation
 from tourcheck.tours.models import Tour
@@ -32,6 +33,11 @@ def pytest_sessionstart():
 def minimum_hashing_cost():
     """Argon2's production cost would dominate the CPU time of every test that signs in."""
     crypt_context.update(argon2__memory_cost=8, argon2__rounds=1)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def no_push_intervals():
+    pusher.DELTA_INTERVAL_SECONDS = pusher.SUMMARY_INTERVAL_SECONDS = 0
 
 
 @pytest.fixture(scope="session")

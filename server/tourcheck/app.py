@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,6 +25,7 @@ from tourcheck.database import (
     MAX_CONCURRENT_TOUR_BATCHES,
     open_database,
 )
+from tourcheck.deltas.pusher import run_pusher
 from tourcheck.deltas.router import router as deltas_router
 from tourcheck.exports.router import router as exports_router
 from tourcheck.exports.service import MAX_CONCURRENT_EXPORTS
@@ -66,6 +68,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
         async with (
             open_database(settings.database_url) as db_session_factory,
             open_hub(settings.database_url) as hub,
+            run_pusher(db_session_factory, hub),
         ):
             resources = ProcessResources(
                 settings=settings,
@@ -77,6 +80,8 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
                 export_limiter=CapacityLimiter(MAX_CONCURRENT_EXPORTS),
             )
+            # A full collection would otherwise scan every imported module, and block all requests.
+            gc.freeze()
             yield {"resources": resources}
 
     app = FastAPI(

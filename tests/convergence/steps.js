@@ -13,9 +13,10 @@ export async function createPhoneApiClient({ device }) {
   return createApiClient({ apiUrl, token: await tokenStore.readToken() });
 }
 
-/** Like the tour's screen, it shows every alert and fetches the tour at each full sync. */
+/** Like the tour's screen, it shows every alert, subscribes to the tour, and fetches it at each full sync. */
 export function mountTourScreen({ device, tour, shownAlerts }) {
   const { stores, sync } = device.session;
+  sync.subscribeToTours([tour.id]);
   stores.queueStore.subscribe(({ alerts }) => alerts.forEach((alert) => shownAlerts.add(alert)));
   stores.syncStatusStore.subscribe((state, previousState) => {
     if (state.syncRevision === previousState.syncRevision) return;

@@ -52,6 +52,7 @@ export function buildTour(fields) {
     closed_by: null,
     version: 1,
     totals: calculateTotals([]),
+    bookings_version: 1,
     late_change_count: 0,
     ...fields,
   };

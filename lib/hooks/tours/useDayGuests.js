@@ -3,6 +3,7 @@ import { applyPendingActions } from '../../domain/pendingActions';
 import { useSession } from '../session/useSession';
 import { useStoreWhileFocused } from '../ui/useStoreWhileFocused';
 import { useTourList } from './useTourList';
+import { useTourSubscription } from './useTourSubscription';
 
 /** The tours of `date` and their cached guests. `isComplete` is false while a guest list is not cached. */
 export function useDayGuests(date) {
@@ -12,6 +13,7 @@ export function useDayGuests(date) {
   const pendingActions = useStoreWhileFocused(queueStore, (queue) => queue.actions);
 
   const tours = listSearchedTours(tourList);
+  useTourSubscription(tours.map((tour) => tour.id));
   const cachedGuests = tours.flatMap((tour) => recordsByTourId.get(tour.id)?.guests ?? []);
   return {
     tours,

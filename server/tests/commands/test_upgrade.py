@@ -130,6 +130,10 @@ def test_stored_tour_has_no_series(sign_in):
     assert sign_in("gina").get_delta(TOUR)["tour"]["series_id"] is None
 
 
+def test_stored_tour_has_its_version_as_bookings_version(sign_in):
+    assert sign_in("gina").get_delta(TOUR)["tour"]["bookings_version"] == TOUR["version"]
+
+
 def test_stored_results_are_replayed(sign_in):
     client = sign_in("gina")
     rows = sorted(ROWS_BY_TABLE["processed_actions"], key=itemgetter("received_at", "status"))

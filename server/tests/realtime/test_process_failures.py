@@ -1,5 +1,7 @@
 """A second server on the same database, which is killed or loses its connections."""
 
+from socket import create_connection
+
 import httpx
 import pytest
 from sqlalchemy import make_url, text
@@ -10,6 +12,9 @@ from tests.support.client import list_values, read_error, receive_close_code, re
 
 # Blocks a batch after it has written its events, and before it has stored their results.
 RESULTS_LOCK = text("LOCK TABLE processed_actions IN SHARE MODE")
+REQUEST_WITHOUT_BODY = (
+    b"POST /sync HTTP/1.1\r\nHost: localhost\r\nContent-Length: 9\r\nExpect: 100-continue\r\n\r\n"
+)
 TERMINATE_CONNECTIONS = text(
     "SELECT count(pg_terminate_backend(pid, 10000)) FROM pg_stat_activity "
     "WHERE datname = current_database() AND application_name = 'second_server'"
@@ -37,11 +42,28 @@ def request_sync_and_terminate_connections(client, database, action):
     return future.result()
 
 
-def test_check_in_reaches_socket_of_other_server(client, supervisor, guest):
-    with client.open_socket() as socket:
+def receive_guests_pushed_for_scan(client, supervisor, tour, guest):
+    with client.open_socket(tour) as socket:
+        receive_message(socket, "tour_delta")
         supervisor.sync_action(build_scan(guest))
+        return receive_message(socket, "tour_delta")["delta"]["guests"]
 
-        assert receive_message(socket)["version"] == 3
+
+def test_check_in_reaches_socket_of_other_server(client, supervisor, tour, guest):
+    guests = receive_guests_pushed_for_scan(client, supervisor, tour, guest)
+
+    assert list_values(guests, "status") == ["checked_in"]
+
+
+def test_stalled_client_does_not_block_shutdown(server_process):
+    url = httpx.URL(server_process.url)
+    with create_connection((url.host, url.port)) as connection:
+        connection.sendall(REQUEST_WITHOUT_BODY)
+        assert connection.recv(100).startswith(b"HTTP/1.1 100 Continue")
+
+        server_process.process.terminate()
+
+        assert server_process.process.wait(timeout=30) == 0
 
 
 def test_kill_during_batch_loses_and_duplicates_no_event(
@@ -84,13 +106,11 @@ def test_connection_loss_closes_socket_with_1013(client, database):
         assert receive_close_code(socket) == 1013
 
 
-def test_live_updates_resume_after_connection_loss(client, supervisor, database, guest):
+def test_live_updates_resume_after_connection_loss(client, supervisor, database, tour, guest):
     with client.open_socket() as socket:
         database.select_value(TERMINATE_CONNECTIONS)
         receive_close_code(socket)
 
-    with client.open_socket() as socket:
-        supervisor.sync_action(build_scan(guest))
-        message = receive_message(socket)
+    guests = receive_guests_pushed_for_scan(client, supervisor, tour, guest)
 
-    assert message["version"] == 3
+    assert list_values(guests, "status") == ["checked_in"]

@@ -41,17 +41,22 @@ def connect_socket(server_url):
     return connect(str(httpx.URL(server_url).copy_with(scheme="ws", path="/ws")), proxy=None)
 
 
-def receive_message(socket):
-    """Return the next message that is not a heartbeat."""
+def receive_message(socket, message_type=None):
+    """Return the next message of message_type, or of any type other than heartbeat."""
     while True:
         message = json.loads(socket.recv(timeout=15))
-        if message["type"] != "heartbeat":
+        if message["type"] != "heartbeat" and message_type in (None, message["type"]):
             return message
+
+
+def discard_messages(socket):
+    while True:
+        receive_message(socket)
 
 
 def receive_close_code(socket):
     with pytest.raises(ConnectionClosed) as closed:
-        receive_message(socket)
+        discard_messages(socket)
     return closed.value.rcvd.code
 
 
@@ -194,8 +199,8 @@ class ApiClient(httpx.Client):
         }
 
     @contextmanager
-    def open_socket(self):
+    def open_socket(self, *tours):
         with connect_socket(self.base_url) as socket:
-            socket.send(json.dumps({"token": self.token}))
+            socket.send(json.dumps({"token": self.token, "tour_ids": list_values(tours, "id")}))
             assert receive_message(socket) == {"type": "ready"}
             yield socket

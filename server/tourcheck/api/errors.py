@@ -8,15 +8,13 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
-from sqlalchemy.exc import InterfaceError, OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from tourcheck.database import DATABASE_UNAVAILABLE_ERRORS
 from tourcheck.errors import DomainError, ErrorCode, TooManyAttemptsError
 
 logger = logging.getLogger(__name__)
 
-DATABASE_UNAVAILABLE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
 
 CODES_BY_STATUS = {
     401: [ErrorCode.INVALID_CREDENTIALS, ErrorCode.SESSION_EXPIRED],

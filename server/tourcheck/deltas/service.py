@@ -1,30 +1,112 @@
-from typing import TypeVar
+from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, Row, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
 from tourcheck.deltas.schemas import TourDelta
+from tourcheck.guests import schemas as guest_schemas
 from tourcheck.guests.models import Guest, StatusEvent
-from tourcheck.late_changes.service import build_late_change_response, load_offered_changes
+from tourcheck.late_changes.rules import select_offered_changes
+from tourcheck.late_changes.service import build_late_change_response, load_late_changes
+from tourcheck.manifests import schemas as manifest_schemas
 from tourcheck.manifests.models import Manifest, OverrideNote
-from tourcheck.schedule.queries import build_tour_response
+from tourcheck.schedule.queries import build_tour_responses
+from tourcheck.staff.models import StaffUser
 from tourcheck.tour_devices.service import record_tour_opening
 from tourcheck.tours.access import get_tour
+from tourcheck.tours.models import Tour
 
-RowT = TypeVar("RowT", Guest, StatusEvent, Manifest, OverrideNote)
+# A delta can have thousands of these rows, and dicts load and validate faster than ORM objects.
+GUESTS_QUERY = select(Guest.__table__).order_by(Guest.version)
+EVENTS_QUERY = (
+    select(StatusEvent.__table__, StaffUser.display_name.label("actor_name"))
+    .join(StaffUser, StaffUser.id == StatusEvent.actor_id)
+    .order_by(StatusEvent.version)
+)
+
+SinceVersions = Mapping[Tour, int]
 
 
-async def list_changed_rows(
-    db_session: AsyncSession, model: type[RowT], tour_id: UUID, since_version: int
-) -> list[RowT]:
-    rows = await db_session.scalars(
-        select(model)
-        .where(model.tour_id == tour_id, model.version > since_version)
-        .order_by(model.version)
+def build_changed_filter(
+    model: type[Guest | StatusEvent | Manifest | OverrideNote], since_versions: SinceVersions
+) -> ColumnElement[bool]:
+    return or_(
+        *(
+            and_(model.tour_id == tour.id, model.version > since_version)
+            for tour, since_version in since_versions.items()
+        )
     )
-    return list(rows)
+
+
+async def add_guests_and_events(
+    db_session: AsyncSession, deltas: dict[UUID, TourDelta], since_versions: SinceVersions
+) -> None:
+    # Events are read before guests, so that no event is newer than its guest's row.
+    events = await db_session.execute(
+        EVENTS_QUERY.where(build_changed_filter(StatusEvent, since_versions))
+    )
+    guests = await db_session.execute(
+        GUESTS_QUERY.where(build_changed_filter(Guest, since_versions))
+    )
+    deleted_guest_ids = set()
+    for guest in map(Row._asdict, guests):
+        delta = deltas[guest["tour_id"]]
+        if guest["deleted_at"] is None:
+            delta.guests.append(guest_schemas.Guest.model_validate(guest))
+        else:
+            delta.deleted_guest_ids.append(guest["id"])
+            deleted_guest_ids.add(guest["id"])
+    for event in map(Row._asdict, events):
+        if event["guest_id"] not in deleted_guest_ids:
+            deltas[event["tour_id"]].events.append(guest_schemas.StatusEvent.model_validate(event))
+
+
+async def add_manifests_and_notes(
+    db_session: AsyncSession, deltas: dict[UUID, TourDelta], since_versions: SinceVersions
+) -> None:
+    manifests = await db_session.scalars(
+        select(Manifest).where(build_changed_filter(Manifest, since_versions))
+    )
+    notes = await db_session.scalars(
+        select(OverrideNote)
+        .where(build_changed_filter(OverrideNote, since_versions))
+        .order_by(OverrideNote.version)
+    )
+    for manifest in manifests:
+        deltas[manifest.tour_id].manifest = manifest_schemas.Manifest.model_validate(manifest)
+    for note in notes:
+        deltas[note.tour_id].notes.append(manifest_schemas.OverrideNote.model_validate(note))
+
+
+async def load_tour_deltas(
+    db_session: AsyncSession, since_versions: SinceVersions
+) -> dict[UUID, TourDelta]:
+    """Return the deltas by tour id, in a number of statements independent of the tour count.
+
+    Each tour was read before its rows, because its version is the device's next cursor: a
+    concurrent write is then sent twice at worst, and never skipped.
+    """
+    deltas = {
+        tour.id: TourDelta(
+            tour=tour,
+            guests=[],
+            deleted_guest_ids=[],
+            events=[],
+            manifest=None,
+            notes=[],
+            late_changes=[],
+        )
+        for tour in await build_tour_responses(db_session, list(since_versions))
+    }
+    if any(tour.version > version for tour, version in since_versions.items()):
+        await add_guests_and_events(db_session, deltas, since_versions)
+    if any(tour.bookings_version > version for tour, version in since_versions.items()):
+        await add_manifests_and_notes(db_session, deltas, since_versions)
+    for change in select_offered_changes(await load_late_changes(db_session, since_versions)):
+        deltas[change.tour_id].late_changes.append(build_late_change_response(change))
+    return deltas
 
 
 async def get_tour_delta(
@@ -34,25 +116,8 @@ async def get_tour_delta(
     since_version: int,
     is_opened: bool,
 ) -> TourDelta:
-    # The tour is read first because its version is the device's next cursor: a concurrent
-    # write is then sent twice at worst, and never skipped.
     tour = await get_tour(db_session, session.user.partner_id, tour_id)
     if is_opened:
         await record_tour_opening(db_session, session, tour)
-
-    # Events are read before guests, so that no event is newer than its guest's row.
-    events = await list_changed_rows(db_session, StatusEvent, tour_id, since_version)
-    guests = await list_changed_rows(db_session, Guest, tour_id, since_version)
-    manifests = await list_changed_rows(db_session, Manifest, tour_id, since_version)
-    notes = await list_changed_rows(db_session, OverrideNote, tour_id, since_version)
-    late_changes = await load_offered_changes(db_session, tour)
-    deleted_guest_ids = {guest.id for guest in guests if guest.deleted_at is not None}
-    return TourDelta(
-        tour=await build_tour_response(db_session, tour),
-        guests=[guest for guest in guests if guest.id not in deleted_guest_ids],
-        deleted_guest_ids=sorted(deleted_guest_ids),
-        events=[event for event in events if event.guest_id not in deleted_guest_ids],
-        manifest=manifests[0] if manifests else None,
-        notes=notes,
-        late_changes=[build_late_change_response(change) for change in late_changes],
-    )
+    deltas = await load_tour_deltas(db_session, {tour: since_version})
+    return deltas[tour.id]

@@ -63,7 +63,7 @@ def change_guest_status(
         lat=change.position.lat,
         lng=change.position.lng,
         client_event_id=change.client_event_id or uuid4(),
-        version=tour.increment_version(),
+        version=tour.increment_version(is_status_event=True),
     )
     db_session.add(event)
 

@@ -1,4 +1,4 @@
-"""Sends the hub heartbeats, and the notifications of one dedicated LISTEN connection."""
+"""Sends the hub the notifications of one dedicated LISTEN connection."""
 
 import asyncio
 import logging
@@ -10,17 +10,11 @@ from pydantic import ValidationError
 
 from tourcheck.database import build_conninfo
 from tourcheck.realtime.hub import Hub
-from tourcheck.realtime.messages import (
-    NOTIFY_CHANNEL,
-    Heartbeat,
-    ListenerDisconnected,
-    Notification,
-)
+from tourcheck.realtime.messages import NOTIFY_CHANNEL, Notification
 
 logger = logging.getLogger(__name__)
 
 RECONNECT_DELAY_SECONDS = 1
-HEARTBEAT_INTERVAL_SECONDS = 20
 
 
 async def listen_for_notifications(database_url: str, hub: Hub) -> None:
@@ -42,14 +36,8 @@ async def run_listener(database_url: str, hub: Hub) -> None:
         # Notifications are lost until the next LISTEN. Closing the sockets makes each phone
         # reconnect, and fetch what it missed once its new socket is ready.
         hub.listener_connected.clear()
-        hub.broadcast_message(ListenerDisconnected())
+        hub.drop_subscribers()
         await asyncio.sleep(RECONNECT_DELAY_SECONDS)
-
-
-async def send_heartbeats(hub: Hub) -> None:
-    while True:
-        await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
-        hub.broadcast_message(Heartbeat())
 
 
 @asynccontextmanager
@@ -57,7 +45,5 @@ async def open_hub(database_url: str) -> AsyncIterator[Hub]:
     hub = Hub()
     async with asyncio.TaskGroup() as task_group:
         listener_task = task_group.create_task(run_listener(database_url, hub))
-        heartbeat_task = task_group.create_task(send_heartbeats(hub))
         yield hub
         listener_task.cancel()
-        heartbeat_task.cancel()

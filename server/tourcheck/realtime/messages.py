@@ -1,6 +1,5 @@
-"""WebSocket messages. They carry no guest data: the app responds by fetching."""
+"""WebSocket messages, and the notifications between processes that cause them."""
 
-from datetime import date
 from functools import cached_property
 from typing import Annotated, Literal
 from uuid import UUID
@@ -8,14 +7,27 @@ from uuid import UUID
 from pydantic import BaseModel, Field
 
 from tourcheck.fields import Trimmed
+from tourcheck.tours.schemas import Tour
 
 NOTIFY_CHANNEL = "tourcheck"
+# A handshake with this many ids fits into a message of 4,096 bytes.
+MAX_SUBSCRIBED_TOUR_COUNT = 80
+
+TourIds = Annotated[frozenset[UUID], Field(max_length=MAX_SUBSCRIBED_TOUR_COUNT)]
 
 
 class Handshake(BaseModel):
     """The client's first message."""
 
     token: Annotated[str, Trimmed]
+    tour_ids: TourIds
+
+
+class ClientMessage(BaseModel):
+    """A later message of the client. tour_ids replaces its subscriptions."""
+
+    type: Literal["heartbeat", "subscribe"]
+    tour_ids: TourIds | None = None
 
 
 class Message(BaseModel):
@@ -36,10 +48,18 @@ class Heartbeat(Message):
 
 
 class TourChanged(Message):
+    """Not sent to the client: it makes each process read the tour and push it."""
+
     type: Literal["tour_changed"] = "tour_changed"
     tour_id: UUID
-    tour_date: date
-    version: int
+
+
+class ToursChanged(Message):
+    """Summaries: the partner's changed tours with their totals, and without their rows."""
+
+    type: Literal["tours_changed"] = "tours_changed"
+    tours: list[Tour] = Field(default_factory=list)
+    deleted_tour_ids: list[UUID] = Field(default_factory=list)
 
 
 class ScheduleChanged(Message):
@@ -61,10 +81,6 @@ class SessionsChanged(Message):
     """Not sent to the client: it makes a socket verify its token again."""
 
     type: Literal["sessions_changed"] = "sessions_changed"
-
-
-class ListenerDisconnected(Message):
-    """Not sent to the client: it closes a socket that may have missed notifications."""
 
 
 class Notification(BaseModel):

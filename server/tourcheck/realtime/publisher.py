@@ -1,6 +1,5 @@
 """Collects a transaction's notifications, and sends them in one statement when it commits."""
 
-from datetime import date
 from uuid import UUID
 
 from sqlalchemy import event, text
@@ -37,13 +36,9 @@ def publish_on_commit(db_session: AsyncSession, notification: Notification) -> N
     db_session.info.setdefault(PENDING_NOTIFICATIONS_KEY, []).append(notification)
 
 
-def publish_tour_change(
-    db_session: AsyncSession, tour: Tour, previous_date: date | None = None
-) -> None:
-    """A tour that moved from previous_date is published for both dates."""
-    for tour_date in sorted({tour.tour_date, previous_date or tour.tour_date}):
-        message = TourChanged(tour_id=tour.id, tour_date=tour_date, version=tour.version)
-        publish_on_commit(db_session, Notification(partner_id=tour.partner_id, message=message))
+def publish_tour_change(db_session: AsyncSession, tour: Tour) -> None:
+    message = TourChanged(tour_id=tour.id)
+    publish_on_commit(db_session, Notification(partner_id=tour.partner_id, message=message))
 
 
 def publish_schedule_change(db_session: AsyncSession, partner_id: UUID) -> None:

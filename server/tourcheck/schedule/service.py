@@ -60,7 +60,7 @@ async def update_tour(
         setattr(tour, name, value)
     tour.increment_version()
     await require_capacity(db_session, tour, changed_field="capacity")
-    publish_tour_change(db_session, tour, previous_date)
+    publish_tour_change(db_session, tour)
     return tour
 
 

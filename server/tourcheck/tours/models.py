@@ -41,8 +41,13 @@ class Tour(Base):
     # The number of offered late changes, stored so that a tour list need not load them.
     late_change_count: Mapped[int] = mapped_column(default=0, server_default="0")
     version: Mapped[int] = mapped_column(default=1)
+    # The version of the last change other than a status event. Every device that has prefetched
+    # the tour fetches such a change at once.
+    bookings_version: Mapped[int] = mapped_column(default=1, server_default="1")
 
-    def increment_version(self) -> int:
+    def increment_version(self, *, is_status_event: bool = False) -> int:
         """Count one change to the tour or to a row in it. The caller holds the tour's lock."""
         self.version += 1
+        if not is_status_event:
+            self.bookings_version = self.version
         return self.version

@@ -31,6 +31,7 @@ class TourColumns(ResponseModel):
     closed_by: UUID | None
     late_change_count: int
     version: int
+    bookings_version: int
 
 
 class Tour(TourColumns):

@@ -68,15 +68,16 @@ export function listLateChanges(database, tourId) {
 }
 
 /** Increments the version of the tour `tourId`, and assigns it to `changedRow`, which it returns. */
-export function commitChange(database, tourId, changedRow) {
+export function commitChange(database, tourId, changedRow, { isStatusEvent = false } = {}) {
   const tour = getRow(database.tours, tourId);
   const version = tour.version + 1;
   Object.assign(tour, {
     version,
+    bookings_version: isStatusEvent ? tour.bookings_version : version,
     totals: calculateTotals(listTourGuests(database, tourId)),
     late_change_count: listLateChanges(database, tourId).length,
   });
-  database.publishMessage({ type: 'tour_changed', tour_id: tourId, tour_date: tour.tour_date, version });
+  database.publishMessage({ type: 'tour_changed', tour_id: tourId });
   return Object.assign(changedRow, { version });
 }
 
@@ -96,6 +97,6 @@ export function insertStatusEvent(database, { user, deviceId }, guest, eventFiel
   guest.status = event.to_status;
   guest.reject_reason = event.reject_reason;
   guest.checked_in_at = event.to_status === 'checked_in' ? event.at : null;
-  event.version = commitChange(database, guest.tour_id, guest).version;
+  event.version = commitChange(database, guest.tour_id, guest, { isStatusEvent: true }).version;
   return insertRow(database.events, event);
 }

@@ -16,6 +16,7 @@ import {
 } from './database';
 import { createFaults } from './faults';
 import { createHttpAdapter } from './httpAdapter';
+import { createPusher } from './pusher';
 import { callRouteHandler } from './router';
 import { insertGuest, insertTour } from './routes/tours';
 import { createSocketHub } from './socketHub';
@@ -35,8 +36,10 @@ export function createFakeServer(partnerFields) {
   const socketHub = createSocketHub({
     isReachable: () => isReachable,
     isTokenValid: (token) => Boolean(findRow(database.sessions, token)),
+    onSubscribe: (tour_id) => database.publishMessage({ type: 'tour_subscribed', tour_id }),
   });
-  const database = createDatabase(buildPartner(partnerFields), socketHub.publishMessage);
+  const database = createDatabase(buildPartner(partnerFields), (message) => publishMessage(message));
+  const publishMessage = createPusher(database, socketHub);
   const [supervisor, guide, secondGuide] = [
     { username: 'ines', display_name: 'Inês Carvalho', email: 'ines@example.com', role: 'supervisor' },
     { username: 'marta', display_name: 'Marta Reis', email: 'marta@example.com' },

@@ -4,7 +4,7 @@ const ABNORMAL_CLOSE_CODE = 1006;
 const SESSION_ENDED_CLOSE_CODE = 4401;
 
 /** Creates a replacement for the global WebSocket class, and the server's side of its instances. */
-export function createSocketHub({ isReachable, isTokenValid }) {
+export function createSocketHub({ isReachable, isTokenValid, onSubscribe }) {
   const tokenBySocket = new Map();
 
   // A promise, because Jest's fake timers also replace queueMicrotask.
@@ -34,14 +34,24 @@ export function createSocketHub({ isReachable, isTokenValid }) {
     }
   }
 
-  function publishMessage(message) {
+  /** With `tourId`, only the sockets that have subscribed to that tour receive `message`. */
+  function broadcastMessage(message, tourId) {
     closeInvalidSockets();
-    for (const socket of tokenBySocket.keys()) sendMessage(socket, message);
+    for (const socket of tokenBySocket.keys()) {
+      if (!tourId || socket.tourIds.includes(tourId)) sendMessage(socket, message);
+    }
+  }
+
+  function subscribeToTours(socket, tourIds) {
+    const addedIds = tourIds.filter((tourId) => !socket.tourIds.includes(tourId));
+    socket.tourIds = tourIds;
+    addedIds.forEach((tourId) => onSubscribe(tourId));
   }
 
   class FakeWebSocket {
     static OPEN = 1;
     readyState = 0;
+    tourIds = [];
 
     constructor() {
       if (isReachable()) Promise.resolve().then(() => acceptSocket(this));
@@ -49,8 +59,9 @@ export function createSocketHub({ isReachable, isTokenValid }) {
     }
 
     send(text) {
-      const { type, token } = JSON.parse(text);
-      if (type === 'heartbeat') return;
+      const { type, token, tour_ids } = JSON.parse(text);
+      if (tour_ids) subscribeToTours(this, tour_ids);
+      if (type) return;
       if (!isTokenValid(token)) {
         closeSocket(this, SESSION_ENDED_CLOSE_CODE);
         return;
@@ -68,5 +79,5 @@ export function createSocketHub({ isReachable, isTokenValid }) {
     }
   }
 
-  return { FakeWebSocket, publishMessage, closeInvalidSockets };
+  return { FakeWebSocket, broadcastMessage, closeInvalidSockets };
 }

@@ -51,7 +51,7 @@ function listTourDates(database, { query }) {
     .map((date) => ({ tour_date: date, tour_count: listToursOnDate(database, date).length }));
 }
 
-function getTourDelta(database, { params, query }) {
+export function getTourDelta(database, { params, query }) {
   const isChanged = (row) => row.version > (query.since_version ?? 0);
   const guests = database.guests.filter((guest) => guest.tour_id === params.tour_id && isChanged(guest));
   const manifest = database.manifests.find(({ tour_id }) => tour_id === params.tour_id);
