@@ -40,3 +40,16 @@ test('ended session and invitation code', async ({ partner, openApp }) => {
   await expect(page.getByText('That code doesn’t match')).toBeVisible();
   await captureScreen(page, 'activate-refused');
 });
+
+test('throttled sign-in', async ({ partner, openApp }) => {
+  const page = await openApp();
+  for (let attemptCount = 0; attemptCount < 10; attemptCount += 1) {
+    await submitSignInForm(page, { ...partner.guide, password: `wrong password ${attemptCount}` });
+    await expect(page.getByText('Invalid credentials')).toBeVisible();
+  }
+
+  await getButton(page, 'Sign in').click();
+
+  await expect(page.getByText('Try again in 15 minutes')).toBeVisible();
+  await captureScreen(page, 'sign-in-throttled');
+});
