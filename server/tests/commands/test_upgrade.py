@@ -169,6 +169,31 @@ class TestStoredInvitations:
         assert sign_in("sara").post("/auth/activate", json=body).status_code == expected_status
 
 
+class TestStoredUsernames:
+    @pytest.fixture
+    def rows_by_table(self, stored_username):
+        """Gina has stored_username. Lena was invited earlier, and has never signed in."""
+        sara, gina, lena = ROWS_BY_TABLE["staff_users"]
+        staff_users = [
+            sara,
+            {**gina, "username": stored_username},
+            {**lena, "username": "lena\u200e", "created_at": sara["created_at"]},
+        ]
+        return {**ROWS_BY_TABLE, "staff_users": staff_users}
+
+    @pytest.mark.parametrize(
+        ("stored_username", "typed_username"),
+        [
+            pytest.param("gi\u200bna", "gi\u200bna", id="pasted_as_stored"),
+            pytest.param("lena\u200b", "lena", id="equal_to_unused_invitation"),
+            pytest.param("sara\u200b", "sara-2", id="equal_to_clean_username"),
+            pytest.param("\u200b", "user", id="blank"),
+        ],
+    )
+    def test_username_with_invisible_character_signs_in(self, sign_in, typed_username):
+        assert sign_in(typed_username).user_id == ROWS_BY_TABLE["staff_users"][1]["id"]
+
+
 def test_stored_conflict_notice_is_listed(sign_in):
     assert list_values(sign_in("sara").list_conflict_notices(), "guest_name") == ["Amara Okafor"]
 
