@@ -45,16 +45,16 @@ const OpenTourRow = memo(function OpenTourRow({
   onUndo,
 }) {
   const isNarrowScreen = useIsNarrowScreen();
-  const hasUndo = Boolean(recentChange?.canUndo);
-  // Beside a detail there is room only for the party size, whose tile Undo replaces.
-  const changeSummary = detail
-    ? formatPeople(guest.party_size)
-    : describeStatusChange(guest.status, guest.party_size);
-
-  function renderLeadingControl() {
-    if (hasUndo) return <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />;
-    return !isNarrowScreen && <PartySizeButton guest={guest} onPress={() => onOpenStatusSheet(guest)} />;
-  }
+  // Beside a detail or a remark there is room only for the party size, whose tile Undo replaces.
+  const changeSummary =
+    detail || guest.remark
+      ? formatPeople(guest.party_size)
+      : describeStatusChange(guest.status, guest.party_size);
+  const leadingControl = recentChange?.canUndo ? (
+    <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />
+  ) : (
+    <PartySizeButton guest={guest} onPress={() => onOpenStatusSheet(guest)} />
+  );
 
   return (
     <GuestRow
@@ -63,11 +63,12 @@ const OpenTourRow = memo(function OpenTourRow({
       summary={recentChange && changeSummary}
       detail={detail}
       tone={recentChange && STATUS_APPEARANCE[guest.status].tone}
-      leadingControl={renderLeadingControl()}
+      isCompact={isNarrowScreen}
+      leadingControl={leadingControl}
       control={
         <StatusControl
           guest={guest}
-          isIconOnly={isNarrowScreen && hasUndo}
+          isStacked={isNarrowScreen}
           onRequestStatus={onRequestStatus}
           onOpenStatusSheet={onOpenStatusSheet}
         />

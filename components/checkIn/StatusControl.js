@@ -2,60 +2,72 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { STATUS_TEXT } from '../../lib/text/statuses';
-import { MAX_CHROME_FONT_SCALE, RADIUS, SIZE, SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
+import {
+  BUTTON_APPEARANCE,
+  MAX_CHROME_FONT_SCALE,
+  RADIUS,
+  SIZE,
+  SPACING,
+  useBackgroundStyles,
+} from '../../lib/theme';
 import { StatusChip } from '../guestParts/StatusChip';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
+import { StackedLabel } from '../ui/StackedLabel';
 import { Touchable } from '../ui/Touchable';
 
-// The widths of the chips "In 08:44" and "In 10:44 AM".
-const CONTROL_WIDTH_24_HOUR = 98;
-const CONTROL_WIDTH_12_HOUR = 114;
-const LEADING_CONTROL_WIDTH = SIZE.tile + SPACING.md;
+// The widths of the statuses "In 08:44" and "In 10:44 AM".
+const CONTROL_WIDTHS_24_HOUR = { regular: 98, stacked: 64 };
+const CONTROL_WIDTHS_12_HOUR = { regular: 114, stacked: 72 };
+
+function useControlWidth(isStacked) {
+  const widths = useTimeFormat().uses12HourClock ? CONTROL_WIDTHS_12_HOUR : CONTROL_WIDTHS_24_HOUR;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  return (isStacked ? widths.stacked : widths.regular) * fontScale;
+}
+
+function CheckInButton({ isStacked, minWidth, ...touchableProps }) {
+  const backgroundStyles = useBackgroundStyles();
+  if (!isStacked)
+    return <Button label="Check in" variant="tonal" isSmall style={{ minWidth }} {...touchableProps} />;
+
+  const { color, background } = BUTTON_APPEARANCE.tonal;
+  return (
+    <Touchable style={[styles.control, backgroundStyles[background], { minWidth }]} {...touchableProps}>
+      <StackedLabel icon="enter-outline" label="Check in" color={color} />
+    </Touchable>
+  );
+}
 
 /**
  * A row's Check in button, or its status, which opens the status sheet. Both have one width, so a status
- * change does not rewrap the name. `isIconOnly` frees the width of a control that was added before the name.
+ * change does not rewrap the name. `isStacked` makes them narrower, with the icon above the label.
  */
-export function StatusControl({ guest, isIconOnly, onRequestStatus, onOpenStatusSheet }) {
-  const baseWidth = useTimeFormat().uses12HourClock ? CONTROL_WIDTH_12_HOUR : CONTROL_WIDTH_24_HOUR;
-  const minWidth = baseWidth * Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+export function StatusControl({ guest, isStacked, onRequestStatus, onOpenStatusSheet }) {
+  const minWidth = useControlWidth(isStacked);
 
-  if (guest.status === 'booked' && !isIconOnly) {
+  if (guest.status === 'booked') {
     return (
-      <Button
-        label="Check in"
+      <CheckInButton
         aria-label={`Check in ${guest.full_name}`}
-        variant="tonal"
-        isSmall
+        isStacked={isStacked}
+        minWidth={minWidth}
         onPress={() => onRequestStatus(guest, 'checked_in')}
-        style={{ minWidth }}
       />
     );
   }
-
-  const { icon, tone } = STATUS_APPEARANCE[guest.status];
   return (
     <Touchable
       aria-label={`${STATUS_TEXT[guest.status].label}. Change status of ${guest.full_name}`}
       hitSlop={SPACING.xs}
       onPress={() => onOpenStatusSheet(guest)}
-      style={[styles.status, { minWidth: isIconOnly ? minWidth - LEADING_CONTROL_WIDTH : minWidth }]}
+      style={[styles.control, !isStacked && styles.chipControl, { minWidth }]}
     >
-      {isIconOnly ? (
-        <Icon name={icon} size={28} color={TONES[tone].color} />
-      ) : (
-        <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />
-      )}
+      <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} isStacked={isStacked} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  status: {
-    minHeight: SIZE.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    borderRadius: RADIUS.tile,
-  },
+  control: { minHeight: SIZE.touchTarget, justifyContent: 'center', borderRadius: RADIUS.tile },
+  chipControl: { alignItems: 'flex-end' },
 });

@@ -1,6 +1,5 @@
 import { createStylesHook, RADIUS, SIZE, TILE_HIT_SLOP } from '../../lib/theme';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { StackedLabel } from '../ui/StackedLabel';
 import { Touchable } from '../ui/Touchable';
 
 /** It has the size of the tile that it replaces in a changed row. */
@@ -14,10 +13,7 @@ export function UndoButton({ guest, onUndo }) {
       onPress={onUndo}
       style={styles.button}
     >
-      <Icon name="arrow-undo" size={16} color="primary" />
-      <Text variant="smallLabel" color="primary" allowFontScaling={false}>
-        Undo
-      </Text>
+      <StackedLabel icon="arrow-undo" label="Undo" color="primary" allowFontScaling={false} />
     </Touchable>
   );
 }

@@ -9,23 +9,23 @@ import { PartySizeTile } from './PartySizeTile';
 // A reference and a remark with more characters do not fit on one line.
 const MAX_SHARED_LINE_LENGTH = 22;
 
-function BookingIdentifiers({ guest, query }) {
+/** It has its own line, because a long reference fills the subtitle. */
+function MatchedPhone({ guest, query }) {
   return (
-    <>
-      <HighlightedText text={guest.booking_ref} query={query} />
-      {query && isPhoneMatch(guest, query) && <HighlightedText text={` · ${guest.phone}`} query={query} />}
-    </>
+    <Text variant="caption" color="textMuted">
+      <HighlightedText text={guest.phone} query={query} />
+    </Text>
   );
 }
 
 /**
- * A guest's party size, name and booking reference, then the phone if `query` matches it, `detail` and the
- * remark. `summary` replaces the reference and phone, and `leadingControl` replaces the party size.
+ * A guest's party size, name, booking reference, `detail` and remark, and the phone if `query` matches it.
+ * `summary` replaces the reference, and `leadingControl` replaces the party size.
  */
 export function GuestRow({ guest, query, summary, detail, leadingControl, ...rowProps }) {
   // A narrow screen omits the tile to widen the name, and fits one detail.
   const isNarrowScreen = useIsNarrowScreen();
-  const details = detail || (isNarrowScreen && !summary && formatPeople(guest.party_size));
+  const details = detail || (isNarrowScreen && !leadingControl && formatPeople(guest.party_size));
   const isRemarkInline =
     !isNarrowScreen && `${guest.booking_ref}${guest.remark ?? ''}`.length <= MAX_SHARED_LINE_LENGTH;
   const remark = guest.remark && (
@@ -41,13 +41,18 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
       title={<HighlightedText text={guest.full_name} query={query} />}
       subtitle={
         <>
-          {summary ?? <BookingIdentifiers guest={guest} query={query} />}
+          {summary ?? <HighlightedText text={guest.booking_ref} query={query} />}
           {details && ` · ${details}`}
           {remark && isRemarkInline && <> · {remark}</>}
         </>
       }
       subtitleLineCount={1}
-      footnote={!isRemarkInline && remark}
+      footnote={
+        <>
+          {query && isPhoneMatch(guest, query) && <MatchedPhone guest={guest} query={query} />}
+          {!isRemarkInline && remark}
+        </>
+      }
       {...rowProps}
     />
   );

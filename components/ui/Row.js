@@ -1,15 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { guardPress } from '../../lib/feedback/doubleTap';
 import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 const ROW_PADDING = 14;
+const COMPACT_ROW_PADDING = SPACING.sm;
 
 /**
  * A list row. `leading` and `trailing` are inside the row's touch target; `leadingControl` and `control` are
- * touch targets of their own. `tone` tints the row. Other props, such as `onPress`, go to its touch target.
+ * touch targets of their own, which `isCompact` moves closer to the edges. `tone` tints the row. Other props go
+ * to its touch target.
  */
 export function Row({
   leading,
@@ -23,20 +26,38 @@ export function Row({
   control,
   tone,
   hasChevron = false,
+  isCompact = false,
+  onPress,
   ...targetProps
 }) {
   const backgroundStyles = useBackgroundStyles();
-  const Target = targetProps.onPress ? Touchable : View;
+  // The row draws the pressed state, because a ripple of the touch target would end at the controls.
+  const [isPressed, setIsPressed] = useState(false);
+  const Target = onPress ? Pressable : View;
+  const pressProps = onPress && {
+    role: 'button',
+    onPress: guardPress(onPress),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  };
 
   return (
     <View style={[styles.row, tone && backgroundStyles[TONES[tone].background]]}>
-      {leadingControl && <View style={styles.leadingControl}>{leadingControl}</View>}
+      {onPress && isPressed && (
+        <View testID="row-highlight" style={[styles.highlight, backgroundStyles.pressed]} />
+      )}
+      {leadingControl && (
+        <View style={[styles.leadingControl, isCompact && styles.compactLeadingControl]}>
+          {leadingControl}
+        </View>
+      )}
       <Target
         style={[
           styles.target,
           leadingControl && styles.targetAfterControl,
           control && styles.targetBeforeControl,
         ]}
+        {...pressProps}
         {...targetProps}
       >
         {leading}
@@ -54,13 +75,14 @@ export function Row({
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Target>
-      {control && <View style={styles.control}>{control}</View>}
+      {control && <View style={[styles.control, isCompact && styles.compactControl]}>{control}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  highlight: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   target: {
     flex: 1,
     minHeight: SIZE.row,
@@ -75,4 +97,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   leadingControl: { justifyContent: 'center', paddingLeft: ROW_PADDING, paddingRight: SPACING.xs },
   control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: ROW_PADDING },
+  compactLeadingControl: { paddingLeft: COMPACT_ROW_PADDING, paddingRight: 0 },
+  compactControl: { paddingRight: COMPACT_ROW_PADDING },
 });

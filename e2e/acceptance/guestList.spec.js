@@ -63,6 +63,31 @@ for (const { viewport, rowCount } of [
   });
 }
 
+test('a booked row opens the status sheet with one tap at 320 wide', async () => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await getButton(page, '1 person. Options for Guest 01').tap();
+
+  await expect(getButton(page, 'No-show')).toBeInViewport();
+});
+
+test('the pressed state covers the row and its controls', async () => {
+  const rowBox = await getRow('Guest 01').locator('..').boundingBox();
+
+  await getRow('Guest 01').hover();
+  await page.mouse.down();
+
+  expect(await page.getByTestId('row-highlight').boundingBox()).toEqual(rowBox);
+});
+
+test('the longest reference does not hide a matched phone number', async () => {
+  await api.updateGuest(guests[0].id, { booking_ref: 'W'.repeat(32), phone: '+351912345678' });
+
+  await page.getByRole('searchbox').fill('345678');
+
+  await expect(page.getByText('345678', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
 test('an active filter stays in view after scrolling', async () => {
   await page.getByRole('checkbox', { name: /^Booked/ }).tap();
 

@@ -60,6 +60,15 @@ it('is not offered for the check-in of a no-show, whose reverse is not an allowe
   expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
+it('leaves room for the remark in the changed row', async () => {
+  server.addGuest(tour, { full_name: 'Rui Dias', booking_ref: 'B6YC2E', remark: 'Wheelchair' });
+  await renderTourOverview(server, tour);
+
+  await pressButton('Check in Rui Dias');
+
+  expect(screen.getByText('1 person · Wheelchair')).toBeOnTheScreen();
+});
+
 it('is offered in the timeline of Guest detail', async () => {
   await renderGuestDetail(server, jose);
   await pressButton('No-show');
