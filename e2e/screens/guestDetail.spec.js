@@ -20,6 +20,7 @@ test('guest detail, reject sheet and deleted guest', async ({ partner, openApp }
   await page.getByRole('radio', { name: 'No valid ID' }).click();
   await captureScreen(page, 'guest-detail-reject');
 
+  await partner.guide.api.changeGuestStatus(guest, 'booked');
   await partner.supervisor.api.deleteGuest(guest.id);
   await expect(page.getByText('Guest not found')).toBeVisible();
   await captureScreen(page, 'guest-detail-not-found');
@@ -56,7 +57,7 @@ test('80-character names', async ({ partner, openApp }) => {
     remark: LONG_REMARK,
   });
   const page = await openApp({ user: partner.supervisor });
-  await expect(page.getByText('0 of 48 people')).toBeVisible();
+  await expect(page.getByRole('button', { name: '48 people booked' })).toBeVisible();
   await captureScreen(page, 'tour-list-long-names');
 
   await openTourOverview(page, tour);
