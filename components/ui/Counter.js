@@ -1,11 +1,22 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
-import { RADIUS, SPACING, TONES, useColors } from '../../lib/theme';
+import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TONES, useColors } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// Screen widths, at the default text size, that four counters in a card need to show "Checked-in" whole.
+const MIN_EQUAL_LAYOUT_WIDTH = 380;
+const MIN_COMPACT_LAYOUT_WIDTH = 280;
+
+/** Returns 'equal' widths, 'compact' widths that follow the labels, or a 'grid' of two columns. */
+function useCounterLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const unscaledWidth = width / Math.min(fontScale, MAX_CHROME_FONT_SCALE);
+  if (unscaledWidth >= MIN_EQUAL_LAYOUT_WIDTH) return 'equal';
+  return unscaledWidth >= MIN_COMPACT_LAYOUT_WIDTH ? 'compact' : 'grid';
+}
 
 /** A tile with a count. With `onSelect`, it is a filter's checkbox, and reports its `value`. */
 export const Counter = memo(function Counter({
@@ -18,7 +29,7 @@ export const Counter = memo(function Counter({
   onSelect,
 }) {
   const colors = useColors();
-  const isNarrow = useIsNarrowScreen();
+  const layout = useCounterLayout();
   const tone = TONES[toneName];
   const color = isSelected ? 'surface' : tone.color;
   const Container = onSelect ? Touchable : View;
@@ -31,7 +42,7 @@ export const Counter = memo(function Counter({
       aria-label={`${label}: ${formatCount(count, unit)}`}
       style={[
         styles.counter,
-        isNarrow && styles.narrowCounter,
+        widthStyles[layout],
         { backgroundColor: colors[isSelected ? tone.color : tone.background] },
       ]}
       {...roleProps}
@@ -42,10 +53,9 @@ export const Counter = memo(function Counter({
       <Text
         variant="smallLabel"
         color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
+        align="center"
         isScaleCapped
-        style={isNarrow && styles.narrowLabel}
+        style={layout === 'compact' && styles.compactLabel}
       >
         {label}
       </Text>
@@ -54,21 +64,24 @@ export const Counter = memo(function Counter({
 });
 
 export function CounterRow({ children }) {
-  const isNarrow = useIsNarrowScreen();
-  return <View style={[styles.counters, isNarrow && styles.narrowCounters]}>{children}</View>;
+  const layout = useCounterLayout();
+  return <View style={[styles.counters, layout !== 'equal' && styles.narrowCounters]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  counters: { flexDirection: 'row', gap: SPACING.sm },
+  counters: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   narrowCounters: { gap: SPACING.xs },
   counter: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 0,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.field,
   },
-  narrowCounter: { flexBasis: 'auto' },
-  narrowLabel: { fontSize: 11 },
+  compactLabel: { fontSize: 11 },
+});
+
+const widthStyles = StyleSheet.create({
+  equal: { flexBasis: 0 },
+  compact: { flexBasis: 'auto' },
+  grid: { flexBasis: '40%' },
 });
