@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../components/ui/Icon';
 import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { SIZE, TYPOGRAPHY, useColors } from '../../lib/theme';
 
 function createTabOptions(title, icon) {
@@ -18,6 +19,7 @@ function createTabOptions(title, icon) {
 export default function TabsLayout() {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useContentInset(0);
   const { isSupervisor } = useAccount();
 
   return (
@@ -28,7 +30,7 @@ export default function TabsLayout() {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { ...TYPOGRAPHY.smallLabel, fontWeight: 'normal' },
-        tabBarStyle: { height: SIZE.tabBar + bottom },
+        tabBarStyle: { height: SIZE.tabBar + bottom, paddingHorizontal },
       }}
     >
       <Tabs.Screen name="index" options={createTabOptions('Tours', 'bus')} />

@@ -3,6 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import appIcon from '../../assets/icon.png';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { HeroGradient } from '../ui/HeaderSurface';
@@ -16,6 +17,7 @@ const FOCUSED_FIELD_MARGIN = 2 * SIZE.button + SPACING.lg;
 export function AuthScreen({ title, subtitle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paddingHorizontal = useContentInset(SPACING.xl);
   const isShortScreen = useIsShortScreen();
 
   return (
@@ -27,7 +29,7 @@ export function AuthScreen({ title, subtitle, children }) {
         bounces={false}
         contentContainerStyle={styles.scrollContent}
       >
-        <HeroGradient style={[styles.hero, isShortScreen && styles.shortHero]}>
+        <HeroGradient style={[styles.hero, { paddingHorizontal }, isShortScreen && styles.shortHero]}>
           <View style={[styles.brand, isShortScreen && styles.shortBrand]}>
             <Image source={appIcon} aria-hidden style={[styles.logo, isShortScreen && styles.smallLogo]} />
             <Text variant="heading" color="onHero" isScaleCapped>
@@ -39,7 +41,9 @@ export function AuthScreen({ title, subtitle, children }) {
           </Text>
           <Text color="onHeroMuted">{subtitle}</Text>
         </HeroGradient>
-        <View style={[styles.card, { paddingBottom: insets.bottom + SPACING.xl }]}>{children}</View>
+        <View style={[styles.card, { paddingHorizontal, paddingBottom: insets.bottom + SPACING.xl }]}>
+          {children}
+        </View>
       </KeyboardAwareScrollView>
     </Screen>
   );
@@ -48,7 +52,7 @@ export function AuthScreen({ title, subtitle, children }) {
 const useStyles = createStylesHook((colors) => ({
   statusBarBackground: { backgroundColor: colors.heroStart },
   scrollContent: { flexGrow: 1 },
-  hero: { gap: SPACING.xs, padding: SPACING.xl, paddingBottom: RADIUS.sheet + SPACING.xl },
+  hero: { gap: SPACING.xs, paddingTop: SPACING.xl, paddingBottom: RADIUS.sheet + SPACING.xl },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.lg },
   logo: { width: 52, height: 52, borderRadius: RADIUS.field },
   shortHero: { paddingTop: SPACING.sm, paddingBottom: RADIUS.sheet + SPACING.lg },
@@ -58,7 +62,7 @@ const useStyles = createStylesHook((colors) => ({
     flexGrow: 1,
     gap: SPACING.md,
     marginTop: -RADIUS.sheet,
-    padding: SPACING.xl,
+    paddingTop: SPACING.xl,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.surface,

@@ -7,7 +7,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { calculateWeekOffset, DAYS_PER_WEEK, listWeekDates, shiftDate } from '../../lib/domain/calendar';
 import { useTourDates } from '../../lib/hooks/tours/useTourDates';
 import { useCalendarSettings } from '../../lib/hooks/ui/useCalendarSettings';
-import { MOTION_DURATION_MS, SPACING } from '../../lib/theme';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { MOTION_DURATION_MS } from '../../lib/theme';
 import { WeekRow } from './WeekRow';
 
 const SWIPE_ACTIVATION_DISTANCE = 12;
@@ -18,6 +19,7 @@ const TIMING_CONFIG = { duration: MOTION_DURATION_MS };
 /** The week of `selectedDate`. A swipe selects the same weekday of the previous or next week. */
 export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = false, onSelect }) {
   const { width } = useWindowDimensions();
+  const contentInset = useContentInset();
   const { weekStartsOn } = useCalendarSettings();
   const tourDates = useTourDates(selectedDate);
   // Each week has a fixed offset from this date, so paging never has to reset the scroll position.
@@ -48,7 +50,11 @@ export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = fal
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View role="radiogroup" aria-label="Week" style={styles.viewport}>
+      <View
+        role="radiogroup"
+        aria-label="Week"
+        style={[styles.viewport, { marginHorizontal: -contentInset }]}
+      >
         {[-1, 0, 1].map((weekStep) => (
           <Animated.View
             key={weekOffset + weekStep}
@@ -56,7 +62,7 @@ export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = fal
             style={[
               styles.week,
               weekStep !== 0 && styles.adjacentWeek,
-              { left: (weekOffset + weekStep) * width },
+              { left: (weekOffset + weekStep) * width, paddingHorizontal: contentInset },
               scrollStyle,
             ]}
           >
@@ -78,7 +84,7 @@ export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = fal
 }
 
 const styles = StyleSheet.create({
-  viewport: { marginHorizontal: -SPACING.lg, overflow: 'hidden' },
-  week: { width: '100%', paddingHorizontal: SPACING.lg },
+  viewport: { overflow: 'hidden' },
+  week: { width: '100%' },
   adjacentWeek: { position: 'absolute', top: 0 },
 });

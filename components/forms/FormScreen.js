@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -56,6 +57,7 @@ export function FormScreen({
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
   const { fontScale } = useWindowDimensions();
+  const paddingHorizontal = useContentInset();
   const scrollViewRef = useRef(null);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scrollViewRef.current.scrollToEnd() }), []);
   useErrorCause(form, 'network_unavailable', !useIsOnline());
@@ -77,7 +79,9 @@ export function FormScreen({
         // An error that appears moves the fields without a focus or keyboard event.
         onContentSizeChange={() => scrollViewRef.current?.assureFocusedInputVisible()}
       >
-        <View style={[styles.fields, form.isSubmitting && styles.lockedFields]}>{children}</View>
+        <View style={[styles.fields, { paddingHorizontal }, form.isSubmitting && styles.lockedFields]}>
+          {children}
+        </View>
       </KeyboardAwareScrollView>
       <KeyboardFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
         {form.isReadOnly ? readOnlyNotice : <ErrorNotice error={form.submitError} />}
@@ -97,6 +101,6 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.lg, padding: SPACING.lg },
+  fields: { gap: SPACING.lg, paddingVertical: SPACING.lg },
   lockedFields: { pointerEvents: 'none' },
 });

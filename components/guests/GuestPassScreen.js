@@ -118,5 +118,5 @@ export function GuestPassScreen({ tourId, guestId, batchIds = [] }) {
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   stepperButton: { flex: 1 },
-  body: { justifyContent: 'center', paddingHorizontal: SPACING.xl, paddingBottom: SPACING.lg },
+  body: { justifyContent: 'center', paddingBottom: SPACING.lg },
 });

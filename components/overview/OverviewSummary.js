@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { createStylesHook, SPACING } from '../../lib/theme';
 import { HeadCountLine } from '../tourParts/HeadCount';
 import { StatusCounters } from '../tourParts/StatusCounters';
@@ -18,6 +19,7 @@ export const OverviewSummary = memo(function OverviewSummary({
   onCriteriaChange,
 }) {
   const styles = useStyles();
+  const paddingHorizontal = useContentInset();
 
   const handleCounterSelect = useLatestCallback((status) => {
     onCriteriaChange({
@@ -27,10 +29,10 @@ export const OverviewSummary = memo(function OverviewSummary({
 
   return (
     <>
-      <View style={styles.headCount}>
+      <View style={[styles.headCount, { paddingHorizontal }]}>
         <HeadCountLine totals={totals} trailing={<TourStatusChip status={tourStatus} isOnHero />} isOnHero />
       </View>
-      <View style={styles.counters}>
+      <View style={[styles.counters, { paddingHorizontal }]}>
         <StatusCounters totals={totals} selectedStatuses={statuses} onSelect={handleCounterSelect} />
       </View>
     </>
@@ -38,9 +40,8 @@ export const OverviewSummary = memo(function OverviewSummary({
 });
 
 const useStyles = createStylesHook((colors) => ({
-  headCount: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md, backgroundColor: colors.heroEnd },
+  headCount: { paddingBottom: SPACING.md, backgroundColor: colors.heroEnd },
   counters: {
-    paddingHorizontal: SPACING.lg,
     paddingTop: 10,
     paddingBottom: 2,
     backgroundColor: colors.surface,

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { describeStatusFilter } from '../../lib/text/statuses';
 import { createStylesHook, SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { Button } from '../ui/Button';
@@ -35,12 +36,13 @@ export const SearchBar = memo(function SearchBar({
   onScan,
 }) {
   const styles = useStyles();
+  const paddingHorizontal = useContentInset();
   const isFiltered = criteria.statuses.length > 0;
   const hasIconButtons = !isFiltered && !isSearching;
   const openFilter = () => onFilterOpenChange(true);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingHorizontal }]}>
       <SearchField
         ref={searchRef}
         label="Search guests"
@@ -65,7 +67,6 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { usePreference } from '../../lib/hooks/session/usePreference';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { formatProgress } from '../../lib/text/counts';
 import { SPACING, useColors } from '../../lib/theme';
 import { SyncChip } from '../sync/SyncChip';
@@ -15,6 +16,7 @@ import { TitleBar } from '../ui/ScreenHeader';
 export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
   const colors = useColors();
   const { top } = useSafeAreaInsets();
+  const paddingHorizontal = useContentInset();
   const [isSoundEnabled, setIsSoundEnabled] = usePreference('isSoundEnabled');
 
   const soundButton = (
@@ -30,7 +32,7 @@ export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
     <LinearGradient
       colors={[colors.cameraScrim, colors.cameraScrimEnd]}
       locations={[0.72, 1]}
-      style={[styles.header, { paddingTop: top + SPACING.sm }]}
+      style={[styles.header, { paddingHorizontal, paddingTop: top + SPACING.sm }]}
     >
       <TitleBar
         title={tour.name}
@@ -49,6 +51,6 @@ export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
 });
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.md },
   syncStatus: { minHeight: 28, alignItems: 'center' },
 });

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useScanner } from '../../lib/hooks/checkIn/useScanner';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, RADIUS, SPACING, useColors } from '../../lib/theme';
 import { ScanBanner } from '../checkIn/ScanBanner';
@@ -37,6 +38,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
   );
   const styles = useStyles();
   const colors = useColors();
+  const paddingHorizontal = useContentInset();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const handleControlsLayout = useToastAnchor();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -59,7 +61,7 @@ export function Viewfinder({ tourView, isCameraActive, onCameraFailure }) {
         colors={[colors.cameraScrimEnd, colors.cameraScrim, colors.cameraScrim]}
         style={[styles.scrim, { minHeight: RESERVED_CONTROLS_HEIGHT + paddingBottom }]}
       >
-        <View onLayout={handleControlsLayout} style={[styles.controls, { paddingBottom }]}>
+        <View onLayout={handleControlsLayout} style={[styles.controls, { paddingHorizontal, paddingBottom }]}>
           {/* Without tourId, because an alert of another tour would be a toast that covers the frame. */}
           <AlertBar style={styles.alertBar} />
           {/* The key resets the scroll position, so a banner starts at the guest's name. */}
@@ -82,6 +84,6 @@ const useStyles = createStylesHook((colors) => ({
   viewfinder: { flex: 1, justifyContent: 'space-between', backgroundColor: colors.camera },
   scrim: { flexShrink: 1, justifyContent: 'flex-end' },
   outcome: { flexGrow: 0, borderRadius: RADIUS.card },
-  alertBar: { borderRadius: RADIUS.card },
-  controls: { flexShrink: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  alertBar: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card },
+  controls: { flexShrink: 1, gap: SPACING.md },
 }));

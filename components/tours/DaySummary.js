@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useDayTotals } from '../../lib/hooks/tours/useDayTotals';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { formatCount } from '../../lib/text/counts';
 import { describePeopleTotals } from '../../lib/text/tourList';
 import { SIZE, SPACING, TONES } from '../../lib/theme';
@@ -25,10 +26,11 @@ function NewTourButton({ date }) {
 /** The bar above the tour list: the day's totals, the sync chip and a supervisor's actions. */
 export function DaySummary({ date, tours }) {
   const { isSupervisor } = useAccount();
+  const paddingHorizontal = useContentInset();
   const totals = useDayTotals(tours);
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingHorizontal }]}>
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           {tours.length > 0 && (
@@ -56,7 +58,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
   texts: { flex: 1, paddingBottom: SPACING.xs },

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { SIZE, SPACING } from '../../lib/theme';
 import { CardSegment } from './Card';
@@ -59,6 +60,7 @@ export function CardList({
 }) {
   const listRef = useRef(null);
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
+  const paddingHorizontal = useContentInset();
   const refreshControl = useRefreshControl(refresh, topInset);
   const hasIndex = useLatestCallback((index) => index < items.length);
 
@@ -97,7 +99,8 @@ export function CardList({
           </View>
         }
         ListFooterComponent={<View style={[styles.section, { marginBottom: bottomInset }]}>{footer}</View>}
-        contentContainerStyle={styles.content}
+        // The bottom padding lets the last row scroll above a toast.
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
@@ -111,8 +114,6 @@ export function CardList({
 }
 
 const styles = StyleSheet.create({
-  // The bottom padding lets the last row scroll above a toast.
-  content: { paddingHorizontal: SPACING.lg, paddingBottom: SIZE.button },
   section: { gap: SPACING.md, paddingVertical: SPACING.md },
   emptyHeader: { height: SPACING.md },
 });

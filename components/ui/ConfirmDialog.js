@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
+import { guardPress } from '../../lib/feedback/doubleTap';
 import { useCommand } from '../../lib/hooks/ui/useCommand';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
 import { Button } from './Button';
-import { guardPress } from '../../lib/feedback/doubleTap';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
 
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   children,
 }) {
   const styles = useStyles();
+  const marginHorizontal = useContentInset(SPACING.xl);
   const navigation = useNavigation();
   const { runCommand, isRunning, error } = useCommand(() => onConfirm(), {
     onSuccess(result) {
@@ -44,7 +46,12 @@ export function ConfirmDialog({
 
   return (
     <Portal>
-      <Dialog visible dismissable={!isRunning} onDismiss={guardPress(onClose)} style={styles.dialog}>
+      <Dialog
+        visible
+        dismissable={!isRunning}
+        onDismiss={guardPress(onClose)}
+        style={[styles.dialog, { marginHorizontal }]}
+      >
         <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
           <Text role="heading" aria-level={2} variant="heading">
             {title}

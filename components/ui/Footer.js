@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, SPACING } from '../../lib/theme';
 
@@ -8,9 +9,13 @@ import { createStylesHook, SPACING } from '../../lib/theme';
 export function Footer({ children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useContentInset();
   const handleLayout = useToastAnchor();
   return (
-    <View onLayout={handleLayout} style={[styles.footer, { paddingBottom: Math.max(bottom, SPACING.md) }]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.footer, { paddingHorizontal, paddingBottom: Math.max(bottom, SPACING.md) }]}
+    >
       {children}
     </View>
   );
@@ -20,7 +25,6 @@ const useStyles = createStylesHook((colors) => ({
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.border,

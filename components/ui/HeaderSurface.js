@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
 
 export function HeroGradient({ style, children }) {
@@ -16,14 +17,15 @@ export function HeroGradient({ style, children }) {
 /** The top of a screen, under the status bar: flat, or the maroon hero. */
 export function HeaderSurface({ isHero = false, style, children }) {
   const styles = useStyles();
-  const baseStyle = [styles.header, { paddingTop: useSafeAreaInsets().top + SPACING.sm }];
+  const paddingHorizontal = useContentInset();
+  const baseStyle = [styles.header, { paddingHorizontal, paddingTop: useSafeAreaInsets().top + SPACING.sm }];
 
   if (isHero) return <HeroGradient style={[baseStyle, styles.hero, style]}>{children}</HeroGradient>;
   return <View style={[baseStyle, styles.flat, style]}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({
-  header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  header: { gap: SPACING.sm },
   hero: { paddingBottom: SPACING.lg },
   flat: {
     paddingBottom: SPACING.md,

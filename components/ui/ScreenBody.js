@@ -1,6 +1,7 @@
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { SPACING, useColors } from '../../lib/theme';
 
 /** Returns the themed pull-to-refresh control for a result of useRefresh. */
@@ -23,12 +24,17 @@ export function useRefreshControl(refresh, topInset = 0) {
 /** The scrolling content of a screen. With `refresh`, it can be pulled to refresh. */
 export function ScreenBody({ refresh, contentStyle, children, ...scrollViewProps }) {
   const { bottom } = useSafeAreaInsets();
+  const paddingHorizontal = useContentInset();
   const refreshControl = useRefreshControl(refresh);
 
   return (
     <ScrollView
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + bottom }, contentStyle]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingHorizontal, paddingBottom: SPACING.lg + bottom },
+        contentStyle,
+      ]}
       tabIndex={0}
       {...scrollViewProps}
     >
@@ -38,5 +44,5 @@ export function ScreenBody({ refresh, contentStyle, children, ...scrollViewProps
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.md, padding: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md, paddingTop: SPACING.lg },
 });

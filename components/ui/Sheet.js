@@ -10,11 +10,12 @@ import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
+import { guardPress } from '../../lib/feedback/doubleTap';
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, MOTION_DURATION_MS, RADIUS, SPACING } from '../../lib/theme';
-import { guardPress } from '../../lib/feedback/doubleTap';
 import { Text } from './Text';
 
 const HANDLE_AREA_HEIGHT = 24;
@@ -74,6 +75,7 @@ function Handle() {
 export function Sheet({ title, subtitle, label = title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const marginHorizontal = useContentInset(0);
   const handleLayout = useToastAnchor(HANDLE_AREA_HEIGHT);
   const isScreenFocused = useIsFocused();
   const modalRef = useRef(null);
@@ -120,6 +122,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
       keyboardBlurBehavior="restore"
       enableBlurKeyboardOnGesture
       onDismiss={handleClose}
+      style={{ marginHorizontal }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { createStylesHook, FONTS, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 
 export function ToastCard({ subject, message, action, isError, onHide }) {
   const styles = useStyles();
+  const marginHorizontal = useContentInset();
 
   function handleActionPress() {
     onHide();
@@ -14,7 +16,7 @@ export function ToastCard({ subject, message, action, isError, onHide }) {
   }
 
   return (
-    <View role="status" style={styles.card}>
+    <View role="status" style={[styles.card, { marginHorizontal }]}>
       <View style={styles.content}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="background" />
         <View style={styles.texts}>
@@ -44,7 +46,6 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: SIZE.button,
     alignSelf: 'stretch',
     flexDirection: 'row',
-    marginHorizontal: SPACING.lg,
     borderRadius: RADIUS.field,
     backgroundColor: colors.text,
     boxShadow: `0 6px 20px ${colors.shadow}`,

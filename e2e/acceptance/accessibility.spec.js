@@ -2,6 +2,7 @@ import { test } from '../support/fixtures';
 import { createOverrideNote } from '../support/manifestActions';
 import { createSampleTour } from '../support/sampleTours';
 import { auditScreen } from '../support/screenshots';
+import { expectCenteredOnTablet } from '../support/tabletLayout';
 
 // Each row is [screenName, path, loadedText]. The audit starts when loadedText is visible.
 const ACCOUNT_SCREENS = [
@@ -33,16 +34,17 @@ function buildPath(pathTemplate, { tour, guestsByName }) {
 async function auditLoadedScreen(page, loadedText) {
   await page.getByText(loadedText).filter({ visible: true }).waitFor();
   await auditScreen(page);
+  await expectCenteredOnTablet(page);
 }
 
-test('Sign-in passes the axe audit', async ({ openApp }) => {
+test('Sign-in passes the axe and tablet audits', async ({ openApp }) => {
   const page = await openApp();
 
   await auditLoadedScreen(page, 'Ready for boarding');
 });
 
 for (const [screenName, path, loadedText] of ACCOUNT_SCREENS) {
-  test(`${screenName} passes the axe audit`, async ({ partner, openApp }) => {
+  test(`${screenName} passes the axe and tablet audits`, async ({ partner, openApp }) => {
     const page = await openApp({ user: partner.supervisor, path });
 
     await auditLoadedScreen(page, loadedText);
@@ -50,7 +52,7 @@ for (const [screenName, path, loadedText] of ACCOUNT_SCREENS) {
 }
 
 for (const [screenName, path, loadedText] of OPEN_TOUR_SCREENS) {
-  test(`${screenName} passes the axe audit`, async ({ partner, openApp }) => {
+  test(`${screenName} passes the axe and tablet audits`, async ({ partner, openApp }) => {
     const sample = await createSampleTour(partner);
 
     const page = await openApp({ user: partner.supervisor, path: buildPath(path, sample) });
@@ -60,7 +62,7 @@ for (const [screenName, path, loadedText] of OPEN_TOUR_SCREENS) {
 }
 
 for (const [screenName, path, loadedText] of CLOSED_TOUR_SCREENS) {
-  test(`${screenName} passes the axe audit`, async ({ partner, openApp }) => {
+  test(`${screenName} passes the axe and tablet audits`, async ({ partner, openApp }) => {
     const sample = await createSampleTour(partner);
     await createOverrideNote(partner.guide, await partner.guide.api.closeTour(sample.tour.id));
     await partner.secondGuide.api.changeGuestStatus(sample.guestsByName['Amara Okafor'], 'checked_in');

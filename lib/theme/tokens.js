@@ -2,7 +2,15 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const RADIUS = { tile: 14, field: 16, card: 20, sheet: 28, round: 999 };
 
-export const SIZE = { button: 56, field: 54, touchTarget: 48, tile: 44, row: 66, tabBar: 58 };
+export const SIZE = {
+  button: 56,
+  field: 54,
+  touchTarget: 48,
+  tile: 44,
+  row: 66,
+  tabBar: 58,
+  maxContentWidth: 600,
+};
 
 /** Extends a control of a tile's size to a full touch target. */
 export const TILE_HIT_SLOP = (SIZE.touchTarget - SIZE.tile) / 2;

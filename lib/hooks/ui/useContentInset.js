@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+import { SIZE, SPACING } from '../../theme';
+
+/** The space on each side of a screen's content: `minInset` on a phone, and what centers it on a tablet. */
+export function useContentInset(minInset = SPACING.lg) {
+  return Math.max((useWindowDimensions().width - SIZE.maxContentWidth) / 2, minInset);
+}
