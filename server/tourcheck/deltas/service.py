@@ -1,7 +1,10 @@
+from collections import defaultdict
 from collections.abc import Mapping
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, or_, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Executable, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
@@ -18,13 +21,14 @@ from tourcheck.tour_devices.service import record_tour_opening
 from tourcheck.tours.access import get_tour
 from tourcheck.tours.models import Tour
 
-# A delta can have thousands of these rows, and dicts load and validate faster than ORM objects.
 GUESTS_QUERY = select(Guest.__table__).order_by(Guest.version)
 EVENTS_QUERY = (
     select(StatusEvent.__table__, StaffUser.display_name.label("actor_name"))
     .join(StaffUser, StaffUser.id == StatusEvent.actor_id)
     .order_by(StatusEvent.version)
 )
+GUESTS_ADAPTER = TypeAdapter(list[guest_schemas.Guest])
+EVENTS_ADAPTER = TypeAdapter(list[guest_schemas.StatusEvent])
 
 SinceVersions = Mapping[Tour, int]
 
@@ -40,27 +44,39 @@ def build_changed_filter(
     )
 
 
+async def load_rows_by_tour(
+    db_session: AsyncSession, query: Executable
+) -> defaultdict[UUID, list[dict[str, Any]]]:
+    """A delta can have thousands of rows, and dicts load and validate faster than ORM objects."""
+    connection = await db_session.connection()
+    result = await connection.execute(query)
+    column_names = list(result.keys())
+    rows_by_tour = defaultdict(list)
+    for row in result.all():
+        rows_by_tour[row.tour_id].append(dict(zip(column_names, row, strict=True)))
+    return rows_by_tour
+
+
 async def add_guests_and_events(
     db_session: AsyncSession, deltas: dict[UUID, TourDelta], since_versions: SinceVersions
 ) -> None:
     # Events are read before guests, so that no event is newer than its guest's row.
-    events = await db_session.execute(
-        EVENTS_QUERY.where(build_changed_filter(StatusEvent, since_versions))
+    events_by_tour = await load_rows_by_tour(
+        db_session, EVENTS_QUERY.where(build_changed_filter(StatusEvent, since_versions))
     )
-    guests = await db_session.execute(
-        GUESTS_QUERY.where(build_changed_filter(Guest, since_versions))
+    guests_by_tour = await load_rows_by_tour(
+        db_session, GUESTS_QUERY.where(build_changed_filter(Guest, since_versions))
     )
-    deleted_guest_ids = set()
-    for guest in map(Row._asdict, guests):
-        delta = deltas[guest["tour_id"]]
-        if guest["deleted_at"] is None:
-            delta.guests.append(guest_schemas.Guest.model_validate(guest))
-        else:
-            delta.deleted_guest_ids.append(guest["id"])
-            deleted_guest_ids.add(guest["id"])
-    for event in map(Row._asdict, events):
-        if event["guest_id"] not in deleted_guest_ids:
-            deltas[event["tour_id"]].events.append(guest_schemas.StatusEvent.model_validate(event))
+    for tour_id, guests in guests_by_tour.items():
+        deleted_ids = {guest["id"] for guest in guests if guest["deleted_at"] is not None}
+        delta = deltas[tour_id]
+        delta.deleted_guest_ids = sorted(deleted_ids)
+        delta.guests = GUESTS_ADAPTER.validate_python(
+            [guest for guest in guests if guest["deleted_at"] is None]
+        )
+        delta.events = EVENTS_ADAPTER.validate_python(
+            [event for event in events_by_tour[tour_id] if event["guest_id"] not in deleted_ids]
+        )
 
 
 async def add_manifests_and_notes(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { arrangeOpenTour } from '../../support/checkInScenario';
 import { setAirplaneMode } from '../../support/deviceEvents';
@@ -36,6 +36,15 @@ it('groups the guests by tour, and marks closed tours and yesterday’s', async 
   expect(openHeader).toHaveTextContent(/^09:30 · Sintra Palaces/);
   expect(closedHeader).toHaveTextContent(/^06:30 · Cruise.*Closed/);
   expect(previousDayHeader).toHaveTextContent(/^Yesterday 23:50 · Fado Night/);
+});
+
+it('shows a colleague’s check-in on a result', async () => {
+  await renderApp(server);
+  await searchDay('diaz');
+
+  await act(async () => server.changeGuestStatus(jose, 'checked_in'));
+
+  expect(await screen.findByText('In 08:14')).toBeOnTheScreen();
 });
 
 it('checks in a guest with a similar name from the row', async () => {

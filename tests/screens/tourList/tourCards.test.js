@@ -51,6 +51,15 @@ it('includes a pending check-in in the counts of the next departure and of the d
   expect(screen.getAllByText('1 of 1 person checked in')).toHaveLength(2);
 });
 
+it('shows a colleague’s check-in in the counts of the next departure and of the day', async () => {
+  const guest = server.addGuest(server.addTour());
+  await renderApp(server);
+
+  await act(async () => server.changeGuestStatus(guest, 'checked_in'));
+
+  expect(await screen.findAllByText('1 of 1 person checked in')).toHaveLength(2);
+});
+
 it('counts down to the next departure only', async () => {
   server.addTour({ departure_time: '08:31' });
   server.addTour({ departure_time: '14:15' });
