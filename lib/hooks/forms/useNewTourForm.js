@@ -8,7 +8,7 @@ import { useSession } from '../session/useSession';
 import { useCreateForm } from './useCreateForm';
 
 /** `id` names both the series and its first tour, so the server recognizes a retry whatever its dates. */
-export function createSeriesIdentity() {
+function createSeriesIdentity() {
   const tourIds = Array.from({ length: MAX_SERIES_TOUR_COUNT }, () => randomUUID());
   return { id: tourIds[0], tourIds };
 }

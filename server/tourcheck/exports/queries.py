@@ -110,8 +110,8 @@ async def read_export_json(
 ) -> str:
     """Return the JSON text of [tours, guests, notes].
 
-    One statement reads one snapshot, so the sheets agree. One text value also spares the event
-    loop the decoding of each row.
+    One statement reads one snapshot, so the sheets agree. It returns one text value, so the event
+    loop decodes no rows.
     """
     row_lists = [
         collect_rows(select_rows(tour_filter, time_zone))
