@@ -12,7 +12,7 @@ import { CheckInListFooter } from './CheckInListFooter';
 
 /** The guest list of Tour overview. `guestList` comes from useGuestList, `statusFlow` from useStatusFlow. */
 export function CheckInList({ tourView, guestList, statusFlow, canAddGuest, isSearching, ...listProps }) {
-  const { tour, notes, refreshedAt } = tourView;
+  const { tour, guests, notes, refreshedAt } = tourView;
   const { query, visibleGuests, criteria } = guestList;
   const isTourOpen = tour.status === 'open';
   const isSyncDelayed = useIsSyncDelayed();
@@ -36,7 +36,7 @@ export function CheckInList({ tourView, guestList, statusFlow, canAddGuest, isSe
       <StorageErrorNotice />
       {!isTourOpen && <LateChangeNotice tourView={tourView} />}
       {!isTourOpen && <AlertSummary tourId={tour.id} />}
-      <ListStatusBar title={describeGuestList(guestList)} refreshedAt={refreshedAt} />
+      <ListStatusBar title={guests.length > 0 && describeGuestList(guestList)} refreshedAt={refreshedAt} />
     </>
   );
 

@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { findTypedPayload } from '../../lib/domain/qrPayload';
+import { blockRepeatTap } from '../../lib/feedback/doubleTap';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import {
   createStylesHook,
@@ -12,7 +13,6 @@ import {
   TYPOGRAPHY,
   useColors,
 } from '../../lib/theme';
-import { blockRepeatTap } from '../../lib/feedback/doubleTap';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 

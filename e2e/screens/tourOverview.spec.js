@@ -105,7 +105,7 @@ test('tour without guests, and deleted on another device', async ({ partner, ope
 test('uncached tour, loading and offline', async ({ partner, openApp }) => {
   const tourId = randomUUID();
   const page = await openApp({ user: partner.guide });
-  await page.route(`${getApiUrl(0)}/tours/${tourId}/guests`, () => {});
+  await page.route(`${getApiUrl(0)}/tours/${tourId}/guests*`, () => {});
   await page.goto(`/tours/${tourId}`);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreen(page, 'overview-loading');
