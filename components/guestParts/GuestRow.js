@@ -19,7 +19,7 @@ function MatchedPhone({ guest, query }) {
 }
 
 /**
- * A guest's party size, name, booking reference, `detail` and remark, and the phone if `query` matches it.
+ * A guest's party size, name, booking reference, remark and `detail`, and the phone if `query` matches it.
  * `summary` replaces the reference, and `leadingControl` replaces the party size.
  */
 export function GuestRow({ guest, query, summary, detail, leadingControl, ...rowProps }) {
@@ -42,8 +42,8 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
       subtitle={
         <>
           {summary ?? <HighlightedText text={guest.booking_ref} query={query} />}
-          {details && ` · ${details}`}
           {remark && isRemarkInline && <> · {remark}</>}
+          {details && ` · ${details}`}
         </>
       }
       subtitleLineCount={1}

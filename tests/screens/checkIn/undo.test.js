@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   arrangeOpenTour,
+  checkInOffline,
   openStatusSheet,
   renderGuestDetail,
   renderTourOverview,
@@ -60,13 +61,13 @@ it('is not offered for the check-in of a no-show, whose reverse is not an allowe
   expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
 });
 
-it('leaves room for the remark in the changed row', async () => {
+it('keeps the remark before the sync state in the changed row', async () => {
   server.addGuest(tour, { full_name: 'Rui Dias', booking_ref: 'B6YC2E', remark: 'Wheelchair' });
   await renderTourOverview(server, tour);
 
-  await pressButton('Check in Rui Dias');
+  await checkInOffline(server, 'Rui Dias');
 
-  expect(screen.getByText('1 person · Wheelchair')).toBeOnTheScreen();
+  expect(screen.getByText('1 person · Wheelchair · Waiting to sync')).toBeOnTheScreen();
 });
 
 it('is offered in the timeline of Guest detail', async () => {
