@@ -22,10 +22,11 @@ export const LINE_STATUS_LABELS = {
 };
 
 const PROBLEM_TEXT = {
+  booking_cancelled: 'Marked as cancelled',
   booking_ref_rounded: 'The spreadsheet has rounded the reference',
   booking_ref_too_long: 'Reference is too long',
   full_name_missing: 'Name is missing',
-  full_name_suspicious: 'Name has a number or symbol in it',
+  full_name_suspicious: 'Name has a number or symbol. Is a comma missing?',
   full_name_too_long: 'Name is too long',
   party_size_invalid: `Party size isn’t a number from 1 to ${MAX_PARTY_SIZE}`,
   phone_missing_country: 'Phone number has no country code',
@@ -36,6 +37,7 @@ const PROBLEM_TEXT = {
   phone_wrong_length: 'Phone number has the wrong length',
   quote_unclosed: 'A quotation mark isn’t closed',
   remark_too_long: 'Remark is too long',
+  several_names: 'Several names. Give each booking its own line',
   too_many_cells: 'More values than the header has columns',
 };
 

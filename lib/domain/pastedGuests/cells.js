@@ -3,6 +3,9 @@ import { isValidPhoneNumber } from 'libphonenumber-js/max';
 import { convertToAsciiDigits } from '../digits';
 import { parsePhoneInput } from '../phone';
 
+/** An earlier kind has the stricter rule, so it refuses a cell of a later kind instead of misreading it. */
+export const CELL_KINDS = ['party_size', 'phone', 'booking_ref', 'text', 'unused'];
+
 const DASH_PATTERN = /^\p{Pd}+$/u;
 const PLACEHOLDER_PATTERN = /^(?:\p{Pd}+|n\/?a|none|null)$/iu;
 // A spreadsheet keeps a leading zero or plus sign in a cell that is written as '007 or ="007".
@@ -25,7 +28,7 @@ const COUNT_IN_NAME_PATTERN = new RegExp(
 // Mail addresses, links, prices, times and dates.
 const UNUSED_VALUE_PATTERN =
   /^\S+@\S+$|^https?:|^[€$£¥] ?\d|\d ?[€$£¥]$|^\d+[.,]\d\d$|^\d\d?:\d\d|^\d{1,4}([-/.])\d\d?\1\d{1,4}(?:$|[ T])/;
-const PHONE_PATTERN = /^\+?(?:[\s()./\p{Pd}]*\d){7,}$/u;
+const PHONE_PATTERN = /^\+\d\d|^\(?\+?(?:[\s()./\p{Pd}]*\d){7,}$/u;
 const REFERENCE_PATTERN = /^#?(?:[A-Z]{1,5} )?[\w./-]*\d[\w./-]*$/;
 
 /** Returns the text of a cell that is not a name, without a spreadsheet's notation. A placeholder is empty. */
@@ -33,8 +36,16 @@ export function readCellValue(cell) {
   return PLACEHOLDER_PATTERN.test(cell) ? '' : cell.replace(TEXT_MARKER_PATTERN, '$1$2');
 }
 
-export function readNumberCell(cell) {
+function readNumberCell(cell) {
   return convertToAsciiDigits(readCellValue(cell)).replace(ZERO_FRACTION_PATTERN, '$1');
+}
+
+/** A spreadsheet stores +12025550123 as a number, without its plus sign. */
+export function readPhoneCell(cell, regionCode) {
+  const value = readNumberCell(cell);
+  const isPlusMissing =
+    /^\d{11,}$/.test(value) && parsePhoneInput(value, regionCode).problem && isValidPhoneNumber(`+${value}`);
+  return isPlusMissing ? `+${value}` : value;
 }
 
 /** Sums counts such as "2", "2.0", "x2" and "2 adults + 1 child". Other text is left for the form to refuse. */
@@ -60,12 +71,12 @@ function isPhoneValue(value, regionCode) {
   return Boolean(phone) && isValidPhoneNumber(phone);
 }
 
-/** Returns 'party_size', 'phone', 'booking_ref', 'text', 'unused', or null for an empty cell. */
+/** Returns one of CELL_KINDS, or null for an empty cell. */
 export function classifyCell(cell, regionCode) {
   const value = readNumberCell(cell);
   if (!value) return null;
   if (UNUSED_VALUE_PATTERN.test(cell)) return 'unused';
   if (COUNT_LIKE_PATTERN.test(readPartySize([cell]))) return 'party_size';
-  if (isPhoneValue(value, regionCode)) return 'phone';
+  if (isPhoneValue(readPhoneCell(cell, regionCode), regionCode)) return 'phone';
   return REFERENCE_PATTERN.test(value) ? 'booking_ref' : 'text';
 }

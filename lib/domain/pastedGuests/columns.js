@@ -1,6 +1,6 @@
 // A column's role is the guest field that it fills, 'first_name', 'last_name', or null when it is unused.
-import { classifyCell } from './cells';
-import { findHeadingRole } from './headings';
+import { CELL_KINDS, classifyCell } from './cells';
+import { findHeadingRole, isGenericHeading } from './headings';
 
 /** In the order in which their cells form the name. */
 export const NAME_ROLES = ['first_name', 'full_name', 'last_name'];
@@ -9,6 +9,7 @@ export const NAME_ROLES = ['first_name', 'full_name', 'last_name'];
 const SINGLE_COLUMN_ROLES = ['full_name', 'phone', 'booking_ref'];
 const SAMPLE_ROW_COUNT = 100;
 const MIN_PATTERN_ROW_COUNT = 3;
+const MAX_FIRST_ROW_NUMBER = 99;
 
 function findMaximum(items, getScore) {
   const scores = items.map(getScore);
@@ -24,16 +25,25 @@ function countDistinctValues({ cells }) {
 }
 
 function isRowNumbering(cells) {
-  const isRowNumber = (cell, index) => cell.replace(/^#|\.$/g, '') === String(index + 1);
-  return cells.length >= MIN_PATTERN_ROW_COUNT && cells.every(isRowNumber);
+  const numbers = cells.map((cell) => Number(/^#?([1-9]\d*)\.?$/.exec(cell)?.[1]));
+  const isConsecutive = numbers.every((number, index) => number === numbers[0] + index);
+  return cells.length >= MIN_PATTERN_ROW_COUNT && numbers[0] <= MAX_FIRST_ROW_NUMBER && isConsecutive;
 }
 
-/** Returns the most frequent result of classifyCell. */
+/** References such as QWERTY have no digit, but unlike names they all have one length. */
+function hasUniformCodes(cells) {
+  const isCode = (cell) => /^[A-Z\d]{5,}$/.test(cell) && cell.length === cells[0].length;
+  return new Set(cells).size >= MIN_PATTERN_ROW_COUNT && cells.every(isCode);
+}
+
+/** Returns 'row_number', the most frequent of CELL_KINDS, or null for an empty column. */
 function classifyColumn(cells, regionCode) {
   if (isRowNumbering(cells)) return 'row_number';
   const sampleCells = cells.filter(Boolean).slice(0, SAMPLE_ROW_COUNT);
-  const kinds = sampleCells.map((cell) => classifyCell(cell, regionCode)).filter(Boolean);
-  return findMaximum([...new Set(kinds)], (kind) => kinds.filter((other) => other === kind).length);
+  const kinds = sampleCells.map((cell) => classifyCell(cell, regionCode));
+  if (!kinds.some(Boolean)) return null;
+  const columnKind = findMaximum(CELL_KINDS, (kind) => kinds.filter((other) => other === kind).length);
+  return columnKind === 'text' && hasUniformCodes(sampleCells) ? 'booking_ref' : columnKind;
 }
 
 export function listColumns({ header, rows, columnCount }) {
@@ -112,9 +122,11 @@ export function suggestColumnRoles(table, regionCode) {
   assignMissingRole('phone', listUnassigned('phone'));
 
   // Under an unknown heading, such as "Age" or "Room", a number is neither a party size nor a reference.
-  const listUntitled = (kind) => listUnassigned(kind).filter((column) => !column.heading);
+  const listUntitled = (kind) => listUnassigned(kind).filter((column) => isGenericHeading(column.heading));
   assignMissingRole('booking_ref', listUntitled('booking_ref'));
-  assignMissingRole('party_size', listUntitled('party_size'));
+  // Party sizes are smaller than ages and prices.
+  const scoreCounts = ({ cells }) => -calculateMean(cells.filter(Boolean).map((cell) => Number(cell) || 0));
+  assignMissingRole('party_size', [findMaximum(listUntitled('party_size'), scoreCounts)]);
   // Only the first column numbers the rows. Elsewhere, 1, 2, 3 are party sizes.
   assignMissingRole(
     'party_size',

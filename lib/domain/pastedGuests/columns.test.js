@@ -19,6 +19,7 @@ it.each([
   ['Name,Adults,Children\nAna,2,0', ['full_name', 'party_size', 'party_size']],
   ['Name,Adults,Total pax\nAna,2,3', ['full_name', null, 'party_size']],
   ['Guests,Pax,Contact\nAna,2,912345678', ['full_name', 'party_size', 'phone']],
+  ['Name,Number\nAna,2', ['full_name', 'party_size']],
   ['ID,Name\n1,Ana\n2,Mei\n3,Rui', [null, 'full_name']],
 ])('suggests roles from the header of %j', (text, expectedRoles) => {
   expect(suggestRoles(text)).toEqual(expectedRoles);
@@ -37,6 +38,11 @@ it.each([
   ['Ana Silva,100045821,912345678', ['full_name', 'booking_ref', 'phone']],
   ['2027-01-09,Ana Silva,ana@example.com,25.00,2', [null, 'full_name', null, null, 'party_size']],
   ['1,Paid,Ana Silva,4\n2,Paid,Mei Chen,1\n3,Paid,Rui Reis,2', [null, null, 'full_name', 'party_size']],
+  ['14,Ana Silva\n15,Mei Chen\n16,Rui Reis', [null, 'full_name']],
+  ['Ana Silva,34,2', ['full_name', null, 'party_size']],
+  ['ABCDEF,Ana Silva\nK7M4QX,Mei Chen\nQWERTY,Rui Reis', ['booking_ref', 'full_name']],
+  ['Ana Silva,91234567\nMei Chen,913345678', ['full_name', 'phone']],
+  ['Ana Silva,+351 912', ['full_name', 'phone']],
   ['Ana Silva,1\nMei Chen,2\nRui Reis,3', ['full_name', 'party_size']],
 ])('suggests roles from the values of %j', (text, expectedRoles) => {
   expect(suggestRoles(text)).toEqual(expectedRoles);

@@ -29,7 +29,8 @@ const PATTERNS_BY_ROLE = {
   ],
   party_size: [
     `(?:total|anzahl|${NUMBER})?(?:of|de)?${PEOPLE}(?:count|total)?`,
-    'party|(?:party|group)?size|(?:guest|head)?count|qty|quantity|quantidade|cantidad|anzahl|aantal',
+    `(?:${NUMBER}in)?party|${NUMBER}ingroup`,
+    '(?:party|group)?size|(?:guest|head)?count|qty|quantity|quantidade|cantidad|anzahl|aantal',
   ],
   age_group: [
     `(?:${NUMBER}of)?(?:adult|child|children|kid|infant|senior|youth|student)s?`,
@@ -52,8 +53,19 @@ const HEADING_RULES = Object.entries(PATTERNS_BY_ROLE).map(([role, patterns]) =>
   pattern: new RegExp(`^(?:${patterns.join('|')})$`),
 }));
 
+const GENERIC_HEADING_PATTERN = new RegExp(`^${NUMBER}?$`);
+
+function compactHeading(heading) {
+  return normalizeWords(heading.replace(/\(.*\)/, '')).join('');
+}
+
+/** True for an empty heading, "#" or "Number", which leave the role to the values. */
+export function isGenericHeading(heading) {
+  return GENERIC_HEADING_PATTERN.test(compactHeading(heading));
+}
+
 /** Returns the column role that `heading` names, 'age_group' for a part of a party, or null. */
 export function findHeadingRole(heading) {
-  const compactText = normalizeWords(heading.replace(/\(.*\)/, '')).join('');
+  const compactText = compactHeading(heading);
   return HEADING_RULES.find(({ pattern }) => pattern.test(compactText))?.role ?? null;
 }

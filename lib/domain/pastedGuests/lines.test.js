@@ -37,6 +37,17 @@ it('reads a spreadsheet’s text markers and placeholders', () => {
   ]);
 });
 
+it('restores the plus sign of a foreign number', () => {
+  expect(readBookings('Ana Silva\t12025550123')).toMatchObject([{ phone: '+12025550123' }]);
+});
+
+it.each([
+  ['Name,Status\nAna Silva,Cancelled', 'booking_cancelled'],
+  ['Ana Silva, Mei Chen, Rui Reis', 'several_names'],
+])('does not add %j, and reports %s', (text, expectedProblem) => {
+  expect(readBookings(text)).toEqual([expectedProblem]);
+});
+
 it('finds the phone and the remark of typed lines that omit values', () => {
   const text = 'Ana Silva, 2, 912 345 678\nMei Chen, 3, Vegan\nRui Reis, 913 345 678';
 

@@ -8,6 +8,7 @@ const MAX_SIGNATURE_ROW_COUNT = 6;
 
 const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
 const TITLE_PATTERNS = [
+  /^(?:mon|tues|wednes|thurs|fri|satur|sun)day(?: morning| afternoon| evening)?$/i,
   /[:!]$|^(?:#|\/\/) |^sep=/,
   /^(?:\S+ ){3,}\p{Ll}{3,}\.$/u,
   /\b(?:guest ?list|bookings|reservations|manifest|exported|report|page \d)\b/i,
