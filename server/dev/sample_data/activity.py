@@ -1,5 +1,6 @@
 """Past check-ins, closes, override notes and late changes, written by the server's services."""
 
+import secrets
 from datetime import datetime, timedelta
 from random import Random
 from uuid import uuid4
@@ -10,6 +11,7 @@ from tourcheck.auth.devices import register_device
 from tourcheck.auth.models import StaffSession
 from tourcheck.fields import Position
 from tourcheck.guests.models import EventMethod, GuestStatus
+from tourcheck.guests.rebooking import replace_pass
 from tourcheck.guests.service import list_guests
 from tourcheck.guests.status import StatusChange, change_guest_status
 from tourcheck.manifests.closing import close_tour
@@ -51,6 +53,11 @@ async def check_in_guests(
             reject_reason="Ticket is for another date",
         )
         change_guest_status(db_session, tour, guest, change)
+
+
+async def replace_first_pass(db_session: AsyncSession, tour: Tour) -> None:
+    guests = await list_guests(db_session, tour)
+    await replace_pass(db_session, tour.partner_id, guests[0].id, secrets.token_urlsafe(16))
 
 
 async def close_sample_tour(

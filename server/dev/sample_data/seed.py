@@ -10,7 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.provision import create_partner_with_users
 from dev.sample_data.accounts import create_invited_guides, read_partner_entries
-from dev.sample_data.activity import NOTE_DELAY, check_in_guests, close_sample_tour, sync_late_scans
+from dev.sample_data.activity import (
+    NOTE_DELAY,
+    check_in_guests,
+    close_sample_tour,
+    replace_first_pass,
+    sync_late_scans,
+)
 from dev.sample_data.guests import build_guests
 from dev.sample_data.schedule import TourTemplate, get_previous_tour_date, list_departures
 from tourcheck.auth.models import StaffSession
@@ -76,6 +82,7 @@ async def add_activity(
     age_in_days = (local_now.date() - tour.tour_date).days
     if template.is_check_in_active and age_in_days == 0:
         tour.departure_at = calculate_next_departure(local_now)
+        await replace_first_pass(db_session, tour)
         await check_in_guests(
             db_session, tour, sessions, checked_in_fraction=0.6, end_time=local_now
         )

@@ -71,6 +71,10 @@ def test_upcoming_tours_have_checked_in_guests(seeded_database, seed_time):
     assert seeded_database.count_rows(Guest, upcoming_filter, Guest.status == "checked_in") == 18
 
 
+def test_both_partners_have_replaced_pass(seeded_database):
+    assert seeded_database.count_rows(Guest, Guest.previous_qr_token.is_not(None)) == 2
+
+
 def test_one_tour_has_late_changes(seeded_database):
     query = select(Tour.late_change_count).where(Tour.late_change_count > 0)
 
