@@ -34,7 +34,8 @@ export function parsePhoneInput(text, regionCode) {
   if (!options.defaultCountry && !digits.startsWith('+')) return { problem: 'missing_country' };
 
   const phoneNumber = parsePhoneNumberFromString(digits, options);
-  if (phoneNumber && !phoneNumber.isValid()) {
+  if (phoneNumber?.isValid()) return { phone: phoneNumber.number };
+  if (phoneNumber) {
     if (isValidPhoneNumber(`${phoneNumber.number}0`)) return { problem: 'too_short' };
     if (isValidPhoneNumber(phoneNumber.number.slice(0, -1))) return { problem: 'too_long' };
   }
