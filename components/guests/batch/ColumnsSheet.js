@@ -64,4 +64,4 @@ export function ColumnsSheet({ draft, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ roles: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ roles: { padding: SPACING.md, paddingTop: SPACING.xs } });
