@@ -19,6 +19,7 @@ const OPEN_TOUR_SCREENS = [
   ['Close manifest', '/tours/[tourId]/close', 'Amara Okafor'],
   ['Guest detail', '/tours/[tourId]/guests/[guestId]', 'By hand · Tiago Melo'],
   ['Guest editor', '/tours/[tourId]/guests/[guestId]/edit', 'Save guest'],
+  ['Move booking', '/tours/[tourId]/guests/[guestId]/move', 'The booking is on this tour'],
   ['Guest pass', '/tours/[tourId]/guests/[guestId]/pass', 'Share image'],
 ];
 const CLOSED_TOUR_SCREENS = [
