@@ -39,6 +39,7 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
       leading={!isNarrowScreen && !leadingControl && <PartySizeTile partySize={guest.party_size} />}
       leadingControl={leadingControl}
       title={<HighlightedText text={guest.full_name} query={query} />}
+      titleLineCount={0}
       subtitle={
         <>
           {summary ?? <HighlightedText text={guest.booking_ref} query={query} />}

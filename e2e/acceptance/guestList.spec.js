@@ -1,5 +1,6 @@
 import { checkInGuest, getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
+import { LONG_GUEST_NAME } from '../support/longNames';
 import { createNumberedTour } from '../support/numberedTour';
 
 let api, guests, page;
@@ -86,6 +87,15 @@ test('the longest reference does not hide a matched phone number', async () => {
   await page.getByRole('searchbox').fill('345678');
 
   await expect(page.getByText('345678', { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test('a row shows the longest name whole', async () => {
+  const surname = LONG_GUEST_NAME.split(' ').at(-1);
+  await api.updateGuest(guests[0].id, { full_name: LONG_GUEST_NAME });
+
+  await page.getByRole('searchbox').fill(surname);
+
+  await expect(page.getByText(surname, { exact: true })).toBeInViewport({ ratio: 1 });
 });
 
 test('an active filter stays in view after scrolling', async () => {
