@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useIsSyncDelayed, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
+import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { joinDetails } from '../../lib/text/details';
 import { describeOutage } from '../../lib/text/outages';
 import { RADIUS } from '../../lib/theme';
@@ -12,16 +13,16 @@ import { Touchable } from '../ui/Touchable';
 export function SyncChip() {
   const { outage, pendingActionCount } = useSyncStatus();
   const isSyncDelayed = useIsSyncDelayed();
-  const label = joinDetails(
-    outage && describeOutage(outage).label,
-    isSyncDelayed && `${pendingActionCount} to sync`,
-  );
+  // The whole label would wrap the list's title beside the chip.
+  const isAbbreviated = useIsNarrowScreen() && outage === 'server' && isSyncDelayed;
+  const outageLabel = outage && describeOutage(outage).label;
+  const label = joinDetails(outageLabel, isSyncDelayed && `${pendingActionCount} to sync`);
   if (!label) return null;
 
   return (
     <Touchable aria-label={label} hitSlop={10} onPress={openSync} style={styles.target}>
       <Chip
-        label={label}
+        label={isAbbreviated ? joinDetails(outageLabel, pendingActionCount) : label}
         icon={outage ? 'cloud-offline-outline' : 'cloud-upload-outline'}
         tone={outage ? 'warning' : 'neutral'}
       />

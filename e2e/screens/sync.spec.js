@@ -2,6 +2,7 @@ import { checkInGuest, getButton, openTourOverview } from '../support/checkInAct
 import { expect, test } from '../support/fixtures';
 import { createSampleTour } from '../support/sampleTours';
 import { captureScreen } from '../support/screenshots';
+import { getApiUrl } from '../support/server';
 
 let page;
 let tour;
@@ -29,6 +30,18 @@ test('sync screen with pending changes, with an alert, and empty', async ({ part
   await getButton(page, 'Dismiss').click();
   await expect(page.getByText('All caught up')).toBeVisible();
   await captureScreen(page, 'sync-empty');
+});
+
+test('pending change during a server error', async () => {
+  const json = { code: 'internal_error', message: 'unexpected server error' };
+  await page.route(`${getApiUrl(0)}/**`, (route) => route.fulfill({ status: 500, json }));
+  await page.setAirplaneMode(false);
+  await expect(getButton(page, 'Server error · 1 to sync')).toBeVisible();
+  await captureScreen(page, 'overview-server-error');
+
+  await getButton(page, 'Server error · 1 to sync').click();
+  await expect(page.getByText('1 change pending')).toBeVisible();
+  await captureScreen(page, 'sync-server-error');
 });
 
 test('pending change and alert on an open tour', async ({ partner }) => {
