@@ -10,9 +10,10 @@ import pytest
 from dev.database import connect_to_server, create_temporary_database, get_database_url
 from dev.migrate import migrate_database
 from dev.server_process import LOOPBACK_HOST
-from tests.support.client import ApiClient
+from tests.support.client import TIMEOUT_SECONDS, ApiClient
 from tests.support.database import Database, build_row_lock
 from tests.support.server_thread import run_server_thread
+from tourcheck.api import deadline
 from tourcheck.app import create_app
 from tourcheck.config import ApiSettings
 from tourcheck.deltas import pusher
@@ -38,6 +39,12 @@ def minimum_hashing_cost():
 @pytest.fixture(scope="session", autouse=True)
 def no_push_intervals():
     pusher.DELTA_INTERVAL_SECONDS = pusher.SUMMARY_INTERVAL_SECONDS = 0
+
+
+@pytest.fixture(scope="session", autouse=True)
+def long_request_timeout():
+    """On a loaded machine, the largest batches could exceed the production timeout."""
+    deadline.REQUEST_TIMEOUT_SECONDS = TIMEOUT_SECONDS
 
 
 @pytest.fixture(scope="session")

@@ -123,6 +123,9 @@ function hasTakenEffect(server, phone, { action, startGuest }) {
   const { status, reason, event } = results.find(hasSameEventId(action));
   const isSatisfiedBy = (row) => isChoiceSatisfied(action.payload, reason, row.to_status, row.reject_reason);
   if (status === 'applied') return true;
+  if (reason === 'guest_not_found') return false;
+  // The guest was deleted after the decision, and its events are unknown.
+  if (!findGuest(server, startGuest.id)) return true;
   if (status === 'duplicate') {
     const isSecondCheckIn =
       event?.to_status === 'checked_in' &&
@@ -130,9 +133,6 @@ function hasTakenEffect(server, phone, { action, startGuest }) {
       event.version > startGuest.version;
     return !isSecondCheckIn && isSatisfiedBy(event ?? { to_status: 'booked' });
   }
-  if (reason === 'guest_not_found') return false;
-  // The guest was deleted after the decision, and its events are unknown.
-  if (!findGuest(server, startGuest.id)) return true;
 
   const { version } = guests.find(({ id }) => id === startGuest.id);
   return listEventsSince(server, startGuest.id, version).some(isSatisfiedBy);
