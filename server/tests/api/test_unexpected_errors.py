@@ -1,4 +1,3 @@
-import json
 from unittest.mock import patch
 
 import pytest
@@ -6,7 +5,6 @@ from sqlalchemy import update
 from websockets.exceptions import ConnectionClosed
 
 from tests.support.builders import build_guest
-from tests.support.client import connect_socket
 from tourcheck.guests.models import Guest
 
 
@@ -49,11 +47,11 @@ def test_log_omits_values_of_failing_row(supervisor, tour, caplog):
     assert "Okafor" not in caplog.text
 
 
-def test_socket_error_is_logged_without_message(server_url, guide, caplog):
-    with patch("jwt.decode", side_effect=KeyError("Okafor")), connect_socket(server_url) as socket:
-        socket.send(json.dumps({"token": guide.token}))
-        with pytest.raises(ConnectionClosed):
-            socket.recv(timeout=15)
+def test_socket_error_is_logged_without_message(guide, caplog):
+    failing_decode = patch("jwt.decode", side_effect=KeyError("Okafor"))
+
+    with failing_decode, pytest.raises(ConnectionClosed), guide.open_socket():
+        pass
 
     assert "builtins.KeyError" in caplog.text
     assert "Okafor" not in caplog.text
