@@ -9,7 +9,7 @@ from tourcheck.clock import get_current_time
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.models import Guest, GuestStatus
 from tourcheck.guests.schemas import GuestMove
-from tourcheck.guests.service import delete_guest, get_guest, lock_guest, save_guest
+from tourcheck.guests.service import delete_guest, get_guest, lock_existing_guest, save_guest
 from tourcheck.tours.access import lock_tours, require_open_tour
 
 
@@ -17,9 +17,7 @@ async def replace_pass(
     db_session: AsyncSession, partner_id: UUID, guest_id: UUID, qr_token: str
 ) -> Guest:
     """A request with the current or the previous token is a retry, and changes nothing."""
-    tour, guest = await lock_guest(db_session, partner_id, guest_id)
-    if guest.deleted_at is not None:
-        raise NotFoundError("guest_id", guest_id)
+    tour, guest = await lock_existing_guest(db_session, partner_id, guest_id)
     if qr_token in (guest.qr_token, guest.previous_qr_token):
         return guest
     require_open_tour(tour)

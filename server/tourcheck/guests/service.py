@@ -52,6 +52,15 @@ async def lock_guest(
     return tour, await db_session.get_one(Guest, guest_id)
 
 
+async def lock_existing_guest(
+    db_session: AsyncSession, partner_id: UUID, guest_id: UUID
+) -> tuple[Tour, Guest]:
+    tour, guest = await lock_guest(db_session, partner_id, guest_id)
+    if guest.deleted_at is not None:
+        raise NotFoundError("guest_id", guest_id)
+    return tour, guest
+
+
 def derive_booking_ref(guest_id: UUID, used_booking_refs: Container[str]) -> str:
     """A repeated request derives the same reference. used_booking_refs are in upper case."""
     booking_refs = (derive_code(f"{guest_id} {index}", BOOKING_REF_LENGTH) for index in count())
@@ -111,9 +120,7 @@ async def update_guest(
     db_session: AsyncSession, partner_id: UUID, guest_id: UUID, changes: GuestUpdate
 ) -> Guest:
     """A request that changes no value is a repeat, and succeeds on a closed tour too."""
-    tour, guest = await lock_guest(db_session, partner_id, guest_id)
-    if guest.deleted_at is not None:
-        raise NotFoundError("guest_id", guest_id)
+    tour, guest = await lock_existing_guest(db_session, partner_id, guest_id)
     values = dict(changes)
     if changes.get("booking_ref", guest.booking_ref) is None:
         values["booking_ref"] = await generate_booking_ref(db_session, tour, guest_id)
