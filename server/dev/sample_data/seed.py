@@ -86,10 +86,13 @@ async def add_activity(
         await check_in_guests(
             db_session, tour, sessions, checked_in_fraction=0.6, end_time=local_now
         )
-    elif tour.departure_at + NOTE_DELAY <= local_now:
+    elif tour.departure_at <= local_now:
         await check_in_guests(
             db_session, tour, sessions, checked_in_fraction=0.9, end_time=tour.departure_at
         )
+        # An earlier close would give the manifest or a note a time in the future.
+        if local_now < tour.departure_at + NOTE_DELAY:
+            return
         if not template.is_closed_late or age_in_days > 1:
             await close_sample_tour(db_session, tour, sessions[-1], template.has_notes)
         if template.has_late_changes and tour.tour_date == get_previous_tour_date(local_now.date()):

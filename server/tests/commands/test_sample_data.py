@@ -49,6 +49,7 @@ def test_seed_on_later_day_duplicates_no_tour(run_seed, database):
     assert database.count_rows(Tour, Tour.tour_date == date(2027, 1, 8)) == 7
 
 
+# Both are shortly after a departure at 23:50.
 @pytest.fixture(scope="module", params=["2027-01-10T00:01:00Z", "2027-01-08T23:58:00Z"])
 def seed_time(request):
     return datetime.fromisoformat(request.param)
@@ -69,6 +70,13 @@ def test_upcoming_tours_have_checked_in_guests(seeded_database, seed_time):
     upcoming_filter = (Guest.tour_id == Tour.id) & (Tour.departure_at > seed_time)
 
     assert seeded_database.count_rows(Guest, upcoming_filter, Guest.status == "checked_in") == 18
+
+
+def test_every_departed_tour_has_checked_in_guests(seeded_database, seed_time):
+    checked_in_tour_ids = select(Guest.tour_id).where(Guest.status == "checked_in")
+    tour_filter = (Tour.departure_at <= seed_time) & Tour.id.not_in(checked_in_tour_ids)
+
+    assert seeded_database.count_rows(Tour, tour_filter) == 0
 
 
 def test_both_partners_have_replaced_pass(seeded_database):
