@@ -44,11 +44,10 @@ async def update_tour(
 ) -> Tour:
     """A request that changes no value is a repeat, and succeeds on a closed tour too."""
     tour = await lock_tour(db_session, partner.id, tour_id)
-    previous_date = tour.tour_date
     previous_time = format_departure_time(tour.departure_at, partner.time_zone)
     values = {name: value for name, value in changes.items() if name != "departure_time"}
     values["departure_at"] = calculate_departure_at(
-        changes.get("tour_date", previous_date),
+        changes.get("tour_date", tour.tour_date),
         changes.get("departure_time", previous_time),
         partner.time_zone,
     )
