@@ -86,7 +86,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
 
     app = FastAPI(
         title="Tour Check Scanner API",
-        version="1.0.0",
+        version="1.1.0",
         lifespan=open_resources,
         responses=declare_errors(413, 422, 500, 503),
         generate_unique_id_function=lambda route: route.name,
