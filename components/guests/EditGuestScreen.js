@@ -14,7 +14,7 @@ function handleGuestSaved() {
   showToast({ message: 'Guest saved. Their QR pass still works.' });
 }
 
-function describeHeadCountChange(guest, partySize, headCount) {
+function describeResizeConfirmation(guest, partySize, headCount) {
   return {
     title: `Count ${formatPeople(headCount.to)} as aboard?`,
     message: `${guest.full_name} is already checked in, so a party of ${partySize} changes the head count from ${headCount.from} to ${headCount.to}.`,
@@ -28,7 +28,7 @@ function EditGuestForm({ guest, tourView }) {
   async function saveGuest(_, { changedValues, choice }) {
     const { party_size } = changedValues;
     const headCount = party_size && !choice && (await previewHeadCount(guest, party_size));
-    if (headCount) return { confirmation: describeHeadCountChange(guest, party_size, headCount) };
+    if (headCount) return { confirmation: describeResizeConfirmation(guest, party_size, headCount) };
     return updateGuest(guest, changedValues);
   }
 

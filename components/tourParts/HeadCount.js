@@ -25,11 +25,11 @@ export function HeadCountLine({ totals, suffix = '', trailing, isOnHero = false 
 }
 
 /** A HeadCountLine above the progress bar. */
-export function HeadCount({ totals, isOnHero, ...lineProps }) {
+export function HeadCount({ totals, suffix }) {
   return (
     <View style={styles.headCount}>
-      <HeadCountLine totals={totals} isOnHero={isOnHero} {...lineProps} />
-      <ProgressBar percent={calculateProgressPercent(totals)} isOnHero={isOnHero} />
+      <HeadCountLine totals={totals} suffix={suffix} />
+      <ProgressBar percent={calculateProgressPercent(totals)} />
     </View>
   );
 }

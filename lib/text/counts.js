@@ -8,8 +8,12 @@ export function formatPeople(count) {
   return formatCount(count, 'person', 'people');
 }
 
+export function formatCheckedInPeople({ pax_checked_in, pax_expected }) {
+  return `${pax_checked_in} of ${formatPeople(pax_expected)}`;
+}
+
 export function formatProgress(totals) {
-  return `${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)} · ${calculateProgressPercent(totals)}%`;
+  return `${formatCheckedInPeople(totals)} · ${calculateProgressPercent(totals)}%`;
 }
 
 export function formatCapacityError(freeSeatCount) {

@@ -1,9 +1,5 @@
-import { formatCount, formatPeople } from './counts';
+import { formatCheckedInPeople, formatCount, formatPeople } from './counts';
 import { joinDetails } from './details';
-
-function formatCheckedInPeople({ pax_checked_in, pax_expected }) {
-  return `${pax_checked_in} of ${formatPeople(pax_expected)}`;
-}
 
 export function describePeopleTotals(totals) {
   if (totals.pax_expected === 0) return 'No bookings yet';

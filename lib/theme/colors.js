@@ -21,10 +21,11 @@ const FIXED_COLORS = {
   passText: '#221713',
   passTextMuted: '#6B5D55',
   passBorder: '#EAE2DA',
-  scrim: '#000000',
-  backdrop: '#00000099',
   pressed: '#96867B3D',
   transparent: 'transparent',
+  // Color roles of React Native Paper.
+  scrim: '#000000',
+  backdrop: '#00000099',
 };
 
 export const LIGHT_COLORS = {

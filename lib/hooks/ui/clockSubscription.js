@@ -1,12 +1,12 @@
-import { AppState } from 'react-native';
+import { subscribeToAppState } from './useIsAppActive';
 
 const CLOCK_POLL_INTERVAL_MS = 5000;
 
 export function subscribeToClock(listener) {
   const timer = setInterval(listener, CLOCK_POLL_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
+  const unsubscribeFromAppState = subscribeToAppState(listener);
   return () => {
     clearInterval(timer);
-    subscription.remove();
+    unsubscribeFromAppState();
   };
 }
