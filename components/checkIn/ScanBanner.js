@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 84,
     justifyContent: 'center',
-    gap: 10,
+    gap: SPACING.smPlus,
     padding: SPACING.md,
     borderRadius: RADIUS.card,
   },

@@ -50,5 +50,5 @@ export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: 2 },
+  button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACING.xxs },
 });

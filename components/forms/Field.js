@@ -31,7 +31,7 @@ export function Field({ label, hint, errorMessage, counter, children }) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
+  field: { gap: SPACING.xsPlus },
   error: { flexDirection: 'row', gap: SPACING.xs },
   errorMessage: { flex: 1 },
 });

@@ -93,7 +93,7 @@ const useStyles = createStylesHook((colors) => ({
     width: SIZE.touchTarget,
     height: SIZE.touchTarget,
     paddingLeft: 0,
-    paddingRight: 6,
+    paddingRight: SPACING.xsPlus,
     textAlign: 'right',
     color: colors.text,
   },

@@ -77,12 +77,12 @@ export function PassTicket({ ref, guest, tour }) {
 
 const useStyles = createStylesHook((colors) => ({
   ticket: { backgroundColor: colors.passPaper },
-  header: { gap: SPACING.xs, paddingHorizontal: 20, paddingVertical: SPACING.lg },
+  header: { gap: SPACING.xs, paddingHorizontal: SPACING.lgPlus, paddingVertical: SPACING.lg },
   code: { alignSelf: 'center', marginTop: SPACING.xs },
-  tour: { gap: SPACING.xs, paddingHorizontal: 20, paddingBottom: 20 },
+  tour: { gap: SPACING.xs, paddingHorizontal: SPACING.lgPlus, paddingBottom: SPACING.lgPlus },
   // iOS draws a dashed border only when all four sides have one.
   divider: {
-    marginHorizontal: -2,
+    marginHorizontal: -SPACING.xxs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.passBorder,
@@ -92,7 +92,7 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
-    padding: 20,
+    padding: SPACING.lgPlus,
   },
   guest: { flexGrow: 1, flexShrink: 1 },
   reference: { flexShrink: 1, letterSpacing: 1 },

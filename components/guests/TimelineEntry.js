@@ -41,7 +41,12 @@ export function TimelineEntry({ marker, title, details, noteText, instant, isLas
 }
 
 const useStyles = createStylesHook((colors) => ({
-  entry: { flexDirection: 'row', gap: SPACING.md, paddingHorizontal: 14, paddingVertical: SPACING.md },
+  entry: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.mdPlus,
+    paddingVertical: SPACING.md,
+  },
   markerColumn: { alignItems: 'center', gap: SPACING.xs },
   // The negative margin extends the line across the padding of both entries.
   connector: {
@@ -51,7 +56,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.round,
     backgroundColor: colors.border,
   },
-  texts: { flex: 1, paddingTop: 2 },
+  texts: { flex: 1, paddingTop: SPACING.xxs },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -45,7 +45,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   inlineContent: { flexGrow: 0 },
   shortContent: { paddingVertical: 0 },
-  iconContainer: { width: 132, height: 132, padding: 14, marginBottom: SPACING.sm },
+  iconContainer: { width: 132, height: 132, padding: SPACING.mdPlus, marginBottom: SPACING.sm },
   smallIconContainer: { width: 76, height: 76, padding: SPACING.sm, marginBottom: 0 },
   outerCircle: {
     position: 'absolute',

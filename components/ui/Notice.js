@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   action: {
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.mdPlus,
     borderRadius: RADIUS.field,
   },
   inlineAction: { margin: -SPACING.md, alignSelf: 'stretch', paddingLeft: SPACING.sm },

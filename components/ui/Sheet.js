@@ -165,9 +165,9 @@ const useStyles = createStylesHook((colors) => ({
     width: 40,
     height: 4,
     alignSelf: 'center',
-    marginVertical: 10,
+    marginVertical: SPACING.smPlus,
     borderRadius: RADIUS.round,
     backgroundColor: colors.outline,
   },
-  content: { gap: SPACING.lg, paddingHorizontal: 20, paddingTop: SPACING.xs },
+  content: { gap: SPACING.lg, paddingHorizontal: SPACING.lgPlus, paddingTop: SPACING.xs },
 }));

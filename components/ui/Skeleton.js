@@ -88,7 +88,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.mdPlus,
   },
   rowTexts: { flex: 1, gap: SPACING.sm },
 }));

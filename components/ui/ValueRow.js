@@ -22,6 +22,11 @@ export function ValueRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: 14, paddingVertical: SPACING.md },
-  column: { flex: 1, paddingVertical: 2 },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.mdPlus,
+    paddingVertical: SPACING.md,
+  },
+  column: { flex: 1, paddingVertical: SPACING.xxs },
 });

@@ -1,4 +1,16 @@
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+/** A `Plus` step is halfway to the next one. */
+export const SPACING = {
+  xxs: 2,
+  xs: 4,
+  xsPlus: 6,
+  sm: 8,
+  smPlus: 10,
+  md: 12,
+  mdPlus: 14,
+  lg: 16,
+  lgPlus: 20,
+  xl: 24,
+};
 
 export const RADIUS = { tile: 14, field: 16, card: 20, sheet: 28, round: 999 };
 
