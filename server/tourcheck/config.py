@@ -3,7 +3,7 @@
 from typing import Annotated, Literal, TypeVar
 
 from pydantic import Field, SecretStr, ValidationError, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 CertificateFingerprint = Annotated[str, Field(pattern=r"^[0-9A-F]{2}(:[0-9A-F]{2}){31}$")]
 
@@ -51,3 +51,5 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     except ValidationError as error:
         messages = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
         raise SystemExit(f"Invalid environment variables. {'; '.join(messages)}") from None
+    except SettingsError as error:
+        raise SystemExit(f"Invalid environment variable, expected JSON: {error}") from None

@@ -7,7 +7,7 @@ import pytest
 
 from dev.migrate import SERVER_DIRECTORY
 from dev.server_process import WAIT_TIMEOUT_SECONDS
-from tourcheck.config import ApiSettings, WorkerSettings
+from tourcheck.config import ApiSettings, WorkerSettings, load_settings
 
 
 @pytest.fixture(scope="module")
@@ -35,6 +35,13 @@ def test_server_names_every_missing_variable(log_without_settings):
         "SMTP_HOST",
         "MAIL_FROM",
     }
+
+
+def test_list_that_is_not_json_exits_naming_it(monkeypatch):
+    monkeypatch.setenv("IOS_APP_IDS", "ABCDE12345.com.example.app")
+
+    with pytest.raises(SystemExit, match=r"expected JSON.*ios_app_ids"):
+        load_settings(ApiSettings)
 
 
 def test_example_file_lists_every_variable():
