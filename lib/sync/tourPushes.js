@@ -1,6 +1,16 @@
 import { isPrefetchedTour } from '../domain/prefetch';
 import { listCachedTours } from '../domain/tourList';
 
+// Without these limits, every device would download every check-in of its partner, and all at the same moment
+// when a busy tour is edited.
+const MAX_STATUS_REFRESH_TOUR_COUNT = 2;
+const MAX_IMMEDIATE_BACKLOG_VERSION_COUNT = 100;
+
+function sortByTimeToDeparture(tours, nowMs) {
+  const getDistanceMs = (tour) => Math.abs(Date.parse(tour.departure_at) - nowMs);
+  return [...tours].sort((left, right) => getDistanceMs(left) - getDistanceMs(right));
+}
+
 /** Applies the socket's pushes to the tour cache, and fetches the rows that they leave out. */
 export function createTourPushHandler({ tourStore, refreshTour, getToday }) {
   function getCursor(tourId) {
@@ -19,21 +29,39 @@ export function createTourPushHandler({ tourStore, refreshTour, getToday }) {
     else if (cursor < to_version) await tourStore.storeDelta(delta);
   }
 
-  /** Status events wait for refreshStaleTours. Every other change raises `bookings_version`. */
+  /** Every change other than a status event raises `bookings_version`. */
+  function isEdited(tour) {
+    return tour.bookings_version > getCursor(tour.id);
+  }
+
+  /** Whether earlier summaries have already announced many versions that are not fetched. */
+  function hasLargeBacklog({ id }) {
+    const announcedVersion = tourStore.getState().summariesByTourId.get(id)?.version ?? 0;
+    return announcedVersion - getCursor(id) > MAX_IMMEDIATE_BACKLOG_VERSION_COUNT;
+  }
+
+  /** A change that this does not fetch waits for refreshStaleTours. */
   async function handleSummaryPush({ tours, deleted_tour_ids }) {
+    const editedTours = tours.filter(
+      (tour) => isEdited(tour) && isPrefetched(tour) && !hasLargeBacklog(tour),
+    );
     tourStore.setSummaries(tours);
-    const editedTours = tours.filter((tour) => tour.bookings_version > getCursor(tour.id) && isPrefetched(tour));
     await Promise.all([
       ...editedTours.map((tour) => refreshTour(tour.id)),
       ...deleted_tour_ids.map(tourStore.removeTour),
     ]);
   }
 
-  /** Fetches one tour at a time, because no user waits for them. */
+  /** Fetches every edited tour, and the status events of the nearest departures. No user waits for them. */
   async function refreshStaleTours() {
-    for (const tour of listCachedTours(tourStore.getState())) {
-      if (tour.version > getCursor(tour.id) && isPrefetched(tour)) await refreshTour(tour.id);
-    }
+    const staleTours = listCachedTours(tourStore.getState()).filter(
+      (tour) => tour.version > getCursor(tour.id) && isPrefetched(tour),
+    );
+    const nearestTours = sortByTimeToDeparture(staleTours, Date.now()).slice(
+      0,
+      MAX_STATUS_REFRESH_TOUR_COUNT,
+    );
+    for (const tour of new Set([...staleTours.filter(isEdited), ...nearestTours])) await refreshTour(tour.id);
   }
 
   return { handleDeltaPush, handleSummaryPush, refreshStaleTours };

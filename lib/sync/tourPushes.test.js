@@ -108,6 +108,40 @@ describe('a prefetched tour that is not on screen', () => {
     expect([fetchCount, device.getGuest(guest).status]).toEqual([1, 'checked_in']);
   });
 
+  it.each([
+    [60_000, 'booked'],
+    [120_000, 'checked_in'],
+  ])(
+    'fetches check-ins after those of two nearer departures, and shows after %i ms: %s',
+    async (elapsedMs, expectedStatus) => {
+      const nearerGuests = ['08:30', '08:45'].map((departure_time) =>
+        server.addGuest(server.addTour({ departure_time })),
+      );
+      await settleTasks();
+
+      [guest, ...nearerGuests].forEach((bookedGuest) => server.changeGuestStatus(bookedGuest, 'checked_in'));
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(device.getGuest(guest).status).toBe(expectedStatus);
+    },
+  );
+
+  it.each([
+    [0, 'open'],
+    [60_000, 'closed'],
+  ])(
+    'defers a close that follows 101 unfetched events, and stores after %i ms: %s',
+    async (elapsedMs, expectedStatus) => {
+      Array.from({ length: 101 }, () => server.changeGuestStatus(guest, 'checked_in'));
+      await settleTasks();
+
+      server.closeTour(tour);
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(device.getTourView(tour.id).tour.status).toBe(expectedStatus);
+    },
+  );
+
   it('fetches a new booking at once', async () => {
     const newGuest = server.addGuest(tour);
     await settleTasks();
