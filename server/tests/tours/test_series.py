@@ -48,6 +48,25 @@ def test_skipped_time_names_its_date_and_creates_no_tour(supervisor):
     assert list_tour_dates(supervisor) == []
 
 
+@pytest.mark.parametrize(
+    ("field_name", "value"), [("capacity", 0), ("name", " "), ("departure_time", "25:00")]
+)
+def test_invalid_value_names_its_field_and_date(supervisor, field_name, value):
+    body = build_series(SUNDAYS)
+    body["tours"][1][field_name] = value
+
+    error = post_series(supervisor, body).json()
+
+    assert (error["code"], error["field"]) == ("invalid_input", field_name)
+    assert "2030-03-31" in error["message"]
+
+
+def test_tour_that_is_not_an_object_returns_422(supervisor):
+    body = {"series_id": generate_id(), "tours": [None]}
+
+    assert read_error(post_series(supervisor, body)) == (422, "invalid_input")
+
+
 @pytest.mark.parametrize(("tour_count", "expected_status"), [(0, 422), (366, 201), (367, 422)])
 def test_series_has_1_to_366_tours(supervisor, tour_count, expected_status):
     tour_dates = [str(date(2030, 1, 1) + timedelta(days=index)) for index in range(tour_count)]
@@ -95,10 +114,11 @@ def test_id_of_single_tour_returns_409(supervisor, tour):
     assert read_error(post_series(supervisor, body)) == (409, "id_conflict")
 
 
-def test_id_used_twice_returns_409(supervisor):
-    body = build_series(SUNDAYS, id=generate_id())
+def test_id_used_twice_returns_409_with_its_date(supervisor):
+    response = post_series(supervisor, build_series(SUNDAYS, id=generate_id()))
 
-    assert read_error(post_series(supervisor, body)) == (409, "id_conflict")
+    assert read_error(response) == (409, "id_conflict")
+    assert "2030-03-31" in response.json()["message"]
 
 
 def test_create_and_delete_publish_one_message_each(supervisor, guide):

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
 from tourcheck.database import flush_or_raise
-from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
+from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.guests.totals import calculate_totals_by_tour
 from tourcheck.partners.models import Partner
 from tourcheck.partners.service import lock_partner
@@ -49,7 +49,12 @@ async def create_series(db_session: AsyncSession, partner: Partner, request: Ser
         )
         for tour in request.tours
     )
-    await flush_or_raise(db_session, {"pk_tours": IdConflictError(tour_ids[0])})
+    # Only a concurrent insert violates the constraint, whose error does not identify the tour.
+    date_range = f"{request.tours[0].tour_date} to {request.tours[-1].tour_date}"
+    message = f"an id of tour_date={date_range} belongs to another row"
+    await flush_or_raise(
+        db_session, {"pk_tours": DomainError(ErrorCode.ID_CONFLICT, message, "id")}
+    )
     publish_schedule_change(db_session, partner.id)
 
 
