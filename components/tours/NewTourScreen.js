@@ -6,9 +6,8 @@ import { showToast } from '../../lib/feedback/toasts';
 import { useNewTourForm } from '../../lib/hooks/forms/useNewTourForm';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useTourRecord } from '../../lib/hooks/tours/useTourView';
-import { formatCount } from '../../lib/text/counts';
 import { EMPTY_TOUR_FIELDS, formatTourFields } from '../../lib/text/editorFields';
-import { describeSkippedTime, formatSeriesSubmitLabel } from '../../lib/text/series';
+import { describeSkippedTime, describeTourCreation, formatSeriesSubmitLabel } from '../../lib/text/series';
 import { replaceStackWithTour, returnToTourList } from '../navigation';
 import { RepeatFields } from './RepeatFields';
 import { TourForm } from './TourForm';
@@ -31,10 +30,10 @@ function describeNameConflict(savedTour, { name }) {
 function handleCreated(tour) {
   if (tour.series_id) {
     returnToTourList();
-    showToast({ subject: tour.name, message: `${formatCount(tour.tourCount, 'tour')} created` });
+    showToast({ subject: tour.name, message: describeTourCreation(tour) });
   } else {
     replaceStackWithTour(tour.id);
-    showToast({ message: 'Tour created' });
+    showToast({ message: describeTourCreation(tour) });
   }
 }
 

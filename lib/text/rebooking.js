@@ -7,6 +7,7 @@ export const MOVE_ERROR_MESSAGES = {
     'That tour already has a booking with this reference. If it is another guest’s, edit one of the references first.',
   guest_checked_in:
     'This guest is checked in. If they aren’t aboard, set them back to booked, then move them.',
+  not_found: 'That tour has been deleted, or a colleague has already moved or deleted this booking.',
   tour_closed: 'One of the two tours has been closed. Reopen it, or choose another tour.',
 };
 

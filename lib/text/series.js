@@ -15,6 +15,14 @@ export function describeSkippedTime(date, today) {
   return `The clocks skip this time on ${formatShortDate(date, today)}. Choose another, or leave that day out.`;
 }
 
+/** `keptTourCount` counts the tours of an unconfirmed save that its retry could not replace. */
+export function describeTourCreation({ series_id, tourCount, keptTourCount }) {
+  const outcome = series_id ? `${formatCount(tourCount, 'tour')} created` : 'Tour created';
+  return keptTourCount > 0
+    ? `${outcome}. Kept ${keptTourCount} with bookings from your earlier save.`
+    : outcome;
+}
+
 export function describeSeriesDeletion({ deleted_count, kept_count }) {
   const outcome =
     deleted_count > 0 ? `${formatCount(deleted_count, 'tour')} deleted` : 'No more tours to delete';

@@ -31,11 +31,11 @@ export function useNewTourForm({ initialFields, describeConflict, onSuccess }) {
     });
   }
 
-  /** No request edits a whole series, so the tours of an unconfirmed save are replaced. */
+  /** No request edits a whole series, so the tours of an unconfirmed save are replaced, unless booked. */
   async function updateRow(tour, edits, { values, createAnotherRow }) {
     if (!tour.series_id && !isRepeating(values)) return tours.updateTour(tour.id, edits);
-    await series.requestSeriesDeletion(tour);
-    return createAnotherRow(values);
+    const { kept_count } = await series.requestSeriesDeletion(tour);
+    return { ...(await createAnotherRow(values)), keptTourCount: kept_count };
   }
 
   const { form } = useCreateForm({

@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
+import { submitWithLostResponse } from '../../support/lostResponse';
 import { setCalendarSettings } from '../../support/mocks/expoLocalization';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressRadio } from '../../support/userActions';
@@ -123,4 +124,19 @@ it('sends one request when Save is pressed twice', async () => {
   await advanceTime(2000);
 
   expect(server.listRequests('POST /tours')).toHaveLength(1);
+});
+
+it.each([
+  ['Save as another tour', ['Alfama Food Walk', 'Belém by Bike']],
+  ['Correct the tour', ['Belém by Bike']],
+])('applies "%s" to a retry under another name after a lost response', async (answer, expectedNames) => {
+  await renderFilledForm();
+  await submitWithLostResponse(server, 'POST /tours', () => pressButton('Save tour'));
+  await fillField('Tour name', 'Belém by Bike');
+  await pressButton('Save tour');
+
+  await pressButton(answer);
+
+  await screen.findByText('Tour created');
+  expect(server.database.tours.map((tour) => tour.name)).toEqual(expectedNames);
 });

@@ -120,6 +120,17 @@ it('keeps the first series when a retry with another name is another tour', asyn
   expect(server.database.tours).toHaveLength(8);
 });
 
+it('says that a retry kept a booked tour of the first series', async () => {
+  await renderFilledForm(['Sunday']);
+  await submitWithLostResponse(server, BATCH_ROUTE, () => pressButton('Save 4 tours'));
+  server.stubResponse('DELETE /tours/{tour_id}/series', () => ({ deleted_count: 3, kept_count: 1 }));
+  await fillField('Capacity', '20');
+
+  await pressButton('Save 4 tours');
+
+  expect(await screen.findByText(/^4 tours created\. Kept 1 with bookings/)).toBeOnTheScreen();
+});
+
 it('says how many tours the deletion of a series kept', async () => {
   const tour = server.addTour({ series_id: randomUUID() });
   server.stubResponse('DELETE /tours/{tour_id}/series', () => ({ deleted_count: 41, kept_count: 3 }));
