@@ -64,3 +64,13 @@ test('corrections of several guests', async ({ partner, openApp }) => {
   await expect(page.getByText('This number is too short')).toBeVisible();
   await captureScreen(page, 'batch-line');
 });
+
+test('an unknown column of counts', async ({ partner, openApp }) => {
+  const tour = await partner.supervisor.api.createTour({ name: 'Sintra & Cabo da Roca' });
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/batch` });
+
+  await getField(page, 'One booking a line').fill('Name;Antal\nLars Holm;2\nIda Berg;4\nEva & Per Dahl;2');
+  await getButton(page, 'Preview').click();
+  await expect(getButton(page, 'Count it')).toBeVisible();
+  await captureScreen(page, 'batch-unknown-column');
+});

@@ -3,6 +3,8 @@ import { listFilledCells } from '../domain/pastedGuests/rows';
 import { formatCount, formatPeople, formatSeatsLeft } from './counts';
 import { joinDetails } from './details';
 
+const SAMPLE_CELL_COUNT = 3;
+
 export const COLUMN_ROLE_OPTIONS = [
   { value: 'full_name', label: 'Name' },
   { value: 'first_name', label: 'First name' },
@@ -29,6 +31,7 @@ const PROBLEM_TEXT = {
   full_name_suspicious: 'Name has a number or symbol. Is a comma missing?',
   full_name_too_long: 'Name is too long',
   party_size_invalid: `Party size isn’t a number from 1 to ${MAX_PARTY_SIZE}`,
+  party_size_missing: 'May be several people. Check the party size',
   phone_missing_country: 'Phone number has no country code',
   phone_not_a_number: 'Phone isn’t one number',
   phone_too_long: 'Phone number is too long',
@@ -47,6 +50,10 @@ export function formatColumnRole(role) {
 
 export function formatColumnTitle({ heading, index }) {
   return heading || `Column ${index + 1}`;
+}
+
+export function formatColumnSample({ cells }) {
+  return cells.filter(Boolean).slice(0, SAMPLE_CELL_COUNT).join(', ');
 }
 
 export function summarizeColumns(columns, roles) {

@@ -6,7 +6,10 @@ import { readGuestTable } from '../../lib/domain/pastedGuests/table';
 /** Returns the preview's lines for `text`, on a phone whose region is Portugal. */
 export function previewText(text, { guests = [], roles, corrections = new Map() } = {}) {
   const table = readGuestTable(text, 'Sintra Palaces');
-  const parsedLines = parseLines(table, roles ?? suggestColumnRoles(table, 'PT'), 'PT');
+  const columnRoles = roles
+    ? { roles, chosenIndexes: [...roles.keys()] }
+    : { roles: suggestColumnRoles(table, 'PT'), chosenIndexes: [] };
+  const parsedLines = parseLines(table, columnRoles, 'PT');
   return classifyLines(parsedLines, corrections, guests);
 }
 

@@ -1,7 +1,13 @@
 import { selectLines } from '../../../lib/domain/pastedGuests/preview';
-import { LINE_STATUS_LABELS, summarizeColumns } from '../../../lib/text/pastedGuests';
+import {
+  formatColumnSample,
+  formatColumnTitle,
+  LINE_STATUS_LABELS,
+  summarizeColumns,
+} from '../../../lib/text/pastedGuests';
 import { RowGroup } from '../../ui/Card';
 import { Counter, CounterRow } from '../../ui/Counter';
+import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 
@@ -10,6 +16,20 @@ const COUNTERS = [
   { status: 'invalid', tone: 'error' },
   { status: 'already_booked', tone: 'info' },
 ];
+
+function UnusedCountNotice({ column, onSelectRole }) {
+  return (
+    <Notice
+      tone="warning"
+      title={`Is “${formatColumnTitle(column)}” a number of people?`}
+      message={`It starts with ${formatColumnSample(column)}, and isn’t in the party sizes below.`}
+      actions={[
+        { label: 'Leave it out', onPress: () => onSelectRole(column.index, null) },
+        { label: 'Count it', onPress: () => onSelectRole(column.index, 'party_size') },
+      ]}
+    />
+  );
+}
 
 /** The counters, which filter the lines, and the columns. */
 export function BatchSummary({ draft, lines, statusFilter, isLocked, onFilterChange, onChangeColumns }) {
@@ -43,6 +63,13 @@ export function BatchSummary({ draft, lines, statusFilter, isLocked, onFilterCha
             onPress={onChangeColumns}
           />
         </RowGroup>
+      )}
+      {draft.unusedCountColumn && !isLocked && (
+        <UnusedCountNotice
+          key={draft.unusedCountColumn.index}
+          column={draft.unusedCountColumn}
+          onSelectRole={draft.setColumnRole}
+        />
       )}
     </>
   );

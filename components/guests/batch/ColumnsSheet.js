@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COLUMN_ROLE_OPTIONS, formatColumnRole, formatColumnTitle } from '../../../lib/text/pastedGuests';
+import {
+  COLUMN_ROLE_OPTIONS,
+  formatColumnRole,
+  formatColumnSample,
+  formatColumnTitle,
+} from '../../../lib/text/pastedGuests';
 import { SPACING } from '../../../lib/theme';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
@@ -10,15 +15,13 @@ import { ChoiceChips } from '../../ui/ChoiceChips';
 import { Row } from '../../ui/Row';
 import { Sheet } from '../../ui/Sheet';
 
-const SAMPLE_CELL_COUNT = 3;
-
 /** Lists the columns of `draft`. A press on one offers the roles under it. */
 export function ColumnsSheet({ draft, onClose }) {
   const { columns, roles, setColumnRole } = draft;
   const [expandedIndex, setExpandedIndex] = useState(null);
 
   function renderColumn(column) {
-    const { index, cells } = column;
+    const { index } = column;
     const isExpanded = index === expandedIndex;
 
     function handleSelect(role) {
@@ -31,7 +34,7 @@ export function ColumnsSheet({ draft, onClose }) {
         <Row
           aria-expanded={isExpanded}
           title={formatColumnTitle(column)}
-          subtitle={cells.filter(Boolean).slice(0, SAMPLE_CELL_COUNT).join(', ')}
+          subtitle={formatColumnSample(column)}
           subtitleLineCount={1}
           trailing={
             <Chip

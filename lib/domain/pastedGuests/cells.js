@@ -12,10 +12,12 @@ const PLACEHOLDER_PATTERN = /^(?:\p{Pd}+|n\/?a|none|null)$/iu;
 const TEXT_MARKER_PATTERN = /^'([+\d].*)$|^="(.*)"$/;
 const ZERO_FRACTION_PATTERN = /^(\d+)[.,]00?$/;
 
-const PEOPLE =
-  '(?:pax|ppl|people|persons?|guests?|adults?|child|children|kids?|infants?|pessoas?|personas?|personnes?|personen)';
+const AGE_GROUP =
+  '(?:adult(?:s|[eo]s?|i)?|erwachsene|child|children|kids?|infants?|crianças?|niños?|enfants?|kind(?:er)?|bambin[io])';
+const PEOPLE = `(?:pax|ppl|people|guests?|pessoas?|pers\\.?|person(?:s|as?|e|en|nes?)?|${AGE_GROUP})`;
+const AGE_GROUP_COUNT_PATTERN = new RegExp(`^\\d+ ?${AGE_GROUP}$`, 'i');
 const COUNT_PATTERN = new RegExp(`^(?:[x×] ?|party of )?(\\d+) ?(?:[x×]|${PEOPLE})?$`, 'i');
-const TERM_SEPARATOR_PATTERN = / ?[+&] ?| and |(?<=[a-z]{3}),? (?=\d)/i;
+const TERM_SEPARATOR_PATTERN = / ?[+&] ?| (?:and|e|y|et|und) |(?<=[a-z]{3}),? (?=\d)/i;
 // An unreadable count still marks its column as party sizes, so that its line is refused, not booked for 1.
 const COUNT_LIKE_PATTERN =
   /^(?:about |ca\.? ?|~)?\d\d?(?:$|\?| ?(?:-|or) ?\d$|[.,\d]*E\+0)|^(?:one|two|three|four|five|six)$/i;
@@ -55,6 +57,11 @@ export function readPartySize(cells) {
   const counts = terms.map((term) => Number(COUNT_PATTERN.exec(term)?.[1]));
   if (counts.length === 0 || counts.some(Number.isNaN)) return filledCells.join(', ');
   return String(counts.reduce((sum, count) => sum + count));
+}
+
+/** True for a part of a party, such as "2 adults". */
+export function isAgeGroupCount(cell) {
+  return AGE_GROUP_COUNT_PATTERN.test(cell);
 }
 
 /** "Ana Silva x2" and "Ana Silva (2)" give the count "2". A bare number may belong to the name. */

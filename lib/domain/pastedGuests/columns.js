@@ -1,5 +1,5 @@
 // A column's role is the guest field that it fills, 'first_name', 'last_name', or null when it is unused.
-import { CELL_KINDS, classifyCell } from './cells';
+import { CELL_KINDS, classifyCell, isAgeGroupCount } from './cells';
 import { findHeadingRole, isGenericHeading } from './headings';
 
 /** In the order in which their cells form the name. */
@@ -82,6 +82,20 @@ function findNameColumns(textColumns) {
   return findMaximum(candidates, scoreNameColumns) ?? [];
 }
 
+/** Party sizes are smaller than ages and prices, are never 0, and do not ascend as row numbers do. */
+function scorePartySizes({ index, cells }) {
+  const numbers = cells.filter(Boolean).map(Number);
+  const isAscending = numbers.slice(1).every((number, previousIndex) => number > numbers[previousIndex]);
+  const isUnlikely = numbers.includes(0) || (index === 0 && isAscending);
+  return isUnlikely ? -Infinity : -calculateMean(numbers.map((number) => number || 0));
+}
+
+/** Returns the columns such as "2 adults" and "1 child", or else the one with the most likely numbers. */
+function findPartySizeColumns(countColumns) {
+  const areAgeGroups = countColumns.every(({ cells }) => cells.some(isAgeGroupCount));
+  return areAgeGroups ? countColumns : [findMaximum(countColumns, scorePartySizes)];
+}
+
 function suggestRolesByHeading(columns) {
   const hasNameHeading = columns.some(({ heading }) => NAME_ROLES.includes(findHeadingRole(heading)));
   const roles = columns.map(({ heading, kind }) => {
@@ -124,9 +138,9 @@ export function suggestColumnRoles(table, regionCode) {
   // Under an unknown heading, such as "Age" or "Room", a number is neither a party size nor a reference.
   const listUntitled = (kind) => listUnassigned(kind).filter((column) => isGenericHeading(column.heading));
   assignMissingRole('booking_ref', listUntitled('booking_ref'));
-  // Party sizes are smaller than ages and prices.
-  const scoreCounts = ({ cells }) => -calculateMean(cells.filter(Boolean).map((cell) => Number(cell) || 0));
-  assignMissingRole('party_size', [findMaximum(listUntitled('party_size'), scoreCounts)]);
+  if (!roles.includes('party_size')) {
+    for (const { index } of findPartySizeColumns(listUntitled('party_size'))) roles[index] = 'party_size';
+  }
   // Only the first column numbers the rows. Elsewhere, 1, 2, 3 are party sizes.
   assignMissingRole(
     'party_size',
@@ -137,6 +151,15 @@ export function suggestColumnRoles(table, regionCode) {
     if (!isConstant) roles[column.index] = 'remark';
   }
   return roles;
+}
+
+/** Returns an unused column of small numbers under no known heading, which only the user can identify. */
+export function findUnusedCountColumn(columns, roles, regionCode) {
+  return columns.find(({ index, heading, cells }) => {
+    if (roles[index] || findHeadingRole(heading)) return false;
+    const kind = classifyColumn(cells, regionCode);
+    return kind === 'party_size' || (kind === 'row_number' && index > 0);
+  });
 }
 
 export function assignColumnRole(roles, columnIndex, role) {

@@ -1,4 +1,4 @@
-import { assignColumnRole, suggestColumnRoles } from './columns';
+import { assignColumnRole, findUnusedCountColumn, listColumns, suggestColumnRoles } from './columns';
 import { readGuestTable } from './table';
 
 function suggestRoles(text) {
@@ -19,6 +19,8 @@ it.each([
   ['Name,Adults,Children\nAna,2,0', ['full_name', 'party_size', 'party_size']],
   ['Name,Adults,Total pax\nAna,2,3', ['full_name', null, 'party_size']],
   ['Guests,Pax,Contact\nAna,2,912345678', ['full_name', 'party_size', 'phone']],
+  ['Nom;Nb de personnes\nAna;2', ['full_name', 'party_size']],
+  ['Your name,How many people are coming?\nAna,2', ['full_name', 'party_size']],
   ['Name,Number\nAna,2', ['full_name', 'party_size']],
   ['ID,Name\n1,Ana\n2,Mei\n3,Rui', [null, 'full_name']],
 ])('suggests roles from the header of %j', (text, expectedRoles) => {
@@ -39,6 +41,8 @@ it.each([
   ['2027-01-09,Ana Silva,ana@example.com,25.00,2', [null, 'full_name', null, null, 'party_size']],
   ['1,Paid,Ana Silva,4\n2,Paid,Mei Chen,1\n3,Paid,Rui Reis,2', [null, null, 'full_name', 'party_size']],
   ['14,Ana Silva\n15,Mei Chen\n16,Rui Reis', [null, 'full_name']],
+  ['Ana Silva,2,1\nMei Chen,2,0', ['full_name', 'party_size', null]],
+  ['1,Ana Silva,4\n2,Mei Chen,6\n4,Rui Reis,5', [null, 'full_name', 'party_size']],
   ['Ana Silva,34,2', ['full_name', null, 'party_size']],
   ['ABCDEF,Ana Silva\nK7M4QX,Mei Chen\nQWERTY,Rui Reis', ['booking_ref', 'full_name']],
   ['Ana Silva,91234567\nMei Chen,913345678', ['full_name', 'phone']],
@@ -53,4 +57,15 @@ it.each([
   ['remark', ['remark', 'remark']],
 ])('assigns %s to a second column as %j', (role, expectedRoles) => {
   expect(assignColumnRole([role, null], 1, role)).toEqual(expectedRoles);
+});
+
+it.each([
+  ['Name,Antal\nAna,2', 1],
+  ['Ana Silva,2,1\nMei Chen,2,0', 2],
+  ['Name,Adults,Total pax\nAna,2,3', undefined],
+  ['1,Ana Silva\n2,Mei Chen\n3,Rui Reis', undefined],
+])('finds the unused column of counts in %j at index %s', (text, expectedIndex) => {
+  const column = findUnusedCountColumn(listColumns(readGuestTable(text)), suggestRoles(text), 'PT');
+
+  expect(column?.index).toBe(expectedIndex);
 });

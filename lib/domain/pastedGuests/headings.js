@@ -3,8 +3,8 @@
 import { normalizeWords } from '../textMatching';
 
 const PERSON = '(?:lead|main|primary)?(?:guest|customer|client|passenger|travell?er|participant|attendee)';
-const OWNER = `(?:${PERSON}s?|lead|contact|pax|booking)?`;
-const NUMBER = '(?:number|num|no|nr|n|numero|nummer)';
+const OWNER = `(?:${PERSON}s?|lead|contact|pax|booking|your)?`;
+const NUMBER = '(?:number|num|no|nr|nb|n|numero|nummer)';
 const BOOKING = '(?:booking|order|reservation|confirmation|voucher|reserva|buchungs?|prenotazione)';
 const REFERENCE = '(?:ref|reference|referencia|referenz|riferimento|id|code|codigo)';
 const PEOPLE =
@@ -28,13 +28,13 @@ const PATTERNS_BY_ROLE = {
     '(?:nome|nombre|nom)(?:completo?)?|naam|cliente|gast|kunde',
   ],
   party_size: [
-    `(?:total|anzahl|${NUMBER})?(?:of|de)?${PEOPLE}(?:count|total)?`,
-    `(?:${NUMBER}in)?party|${NUMBER}ingroup`,
+    `(?:total|anzahl|aantal|nombre|${NUMBER})?(?:of|de|di)?${PEOPLE}(?:count|total)?`,
+    `(?:${NUMBER}in)?party|${NUMBER}ingroup|howmany(?:${PEOPLE}.*)?`,
     '(?:party|group)?size|(?:guest|head)?count|qty|quantity|quantidade|cantidad|anzahl|aantal',
   ],
   age_group: [
-    `(?:${NUMBER}of)?(?:adult|child|children|kid|infant|senior|youth|student)s?`,
-    'adultos|criancas|ninos|adultes|enfants|erwachsene|kinder|adulti|bambini',
+    `(?:${NUMBER}of)?(?:adult|child|children|kid|infant|baby|babies|teen|senior|youth|student)s?`,
+    'adultos|criancas|ninos|adultes|enfants|erw|erwachsene|kinder|adulti|bambini|volwassenen|kinderen',
   ],
   phone: [`${OWNER}(?:${NUMBER}de)?${PHONE}${NUMBER}?`, `contact${NUMBER}`],
   booking_ref: [
@@ -42,7 +42,7 @@ const PATTERNS_BY_ROLE = {
     `(?:${NUMBER}de)?${BOOKING}${NUMBER}?|ticket${NUMBER}|pnr|localizador`,
   ],
   remark: [
-    `(?:${OWNER}|special|dietary|internal)(?:remark|note|comment|request|requirement|need)s?|diet(?:ary)?`,
+    `(?:${OWNER}|any|special|dietary|internal)(?:remark|note|comment|request|requirement|need)s?|diet(?:ary)?`,
     'allergies|obs|observa(?:cao|coes|ciones|tions)|notas?|comentarios?|remarques?|commentaires?',
     '(?:bemerkung|anmerkung|notiz|opmerking)(?:en)?',
   ],

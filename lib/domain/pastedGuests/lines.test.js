@@ -19,6 +19,10 @@ it.each([
   ['Ana Silva', 1],
   ['Ana Silva, 2 pax', 2],
   ['Ana Silva, 2 adults + 1 child', 3],
+  ['Ana Silva, 2 adults, 1 child', 3],
+  ['Ana Silva - 2 adultos e 2 crianças', 4],
+  ['[09/01/2027, 08:12:33] Inês: Ana Silva, 2', 2],
+  ['1/9/27, 8:12 AM - Inês: Ana Silva x2', 2],
   ['Ana Silva x2', 2],
   ['2x Ana Silva', 2],
   ['Ana Silva (2)', 2],
@@ -43,6 +47,13 @@ it('restores the plus sign of a foreign number', () => {
 
 it.each([
   ['Name,Status\nAna Silva,Cancelled', 'booking_cancelled'],
+  ['Name,Status\nAna Silva,Cancelled by customer', 'booking_cancelled'],
+  ['Name,Cancelled?\nAna Silva,Yes', 'booking_cancelled'],
+  ['Ana Silva (cancelled)', 'booking_cancelled'],
+  ['Ana Silva ❌', 'full_name_suspicious'],
+  ['John & Mary Smith', 'party_size_missing'],
+  ['The Patel family', 'party_size_missing'],
+  ['Jan Kowalski, 2 osoby', 'party_size_missing'],
   ['Ana Silva, Mei Chen, Rui Reis', 'several_names'],
 ])('does not add %j, and reports %s', (text, expectedProblem) => {
   expect(readBookings(text)).toEqual([expectedProblem]);
@@ -56,6 +67,36 @@ it('finds the phone and the remark of typed lines that omit values', () => {
     { party_size: 3, phone: null, remark: 'Vegan' },
     { party_size: 1, phone: '+351913345678', remark: null },
   ]);
+});
+
+it.each([
+  ['Vegan', '3', { party_size: 3, remark: null }],
+  ['2 adults, Vegan', '2 adults, 1 child', { party_size: 3, remark: null }],
+  ['2, Vegan', '3, 1 child', { party_size: 3, remark: '1 child' }],
+  ['ana@example.com, 2', '4', { party_size: 4 }],
+  ['RSL-1, 2', '4', { party_size: 4, booking_ref: null }],
+  ['RSL-1, 2', '912345678, 4', { phone: '+351912345678', booking_ref: null }],
+  ['912345678, 2', 'RSL-9, 4', { phone: null, booking_ref: 'RSL-9' }],
+])('reads, below lines with %j, the values %j by their kind', (otherValues, values, expectedValues) => {
+  const text = `Ana Silva, ${otherValues}\nMei Chen, ${otherValues}\nRui Reis, ${values}`;
+
+  expect(readBookings(text)[2]).toMatchObject(expectedValues);
+});
+
+it('keeps a numeric reference that is also a valid phone number', () => {
+  const text = 'Ana Silva,100045821\nMei Chen,400045822\nRui Reis,912345678';
+
+  expect(readBookings(text)[2]).toMatchObject({ booking_ref: '912345678', phone: null });
+});
+
+it('applies the role that the user chose to a cell of another kind', () => {
+  const [line] = previewText('Ana Silva, 12', { roles: ['full_name', 'remark'] });
+
+  expect(line.values).toMatchObject({ party_size: 1, remark: '12' });
+});
+
+it('accepts the name of a group that has a party size', () => {
+  expect(readBookings('John & Mary Smith, 2')).toMatchObject([{ party_size: 2 }]);
 });
 
 it('keeps a last remark that contains the delimiter', () => {

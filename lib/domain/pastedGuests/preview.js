@@ -46,6 +46,7 @@ export function classifyLines(parsedLines, corrections, guests) {
     if (guestsByKey.has(key)) {
       return { ...line, status: 'already_booked', problem, bookedGuest: guestsByKey.get(key) };
     }
+    if (line.problem) return { ...line, status };
     if (linesByKey.has(key)) return { ...line, status: 'invalid', problem, earlierLine: linesByKey.get(key) };
     linesByKey.set(key, line);
     return { ...line, status };

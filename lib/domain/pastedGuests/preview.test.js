@@ -26,3 +26,9 @@ it('accepts a repeated name that the user has confirmed', () => {
 
   expect(previewText('José Díaz', { guests: [guest], corrections })).toMatchObject([{ status: 'ready' }]);
 });
+
+it('accepts a booking that repeats a cancelled line', () => {
+  const lines = previewText('Name,Status\nAna Silva,Cancelled\nAna Silva,Confirmed');
+
+  expect(lines.map((line) => line.status)).toEqual(['invalid', 'ready']);
+});

@@ -10,6 +10,9 @@ const MAX_ROW_LINE_COUNT = 12;
 const LINE_BREAK_PATTERN = /\r\n|[\r\n\v\u2028\u2029]/;
 // A byte order mark, the markers of a quoted mail, and the bullet or number of a list item.
 const LINE_PREFIX_PATTERN = /^\uFEFF?(?:> ?)* *(?:[•◦▪·]\s*|(?:[-–*]|\d{1,4}[.)]) +(?=[\p{L}\d"“]))?/u;
+// The time and the sender of a copied chat message: "[09/01, 08:12] Inês: " or "09/01/2027, 08:12 - Inês: ".
+const CHAT_PREFIX_PATTERN =
+  /^\u200E?(?=.{0,14}\d:\d\d)(?:\[[\d\s/.,:apm-]+\]|[\d/.]{6,},? [\d\s:apm]+ -) [^\t,;:]+: /i;
 // Papa Parse takes only a straight quote directly after the delimiter. Phone keyboards type curly quotes.
 const CURLY_QUOTED_CELL_PATTERN = /(^|[\t;|,]) *[“„]([^“”]*)[”“] *(?=$|[\t;|,])/g;
 const NUMERIC_CELL_PATTERN = /^[\s"+(]*\d[\d\s"().,-]*$/;
@@ -55,7 +58,9 @@ function parseRow(lines, lineIndex, delimiter) {
  * A row keeps its `key` when other lines are edited.
  */
 export function splitRows(text) {
-  const lines = text.split(LINE_BREAK_PATTERN).map((line) => line.replace(LINE_PREFIX_PATTERN, ''));
+  const lines = text
+    .split(LINE_BREAK_PATTERN)
+    .map((line) => line.replace(CHAT_PREFIX_PATTERN, '').replace(LINE_PREFIX_PATTERN, ''));
   const delimiter = detectDelimiter(lines);
   const normalizedLines = lines.map((line) => normalizeQuotes(line, delimiter));
   const countByContent = new Map();

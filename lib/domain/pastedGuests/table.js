@@ -1,27 +1,11 @@
 import { normalizeWords } from '../textMatching';
+import { hasCountCell, isAnnotation, isSignOff } from './annotations';
 import { NAME_ROLES } from './columns';
 import { findHeadingRole } from './headings';
 import { listFilledCells, splitRows } from './rows';
 
 const MAX_TITLE_ROW_COUNT = 12;
 const MAX_SIGNATURE_ROW_COUNT = 6;
-
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|t|t?ember|ober)?';
-const TITLE_PATTERNS = [
-  /^(?:mon|tues|wednes|thurs|fri|satur|sun)day(?: morning| afternoon| evening)?$/i,
-  /[:!]$|^(?:#|\/\/) |^sep=/,
-  /^(?:\S+ ){3,}\p{Ll}{3,}\.$/u,
-  /\b(?:guest ?list|bookings|reservations|manifest|exported|report|page \d)\b/i,
-  new RegExp(
-    `\\b(?:\\d\\d?(?:st|nd|rd|th)? ${MONTH}|${MONTH} \\d+|\\d+[-/.]\\d+[-/.]\\d+|\\d\\d?:\\d\\d)\\b`,
-    'i',
-  ),
-];
-const GREETING_PATTERN = /^(?:hi|hello|dear|good (?:morning|afternoon|evening))(?: |$)/i;
-const SIGN_OFF_PATTERN =
-  /^(?:(?:many )?thanks|thank you|(?:kind |best |warm )?regards|best wishes|cheers|sincerely|sent from my .*)[.!,]?$/i;
-const TOTAL_PATTERN =
-  /^(?:grand |sub)?(?:totals?|sum|summe|gesamt|totale|totaal)(?:$|:| \d| pax| people| guests)/i;
 
 function countFilledCells(row) {
   return listFilledCells(row).length;
@@ -51,29 +35,15 @@ function findTableStart(rows) {
   return isTitle && !hasPlainNames && rows.slice(firstIndex).every(isFullWidth) ? firstIndex : 0;
 }
 
+/** A signature follows a sign-off, and has no party size. */
 function findTableEnd(rows) {
   const signOffIndex = rows.findIndex(
     (row, index) =>
-      index >= rows.length - MAX_SIGNATURE_ROW_COUNT && SIGN_OFF_PATTERN.test(listFilledCells(row)[0]),
+      index >= rows.length - MAX_SIGNATURE_ROW_COUNT &&
+      isSignOff(row) &&
+      !rows.slice(index).some(hasCountCell),
   );
   return signOffIndex === -1 ? rows.length : signOffIndex;
-}
-
-function isTitleText(text, tourWords) {
-  if (TITLE_PATTERNS.some((pattern) => pattern.test(text)) || findHeadingRole(text)) return true;
-  const words = normalizeWords(text);
-  return tourWords.length > 0 && tourWords.every((word) => words.includes(word));
-}
-
-/** True for a title, a total, a repeated header, or a mail's greeting. */
-function isAnnotation(row, header, tourWords) {
-  const [firstCell, ...otherCells] = listFilledCells(row);
-  if ([TOTAL_PATTERN, GREETING_PATTERN, SIGN_OFF_PATTERN].some((pattern) => pattern.test(firstCell))) {
-    return true;
-  }
-  return otherCells.length === 0
-    ? isTitleText(firstCell, tourWords)
-    : row.cells.join() === header?.cells.join();
 }
 
 function countColumns(rows) {

@@ -1,6 +1,11 @@
 import { useMemo, useState } from 'react';
 
-import { assignColumnRole, listColumns, suggestColumnRoles } from '../../domain/pastedGuests/columns';
+import {
+  assignColumnRole,
+  findUnusedCountColumn,
+  listColumns,
+  suggestColumnRoles,
+} from '../../domain/pastedGuests/columns';
 import { parseLines } from '../../domain/pastedGuests/lines';
 import { removeRows } from '../../domain/pastedGuests/rows';
 import { readGuestTable } from '../../domain/pastedGuests/table';
@@ -23,18 +28,30 @@ export function useGuestDraft(tourName) {
   const [corrections, setCorrections] = useState(new Map());
 
   const table = useMemo(() => readGuestTable(text, tourName), [text, tourName]);
-  const roles = useMemo(
+  const columnRoles = useMemo(
     () =>
       columnChoice && hasSameColumns(columnChoice.table, table)
-        ? columnChoice.roles
-        : suggestColumnRoles(table, regionCode),
+        ? columnChoice
+        : { roles: suggestColumnRoles(table, regionCode), chosenIndexes: [] },
     [columnChoice, table, regionCode],
   );
+  const { roles, chosenIndexes } = columnRoles;
   const columns = useMemo(() => listColumns(table).filter(({ cells }) => cells.some(Boolean)), [table]);
-  const parsedLines = useMemo(() => parseLines(table, roles, regionCode), [table, roles, regionCode]);
+  const parsedLines = useMemo(
+    () => parseLines(table, columnRoles, regionCode),
+    [table, columnRoles, regionCode],
+  );
+  const unusedCountColumn = useMemo(() => {
+    const suggestedColumns = columns.filter(({ index }) => !chosenIndexes.includes(index));
+    return findUnusedCountColumn(suggestedColumns, roles, regionCode);
+  }, [columns, roles, chosenIndexes, regionCode]);
 
   function setColumnRole(columnIndex, role) {
-    setColumnChoice({ table, roles: assignColumnRole(roles, columnIndex, role) });
+    setColumnChoice({
+      table,
+      roles: assignColumnRole(roles, columnIndex, role),
+      chosenIndexes: [...chosenIndexes, columnIndex],
+    });
   }
 
   function correctLine({ row, problem, isNameRepeatAllowed }, values, fields) {
@@ -51,7 +68,7 @@ export function useGuestDraft(tourName) {
     const rows = lines.map(({ row }) => row);
     const rowKeys = new Set(rows.map(({ key }) => key));
     setText(removeRows(text, rows));
-    setColumnChoice({ table, roles });
+    setColumnChoice({ table, roles, chosenIndexes });
     setCorrections(new Map([...corrections].filter(([key]) => !rowKeys.has(key))));
   }
 
@@ -60,6 +77,7 @@ export function useGuestDraft(tourName) {
     header: table.header,
     columns,
     roles,
+    unusedCountColumn,
     parsedLines,
     corrections,
     setText,

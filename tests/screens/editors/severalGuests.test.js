@@ -91,6 +91,18 @@ it('stores a column in the role that the supervisor chooses', async () => {
   expect(server.database.guests).toMatchObject([{ party_size: 3 }]);
 });
 
+it.each([
+  ['Count it', 3],
+  ['Leave it out', 1],
+])('applies the answer "%s" to an unknown column of counts', async (answer, expectedSize) => {
+  await previewList('Name,Heads\nMei Chen,3');
+
+  await pressButton(answer);
+
+  expect(screen.queryByText('Is “Heads” a number of people?')).not.toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`^Ready · ${expectedSize} `))).toBeOnTheScreen();
+});
+
 it('skips a booking that a colleague has just added', async () => {
   await previewList('Mei Chen, R-1\nAna Silva, R-2');
   server.dropSocketMessages();
