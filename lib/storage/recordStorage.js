@@ -64,24 +64,14 @@ export function createRecordStorage(asyncStorage, onError) {
     return keys.filter((key) => key.startsWith(prefix));
   }
 
-  function removeOptionalRecord(key) {
-    return removeRecord(key).catch(onError);
-  }
-
   async function readOptionalRecord(key, schema) {
     try {
       return await readRecord(key, schema);
     } catch (error) {
       onError(error);
-      if (error.code === 'record_corrupt') await removeOptionalRecord(key);
+      if (error.code === 'record_corrupt') await removeRecord(key).catch(onError);
       return null;
     }
-  }
-
-  async function readOptionalRecords(keyPrefix, schema) {
-    const keys = (await listKeys(keyPrefix).catch(onError)) ?? [];
-    const records = await Promise.all(keys.map((key) => readOptionalRecord(key, schema)));
-    return records.filter(Boolean);
   }
 
   function writeOptionalRecord(key, data) {
@@ -95,9 +85,7 @@ export function createRecordStorage(asyncStorage, onError) {
     archiveRecord,
     listKeys,
     readOptionalRecord,
-    readOptionalRecords,
     writeOptionalRecord,
-    removeOptionalRecord,
     reportError: onError,
   };
 }

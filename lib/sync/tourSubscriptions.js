@@ -6,7 +6,7 @@ export function createTourSubscriptions({ queueStore, onChange }) {
   const screenSubscriptions = new Set();
 
   function reportTourIds() {
-    // An alert states its guest's present status, and clears itself when that changes.
+    // An alert states its guest's current status, and clears itself when that changes.
     const alertTourIds = queueStore.getState().alerts.map((alert) => alert.tour_id);
     // Shorter lists come first, so that a search across a day cannot displace the open tour.
     const screenTourIds = [...screenSubscriptions]

@@ -138,7 +138,7 @@ function hasTakenEffect(server, phone, { action, startGuest }) {
   return listEventsSince(server, startGuest.id, version).some(isSatisfiedBy);
 }
 
-/** Whether the change's alert is still shown, or gave way to a notice about a later event. */
+/** Whether the change's alert is still shown, or was replaced by a notice about a later event. */
 function isReported(phone, { action, startGuest }) {
   const { guests } = findDecidingBatch(phone, action).response;
   const decidedVersion = guests.find(({ id }) => id === startGuest.id)?.version;

@@ -49,7 +49,7 @@ async function runRoundsConcurrently({ phones }, { rounds }) {
   await Promise.all(phones.map((phone) => runSteps(phone, [RESUME_SYNC])));
   for (const stepsByPhone of rounds) {
     await Promise.all(phones.map((phone, index) => runSteps(phone, stepsByPhone[index])));
-    // Without this, the steps would outrun the server and few of them would follow a response.
+    // Without this, most steps would run before the response to the previous one.
     await Promise.all(phones.map(waitUntilIdle));
   }
 }

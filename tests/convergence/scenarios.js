@@ -21,7 +21,7 @@ function defineStep(type, weight, parameters) {
 
 function defineChangeSteps(guestCount) {
   return [
-    defineStep('makeAllowedChange', 20, {
+    defineStep('applyAllowedTransition', 20, {
       guestIndex: fc.nat(guestCount - 1),
       choiceIndex: fc.nat(5),
       isScanPreferred: fc.boolean(),

@@ -74,7 +74,7 @@ function changeStatus(phone, { guestIndex, toStatus, kind = 'manual', rejectReas
   return recordChange(phone, guest, () => phone.device.changeStatus(guest, toStatus, { kind, rejectReason }));
 }
 
-async function makeAllowedChange(phone, { guestIndex, choiceIndex, isScanPreferred, rejectReason }) {
+async function applyAllowedTransition(phone, { guestIndex, choiceIndex, isScanPreferred, rejectReason }) {
   const guest = phone.device.getGuest(phone.guests[guestIndex]);
   if (!guest) return;
   const choices = GUEST_STATUSES.filter((toStatus) => isTransitionAllowed(guest.status, toStatus));
@@ -154,7 +154,7 @@ const HANDLER_BY_STEP_TYPE = {
   refreshTour: requireSession(({ device, tour }) => device.session.sync.refreshTour(tour.id)),
   flushQueue: requireTour(({ device }) => device.session.sync.flushAllActions()),
   changeStatus: requireTour(changeStatus),
-  makeAllowedChange: requireTour(makeAllowedChange),
+  applyAllowedTransition: requireTour(applyAllowedTransition),
   undoLastChange: requireTour(undoLastChange),
   deleteGuest: requireTour(deleteGuest),
   closeTour: requireTour(closeTour),
