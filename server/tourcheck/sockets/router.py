@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
@@ -13,6 +14,8 @@ from tourcheck.database import DATABASE_UNAVAILABLE_ERRORS
 from tourcheck.errors import DomainError
 from tourcheck.realtime.hub import Subscriber
 from tourcheck.realtime.messages import ClientMessage, Handshake, Heartbeat, Ready, SessionsChanged
+
+logger = logging.getLogger(__name__)
 
 HANDSHAKE_TIMEOUT_SECONDS = 10
 DATABASE_TIMEOUT_SECONDS = 10
@@ -70,13 +73,15 @@ async def receive_messages(
     The app replies to each heartbeat, because ASGI does not expose the protocol's pong frames.
     """
     while True:
-        # The next message repeats a failed write. Closing would make every device reconnect.
-        with suppress(TimeoutError, *DATABASE_UNAVAILABLE_ERRORS):
+        try:
             async with (
                 asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
                 resources.db_session_factory.begin() as db_session,
             ):
                 await update_last_seen_at(db_session, session.device)
+        except (TimeoutError, *DATABASE_UNAVAILABLE_ERRORS) as error:
+            # The next message repeats the write. Closing would make every device reconnect.
+            logger.warning("updating last_seen_at failed: %r", type(error))
         message = ClientMessage.model_validate_json(await receive_text(websocket))
         if message.tour_ids is not None:
             resources.hub.subscribe_to_tours(subscriber, message.tour_ids)
@@ -111,8 +116,8 @@ async def serve_client(websocket: WebSocket, resources: ProcessResources, handsh
         await exchange_messages(websocket, resources, Handshake.model_validate_json(handshake))
     except* (ValidationError, DomainError):
         close_code = SESSION_ENDED_CLOSE_CODE
-    except* (TimeoutError, *DATABASE_UNAVAILABLE_ERRORS):
-        pass
+    except* (TimeoutError, *DATABASE_UNAVAILABLE_ERRORS) as error_group:
+        logger.warning("closing a socket after %r", type(error_group.exceptions[0]))
     # The close frame cannot be written to a client that has stopped reading.
     with suppress(TimeoutError):
         await asyncio.wait_for(websocket.close(close_code), CLOSE_TIMEOUT_SECONDS)
