@@ -1,5 +1,5 @@
 import { cleanSingleLineText } from '../../lib/domain/textCleaning';
-import { calculateTotals } from '../../lib/domain/totals';
+import { calculateTotals, countFreeSeats } from '../../lib/domain/totals';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
 import { joinDetails } from '../../lib/text/details';
@@ -13,8 +13,8 @@ import { PhoneField } from './PhoneField';
 export function GuestForm({ form, tourView, guestId, isNew = false, children, ...screenProps }) {
   const { tour, totals } = tourView;
   const otherGuests = tourView.guests.filter(({ id }) => id !== guestId);
-  const freeSeatCount = tour.capacity - totals.pax_expected;
-  const availableSeatCount = tour.capacity - calculateTotals(otherGuests).pax_expected;
+  const freeSeatCount = countFreeSeats(tour, totals);
+  const availableSeatCount = countFreeSeats(tour, calculateTotals(otherGuests));
   const capacityErrorMessage = isNew
     ? formatCapacityError(availableSeatCount)
     : `This tour has room for a party of ${availableSeatCount} at most.`;

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { countFreeSeats } from '../../lib/domain/totals';
 import { showToast } from '../../lib/feedback/toasts';
 import { useServices } from '../../lib/hooks/session/useServices';
 import { useCommand } from '../../lib/hooks/ui/useCommand';
@@ -68,7 +69,7 @@ function GuestPass({ guest, tourView, batchIds, onSelectGuest }) {
     <Button label={shareLabel} icon="share-outline" isLoading={isRunning} onPress={sharePass} />
   );
 
-  const hasFreeSeat = totals.pax_expected < tour.capacity;
+  const hasFreeSeat = countFreeSeats(tour, totals) > 0;
   const addAnotherButton = tour.status === 'open' && hasFreeSeat && (
     <Button label="Add another" variant="outlined" onPress={() => replaceWithTour(tour.id, 'guests/new')} />
   );

@@ -1,3 +1,4 @@
+import { countFreeSeats } from '../../lib/domain/totals';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { formatPeople, formatSeatsLeft } from '../../lib/text/counts';
@@ -43,7 +44,7 @@ export function TourDetailsSheet({ tour, totals, onClose }) {
         )}
         <Row
           leading={<IconTile icon="people-outline" tone="neutral" />}
-          title={formatSeatsLeft(tour.capacity - totals.pax_expected)}
+          title={formatSeatsLeft(countFreeSeats(tour, totals))}
           subtitle={`${formatPeople(totals.pax_expected)} booked, capacity ${tour.capacity}`}
         />
       </RowGroup>

@@ -1,3 +1,5 @@
+import { countFreeSeats } from './totals';
+
 /** Returns `{ guest, tour }` for the cached booking whose previous pass had `qrToken`, or null. */
 export function findRebooking({ recordsByTourId }, qrToken) {
   if (!qrToken) return null;
@@ -6,10 +8,6 @@ export function findRebooking({ recordsByTourId }, qrToken) {
     if (guest) return { guest, tour };
   }
   return null;
-}
-
-export function countFreeSeats(tour) {
-  return tour.capacity - tour.totals.pax_expected;
 }
 
 /** Returns the reason why `guest` cannot move to `tour`, or null. */

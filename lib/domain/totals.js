@@ -13,3 +13,7 @@ export function calculateProgressPercent(totals) {
   if (totals.pax_expected === 0) return 0;
   return Math.floor((totals.pax_checked_in * 100) / totals.pax_expected);
 }
+
+export function countFreeSeats(tour, totals = tour.totals) {
+  return tour.capacity - totals.pax_expected;
+}

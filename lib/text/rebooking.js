@@ -1,4 +1,4 @@
-import { countFreeSeats } from '../domain/rebooking';
+import { countFreeSeats } from '../domain/totals';
 import { formatSeatsLeft } from './counts';
 
 export const MOVE_ERROR_MESSAGES = {

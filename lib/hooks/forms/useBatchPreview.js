@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { classifyLines, selectLines } from '../../domain/pastedGuests/preview';
+import { countFreeSeats } from '../../domain/totals';
 import { useSession } from '../session/useSession';
 import { createGuestIdentity } from './guestIdentity';
 import { useFixedRequest } from './useFixedRequest';
@@ -29,7 +30,7 @@ export function useBatchPreview(draft, tourView, onSuccess) {
   // The sent guests can reach the tour cache before the request settles, and would count as already booked.
   const { lines, freeSeatCount } = request.isLocked
     ? sentBatch
-    : { lines: currentLines, freeSeatCount: tourView.tour.capacity - tourView.totals.pax_expected };
+    : { lines: currentLines, freeSeatCount: countFreeSeats(tourView.tour, tourView.totals) };
 
   function addReadyLines() {
     request.submitRequest(request.isLocked ? sentBatch : { lines, freeSeatCount, rows: buildRows(lines) });
