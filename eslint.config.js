@@ -73,6 +73,9 @@ const ITERATOR_HELPER_SELECTOR = [
   '[object.callee.object.name!="Object"]',
 ].join('');
 
+const SPACING_LITERAL_SELECTOR =
+  'Property[key.name=/^(padding|margin|gap$|rowGap$|columnGap$)/]:matches([value.value>0], [value.argument.value>0])';
+
 // Metro does not tree-shake, so importing one of these indexes would bundle the whole package.
 const PACKAGE_INDEXES = [
   { name: 'date-fns', message: 'Import one function, such as date-fns/addDays.' },
@@ -120,6 +123,7 @@ module.exports = defineConfig([
           selector: ITERATOR_HELPER_SELECTOR,
           message: 'Hermes has no iterator helpers; spread into an array.',
         },
+        { selector: SPACING_LITERAL_SELECTOR, message: 'Use a step of SPACING from lib/theme.' },
       ],
     },
   },

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../lib/text/dates';
-import { createStylesHook, RADIUS, SIZE } from '../../lib/theme';
+import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -58,7 +58,7 @@ const useStyles = createStylesHook((colors) => ({
     minHeight: SIZE.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: 4,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.field,
     borderWidth: 1.5,
     borderColor: colors.transparent,
@@ -68,7 +68,7 @@ const useStyles = createStylesHook((colors) => ({
   dot: {
     width: 5,
     height: 5,
-    marginVertical: 1,
+    marginBottom: SPACING.xxs,
     borderRadius: RADIUS.round,
     backgroundColor: colors.primary,
   },

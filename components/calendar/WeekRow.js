@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../lib/theme';
 import { DayCell } from './DayCell';
 
 /** Seven day cells. A null in `dates` leaves its column empty. */
@@ -23,4 +24,4 @@ export function WeekRow({ dates, selectedDate, today, tourDates, ...cellProps })
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 2 }, column: { flex: 1 } });
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: SPACING.xxs }, column: { flex: 1 } });

@@ -2,7 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import { guardPress } from '../../lib/feedback/doubleTap';
 import { formatPeople } from '../../lib/text/counts';
-import { createStylesHook, RADIUS, SIZE, TILE_HIT_SLOP } from '../../lib/theme';
+import { createStylesHook, RADIUS, SIZE, SPACING, TILE_HIT_SLOP } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -49,7 +49,7 @@ const useStyles = createStylesHook((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
+    gap: SPACING.xxs,
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceVariant,
   },

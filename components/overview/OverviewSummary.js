@@ -42,8 +42,8 @@ export const OverviewSummary = memo(function OverviewSummary({
 const useStyles = createStylesHook((colors) => ({
   headCount: { paddingBottom: SPACING.md, backgroundColor: colors.heroEnd },
   counters: {
-    paddingTop: 10,
-    paddingBottom: 2,
+    paddingTop: SPACING.smPlus,
+    paddingBottom: SPACING.xxs,
     backgroundColor: colors.surface,
   },
 }));

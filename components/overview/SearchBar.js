@@ -66,7 +66,7 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: SPACING.xsPlus,
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,

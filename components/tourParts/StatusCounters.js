@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
 import { STATUS_TEXT } from '../../lib/text/statuses';
-import { STATUS_APPEARANCE } from '../../lib/theme';
+import { SPACING, STATUS_APPEARANCE } from '../../lib/theme';
 import { Counter, CounterRow } from '../ui/Counter';
 import { Text } from '../ui/Text';
 
@@ -33,4 +33,4 @@ export function StatusCounters({ totals, selectedStatuses = [], hasTitle = true,
   );
 }
 
-const styles = StyleSheet.create({ container: { gap: 6 } });
+const styles = StyleSheet.create({ container: { gap: SPACING.xsPlus } });

@@ -49,8 +49,8 @@ export function NextTourCard({ tour, onLayout }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    gap: 6,
-    padding: 14,
+    gap: SPACING.xsPlus,
+    padding: SPACING.mdPlus,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.primary,
@@ -59,5 +59,5 @@ const useStyles = createStylesHook((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   departure: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   summary: { marginBottom: SPACING.xs },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: SPACING.xxs },
 }));

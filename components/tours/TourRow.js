@@ -91,9 +91,9 @@ export const TourRow = memo(function TourRow({ tour, overdueText }) {
 
 const useStyles = createStylesHook((colors) => ({
   card: {
-    gap: 6,
-    paddingHorizontal: 14,
-    paddingVertical: 11,
+    gap: SPACING.xsPlus,
+    paddingHorizontal: SPACING.mdPlus,
+    paddingVertical: SPACING.smPlus,
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.border,

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: 1,
   },
-  smallButton: { minHeight: SIZE.touchTarget, gap: 6, paddingHorizontal: 14 },
+  smallButton: { minHeight: SIZE.touchTarget, gap: SPACING.xsPlus, paddingHorizontal: SPACING.mdPlus },
   label: { flexShrink: 1 },
 });

@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    paddingHorizontal: 10,
+    paddingHorizontal: SPACING.smPlus,
     borderRadius: RADIUS.round,
   },
 });

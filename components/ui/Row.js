@@ -6,7 +6,7 @@ import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const ROW_PADDING = 14;
+const ROW_PADDING = SPACING.mdPlus;
 const COMPACT_ROW_PADDING = SPACING.sm;
 
 /**
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: ROW_PADDING,
-    paddingVertical: 11,
+    paddingVertical: (SIZE.row - SIZE.tile) / 2,
   },
   targetAfterControl: { paddingLeft: SPACING.sm },
   targetBeforeControl: { paddingRight: SPACING.xs },

@@ -43,6 +43,6 @@ export function TabHeader({ title, detail, actions, isHero = false, children }) 
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
+  bar: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: SPACING.xsPlus },
   texts: { flex: 1 },
 });
