@@ -9,5 +9,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.dirname(__dirname));
 config.resolver.blockList = phoneConfig.resolver.blockList;
 config.resolver.assetExts.push('wasm');
+config.transformer.getTransformOptions = phoneConfig.transformer.getTransformOptions;
 
 module.exports = config;
