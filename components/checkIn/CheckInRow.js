@@ -53,7 +53,7 @@ const OpenTourRow = memo(function OpenTourRow({
   const leadingControl = recentChange?.canUndo ? (
     <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />
   ) : (
-    <PartySizeButton guest={guest} onPress={() => onOpenStatusSheet(guest)} />
+    <PartySizeButton guest={guest} onOpenStatusSheet={onOpenStatusSheet} />
   );
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
@@ -42,7 +43,12 @@ function CheckInButton({ isStacked, minWidth, ...touchableProps }) {
  * A row's Check in button, or its status, which opens the status sheet. Both have one width, so a status
  * change does not rewrap the name. `isStacked` makes them narrower, with the icon above the label.
  */
-export function StatusControl({ guest, isStacked, onRequestStatus, onOpenStatusSheet }) {
+export const StatusControl = memo(function StatusControl({
+  guest,
+  isStacked,
+  onRequestStatus,
+  onOpenStatusSheet,
+}) {
   const minWidth = useControlWidth(isStacked);
 
   if (guest.status === 'booked') {
@@ -65,7 +71,7 @@ export function StatusControl({ guest, isStacked, onRequestStatus, onOpenStatusS
       <StatusChip status={guest.status} checkedInAt={guest.checked_in_at} isStacked={isStacked} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   control: { minHeight: SIZE.touchTarget, justifyContent: 'center', borderRadius: RADIUS.tile },

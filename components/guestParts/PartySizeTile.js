@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { guardPress } from '../../lib/feedback/doubleTap';
@@ -27,20 +28,20 @@ export function PartySizeTile({ partySize }) {
 }
 
 /** The tile as the button that opens the guest's status sheet. It omits Touchable's ripple, to mount faster. */
-export function PartySizeButton({ guest, onPress }) {
+export const PartySizeButton = memo(function PartySizeButton({ guest, onOpenStatusSheet }) {
   const styles = useStyles();
   return (
     <Pressable
       role="button"
       aria-label={`${formatPeople(guest.party_size)}. Options for ${guest.full_name}`}
       hitSlop={TILE_HIT_SLOP}
-      onPress={guardPress(onPress)}
+      onPress={guardPress(() => onOpenStatusSheet(guest))}
       style={({ pressed }) => [styles.tile, pressed && styles.pressedTile]}
     >
       <PartySize partySize={guest.party_size} />
     </Pressable>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   tile: {

@@ -49,13 +49,17 @@ export function createStatusCommands({ queueStore, tourStore, deferAction, getPo
    * Stores `change`, which is `{ tourId, guestId, kind, toStatus, rejectReason?, baseVersion? }`, and sends it
    * later. `baseVersion` is the guest's version when the user's sheet or dialog opened.
    * Resolves to the stored action, or to null when the guest already has `toStatus`, as after a double tap.
+   * For `onStored`, see `enqueueAction`.
    */
-  async function changeGuestStatus(change) {
+  async function changeGuestStatus(change, { onStored } = {}) {
     const clientEventId = randomUUID();
     // Deferred before it is stored, so that a flush in progress cannot send it without its position.
     const releaseAction = deferAction(clientEventId);
     try {
-      return await queueStore.enqueueAction((actions) => buildAction(clientEventId, change, actions));
+      return await queueStore.enqueueAction(
+        (actions) => buildAction(clientEventId, change, actions),
+        onStored,
+      );
     } finally {
       // Not awaited, because the screen never waits for a position.
       attachPosition(clientEventId).catch(recordTaskFailure).finally(releaseAction);

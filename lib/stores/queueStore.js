@@ -55,7 +55,7 @@ export function createQueueStore({ storage, account, findGuest }) {
     isLoaded = true;
   }
 
-  function updateQueue(getChanges) {
+  function updateQueue(getChanges, onStored) {
     return mutex.runExclusive(async () => {
       if (isClosed) throw new AppError('session_expired', `queue of user_id=${userId} is closed`);
       // After a failed read the stored queue is unknown, and a write would replace it.
@@ -71,6 +71,7 @@ export function createQueueStore({ storage, account, findGuest }) {
       const changes = Object.fromEntries(changedEntries);
       await storage.writeRecord(queueKey, { ...queue, ...changes });
       store.setState(changes);
+      onStored?.();
     });
   }
 
@@ -79,13 +80,19 @@ export function createQueueStore({ storage, account, findGuest }) {
     return updateQueue(() => ({ owner })).catch(storage.reportError);
   }
 
-  /** `buildAction(pendingActions)` runs under the queue's lock and may return null to enqueue nothing. */
-  async function enqueueAction(buildAction) {
+  /**
+   * `buildAction(pendingActions)` runs under the queue's lock and may return null to enqueue nothing.
+   * `onStored(action)` runs synchronously after the state change, so React renders both updates together.
+   */
+  async function enqueueAction(buildAction, onStored) {
     let action = null;
-    await updateQueue(({ actions }) => {
-      action = buildAction(actions);
-      return action ? { actions: [...actions, action] } : {};
-    });
+    await updateQueue(
+      ({ actions }) => {
+        action = buildAction(actions);
+        return action ? { actions: [...actions, action] } : {};
+      },
+      () => onStored?.(action),
+    );
     return action;
   }
 

@@ -40,6 +40,18 @@ it('keeps an action that is enqueued during a dequeue', async () => {
   expect((await readStoredQueue()).actions).toEqual([newAction]);
 });
 
+it('calls onStored before a microtask that the state change schedules', async () => {
+  const calls = [];
+  queueStore.subscribe(() => Promise.resolve().then(() => calls.push('render')));
+
+  await queueStore.enqueueAction(
+    () => newAction,
+    () => calls.push('onStored'),
+  );
+
+  expect(calls).toEqual(['onStored', 'render']);
+});
+
 it('replaces an action with its alert in one write', async () => {
   const alert = buildAlert();
   const setItem = jest.spyOn(asyncStorage, 'setItem');

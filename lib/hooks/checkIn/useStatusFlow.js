@@ -64,11 +64,10 @@ export function useStatusFlow({ onStatusChanged } = {}) {
       rejectReason,
       baseVersion: getBaseVersion(guest),
     };
-    const action = await storeChange(guest, () => changeGuestStatus(change));
-    if (!action) return;
+    const onStored = (storedAction) => addRecentChange(storedAction, guest);
+    const action = await storeChange(guest, () => changeGuestStatus(change, { onStored }));
 
-    addRecentChange(action, guest);
-    onStatusChanged?.();
+    if (action) onStatusChanged?.();
   }
 
   const requestStatus = useLatestCallback((guest, toStatus) => {
