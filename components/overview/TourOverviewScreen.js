@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -23,13 +23,14 @@ import { SearchBar } from './SearchBar';
 
 /** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
 function useSearchFocusParam(focus, searchRef) {
-  useFocusEffect(
-    useCallback(() => {
-      if (focus !== 'search') return;
-      searchRef.current.selectText();
-      clearRouteParam('focus');
-    }, [focus, searchRef]),
-  );
+  // useFocusEffect sets state after the mount, which would render the whole screen a second time.
+  const isFocused = useIsFocused();
+
+  useEffect(() => {
+    if (!isFocused || focus !== 'search') return;
+    searchRef.current.selectText();
+    clearRouteParam('focus');
+  }, [isFocused, focus, searchRef]);
 }
 
 function TourOverview({ tourView, refresh, focus }) {

@@ -19,6 +19,9 @@ const SCROLL_ANCHORING = { disabled: true };
 // Each row drawn beyond the viewport is rendered again on every search keystroke.
 const DRAW_DISTANCE = 2 * SIZE.row;
 
+// FlashList fills its first frame in batches, with a layout after each. The default batch has two rows.
+const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
+
 const HasIndexContext = createContext(null);
 
 /** A native layout event can arrive after the list has shrunk, and FlashList throws for its removed `index`. */
@@ -90,6 +93,7 @@ export function CardList({
         ref={listRef}
         data={items}
         drawDistance={DRAW_DISTANCE}
+        overrideProps={INITIAL_DRAW_OPTIONS}
         keyExtractor={getItemKey}
         renderItem={renderItem}
         CellRendererComponent={Cell}

@@ -1,13 +1,13 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { shiftDate } from '../../domain/calendar';
 import { selectToursOnDate } from '../../domain/tourList';
 import { useClock } from '../session/useClock';
 import { useSession } from '../session/useSession';
+import { useStoreWhileFocused } from '../ui/useStoreWhileFocused';
 
 function useToursOnDate(date) {
-  return useStore(
+  return useStoreWhileFocused(
     useSession().stores.tourStore,
     useShallow((cache) => selectToursOnDate(cache, date)),
   );
@@ -21,7 +21,7 @@ export function useTourList(date) {
   const { today } = useClock();
   const tours = useToursOnDate(date);
   const previousDayTours = useToursOnDate(shiftDate(date, -1));
-  const refreshedAt = useStore(
+  const refreshedAt = useStoreWhileFocused(
     useSession().stores.tourStore,
     (cache) => cache.tourListsByDate.get(date)?.refreshedAt ?? null,
   );

@@ -1,15 +1,25 @@
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { useCallback, useSyncExternalStore } from 'react';
 
 /**
- * Like zustand's useStore, but subscribed only while the screen is focused.
+ * Like zustand's useStore, but a covered screen ignores changes until it is focused again.
  * A scan then renders the scanner alone, and not the guest list and tour list under it.
  */
 export function useStoreWhileFocused(store, selector) {
-  const isFocused = useIsFocused();
+  // useIsFocused would render every subscriber of the covered screen again while the next screen opens.
+  const navigation = useNavigation();
   const subscribe = useCallback(
-    (listener) => (isFocused ? store.subscribe(listener) : undefined),
-    [store, isFocused],
+    (listener) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromStore = store.subscribe(() => {
+        if (navigation.isFocused()) listener();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromStore();
+      };
+    },
+    [store, navigation],
   );
   return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
