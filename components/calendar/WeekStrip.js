@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -15,6 +15,7 @@ const SWIPE_ACTIVATION_DISTANCE = 12;
 const PAGE_THRESHOLD_DISTANCE = 60;
 const VELOCITY_PROJECTION_SECONDS = 0.1;
 const TIMING_CONFIG = { duration: MOTION_DURATION_MS };
+const WEEK_STEPS = [-1, 0, 1];
 
 /** The week of `selectedDate`. A swipe selects the same weekday of the previous or next week. */
 export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = false, onSelect }) {
@@ -26,6 +27,8 @@ export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = fal
   const [originDate] = useState(selectedDate);
   const weekOffset = calculateWeekOffset(selectedDate, originDate, weekStartsOn);
   const scrollOffset = useSharedValue(0);
+  // The adjacent weeks are off screen, so they render after the first frame.
+  const weekSteps = useDeferredValue(WEEK_STEPS, [0]);
 
   useEffect(() => {
     scrollOffset.set(withTiming(weekOffset, TIMING_CONFIG));
@@ -55,7 +58,7 @@ export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = fal
         aria-label="Week"
         style={[styles.viewport, { marginHorizontal: -contentInset }]}
       >
-        {[-1, 0, 1].map((weekStep) => (
+        {weekSteps.map((weekStep) => (
           <Animated.View
             key={weekOffset + weekStep}
             aria-hidden={weekStep !== 0}

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { findNextDeparture, isOverdue } from '../../lib/domain/tourList';
 import { useClock } from '../../lib/hooks/session/useClock';
@@ -7,6 +8,9 @@ import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
 import { NextTourCard } from './NextTourCard';
 import { TourRow } from './TourRow';
+
+// A lower bound of a TourRow's height with its gap.
+const MIN_ROW_HEIGHT = 80;
 
 /** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
 export function TourCards({ date, tourList, onNextTourLayout }) {
@@ -17,6 +21,10 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   // An open tour of yesterday may still be boarding, so it must not scroll out of view.
   const scrollTargetId = hasPreviousDayOpenTours ? null : nextTour?.id;
   const [initialTargetId] = useState(scrollTargetId);
+
+  // The tours more than one window height below the scroll target render after the first frame.
+  const windowRowCount = Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT);
+  const renderedTourCount = useDeferredValue(Infinity, tours.indexOf(nextTour) + windowRowCount);
 
   function renderTour(tour) {
     if (tour === nextTour) {
@@ -34,7 +42,7 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
       {hasPreviousDayOpenTours && <SectionTitle>Still open from yesterday</SectionTitle>}
       {previousDayOpenTours.map(renderTour)}
       {hasPreviousDayOpenTours && <SectionTitle>Today’s tours</SectionTitle>}
-      {tours.map(renderTour)}
+      {tours.slice(0, renderedTourCount).map(renderTour)}
       {refreshedAt && tours.length === 0 && <Text color="textMuted">No tours for this date.</Text>}
     </>
   );

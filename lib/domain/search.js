@@ -3,6 +3,7 @@ import { buildTerm, buildTextIndex, hasTerm, normalizeWords } from './textMatchi
 
 // Guest rows are immutable, so each is normalized once and not on every keystroke.
 const searchIndexByGuest = new WeakMap();
+const sortKeyByGuest = new WeakMap();
 
 /** Most countries dial local numbers with a leading 0, which the query drops. These use 8 or 06. */
 function listPhoneForms(phone) {
@@ -19,8 +20,7 @@ function getSearchIndex(guest) {
   if (!searchIndex) {
     searchIndex = {
       name: buildTextIndex(guest.full_name),
-      // Built by the first search, because sorting also uses the index and must not load the romanization table.
-      alternateName: undefined,
+      alternateName: buildOptionalTextIndex(getAlternateSpelling(guest.full_name)),
       reference: buildTextIndex(guest.booking_ref),
       remark: buildOptionalTextIndex(guest.remark),
       phoneForms: listPhoneForms(guest.phone),
@@ -77,9 +77,6 @@ export function searchGuests(guests, query) {
   if (!query) return guests;
   return guests.filter((guest) => {
     const searchIndex = getSearchIndex(guest);
-    if (searchIndex.alternateName === undefined) {
-      searchIndex.alternateName = buildOptionalTextIndex(getAlternateSpelling(guest.full_name));
-    }
     const isTermMatch = (term) => hasGuestTerm(searchIndex, term);
     return query.termLists.some((terms) => terms.every(isTermMatch)) || isPhoneMatch(guest, query);
   });
@@ -92,13 +89,18 @@ export function searchTours(tours, query) {
   });
 }
 
+/** Not part of the search index, because the app sorts every cached tour when it starts. */
+function getSortKey(guest) {
+  if (!sortKeyByGuest.has(guest)) {
+    sortKeyByGuest.set(guest, `${normalizeWords(guest.full_name).join(' ')}\t${guest.booking_ref}`);
+  }
+  return sortKeyByGuest.get(guest);
+}
+
 /** Compares normalized names, because Intl.Collator makes a native call per comparison on Hermes. */
 export function sortGuestsByName(guests) {
   return guests
-    .map((guest) => ({
-      guest,
-      sortKey: `${getSearchIndex(guest).name.words.join(' ')}\t${guest.booking_ref}`,
-    }))
+    .map((guest) => ({ guest, sortKey: getSortKey(guest) }))
     .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
     .map(({ guest }) => guest);
 }

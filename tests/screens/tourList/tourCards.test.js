@@ -24,6 +24,14 @@ it('lists the tours by departure time', async () => {
   expect(departureTimes).toEqual(['06:30', '14:15']);
 });
 
+it('lists the tours beyond the first frame’s', async () => {
+  for (let index = 0; index < 25; index += 1) server.addTour({ name: 'Island Ferry' });
+
+  await renderApp(server);
+
+  expect(screen.getAllByText('Island Ferry')).toHaveLength(25);
+});
+
 it('shows the status, progress and four counts on a row', async () => {
   server.addTour({ name: 'Next departure' });
   const tour = server.addTour({ name: 'Sintra Palaces', departure_time: '14:15' });
