@@ -8,6 +8,7 @@ const APP_FONT_NAMES = ['Ionicons', 'Manrope_500Medium', 'Manrope_700Bold', 'Man
 const LIBRARY_FONT_NAMES = ['MaterialSymbols_400Regular'];
 const FONT_EXTENSIONS = ['ttf', 'otf'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e)\//;
+const MAX_BUNDLE_SIZE_MB = 6.5;
 
 const exportDirectory = process.argv[2];
 
@@ -25,6 +26,7 @@ function checkBundle(platform) {
   assert.deepEqual(developmentSources, [], `${bundle} contains ${developmentSources.join(', ')}`);
 
   const sizeMb = fs.statSync(path.join(exportDirectory, bundle)).size / 1e6;
+  assert.ok(sizeMb <= MAX_BUNDLE_SIZE_MB, `${bundle} size ${sizeMb} exceeds ${MAX_BUNDLE_SIZE_MB} MB`);
   console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode, no development code`);
 }
 
