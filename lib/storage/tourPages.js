@@ -13,7 +13,8 @@ export function splitTourRecord({ guests, events, manifest, notes, ...headFields
   for (const [field, rows] of Object.entries(rowsByField)) {
     for (const row of rows) {
       const index = Math.floor(row.version / PAGE_VERSION_COUNT);
-      if (!pagesByIndex.has(index)) pagesByIndex.set(index, { guests: [], events: [], manifests: [], notes: [] });
+      if (!pagesByIndex.has(index))
+        pagesByIndex.set(index, { guests: [], events: [], manifests: [], notes: [] });
       pagesByIndex.get(index)[field].push(row);
     }
   }
@@ -28,7 +29,10 @@ export function splitTourRecord({ guests, events, manifest, notes, ...headFields
 export function joinTourRecord({ pageIndexes, inlinePage, ...headFields }, storedPages) {
   const pages = inlinePage ? [inlinePage, ...storedPages] : storedPages;
   const listRows = (field) =>
-    mergeRowsById([], pages.flatMap((page) => page[field])).sort((left, right) => left.version - right.version);
+    mergeRowsById(
+      [],
+      pages.flatMap((page) => page[field]),
+    ).sort((left, right) => left.version - right.version);
   const deletedIds = new Set(headFields.deletedGuestIds);
   return {
     ...headFields,

@@ -67,7 +67,8 @@ def test_time_skipped_by_daylight_saving_returns_422(supervisor):
 def test_update_changes_only_given_fields(supervisor, tour):
     response = patch_tour(supervisor, tour, name="Sunset Cruise")
 
-    assert read_json(response) == {**tour, "name": "Sunset Cruise", "version": 2}
+    changes = {"name": "Sunset Cruise", "version": 2, "bookings_version": 2}
+    assert read_json(response) == {**tour, **changes}
 
 
 def test_date_change_keeps_local_departure_time(supervisor, tour):
