@@ -100,6 +100,7 @@ export async function openSession({ apiUrl, token, account, deviceId, storage, g
     refreshAccount: accountCommands.refreshAccount,
     refreshConflictNotices: conflictNoticeSync.refreshConflictNotices,
     prefetchTours: tourRefresher.prefetchTours,
+    retryFailedWrites: tourStore.retryFailedWrites,
     refreshStaleTours: tourPushHandler.refreshStaleTours,
     handleDeltaPush: tourPushHandler.handleDeltaPush,
     handleSummaryPush: tourPushHandler.handleSummaryPush,

@@ -12,6 +12,7 @@ function isSameData(storedData, data) {
  */
 export function createRecordGroups(storage) {
   const storedGroupsByKey = new Map();
+  const failedEntriesByGroupKey = new Map();
 
   /** `keys` are the group's stored keys. Resolves to `{ head, partsByKey }`, without unreadable records. */
   async function readGroup(groupKey, keys, { headSchema, partSchema }) {
@@ -46,10 +47,17 @@ export function createRecordGroups(storage) {
         await storage.removeRecord(key);
         storedDataByKey.delete(key);
       }
+      failedEntriesByGroupKey.delete(groupKey);
     } catch (error) {
+      failedEntriesByGroupKey.set(groupKey, entries);
       storage.reportError(error);
     }
   }
 
-  return { readGroup, writeGroup };
+  /** Repeats the latest write of each group, if it failed. */
+  async function retryFailedWrites() {
+    for (const [groupKey, entries] of [...failedEntriesByGroupKey]) await writeGroup(groupKey, entries);
+  }
+
+  return { readGroup, writeGroup, retryFailedWrites };
 }

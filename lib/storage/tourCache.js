@@ -30,7 +30,7 @@ function groupKeysByTourId(keys) {
 
 /** The stored form of the tour cache: one record group per tour, and one for the tour lists. */
 export function createTourCacheStorage(storage) {
-  const { readGroup, writeGroup } = createRecordGroups(storage);
+  const { readGroup, writeGroup, retryFailedWrites } = createRecordGroups(storage);
 
   /**
    * The order makes a crash harmless. Later pages come first, so a row is in its new page before it leaves
@@ -92,5 +92,5 @@ export function createTourCacheStorage(storage) {
     };
   }
 
-  return { readTourCache, writeTourRecord, removeTourRecord, writeTourLists };
+  return { readTourCache, writeTourRecord, removeTourRecord, writeTourLists, retryFailedWrites };
 }

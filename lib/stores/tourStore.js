@@ -40,6 +40,11 @@ export function createTourStore(storage) {
     return runWrite(() => cacheStorage.writeTourLists(store.getState()));
   }
 
+  /** Without this, a tour whose write failed would be stored only at its next change. */
+  function retryFailedWrites() {
+    return runWrite(cacheStorage.retryFailedWrites);
+  }
+
   async function loadTourCache(today, retainedTourIds) {
     const oldestDate = shiftDate(today, -RETENTION_DAY_COUNT);
     store.setState(await cacheStorage.readTourCache({ oldestDate, retainedTourIds }));
@@ -180,6 +185,7 @@ export function createTourStore(storage) {
     replaceTour,
     storeTourDates,
     storeTourList,
+    retryFailedWrites,
     closeStore,
   };
 }

@@ -12,6 +12,7 @@ export function createSyncScheduler({
   refreshAccount,
   refreshConflictNotices,
   prefetchTours,
+  retryFailedWrites,
   refreshStaleTours,
   handleDeltaPush,
   handleSummaryPush,
@@ -27,7 +28,13 @@ export function createSyncScheduler({
       hasFailedTask: false,
       syncRevision: syncRevision + 1,
     }));
-    const tasks = [flushQueue(), refreshAccount(), refreshConflictNotices(), prefetchTours()];
+    const tasks = [
+      flushQueue(),
+      refreshAccount(),
+      refreshConflictNotices(),
+      prefetchTours(),
+      retryFailedWrites(),
+    ];
     await Promise.all(tasks.map((task) => task.catch(recordTaskFailure)));
   }
 

@@ -148,3 +148,29 @@ it('sends a queue that could not be read at the start', async () => {
 
   expect(server.database.events).toHaveLength(1);
 });
+
+it('stores a close that was fetched while the storage was full', async () => {
+  const restoreStorage = failStorageCalls(device.asyncStorage, 'setItem');
+  server.closeTour(tour);
+  await device.session.sync.syncAll();
+  restoreStorage();
+
+  await resumeSync();
+  await device.restartApp();
+
+  expect(device.getTourView(tour.id).tour.status).toBe('closed');
+});
+
+it('does not repeat a failed write that a later write has replaced', async () => {
+  const restoreStorage = failStorageCalls(device.asyncStorage, 'setItem');
+  server.changeGuestStatus(guest, 'no_show');
+  await device.session.sync.refreshTour(tour.id);
+  restoreStorage();
+  server.changeGuestStatus(guest, 'checked_in');
+  await device.session.sync.refreshTour(tour.id);
+
+  await resumeSync();
+  await device.restartApp();
+
+  expect(device.getGuest(guest).status).toBe('checked_in');
+});
