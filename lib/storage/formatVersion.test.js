@@ -85,3 +85,19 @@ it('sends the pending action', async () => {
 
   expect(server.database.events).toMatchObject([{ method: 'scan', to_status: 'checked_in', lat: 38.7139 }]);
 });
+
+it('stores a late change that release 1.0.0 fetched and ignored', async () => {
+  const tour = server.addTour();
+  const guest = server.addGuest(tour);
+  server.closeTour(tour);
+  server.addLateChange(guest);
+  const storedRecord = storedRecords[`session/tour/${TOUR_ID}`];
+  const data = { ...storedRecord.data, tour, guests: [guest], cursor: tour.version };
+  await device.asyncStorage.setItem(`session/tour/${tour.id}`, JSON.stringify({ ...storedRecord, data }));
+  await device.restartApp();
+
+  await device.session.sync.syncAll();
+  await device.restartApp();
+
+  expect(device.getTourView(tour.id).lateChanges).toMatchObject([{ guest_id: guest.id }]);
+});

@@ -38,7 +38,9 @@ function upgradeTourRecordToVersion2({ guests, events, manifest, notes, ...headF
     manifests: manifest ? [manifest] : [],
     notes,
   };
-  return { ...headFields, lateChanges: [], pageIndexes: [], inlinePage };
+  // Version 1 moves its cursor past late changes without storing them. A cursor of 0 fetches the tour again.
+  const cursor = headFields.tour.late_change_count > 0 ? 0 : headFields.cursor;
+  return { ...headFields, cursor, lateChanges: [], pageIndexes: [], inlinePage };
 }
 
 /** Version 1 stores all tour lists as one record. Its next write gives each of `inlineLists` its own. */
