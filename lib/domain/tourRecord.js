@@ -40,13 +40,21 @@ function mergeGuests(record, incomingGuests, incomingDeletedIds) {
   return { ...record, guests: sortGuestsByName(guests), deletedGuestIds: [...deletedIds] };
 }
 
+/** Omits the events of deleted guests, as the server's delta does. They can hold a reason or a position. */
+function mergeEvents({ events, deletedGuestIds }, incomingEvents) {
+  const deletedIds = new Set(deletedGuestIds);
+  const mergedEvents = mergeRowsById(events, incomingEvents);
+  return deletedIds.size > 0 ? mergedEvents.filter((event) => !deletedIds.has(event.guest_id)) : mergedEvents;
+}
+
 /** Merges rows from any response. The cursor stays, because earlier versions may still be missing. */
 export function mergeRows(record, rows) {
   const { tour, guests = [], deleted_guest_ids = [], events = [], manifest = null, notes = [] } = rows;
+  const recordWithGuests = mergeGuests(record, guests, deleted_guest_ids);
   return {
-    ...mergeGuests(record, guests, deleted_guest_ids),
+    ...recordWithGuests,
     tour: selectNewerRow(record.tour, tour),
-    events: mergeRowsById(record.events, events),
+    events: mergeEvents(recordWithGuests, events),
     manifest: selectNewerRow(record.manifest, manifest),
     notes: mergeRowsById(record.notes, notes),
   };
@@ -65,13 +73,13 @@ export function mergeDelta(record, delta, refreshedAt) {
 }
 
 /**
- * Whether `events` show that the server was restored and has reused versions: the record holds every event up
- * to its cursor, so it can lack one only if that event replaces a lost one.
+ * Whether `events` show that the server was restored and has reused versions: the record holds every event of
+ * its guests up to its cursor, so it can lack one only if that event replaces a lost one.
  */
 export function hasDivergedFrom(record, events) {
-  return events.some(
-    (event) => event.version <= record.cursor && !record.events.some(({ id }) => id === event.id),
-  );
+  return events
+    .filter((event) => event.version <= record.cursor && !record.deletedGuestIds.includes(event.guest_id))
+    .some((event) => !record.events.some(({ id }) => id === event.id));
 }
 
 /** A tour view is what screens show: the tour record with that tour's pending actions applied. */

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { buildGuest, buildLateChange, buildStatusEvent, buildTour, NOW } from '../../tests/support/builders';
 import { buildAction, buildDelta } from '../../tests/support/syncBuilders';
-import { buildTourView, createTourRecord, mergeDelta, mergeRows } from './tourRecord';
+import { buildTourView, createTourRecord, hasDivergedFrom, mergeDelta, mergeRows } from './tourRecord';
 
 const tour = buildTour({ version: 5 });
 const guest = buildGuest({ party_size: 4, version: 3 });
@@ -42,6 +42,13 @@ describe('mergeRows', () => {
     expect(mergeRows(recordAfterDeletion, { guests: [{ ...guest, version: 6 }] }).guests).toEqual([]);
   });
 
+  it('removes the events of a deleted guest', () => {
+    const otherEvent = buildStatusEvent();
+    const events = [buildStatusEvent({ guest_id: guest.id }), otherEvent];
+
+    expect(mergeRows({ ...record, events }, { deleted_guest_ids: [guest.id] }).events).toEqual([otherEvent]);
+  });
+
   it('stores an event once when it arrives twice', () => {
     const rows = { events: [buildStatusEvent()] };
 
@@ -74,6 +81,13 @@ describe('mergeDelta', () => {
   it('takes the delta’s tour when the versions are equal', () => {
     expect(mergeDelta(record, buildDelta({ ...tour, name: 'Renamed' }), NOW).tour.name).toBe('Renamed');
   });
+});
+
+it('does not take the replayed event of a deleted guest for a restore', () => {
+  const recordAfterDeletion = mergeRows(record, { deleted_guest_ids: [guest.id] });
+  const event = buildStatusEvent({ guest_id: guest.id, version: 4 });
+
+  expect(hasDivergedFrom(recordAfterDeletion, [event])).toBe(false);
 });
 
 it('counts pending actions in the totals of a tour view', () => {
