@@ -2,7 +2,7 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from itertools import chain
+from itertools import chain, islice
 from typing import NamedTuple
 from uuid import UUID
 
@@ -10,6 +10,8 @@ from tourcheck.realtime.messages import Message, Notification, TourChanged
 from tourcheck.staff.models import StaffUser
 
 MAX_QUEUED_MESSAGE_COUNT = 256
+# PostgreSQL refuses a statement with thousands of row comparisons, and so would every retry.
+MAX_READ_TOUR_COUNT = 500
 
 
 class TourKey(NamedTuple):
@@ -21,18 +23,23 @@ class TourBacklog:
     """The tours that wait to be read. Any number of changes to one tour cause one read."""
 
     def __init__(self) -> None:
-        self._keys: set[TourKey] = set()
+        # A dict, because a set has no insertion order.
+        self._keys: dict[TourKey, None] = {}
         self._has_keys = asyncio.Event()
 
     def add_keys(self, keys: Iterable[TourKey]) -> None:
-        self._keys.update(keys)
+        self._keys.update(dict.fromkeys(keys))
         if self._keys:
             self._has_keys.set()
 
     async def take_keys(self) -> set[TourKey]:
+        """Remove and return the oldest keys, at most MAX_READ_TOUR_COUNT."""
         await self._has_keys.wait()
-        self._has_keys.clear()
-        keys, self._keys = self._keys, set()
+        keys = set(islice(self._keys, MAX_READ_TOUR_COUNT))
+        for key in keys:
+            del self._keys[key]
+        if not self._keys:
+            self._has_keys.clear()
         return keys
 
 
