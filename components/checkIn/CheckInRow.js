@@ -23,11 +23,10 @@ function arePropsEqual({ guest: previousGuest, ...previousProps }, { guest, ...p
   return shallow(previousGuest, guest) && shallow(previousProps, props);
 }
 
-const ClosedTourRow = memo(function ClosedTourRow({ guest, query, detail }) {
+const ClosedTourRow = memo(function ClosedTourRow({ guest, detail }) {
   return (
     <GuestRow
       guest={guest}
-      query={query}
       detail={detail}
       trailing={<StatusChip status={guest.status} checkedInAt={guest.checked_in_at} />}
       onPress={() => openGuest(guest)}
@@ -37,7 +36,6 @@ const ClosedTourRow = memo(function ClosedTourRow({ guest, query, detail }) {
 
 const OpenTourRow = memo(function OpenTourRow({
   guest,
-  query,
   detail,
   recentChange,
   onRequestStatus,
@@ -59,7 +57,6 @@ const OpenTourRow = memo(function OpenTourRow({
   return (
     <GuestRow
       guest={guest}
-      query={query}
       summary={recentChange && changeSummary}
       detail={detail}
       tone={recentChange && STATUS_APPEARANCE[guest.status].tone}
@@ -83,14 +80,13 @@ const OpenTourRow = memo(function OpenTourRow({
  * A guest's row, which opens Guest detail. On an open tour, it also checks in, undoes and opens the status
  * sheet through `statusFlow`, a result of useStatusFlow.
  */
-export function CheckInRow({ guest, query, isTourOpen, statusFlow, isWaitingToSync, hasNote }) {
+export function CheckInRow({ guest, isTourOpen, statusFlow, isWaitingToSync, hasNote }) {
   const detail = selectDetail({ guest, isWaitingToSync, hasNote });
 
-  if (!isTourOpen) return <ClosedTourRow guest={guest} query={query} detail={detail} />;
+  if (!isTourOpen) return <ClosedTourRow guest={guest} detail={detail} />;
   return (
     <OpenTourRow
       guest={guest}
-      query={query}
       detail={detail}
       recentChange={statusFlow.findRecentChange(guest.id)}
       onRequestStatus={statusFlow.requestStatus}

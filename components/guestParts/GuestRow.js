@@ -1,28 +1,33 @@
+import { useContext } from 'react';
+
 import { isPhoneMatch } from '../../lib/domain/search';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { HighlightedText } from './HighlightedText';
+import { HighlightedText, SearchQueryContext } from './HighlightedText';
 import { PartySizeTile } from './PartySizeTile';
 
 // A reference and a remark with more characters do not fit on one line.
 const MAX_SHARED_LINE_LENGTH = 22;
 
 /** It has its own line, because a long reference fills the subtitle. */
-function MatchedPhone({ guest, query }) {
+function MatchedPhone({ guest }) {
+  const query = useContext(SearchQueryContext);
+  if (!query || !isPhoneMatch(guest, query)) return null;
+
   return (
     <Text variant="caption" color="textMuted">
-      <HighlightedText text={guest.phone} query={query} />
+      <HighlightedText text={guest.phone} />
     </Text>
   );
 }
 
 /**
- * A guest's party size, name, booking reference, remark and `detail`, and the phone if `query` matches it.
+ * A guest's party size, name, booking reference, remark and `detail`, and the phone if a search matches it.
  * `summary` replaces the reference, and `leadingControl` replaces the party size.
  */
-export function GuestRow({ guest, query, summary, detail, leadingControl, ...rowProps }) {
+export function GuestRow({ guest, summary, detail, leadingControl, ...rowProps }) {
   // A narrow screen omits the tile to widen the name, and fits one detail.
   const isNarrowScreen = useIsNarrowScreen();
   const details = detail || (isNarrowScreen && !leadingControl && formatPeople(guest.party_size));
@@ -30,7 +35,7 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
     !isNarrowScreen && `${guest.booking_ref}${guest.remark ?? ''}`.length <= MAX_SHARED_LINE_LENGTH;
   const remark = guest.remark && (
     <Text variant="label" color="booked" numberOfLines={isRemarkInline ? undefined : 1}>
-      <HighlightedText text={guest.remark} query={query} />
+      <HighlightedText text={guest.remark} />
     </Text>
   );
 
@@ -38,11 +43,11 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
     <Row
       leading={!isNarrowScreen && !leadingControl && <PartySizeTile partySize={guest.party_size} />}
       leadingControl={leadingControl}
-      title={<HighlightedText text={guest.full_name} query={query} />}
+      title={<HighlightedText text={guest.full_name} />}
       titleLineCount={0}
       subtitle={
         <>
-          {summary ?? <HighlightedText text={guest.booking_ref} query={query} />}
+          {summary ?? <HighlightedText text={guest.booking_ref} />}
           {remark && isRemarkInline && <> · {remark}</>}
           {details && ` · ${details}`}
         </>
@@ -50,7 +55,7 @@ export function GuestRow({ guest, query, summary, detail, leadingControl, ...row
       subtitleLineCount={1}
       footnote={
         <>
-          {query && isPhoneMatch(guest, query) && <MatchedPhone guest={guest} query={query} />}
+          <MatchedPhone guest={guest} />
           {!isRemarkInline && remark}
         </>
       }

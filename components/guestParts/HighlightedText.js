@@ -1,10 +1,15 @@
+import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 
 import { splitByMatches } from '../../lib/domain/highlighting';
 import { createStylesHook, FONTS } from '../../lib/theme';
 
-/** Marks the parts of `text` that match `query`. It goes inside a Text, whose style it inherits. */
-export function HighlightedText({ text, query }) {
+/** The query of the enclosing search. A keystroke then renders the highlights, and not the rows around them. */
+export const SearchQueryContext = createContext(null);
+
+/** Marks the parts of `text` that match the search. It goes inside a Text, whose style it inherits. */
+export function HighlightedText({ text }) {
+  const query = useContext(SearchQueryContext);
   const styles = useStyles();
   if (!query) return text;
 

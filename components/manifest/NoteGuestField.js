@@ -4,6 +4,7 @@ import { formatMatchCount } from '../../lib/text/guestList';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { Field } from '../forms/Field';
 import { GuestRow } from '../guestParts/GuestRow';
+import { SearchQueryContext } from '../guestParts/HighlightedText';
 import { StatusChip } from '../guestParts/StatusChip';
 import { RowGroup } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -56,17 +57,18 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
         onChangeText={search.setText}
       />
       {suggestions.length > 0 && (
-        <RowGroup>
-          {suggestions.map((guest) => (
-            <GuestRow
-              key={guest.id}
-              guest={guest}
-              query={search.query}
-              trailing={<StatusChip status={guest.status} />}
-              onPress={() => onSelect(guest.id)}
-            />
-          ))}
-        </RowGroup>
+        <SearchQueryContext value={search.query}>
+          <RowGroup>
+            {suggestions.map((guest) => (
+              <GuestRow
+                key={guest.id}
+                guest={guest}
+                trailing={<StatusChip status={guest.status} />}
+                onPress={() => onSelect(guest.id)}
+              />
+            ))}
+          </RowGroup>
+        </SearchQueryContext>
       )}
     </Field>
   );

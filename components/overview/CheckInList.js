@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { describeGuestList } from '../../lib/text/guestList';
 import { CheckInRow } from '../checkIn/CheckInRow';
+import { SearchQueryContext } from '../guestParts/HighlightedText';
 import { LateChangeNotice } from '../manifest/LateChangeNotice';
 import { AlertSummary } from '../sync/AlertSummary';
 import { ListStatusBar } from '../sync/ListStatusBar';
@@ -22,7 +23,6 @@ export function CheckInList({ tourView, guestList, statusFlow, canAddGuest, isSe
     return (
       <CheckInRow
         guest={guest}
-        query={query}
         isTourOpen={isTourOpen}
         statusFlow={statusFlow}
         isWaitingToSync={guest.isPending && isSyncDelayed}
@@ -41,24 +41,26 @@ export function CheckInList({ tourView, guestList, statusFlow, canAddGuest, isSe
   );
 
   return (
-    <CardList
-      items={visibleGuests}
-      renderRow={renderRow}
-      scrollResetKey={scrollResetKey}
-      // The keyboard leaves room for few rows, so a search has its sync state under them.
-      header={!isSearching && header}
-      footer={
-        <>
-          <CheckInListFooter
-            tourView={tourView}
-            guestList={guestList}
-            renderRow={renderRow}
-            canAddGuest={canAddGuest}
-          />
-          {isSearching && <ListStatusBar refreshedAt={refreshedAt} />}
-        </>
-      }
-      {...listProps}
-    />
+    <SearchQueryContext value={query}>
+      <CardList
+        items={visibleGuests}
+        renderRow={renderRow}
+        scrollResetKey={scrollResetKey}
+        // The keyboard leaves room for few rows, so a search has its sync state under them.
+        header={!isSearching && header}
+        footer={
+          <>
+            <CheckInListFooter
+              tourView={tourView}
+              guestList={guestList}
+              renderRow={renderRow}
+              canAddGuest={canAddGuest}
+            />
+            {isSearching && <ListStatusBar refreshedAt={refreshedAt} />}
+          </>
+        }
+        {...listProps}
+      />
+    </SearchQueryContext>
   );
 }

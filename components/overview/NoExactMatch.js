@@ -30,7 +30,6 @@ function OtherTourMatches({ matches, date, query }) {
           <GuestRow
             key={guest.id}
             guest={guest}
-            query={query}
             subtitle={describeTour(tour)}
             subtitleLineCount={0}
             hasChevron

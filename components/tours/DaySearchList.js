@@ -3,7 +3,7 @@ import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { formatDeparture } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { CheckInRow } from '../checkIn/CheckInRow';
-import { HighlightedText } from '../guestParts/HighlightedText';
+import { HighlightedText, SearchQueryContext } from '../guestParts/HighlightedText';
 import { openTour } from '../navigation';
 import { CardList } from '../ui/CardList';
 import { IconTile } from '../ui/IconTile';
@@ -16,18 +16,18 @@ function getSectionKey({ kind, tour }) {
   return kind === 'tour' ? kind : `${kind} ${tour.id}`;
 }
 
-function TourMatchRow({ tour, query }) {
+function TourMatchRow({ tour }) {
   const clock = useClock();
 
   return (
     <Row
       leading={<IconTile icon="bus-outline" />}
-      title={<HighlightedText text={tour.name} query={query} />}
+      title={<HighlightedText text={tour.name} />}
       titleLineCount={0}
       subtitle={
         <>
           {joinDetails(formatDeparture(tour, clock), tour.status === 'closed' && 'Closed')}
-          {tour.meeting_point && <HighlightedText text={` · ${tour.meeting_point}`} query={query} />}
+          {tour.meeting_point && <HighlightedText text={` · ${tour.meeting_point}`} />}
         </>
       }
       hasChevron
@@ -41,11 +41,10 @@ export function DaySearchList({ date, matches, query, statusFlow, ...listProps }
   const isSyncDelayed = useIsSyncDelayed();
 
   function renderRow({ tour, guest }) {
-    if (!guest) return <TourMatchRow tour={tour} query={query} />;
+    if (!guest) return <TourMatchRow tour={tour} />;
     return (
       <CheckInRow
         guest={guest}
-        query={query}
         isTourOpen={tour.status === 'open'}
         statusFlow={statusFlow}
         isWaitingToSync={guest.isPending && isSyncDelayed}
@@ -65,13 +64,15 @@ export function DaySearchList({ date, matches, query, statusFlow, ...listProps }
   }
 
   return (
-    <CardList
-      items={matches}
-      getSectionKey={getSectionKey}
-      renderRow={renderRow}
-      renderSectionHeader={renderSectionHeader}
-      scrollResetKey={query}
-      {...listProps}
-    />
+    <SearchQueryContext value={query}>
+      <CardList
+        items={matches}
+        getSectionKey={getSectionKey}
+        renderRow={renderRow}
+        renderSectionHeader={renderSectionHeader}
+        scrollResetKey={query}
+        {...listProps}
+      />
+    </SearchQueryContext>
   );
 }
