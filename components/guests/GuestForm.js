@@ -1,8 +1,9 @@
 import { cleanSingleLineText } from '../../lib/domain/textCleaning';
 import { calculateTotals, countFreeSeats } from '../../lib/domain/totals';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { formatCapacityError, formatSeatsLeft } from '../../lib/text/counts';
-import { joinDetails } from '../../lib/text/details';
+import { formatTourWithDeparture } from '../../lib/text/dates';
 import { FormScreen } from '../forms/FormScreen';
 import { TextField } from '../forms/TextField';
 import { ClosedTourNotice } from '../manifest/ClosedTourNotice';
@@ -12,6 +13,7 @@ import { PhoneField } from './PhoneField';
 /** The fields of the Guest editor. After an unconfirmed save, a new guest's `guestId` can be on the tour too. */
 export function GuestForm({ form, tourView, guestId, isNew = false, children, ...screenProps }) {
   const { tour, totals } = tourView;
+  const clock = useClock();
   const otherGuests = tourView.guests.filter(({ id }) => id !== guestId);
   const freeSeatCount = countFreeSeats(tour, totals);
   const availableSeatCount = countFreeSeats(tour, calculateTotals(otherGuests));
@@ -26,7 +28,7 @@ export function GuestForm({ form, tourView, guestId, isNew = false, children, ..
   return (
     <FormScreen
       form={form}
-      subtitle={joinDetails(formatSeatsLeft(freeSeatCount), tour.name)}
+      subtitle={formatTourWithDeparture(tour, clock)}
       readOnlyNotice={<ClosedTourNotice tourView={tourView} />}
       {...screenProps}
     >
@@ -42,6 +44,7 @@ export function GuestForm({ form, tourView, guestId, isNew = false, children, ..
       <PhoneField form={form} nextName="booking_ref" />
       <PartySizeField
         form={form}
+        hint={`${formatSeatsLeft(freeSeatCount)} on this tour.`}
         availableSeatCount={availableSeatCount}
         capacityErrorMessage={capacityErrorMessage}
       />

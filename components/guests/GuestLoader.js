@@ -1,3 +1,5 @@
+import { useClock } from '../../lib/hooks/session/useClock';
+import { formatDeparture } from '../../lib/text/dates';
 import { returnToTour } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
 import { Button } from '../ui/Button';
@@ -5,8 +7,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { SimpleScreen } from '../ui/SimpleScreen';
 
 function GuestFallback({ tour }) {
+  const clock = useClock();
   return (
-    <SimpleScreen title={tour.name} isHero>
+    <SimpleScreen title={tour.name} subtitle={formatDeparture(tour, clock)} isHero>
       <EmptyState
         icon="person-remove-outline"
         title="Guest not found"

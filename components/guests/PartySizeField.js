@@ -14,9 +14,9 @@ import { Text } from '../ui/Text';
 
 /**
  * A stepper whose number can also be typed, for large parties. Above `availableSeatCount`, which comes from
- * the tour cache, `capacityErrorMessage` is a hint. It becomes an error when the server refuses the party.
+ * the tour cache, `capacityErrorMessage` replaces `hint`. It is an error once the server refuses the party.
  */
-export function PartySizeField({ form, availableSeatCount, capacityErrorMessage }) {
+export function PartySizeField({ form, hint, availableSeatCount, capacityErrorMessage }) {
   const styles = useStyles();
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -36,7 +36,7 @@ export function PartySizeField({ form, availableSeatCount, capacityErrorMessage 
   return (
     <Field
       label="Party size"
-      hint={partySize > availableSeatCount ? capacityErrorMessage : undefined}
+      hint={partySize > availableSeatCount ? capacityErrorMessage : hint}
       errorMessage={error?.type === 'capacity_exceeded' ? capacityErrorMessage : error?.message}
     >
       <View

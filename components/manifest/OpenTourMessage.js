@@ -1,3 +1,5 @@
+import { useClock } from '../../lib/hooks/session/useClock';
+import { formatTourWithDeparture } from '../../lib/text/dates';
 import { returnToTour } from '../navigation';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -5,8 +7,9 @@ import { SimpleScreen } from '../ui/SimpleScreen';
 
 /** Replaces the Manifest and Override note screens while the tour is open. */
 export function OpenTourMessage({ title, tour }) {
+  const clock = useClock();
   return (
-    <SimpleScreen title={title} subtitle={tour.name}>
+    <SimpleScreen title={title} subtitle={formatTourWithDeparture(tour, clock)}>
       <EmptyState
         icon="lock-open-outline"
         title="This tour is open"

@@ -2,7 +2,7 @@ import { MAX_NOTE_LENGTH } from '../../lib/domain/formSchemas/manifestForms';
 import { showToast } from '../../lib/feedback/toasts';
 import { useNoteForm } from '../../lib/hooks/forms/useNoteForm';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { formatTimestamp } from '../../lib/text/dates';
+import { formatTourWithDeparture } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { STATUS_CHOICE_ORDER, STATUS_TEXT } from '../../lib/text/statuses';
 import { ChoiceField } from '../forms/ChoiceField';
@@ -44,10 +44,7 @@ function NoteForm({ tourView, guestId }) {
     <FormScreen
       form={form}
       title="Override note"
-      subtitle={joinDetails(
-        tour.name,
-        tour.closed_at ? `Closed ${formatTimestamp(tour.closed_at, clock)}` : 'Reopened',
-      )}
+      subtitle={joinDetails(tour.status === 'open' && 'Reopened', formatTourWithDeparture(tour, clock))}
       submitLabel="Add note"
     >
       <NoteGuestField form={form} search={search} selectedGuest={selectedGuest} onSelect={selectGuest} />

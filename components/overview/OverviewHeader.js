@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { useClock } from '../../lib/hooks/session/useClock';
-import { formatProgress } from '../../lib/text/counts';
-import { formatDeparture, formatTimestamp } from '../../lib/text/dates';
+import { formatDeparture, formatDepartureWithProgress } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { SPACING } from '../../lib/theme';
 import { HeaderSurface } from '../ui/HeaderSurface';
@@ -31,7 +30,7 @@ export const OverviewHeader = memo(function OverviewHeader({ tour, totals, isCol
   );
 
   const subtitle = isCollapsed
-    ? joinDetails(formatTimestamp(tour.departure_at, clock), formatProgress(totals))
+    ? formatDepartureWithProgress(tour, totals, clock)
     : joinDetails(formatDeparture(tour, clock), tour.meeting_point);
 
   return (

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { calculateProgressPercent } from '../../lib/domain/totals';
+import { useClock } from '../../lib/hooks/session/useClock';
 import { usePreference } from '../../lib/hooks/session/usePreference';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
-import { formatProgress } from '../../lib/text/counts';
+import { formatDepartureWithProgress } from '../../lib/text/dates';
 import { SPACING, useColors } from '../../lib/theme';
 import { SyncChip } from '../sync/SyncChip';
 import { IconButton } from '../ui/IconButton';
@@ -15,6 +16,7 @@ import { TitleBar } from '../ui/ScreenHeader';
 
 export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
   const colors = useColors();
+  const clock = useClock();
   const { top } = useSafeAreaInsets();
   const paddingHorizontal = useContentInset();
   const [isSoundEnabled, setIsSoundEnabled] = usePreference('isSoundEnabled');
@@ -37,7 +39,7 @@ export const ScannerHeader = memo(function ScannerHeader({ tour, totals }) {
       <TitleBar
         title={tour.name}
         titleVariant="smallHeading"
-        subtitle={formatProgress(totals)}
+        subtitle={formatDepartureWithProgress(tour, totals, clock)}
         actions={soundButton}
         isHero
         isModal

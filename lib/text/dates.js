@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { shiftDate } from '../domain/calendar';
 import { calculateMinutesUntil, convertToTimeZone } from '../domain/timeZone';
-import { formatCount } from './counts';
+import { formatCount, formatProgress } from './counts';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -57,6 +57,10 @@ export function formatTimestamp(instant, clock) {
   return date === clock.today ? timeText : `${formatDate(date, 'd MMM')}, ${timeText}`;
 }
 
+export function formatDepartureWithProgress(tour, totals, clock) {
+  return `${formatTimestamp(tour.departure_at, clock)} · ${formatProgress(totals)}`;
+}
+
 /** "at 08:42" for an instant of today, otherwise "on 7 Jan at 08:42". */
 export function formatTimestampPhrase(instant, clock) {
   const { date, time } = convertToTimeZone(instant, clock.timeZone);
@@ -85,7 +89,9 @@ export function formatOverdueTime(departureAt, nowMs) {
   return overdueMinutes > 0 ? `Was due ${formatDuration(overdueMinutes)} ago` : 'Due now';
 }
 
-/** "Los Angeles time" for America/Los_Angeles. */
+/** "Los Angeles time" for America/Los_Angeles, and "GMT-3" for Etc/GMT+3, whose name inverts the sign. */
 export function formatTimeZone(timeZone) {
+  const [, sign, offsetHours] = timeZone.match(/^Etc\/GMT([+-])(\d+)$/) ?? [];
+  if (sign) return `GMT${sign === '+' ? '-' : '+'}${offsetHours}`;
   return `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time`;
 }

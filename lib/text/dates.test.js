@@ -61,6 +61,13 @@ it('names a time zone by its city', () => {
   expect(formatTimeZone('America/Argentina/Buenos_Aires')).toBe('Buenos Aires time');
 });
 
+it.each([
+  ['Etc/GMT+3', 'GMT-3'],
+  ['Etc/GMT-10', 'GMT+10'],
+])('names the time zone %s by its UTC offset', (timeZone, expectedText) => {
+  expect(formatTimeZone(timeZone)).toBe(expectedText);
+});
+
 describe('with a 12-hour clock', () => {
   const clock = { ...CLOCK, uses12HourClock: true };
 

@@ -17,7 +17,11 @@ beforeEach(async () => {
 });
 
 it('shows the seats left', () => {
-  expect(screen.getByText('6 seats left · Sintra Palaces')).toBeOnTheScreen();
+  expect(screen.getByText('6 seats left on this tour.')).toBeOnTheScreen();
+});
+
+it('names the departure that the guest is added to', () => {
+  expect(screen.getByText('Today 09:30 · Sintra Palaces')).toBeOnTheScreen();
 });
 
 it('shows the pass of the saved guest', async () => {

@@ -20,6 +20,10 @@ beforeEach(async () => {
   await pressButton('Add override note');
 });
 
+it('shows the departure before the tour name', () => {
+  expect(screen.getByText('Today 09:30 · Sintra Palaces')).toBeOnTheScreen();
+});
+
 it('adds a note about the whole tour to the manifest', async () => {
   await submitNote('Coach late');
 
@@ -62,7 +66,7 @@ it('keeps the text when the server is unreachable', async () => {
 it('explains the refusal when the tour has been reopened', async () => {
   server.refuseRequests(NOTES_ROUTE, 'tour_not_closed');
   reopenTour();
-  await screen.findByText('Sintra Palaces · Reopened');
+  await screen.findByText('Reopened · Today 09:30 · Sintra Palaces');
 
   await submitNote();
 

@@ -25,7 +25,7 @@ it('updates the progress without waiting for the server', async () => {
 
   await scanPass(guests[0]);
 
-  expect(screen.getByText('4 of 6 people · 66%')).toBeOnTheScreen();
+  expect(screen.getByText('09:30 · 4 of 6 people · 66%')).toBeOnTheScreen();
 });
 
 describe('a scan that the server refuses', () => {
@@ -39,7 +39,7 @@ describe('a scan that the server refuses', () => {
 
   it('is reverted with an alert', () => {
     expect(screen.getByRole('button', { name: /^A check-in wasn’t saved/ })).toBeOnTheScreen();
-    expect(screen.getByText('0 of 6 people · 0%')).toBeOnTheScreen();
+    expect(screen.getByText('09:30 · 0 of 6 people · 0%')).toBeOnTheScreen();
   });
 
   it('is no longer shown as checked in', () => {
