@@ -67,14 +67,14 @@ export function replaceWithTour(tourId, screenName) {
   router.replace(getTourPath(tourId, screenName));
 }
 
-export function replaceWithGuest(guest, screenName) {
-  router.replace(getGuestPath(guest, screenName));
-}
-
 /** Leaves only Tour list behind the tour, so that copies of copies do not accumulate in the stack. */
 export function replaceStackWithTour(tourId) {
   returnToTourList();
   openTour(tourId);
+}
+
+export function replaceWithNewGuestPass(guest) {
+  router.replace({ pathname: getGuestPath(guest, 'pass'), params: { isNewGuest: 'true' } });
 }
 
 function getBatchPassesRoute(guests) {
@@ -95,7 +95,7 @@ export function replaceWithBatchPasses(guests) {
 /** Also removes the Guest detail of `previousGuest`, which the move has deleted. */
 export function replaceWithMovedPass(previousGuest, movedGuest) {
   router.dismissTo(getGuestPath(previousGuest));
-  replaceWithGuest(movedGuest, 'pass');
+  router.replace(getGuestPath(movedGuest, 'pass'));
 }
 
 export function replaceWithTourList() {

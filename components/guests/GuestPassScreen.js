@@ -44,7 +44,7 @@ function PassStepper({ guestIds, guestIndex, disabled, onSelect, children }) {
   );
 }
 
-function GuestPass({ guest, tourView, batchIds, onSelectGuest }) {
+function GuestPass({ guest, tourView, batchIds, isNewGuest, onSelectGuest }) {
   const { tour, totals } = tourView;
   const { shareImage } = useServices().adapters;
   // Stacked buttons would cover part of the QR code.
@@ -70,7 +70,7 @@ function GuestPass({ guest, tourView, batchIds, onSelectGuest }) {
   );
 
   const hasFreeSeat = countFreeSeats(tour, totals) > 0;
-  const addAnotherButton = tour.status === 'open' && hasFreeSeat && (
+  const addAnotherButton = isNewGuest && tour.status === 'open' && hasFreeSeat && (
     <Button label="Add another" variant="outlined" onPress={() => replaceWithTour(tour.id, 'guests/new')} />
   );
 
@@ -105,12 +105,18 @@ function GuestPass({ guest, tourView, batchIds, onSelectGuest }) {
 }
 
 /** With `batchIds`, it steps through the passes of those guests, from `guestId`. */
-export function GuestPassScreen({ tourId, guestId, batchIds = [] }) {
+export function GuestPassScreen({ tourId, guestId, batchIds = [], isNewGuest }) {
   const [selectedGuestId, setSelectedGuestId] = useState(null);
   return (
     <GuestLoader tourId={tourId} guestId={selectedGuestId ?? guestId}>
       {(guest, tourView) => (
-        <GuestPass guest={guest} tourView={tourView} batchIds={batchIds} onSelectGuest={setSelectedGuestId} />
+        <GuestPass
+          guest={guest}
+          tourView={tourView}
+          batchIds={batchIds}
+          isNewGuest={isNewGuest}
+          onSelectGuest={setSelectedGuestId}
+        />
       )}
     </GuestLoader>
   );

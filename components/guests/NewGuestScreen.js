@@ -4,7 +4,7 @@ import { useCreateForm } from '../../lib/hooks/forms/useCreateForm';
 import { useRegionCode } from '../../lib/hooks/forms/useRegionCode';
 import { useSession } from '../../lib/hooks/session/useSession';
 import { EMPTY_GUEST_FIELDS } from '../../lib/text/editorFields';
-import { replaceWithGuest, replaceWithTour } from '../navigation';
+import { replaceWithNewGuestPass, replaceWithTour } from '../navigation';
 import { TourLoader } from '../tourParts/TourLoader';
 import { Button } from '../ui/Button';
 import { GuestForm } from './GuestForm';
@@ -29,7 +29,7 @@ function NewGuestForm({ tourView }) {
     createRow: createGuest,
     updateRow: updateGuest,
     describeConflict: describeNameConflict,
-    onSuccess: (guest) => replaceWithGuest(guest, 'pass'),
+    onSuccess: replaceWithNewGuestPass,
   });
 
   return (

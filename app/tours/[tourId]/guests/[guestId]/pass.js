@@ -3,6 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { GuestPassScreen } from '../../../../../components/guests/GuestPassScreen';
 
 export default function GuestPassRoute() {
-  const { tourId, guestId, batchIds } = useLocalSearchParams();
-  return <GuestPassScreen tourId={tourId} guestId={guestId} batchIds={batchIds?.split(',')} />;
+  const { tourId, guestId, batchIds, isNewGuest } = useLocalSearchParams();
+  return (
+    <GuestPassScreen
+      tourId={tourId}
+      guestId={guestId}
+      batchIds={batchIds?.split(',')}
+      isNewGuest={isNewGuest === 'true'}
+    />
+  );
 }
