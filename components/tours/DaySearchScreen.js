@@ -25,13 +25,18 @@ function EmptyResults({ daySearch, searchText }) {
       <EmptyState
         icon="search-outline"
         title="Which tour are they on?"
-        message="Search every guest and tour of this day."
+        message="Search this day’s guests and tours."
         isInline
       />
     );
   }
   if (!daySearch.isComplete && !daySearch.refresh.error) return <RowsSkeleton rowCount={3} />;
-  return <NoMatches searchText={searchText} />;
+  return (
+    <>
+      <NoMatches searchText={searchText} />
+      <ListStatusBar />
+    </>
+  );
 }
 
 export function DaySearchScreen({ date, initialSearchText = '' }) {

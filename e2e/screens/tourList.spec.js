@@ -55,6 +55,10 @@ test('tour list offline', async ({ partner, openApp }) => {
   await getButton(page, 'Search this day').click();
   await expect(page.getByText('Only the tours saved on this phone are searched.')).toBeVisible();
   await captureScreen(page, 'day-search-offline');
+
+  await page.getByRole('searchbox').fill('Kowalski');
+  await expect(page.getByText('No match')).toBeVisible();
+  await captureScreen(page, 'day-search-offline-no-results');
 });
 
 test('tour list loading and failed', async ({ partner, openApp }) => {

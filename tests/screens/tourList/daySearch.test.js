@@ -110,3 +110,12 @@ it('warns that the search is incomplete when a guest list cannot be downloaded',
 
   expect(screen.getByText('Only the tours saved on this phone are searched.')).toBeOnTheScreen();
 });
+
+it('shows the offline status when nothing matches', async () => {
+  await renderApp(server);
+  await setAirplaneMode(server, true);
+
+  await searchDay('Kowalski');
+
+  expect(screen.getByRole('button', { name: /^Offline/ })).toBeOnTheScreen();
+});
