@@ -47,10 +47,10 @@ function EnableAccountRow({ staffUser: { id, display_name } }) {
       icon="lock-open-outline"
       tone="success"
       title="Enable account"
-      subtitle="Lets them sign in again"
+      subtitle="Lets them sign in"
       dialog={{
         title: `Enable ${display_name}?`,
-        message: 'They can sign in and see your tours and guests again.',
+        message: 'They can sign in and see your tours and guests.',
       }}
       onConfirm={() => updateStaffUser(id, { active: true })}
       onSuccess={() => showToast({ subject: display_name, message: 'Account enabled' })}

@@ -15,6 +15,7 @@ export function StaffRow({ staffUser, onPress }) {
     <Row
       leading={!isNarrowScreen && <Avatar displayName={staffUser.display_name} />}
       title={staffUser.display_name}
+      titleLineCount={0}
       subtitle={accountState?.detail ?? joinDetails(staffUser.username, staffUser.id === user.id && 'You')}
       trailing={accountState && <Chip label={accountState.label} tone={accountState.tone} />}
       hasChevron={Boolean(onPress)}

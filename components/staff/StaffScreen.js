@@ -2,7 +2,7 @@ import { listStaffByRole } from '../../lib/domain/staffList';
 import { useStaffUsers } from '../../lib/hooks/session/useStaffUsers';
 import { openInvite, openStaffAccount } from '../navigation';
 import { Button } from '../ui/Button';
-import { Card, RowGroup } from '../ui/Card';
+import { RowGroup } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -14,11 +14,7 @@ import { StaleListNotice } from './StaleListNotice';
 
 function StaffGroup({ staffUsers }) {
   if (staffUsers.length === 0) {
-    return (
-      <Card>
-        <Text color="textMuted">Nobody yet. Tap Invite to add someone.</Text>
-      </Card>
-    );
+    return <Text color="textMuted">Nobody yet. Tap Invite to add someone.</Text>;
   }
   return (
     <RowGroup>
@@ -36,7 +32,9 @@ export function StaffScreen() {
     <Screen>
       <TabHeader
         title="Staff"
-        actions={<Button label="Invite" icon="person-add-outline" isSmall onPress={openInvite} />}
+        actions={
+          <Button label="Invite" icon="person-add-outline" variant="tonal" isSmall onPress={openInvite} />
+        }
       />
       <ScreenBody refresh={refresh}>
         {staffUsers ? (
