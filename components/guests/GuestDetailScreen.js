@@ -37,7 +37,7 @@ function GuestDetail({ guest, tourView }) {
       <ScreenBody>
         <LateChangeNotice tourView={tourView} guestId={guest.id} />
         {alerts.map((alert) => (
-          <AlertNotice key={alert.id} alert={alert} hasGuestLink={false} />
+          <AlertNotice key={alert.id} alert={alert} isOnGuestDetail />
         ))}
         <RemarkNotice guest={guest} />
         <BookingCard guest={guest} />

@@ -38,7 +38,7 @@ export function LateChangesFooter({ selectedChanges, recordCommand, onDiscard, o
       {changesToDiscard && (
         <ConfirmDialog
           title={`Discard ${formatCount(changesToDiscard.length, 'change')}?`}
-          message="The guests keep their present status, and a note says what was discarded. This can’t be undone."
+          message="The head count and statuses stay as they are, and a note says what was discarded. This can’t be undone."
           confirmLabel={changesToDiscard.length === 1 ? 'Discard change' : 'Discard changes'}
           isDestructive
           onConfirm={() => onDiscard(changesToDiscard)}

@@ -14,8 +14,8 @@ import {
 import { openGuest, openTour } from '../navigation';
 import { Notice } from '../ui/Notice';
 
-/** One alert, with Dismiss and the step that resolves it. */
-export function AlertNotice({ alert, hasGuestLink = true }) {
+/** One alert, with Dismiss and the step that resolves it. Guest detail has the status and tour in its header. */
+export function AlertNotice({ alert, isOnGuestDetail = false }) {
   const { dismissAlerts } = useSession().sync;
   const clock = useClock();
   const tourView = useTourView(alert.tour_id);
@@ -32,7 +32,7 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
     actions.push({ label: 'Record as override', onPress: () => openTour(alert.tour_id, 'late-changes') });
   } else if (movedBooking) {
     actions.push({ label: 'View guest', onPress: () => openGuest(movedBooking.guest) });
-  } else if (hasGuestLink && alert.reason !== 'guest_not_found') {
+  } else if (!isOnGuestDetail && alert.reason !== 'guest_not_found') {
     actions.push({
       label: 'View guest',
       onPress: () => openGuest({ id: alert.guest_id, tour_id: alert.tour_id }),
@@ -48,7 +48,7 @@ export function AlertNotice({ alert, hasGuestLink = true }) {
           ? formatMovedBookingMessage(alert, movedBooking.tour, clock)
           : formatAlertMessage(alert, clock)
       }
-      detail={formatAlertContext(alert, tourView, clock)}
+      detail={isOnGuestDetail ? null : formatAlertContext(alert, tourView, clock)}
       actions={actions}
     />
   );
