@@ -26,12 +26,20 @@ async function takeStableScreenshot(page) {
   return image;
 }
 
+/** A click or a resize can scroll a view with `overflow: hidden`, such as a sheet's container. A phone cannot. */
+function resetHiddenOverflowScroll() {
+  for (const element of document.querySelectorAll('div')) {
+    if (element.scrollTop > 0 && getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+  }
+}
+
 /** Switches the page to `variant`, and returns its screenshot once the animations have ended. */
 async function renderVariant(page, { colorScheme, viewport }) {
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await page.evaluate(resetHiddenOverflowScroll);
   return takeStableScreenshot(page);
 }
 
