@@ -6,7 +6,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** A form control with its label above, and its error or hint and its character counter below. */
-export function Field({ label, hint, errorMessage, counter, children }) {
+export function Field({ label, hint, hintColor = 'textMuted', errorMessage, counter, children }) {
   useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
 
   return (
@@ -22,7 +22,7 @@ export function Field({ label, hint, errorMessage, counter, children }) {
         </View>
       )}
       {(counter || (hint && !errorMessage)) && (
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color={hintColor}>
           {counter ?? hint}
         </Text>
       )}

@@ -6,7 +6,7 @@ import { convertToAsciiDigits } from '../../lib/domain/digits';
 import { MAX_PARTY_SIZE } from '../../lib/domain/formSchemas/guestForms';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { formatPeople } from '../../lib/text/counts';
-import { createStylesHook, MAX_CHROME_FONT_SCALE, SIZE, SPACING, TYPOGRAPHY } from '../../lib/theme';
+import { createStylesHook, MAX_CHROME_FONT_SCALE, SIZE, SPACING, TONES, TYPOGRAPHY } from '../../lib/theme';
 import { Field } from '../forms/Field';
 import { useFieldStyles } from '../forms/fieldStyles';
 import { IconButton } from '../ui/IconButton';
@@ -26,7 +26,8 @@ export function PartySizeField({ form, hint, availableSeatCount, capacityErrorMe
   } = useController({ control: form.control, name: 'party_size' });
   const partySize = Number.parseInt(convertToAsciiDigits(value), 10) || 0;
   const { isLocked } = form;
-  useErrorCause(form, 'capacity_exceeded', partySize > availableSeatCount);
+  const isOverCapacity = partySize > availableSeatCount;
+  useErrorCause(form, 'capacity_exceeded', isOverCapacity);
 
   function setPartySize(size) {
     onChange(String(size));
@@ -36,7 +37,8 @@ export function PartySizeField({ form, hint, availableSeatCount, capacityErrorMe
   return (
     <Field
       label="Party size"
-      hint={partySize > availableSeatCount ? capacityErrorMessage : hint}
+      hint={isOverCapacity ? capacityErrorMessage : hint}
+      hintColor={isOverCapacity ? TONES.warning.color : 'textMuted'}
       errorMessage={error?.type === 'capacity_exceeded' ? capacityErrorMessage : error?.message}
     >
       <View
