@@ -44,7 +44,7 @@ test.beforeEach(async ({ partner, openApp }) => {
   page = await openApp({
     user: partner.supervisor,
     colorScheme: 'dark',
-    path: `/tours/${guest.tour_id}/guests/${guest.id}/pass`,
+    path: `/tours/${guest.tour_id}/guests/${guest.id}/pass?isNewGuest=true`,
   });
   await page.getByRole('img', { name: 'QR code for José Díaz' }).waitFor();
 });

@@ -94,6 +94,16 @@ test('saving a guest', async ({ partner, openApp }) => {
   await captureScreen(page, 'guest-editor-saving');
 });
 
+test('pass of an added guest', async ({ partner, openApp }) => {
+  const tour = await partner.supervisor.api.createTour();
+  const page = await openApp({ user: partner.supervisor, path: `/tours/${tour.id}/guests/new` });
+
+  await getField(page, 'Full name').fill('Søren Lindqvist');
+  await getButton(page, 'Save and show QR code').click();
+  await expect(getButton(page, 'Add another')).toBeVisible();
+  await captureScreen(page, 'guest-pass-added');
+});
+
 test('guest pass and deletion', async ({ partner, openApp }) => {
   const { tour, guestsByName } = await createSampleTour(partner);
   const guest = guestsByName['Niamh Mulligan'];
