@@ -1,7 +1,7 @@
 import { create as createAxiosInstance } from 'axios';
 
 import { AppError } from '../domain/errors';
-import { requestWithIdleTimeout } from './idleTimeout';
+import { createIdleTimeoutRequester } from './idleTimeout';
 import { REQUEST_TIMEOUT_MS } from '../domain/timeouts';
 
 const SESSION_END_CODES = ['session_expired', 'account_disabled'];
@@ -27,12 +27,12 @@ function calculateRetryAtMs({ headers }) {
 
 /** Every request resolves to the response body or rejects with an AppError. */
 export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityChange }) {
-  const abortController = new AbortController();
   const axiosInstance = createAxiosInstance({
     baseURL: apiUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
   });
+  const { requestWithIdleTimeout, abortRequests } = createIdleTimeoutRequester(axiosInstance);
 
   /**
    * `isExpectedBody` distinguishes the API's success response from foreign JSON. A request that `isSave` may
@@ -56,10 +56,9 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
       params,
       idleTimeoutMs,
       onProgress,
-      signal: abortController.signal,
       ...(isFile && FILE_CONFIG),
     };
-    const response = await requestWithIdleTimeout(axiosInstance, config).catch((cause) => {
+    const response = await requestWithIdleTimeout(config).catch((cause) => {
       throw createNetworkError(`failed: ${cause.message}`, cause);
     });
 
@@ -77,5 +76,5 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     throw new AppError(code, message, { field, endpoint, retryAtMs: calculateRetryAtMs(response) });
   }
 
-  return { sendRequest, abortRequests: () => abortController.abort() };
+  return { sendRequest, abortRequests };
 }

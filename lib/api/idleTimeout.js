@@ -1,36 +1,46 @@
-/**
- * Sends the axios request `config`, and aborts it after `idleTimeoutMs` without upload or download progress.
- * On Android, axios's own `timeout` limits the whole call, which a large tour exceeds on a slow network.
- * `onProgress` takes the downloaded fraction.
- */
-export async function requestWithIdleTimeout(
-  axiosInstance,
-  { idleTimeoutMs, signal, onProgress, ...config },
-) {
-  const abortController = new AbortController();
-  const abortRequest = () => abortController.abort();
-  let timer = null;
+/** Returns the function that sends the requests of `axiosInstance`, and the one that aborts all of them. */
+export function createIdleTimeoutRequester(axiosInstance) {
+  const abortControllers = new Set();
+  let isAborted = false;
 
-  function restartTimer() {
-    clearTimeout(timer);
-    timer = setTimeout(abortRequest, idleTimeoutMs);
+  /**
+   * Sends the axios request `config`, and aborts it after `idleTimeoutMs` without upload or download progress.
+   * On Android, axios's own `timeout` limits the whole call, which a large tour exceeds on a slow network.
+   * `onProgress` takes the downloaded fraction.
+   */
+  async function requestWithIdleTimeout({ idleTimeoutMs, onProgress, ...config }) {
+    const abortController = new AbortController();
+    let timer = null;
+
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(() => abortController.abort(), idleTimeoutMs);
+    }
+
+    if (isAborted) abortController.abort();
+    abortControllers.add(abortController);
+    restartTimer();
+    try {
+      return await axiosInstance.request({
+        ...config,
+        signal: abortController.signal,
+        onUploadProgress: restartTimer,
+        onDownloadProgress({ progress }) {
+          restartTimer();
+          onProgress?.(progress);
+        },
+      });
+    } finally {
+      clearTimeout(timer);
+      abortControllers.delete(abortController);
+    }
   }
 
-  if (signal.aborted) abortRequest();
-  signal.addEventListener('abort', abortRequest);
-  restartTimer();
-  try {
-    return await axiosInstance.request({
-      ...config,
-      signal: abortController.signal,
-      onUploadProgress: restartTimer,
-      onDownloadProgress({ progress }) {
-        restartTimer();
-        onProgress?.(progress);
-      },
-    });
-  } finally {
-    clearTimeout(timer);
-    signal.removeEventListener('abort', abortRequest);
+  /** Aborts the requests in flight, and every later one. */
+  function abortRequests() {
+    isAborted = true;
+    for (const abortController of abortControllers) abortController.abort();
   }
+
+  return { requestWithIdleTimeout, abortRequests };
 }

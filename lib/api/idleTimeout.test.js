@@ -1,13 +1,16 @@
-import { requestWithIdleTimeout } from './idleTimeout';
+import { createIdleTimeoutRequester } from './idleTimeout';
+
+const request = jest.fn(() => new Promise(() => {}));
+let requester;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  requester = createIdleTimeoutRequester({ request });
 });
 
 /** Returns the axios config of a request that never settles. */
-function startRequest(signal = new AbortController().signal) {
-  const request = jest.fn(() => new Promise(() => {}));
-  requestWithIdleTimeout({ request }, { idleTimeoutMs: 10_000, signal });
+function startRequest(onProgress) {
+  requester.requestWithIdleTimeout({ idleTimeoutMs: 10_000, onProgress });
   return request.mock.lastCall[0];
 }
 
@@ -26,21 +29,19 @@ describe.each(['onDownloadProgress', 'onUploadProgress'])('after %s at 9 s', (ca
   });
 });
 
-it('aborts a request whose signal is already aborted', () => {
-  const abortController = new AbortController();
-  abortController.abort();
+it('aborts a request that starts after abortRequests', () => {
+  requester.abortRequests();
 
-  const config = startRequest(abortController.signal);
+  const config = startRequest();
 
   expect(config.signal.aborted).toBe(true);
 });
 
-it('reports the downloaded fraction', async () => {
+it('reports the downloaded fraction', () => {
   const onProgress = jest.fn();
-  const request = async (config) => config.onDownloadProgress({ progress: 0.25 });
-  const { signal } = new AbortController();
+  const config = startRequest(onProgress);
 
-  await requestWithIdleTimeout({ request }, { idleTimeoutMs: 10_000, signal, onProgress });
+  config.onDownloadProgress({ progress: 0.25 });
 
   expect(onProgress).toHaveBeenCalledWith(0.25);
 });
