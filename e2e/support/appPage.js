@@ -1,5 +1,7 @@
 import { installAirplaneMode } from './airplaneMode';
 import { installFakeCamera } from './fakeCamera';
+import { enableFontScaling } from './fontScale';
+import { CAPTURED_VARIANTS } from './screenVariants';
 
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
@@ -11,6 +13,7 @@ export async function createAppPage(context, { apiUrl, cameraStatus }) {
   const setAirplaneMode = await installAirplaneMode(page, apiUrl);
   const cdpSession = await context.newCDPSession(page);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+  if (CAPTURED_VARIANTS.some(({ fontScale }) => fontScale !== 1)) await enableFontScaling(page);
 
   return Object.assign(page, cameraControls, { setAirplaneMode });
 }

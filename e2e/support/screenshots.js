@@ -4,15 +4,11 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { setFontScale } from './fontScale';
+import { AUDITED_VARIANTS, CAPTURED_VARIANTS, INITIAL_VARIANT } from './screenVariants';
+
 const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const STABILITY_INTERVAL_MS = 100;
-
-// The last variant is the page's initial one, so a test continues in it.
-const SCREEN_VARIANTS = [
-  { name: 'narrow', colorScheme: 'light', viewport: { width: 320, height: 640 }, isAudited: false },
-  { name: 'dark', colorScheme: 'dark', viewport: { width: 390, height: 844 }, isAudited: true },
-  { name: 'light', colorScheme: 'light', viewport: { width: 390, height: 844 }, isAudited: true },
-];
 
 /** Sheets and toasts are animated from JavaScript, so this waits for two identical frames. */
 async function takeStableScreenshot(page) {
@@ -34,11 +30,12 @@ function resetHiddenOverflowScroll() {
 }
 
 /** Switches the page to `variant`, and returns its screenshot once the animations have ended. */
-async function renderVariant(page, { colorScheme, viewport }) {
+async function renderVariant(page, { colorScheme, viewport, fontScale }) {
   // A phone has no hover state.
   await page.mouse.move(0, 0);
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
+  await setFontScale(page, fontScale);
   await page.evaluate(resetHiddenOverflowScroll);
   return takeStableScreenshot(page);
 }
@@ -56,18 +53,20 @@ async function expectNoSeriousViolations(page, label) {
 
 /** Fails the test on a serious or critical axe violation in either theme. */
 export async function auditScreen(page) {
-  for (const variant of SCREEN_VARIANTS.filter(({ isAudited }) => isAudited)) {
+  for (const variant of AUDITED_VARIANTS) {
     await renderVariant(page, variant);
     await expectNoSeriousViolations(page, `the ${variant.name} theme`);
   }
 }
 
-/** Writes screenshots/<stateName>-<variant>.png for each variant, and audits both themes with axe. */
+/** Writes screenshots/<stateName>-<variant>.png for each captured variant, and audits both themes with axe. */
 export async function captureScreen(page, stateName) {
   fs.mkdirSync(SCREENSHOT_DIRECTORY, { recursive: true });
-  for (const variant of SCREEN_VARIANTS) {
+  for (const variant of CAPTURED_VARIANTS) {
     const fileName = `${stateName}-${variant.name}.png`;
     fs.writeFileSync(path.join(SCREENSHOT_DIRECTORY, fileName), await renderVariant(page, variant));
-    if (variant.isAudited) await expectNoSeriousViolations(page, fileName);
+    if (AUDITED_VARIANTS.includes(variant)) await expectNoSeriousViolations(page, fileName);
   }
+  // The test continues in the initial variant.
+  if (CAPTURED_VARIANTS.at(-1) !== INITIAL_VARIANT) await renderVariant(page, INITIAL_VARIANT);
 }
