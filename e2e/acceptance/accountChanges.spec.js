@@ -9,9 +9,10 @@ import {
 } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
+import { getApiUrl } from '../support/server';
 
 test('a role change reaches an open app without a new sign-in', async ({ partner, openApp }) => {
-  const guidePage = await openApp({ user: partner.guide, serverIndex: 1 });
+  const guidePage = await openApp({ user: partner.guide, apiUrl: getApiUrl(1) });
   await guidePage.getByText('No tours for this date.').waitFor();
   const supervisorPage = await openApp({ user: partner.supervisor });
   await openStaffAccount(supervisorPage, partner.guide);
@@ -23,7 +24,7 @@ test('a role change reaches an open app without a new sign-in', async ({ partner
 });
 
 test('disabling an account signs its open app out', async ({ partner, openApp }) => {
-  const guidePage = await openApp({ user: partner.guide, serverIndex: 1 });
+  const guidePage = await openApp({ user: partner.guide, apiUrl: getApiUrl(1) });
   await guidePage.getByText('No tours for this date.').waitFor();
   const supervisorPage = await openApp({ user: partner.supervisor });
   await openStaffAccount(supervisorPage, partner.guide);
@@ -36,7 +37,7 @@ test('disabling an account signs its open app out', async ({ partner, openApp })
 
 test('a password change ends the other sessions of the user', async ({ partner, openApp }) => {
   const { api, password } = partner.guide;
-  const page = await openApp({ user: partner.guide, serverIndex: 1 });
+  const page = await openApp({ user: partner.guide, apiUrl: getApiUrl(1) });
   await page.getByText('No tours for this date.').waitFor();
 
   await api.changePassword({ current_password: password, new_password: randomUUID() });

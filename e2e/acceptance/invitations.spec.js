@@ -10,6 +10,7 @@ import {
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { readInvitationCode } from '../support/invitationMail';
+import { getApiUrl } from '../support/server';
 import { submitSignInForm } from '../support/signIn';
 
 async function buildActivation(partner, username) {
@@ -41,7 +42,7 @@ test('an activation updates an open staff list', async ({ partner, openApp }) =>
   const supervisorPage = await openApp({ user: partner.supervisor, path: '/staff' });
   const staffRow = supervisorPage.getByRole('button', { name: 'Lena Fischer' });
   await staffRow.getByText('Invited').waitFor();
-  const guidePage = await openApp({ serverIndex: 1 });
+  const guidePage = await openApp({ apiUrl: getApiUrl(1) });
 
   await submitActivationForm(guidePage, await buildActivation(partner, 'lena'));
 

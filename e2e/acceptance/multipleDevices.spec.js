@@ -1,5 +1,6 @@
 import { checkInGuest, getButton, getStatusChip, openTourOverview } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
+import { getApiUrl } from '../support/server';
 import { formatClockTime } from '../support/timeZone';
 
 const CLOCK_ERROR_MS = 2 * 60 * 60 * 1000;
@@ -20,7 +21,7 @@ test.beforeEach(async ({ partner, openApp }) => {
   ({ api } = partner.supervisor);
   tour = await api.createTour();
   guests = await createGuests(10);
-  firstPage = await openApp({ user: partner.guide, serverIndex: 1 });
+  firstPage = await openApp({ user: partner.guide, apiUrl: getApiUrl(1) });
   await openTourOverview(firstPage, tour);
 });
 
@@ -71,7 +72,7 @@ test.describe('two devices on two server processes', () => {
   let secondPage;
 
   test.beforeEach(async ({ partner, openApp }) => {
-    secondPage = await openApp({ user: partner.secondGuide, serverIndex: 0 });
+    secondPage = await openApp({ user: partner.secondGuide, apiUrl: getApiUrl(0) });
     await openTourOverview(secondPage, tour);
   });
 

@@ -20,18 +20,25 @@ export const test = baseTest.extend({
   },
 
   /**
-   * `openApp({ user, path, serverIndex, cameraStatus, ...contextOptions })` returns a page of the app in a new
-   * browser context, signed in as `user` when given. The test fails when the app logs an error or a warning.
+   * `openApp({ user, path, previewUrl, apiUrl, cameraStatus, ...contextOptions })` returns a page of the app in a
+   * new browser context, signed in as `user` when given. The test fails when the app logs an error or a warning.
    */
   openApp: async ({ browser, baseURL, partnerTimeZone }, use) => {
     const contexts = [];
     const consoleErrors = [];
 
     await use(
-      async ({ user, path = '/', serverIndex = 0, cameraStatus = 'granted', ...contextOptions } = {}) => {
-        const apiUrl = getApiUrl(serverIndex);
-        const storageState = await createStorageState({ previewUrl: baseURL, apiUrl, user });
+      async ({
+        user,
+        path = '/',
+        previewUrl = baseURL,
+        apiUrl = getApiUrl(0),
+        cameraStatus = 'granted',
+        ...contextOptions
+      } = {}) => {
+        const storageState = await createStorageState({ previewUrl, apiUrl, user });
         const context = await browser.newContext({
+          baseURL: previewUrl,
           storageState,
           timezoneId: partnerTimeZone,
           ...contextOptions,

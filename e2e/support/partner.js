@@ -12,18 +12,25 @@ const USERS = [
   { username: 'tiago', display_name: 'Tiago Melo', role: 'guide' },
 ];
 
+function postPartner(entry) {
+  return axios.post(`${getApiUrl(0)}/dev/partners`, entry);
+}
+
 /** Provisions a partner without tours. Each user carries its credentials and an `api` client. */
-export async function createPartner(timeZone) {
+export async function createPartner(
+  timeZone,
+  { apiUrl = getApiUrl(0), provisionPartner = postPartner } = {},
+) {
   const code = `T${randomBytes(4).toString('hex').toUpperCase()}`;
   const partner = { name: 'Atlantic Trails', code, time_zone: timeZone };
   const users = USERS.map((user) => ({ ...user, password: randomBytes(12).toString('base64url') }));
-  await axios.post(`${getApiUrl(0)}/dev/partners`, { ...partner, users });
+  await provisionPartner({ ...partner, users });
 
   const today = convertToTimeZone(Date.now(), timeZone).date;
   const [supervisor, guide, secondGuide] = await Promise.all(
     users.map(async ({ username, password }) => {
       const credentials = { partner_code: code, username, password };
-      const { user, api } = await createUserClient(credentials, today);
+      const { user, api } = await createUserClient(credentials, { apiUrl, today });
       return { ...user, ...credentials, api };
     }),
   );

@@ -8,20 +8,27 @@ import sirv from 'sirv';
 
 const PREVIEW_EXPO_PATH = path.resolve(__dirname, '../../scripts/preview-expo');
 
-/** Serves a production export of the browser preview: the one in PREVIEW_EXPORT_DIRECTORY, or a new one. */
-export async function startPreview() {
-  const existingDirectory = process.env.PREVIEW_EXPORT_DIRECTORY;
-  const newDirectory = path.join(process.env.E2E_RUN_DIRECTORY, 'preview');
-  if (!existingDirectory) execFileSync(PREVIEW_EXPO_PATH, ['export', '--output-dir', newDirectory]);
-
-  const httpServer = createServer(sirv(existingDirectory || newDirectory, { single: true }));
+export async function servePreviewExport(exportDirectory) {
+  const httpServer = createServer(sirv(exportDirectory, { single: true }));
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
 
+  // WebAuthn accepts the name localhost as a relying party, but no IP address.
+  const url = `http://localhost:${httpServer.address().port}`;
+  return { url, stopServer: () => once(httpServer.close(), 'close') };
+}
+
+/** Serves a production export of the browser preview: the one in PREVIEW_EXPORT_DIRECTORY, or a new one. */
+export async function startPreview() {
+  if (process.env.PREVIEW_EXPORT_DIRECTORY) return servePreviewExport(process.env.PREVIEW_EXPORT_DIRECTORY);
+
+  const exportDirectory = path.join(process.env.E2E_RUN_DIRECTORY, 'preview');
+  execFileSync(PREVIEW_EXPO_PATH, ['export', '--output-dir', exportDirectory]);
+  const preview = await servePreviewExport(exportDirectory);
+
   async function stopServer() {
-    await once(httpServer.close(), 'close');
-    fs.rmSync(newDirectory, { recursive: true, force: true });
+    await preview.stopServer();
+    fs.rmSync(exportDirectory, { recursive: true });
   }
 
-  // WebAuthn accepts the name localhost as a relying party, but no IP address.
-  return { url: `http://localhost:${httpServer.address().port}`, stopServer };
+  return { url: preview.url, stopServer };
 }

@@ -7,7 +7,8 @@ import timers from 'node:timers/promises';
 
 import getPort from 'get-port';
 
-const SERVER_PYTHON_PATH = path.resolve(__dirname, '../../scripts/server-python');
+const CURRENT_CHECKOUT = path.resolve(__dirname, '../..');
+const SERVER_PYTHON_PATH = 'scripts/server-python';
 const DEFAULT_DATABASE_URL = 'postgresql://postgres@127.0.0.1:5432';
 const START_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 100;
@@ -19,8 +20,12 @@ export function buildTemporaryDatabaseUrl() {
   return databaseUrl.href;
 }
 
-export function runServerModule(moduleName) {
-  execFileSync(SERVER_PYTHON_PATH, ['-m', moduleName]);
+export function runServerModule(
+  moduleName,
+  { checkout = CURRENT_CHECKOUT, databaseUrl = process.env.DATABASE_URL, input } = {},
+) {
+  const env = { ...process.env, DATABASE_URL: databaseUrl };
+  execFileSync(path.join(checkout, SERVER_PYTHON_PATH), ['-m', moduleName], { env, input });
 }
 
 export function getApiUrl(serverIndex) {
@@ -43,12 +48,17 @@ function isHealthy(apiUrl) {
   );
 }
 
-export async function startServerProcess({ previewUrl }) {
+export async function startServerProcess({
+  previewUrl,
+  checkout = CURRENT_CHECKOUT,
+  databaseUrl = process.env.DATABASE_URL,
+}) {
   const port = await getPort({ host: '127.0.0.1' });
   const url = `http://127.0.0.1:${port}`;
   const logDescriptor = fs.openSync(getServerLogPath(), 'a');
-  const childProcess = spawn(SERVER_PYTHON_PATH, ['-m', 'dev', '--port', port, '--no-sample-data'], {
-    env: { ...process.env, PREVIEW_ORIGIN: previewUrl },
+  const serverArguments = ['-m', 'dev', '--port', port, '--no-sample-data'];
+  const childProcess = spawn(path.join(checkout, SERVER_PYTHON_PATH), serverArguments, {
+    env: { ...process.env, DATABASE_URL: databaseUrl, PREVIEW_ORIGIN: previewUrl },
     stdio: ['ignore', logDescriptor, logDescriptor],
   });
   const exitEvent = once(childProcess, 'exit');

@@ -6,7 +6,6 @@ import axios from 'axios';
 import { createApiClient } from '../../lib/api/client';
 import { buildPendingAction } from '../../lib/domain/pendingActions';
 import { encodeQrToken, QR_TOKEN_LENGTH } from '../../lib/domain/qrPayload';
-import { getApiUrl } from './server';
 
 // Node's default agent reuses an idle connection that the server may be closing at that moment.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
@@ -16,9 +15,9 @@ function generateQrToken() {
 }
 
 /** Signs in through the API with a new device id. */
-export async function createDeviceSession({ partner_code, username, password }) {
+export async function createDeviceSession({ partner_code, username, password }, apiUrl) {
   const deviceId = randomUUID();
-  const { token, user, partner } = await createApiClient({ apiUrl: getApiUrl(0) }).auth.signInWithPassword({
+  const { token, user, partner } = await createApiClient({ apiUrl }).auth.signInWithPassword({
     partner_code,
     username,
     password,
@@ -28,9 +27,9 @@ export async function createDeviceSession({ partner_code, username, password }) 
 }
 
 /** `api` is the app's API client in a session of its own, with defaults for arranging test data. */
-export async function createUserClient(credentials, today) {
-  const { token, user } = await createDeviceSession(credentials);
-  const client = createApiClient({ apiUrl: getApiUrl(0), token });
+export async function createUserClient(credentials, { apiUrl, today }) {
+  const { token, user } = await createDeviceSession(credentials, apiUrl);
+  const client = createApiClient({ apiUrl, token });
 
   function createTour(fields) {
     return client.tours.createTour({
