@@ -7,7 +7,8 @@ export async function enableFontScaling(page) {
 export async function setFontScale(page, fontScale) {
   await page.evaluate((value) => {
     if (!localStorage.getItem('preview.fontScale')) return;
-    localStorage.setItem('preview.fontScale', value);
+    // Not setItem, which a test of full storage replaces.
+    localStorage['preview.fontScale'] = value;
     visualViewport.dispatchEvent(new Event('resize'));
   }, fontScale);
 }
