@@ -1,10 +1,10 @@
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Mapping, Sequence
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 
 import psycopg
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy import URL, DateTime, Enum, Insert, MetaData, Text, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -114,6 +114,15 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
     ):
         yield db_session
         await db_session.commit()
+
+
+async def insert_rows(
+    db_session: AsyncSession, statement: Insert, rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Execute on the session's connection, without a flush or the ORM's slower bulk INSERT."""
+    if rows:
+        connection = await db_session.connection()
+        await connection.execute(statement, rows)
 
 
 async def flush_or_raise(

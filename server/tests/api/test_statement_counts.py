@@ -61,7 +61,7 @@ def build_actions(guests, statuses):
 def test_sync_of_one_scan_has_fixed_statement_count(guide, guest):
     batch = build_batch(build_scan(guest))
 
-    assert count_statements(lambda: guide.post("/sync", json=batch)) == 11
+    assert count_statements(lambda: guide.post("/sync", json=batch)) == 10
 
 
 def test_sync_of_500_mixed_actions_has_fixed_statement_count(guide, supervisor, database, tour):
@@ -69,7 +69,7 @@ def test_sync_of_500_mixed_actions_has_fixed_statement_count(guide, supervisor, 
     supervisor.sync_batch(*build_actions(guests[:400], ["checked_in", "no_show", "rejected"]))
     batch = build_batch(*build_actions(guests, ["checked_in", "no_show", "rejected", "booked"]))
 
-    assert count_statements(lambda: guide.post("/sync", json=batch)) == 12
+    assert count_statements(lambda: guide.post("/sync", json=batch)) == 11
 
 
 def test_tour_list_has_fixed_statement_count(supervisor, database, row_count):
@@ -155,7 +155,7 @@ def test_sync_to_closed_tour_has_fixed_statement_count(supervisor, guide, tour, 
     supervisor.close_tour(tour)
     batch = build_batch(*build_actions(guests, ["checked_in", "no_show", "rejected", "booked"]))
 
-    assert count_statements(lambda: guide.post("/sync", json=batch)) == 12
+    assert count_statements(lambda: guide.post("/sync", json=batch)) == 11
 
 
 def test_replay_has_fixed_statement_count(supervisor, guide, guests):
@@ -163,7 +163,7 @@ def test_replay_has_fixed_statement_count(supervisor, guide, guests):
     batch = build_batch(*build_actions(guests, ["checked_in"]))
     guide.post("/sync", json=batch)
 
-    assert count_statements(lambda: guide.post("/sync", json=batch)) == 7
+    assert count_statements(lambda: guide.post("/sync", json=batch)) == 6
 
 
 def test_resolve_has_fixed_statement_count(guide, tour, late_changes):

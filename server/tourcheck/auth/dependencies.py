@@ -14,23 +14,16 @@ from tourcheck.staff.models import StaffRole, StaffUser
 Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def get_current_session(
+async def admit_request(
     db_session: DbSession, resources: Resources, bearer: Bearer
-) -> StaffSession:
+) -> AsyncIterator[StaffSession]:
+    """Authenticate the request, and queue it while its partner's share of the pool is in use."""
     if bearer is None:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "Authorization header has no Bearer token")
     jwt_secret = resources.settings.jwt_secret
     session = await authenticate_token(db_session, jwt_secret, bearer.credentials)
     await update_last_seen_at(db_session, session.device)
-    return session
 
-
-async def limit_partner_requests(
-    db_session: DbSession,
-    resources: Resources,
-    session: Annotated[StaffSession, Depends(get_current_session)],
-) -> AsyncIterator[StaffSession]:
-    """Queue the requests that exceed their partner's share of the pool."""
     semaphore = resources.partner_semaphores.get_semaphore(session.user.partner_id)
     if semaphore.locked():
         # Returns the connection to the pool. Only last_seen_at has been written so far.
@@ -39,7 +32,7 @@ async def limit_partner_requests(
         yield session
 
 
-CurrentSession = Annotated[StaffSession, Depends(limit_partner_requests, scope="function")]
+CurrentSession = Annotated[StaffSession, Depends(admit_request, scope="function")]
 
 
 async def get_current_user(session: CurrentSession) -> StaffUser:

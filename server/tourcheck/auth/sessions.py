@@ -1,6 +1,7 @@
 """Session rows, and the JWTs that reference them by sid."""
 
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
@@ -28,6 +29,7 @@ SESSION_QUERY = (
 )
 
 
+@cache
 def load_signing_key(jwt_secret: SecretStr) -> jwt.Key:
     return jwt.Key.load(jwt_secret.get_secret_value(), JWT_ALGORITHM)
 

@@ -10,7 +10,7 @@ from tourcheck.codes import derive_code
 from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.deletion import delete_and_erase_guests
-from tourcheck.guests.models import Guest, GuestStatus
+from tourcheck.guests.models import Guest, GuestStatus, StatusEvent
 from tourcheck.guests.schemas import GuestCreate, GuestUpdate
 from tourcheck.guests.totals import require_capacity
 from tourcheck.realtime.publisher import publish_tour_change
@@ -34,6 +34,11 @@ async def list_guests(db_session: AsyncSession, tour: Tour) -> list[Guest]:
         .order_by(Guest.full_name, Guest.booking_ref)
     )
     return list(guests)
+
+
+async def list_guest_events(db_session: AsyncSession, guest: Guest) -> list[StatusEvent]:
+    query = select(StatusEvent).where(StatusEvent.guest_id == guest.id)
+    return list(await db_session.scalars(query.order_by(StatusEvent.version)))
 
 
 async def lock_guest(

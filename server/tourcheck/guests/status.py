@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm.attributes import flag_modified
 
@@ -19,11 +18,6 @@ ALLOWED_TRANSITIONS = {
     GuestStatus.NO_SHOW: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
     GuestStatus.REJECTED: {GuestStatus.BOOKED, GuestStatus.CHECKED_IN},
 }
-EVENTS_QUERY = (
-    select(StatusEvent)
-    .where(StatusEvent.guest_id.in_(bindparam("guest_ids")))
-    .order_by(StatusEvent.version)
-)
 
 
 @dataclass(frozen=True)
@@ -77,7 +71,3 @@ def change_guest_status(
     for attribute_name in ("status", "reject_reason", "checked_in_at"):
         flag_modified(guest, attribute_name)
     return event
-
-
-async def load_events(db_session: AsyncSession, guest_ids: list[UUID]) -> list[StatusEvent]:
-    return list(await db_session.scalars(EVENTS_QUERY, {"guest_ids": guest_ids}))

@@ -13,8 +13,8 @@ from tourcheck.fields import Position
 from tourcheck.guests.history import find_unseen_entry
 from tourcheck.guests.models import EventMethod, Guest, GuestStatus, StatusEvent
 from tourcheck.guests.schemas import MAX_REJECT_REASON_LENGTH
-from tourcheck.guests.service import get_guest
-from tourcheck.guests.status import StatusChange, change_guest_status, load_events
+from tourcheck.guests.service import get_guest, list_guest_events
+from tourcheck.guests.status import StatusChange, change_guest_status
 from tourcheck.late_changes.service import delete_guest_late_changes
 from tourcheck.manifests.models import Manifest, OverrideNote
 from tourcheck.manifests.schemas import OverrideNoteCreate
@@ -97,7 +97,7 @@ async def override_guest_status(
             f"guest_id={guest.id} already has status={guest.status}",
             "new_status",
         )
-    previous_events = await load_events(db_session, [guest.id])
+    previous_events = await list_guest_events(db_session, guest)
     await delete_guest_late_changes(db_session, tour, [guest.id])
     event = change_guest_status(db_session, tour, guest, change)
     if base_version is not None:

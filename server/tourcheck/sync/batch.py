@@ -12,7 +12,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from tourcheck.auth.models import StaffSession
 from tourcheck.guests.history import EntryT
 from tourcheck.guests.models import Guest, StatusEvent
-from tourcheck.guests.status import load_events
 from tourcheck.late_changes.models import LateChange
 from tourcheck.late_changes.service import load_late_changes
 from tourcheck.staff.models import StaffUser
@@ -26,11 +25,12 @@ PROCESSED_ACTIONS_QUERY = select(ProcessedAction).where(
     ProcessedAction.client_event_id.in_(bindparam("client_event_ids")),
 )
 # Includes deleted guests, so that the response can tell the device about the deletion.
-GUESTS_QUERY = (
-    select(Guest)
-    .join(Tour)
+GUESTS_AND_EVENTS_QUERY = (
+    select(Guest, StatusEvent)
+    .join(Tour, Tour.id == Guest.tour_id)
+    .outerjoin(StatusEvent, StatusEvent.guest_id == Guest.id)
     .where(Guest.id.in_(bindparam("guest_ids")), Tour.partner_id == bindparam("partner_id"))
-    .order_by(Guest.id)
+    .order_by(Guest.id, StatusEvent.version)
 )
 
 
@@ -53,6 +53,15 @@ def group_by_guest_id(entries: list[EntryT]) -> defaultdict[UUID, list[EntryT]]:
     for entry in entries:
         entries_by_guest_id[entry.guest_id].append(entry)
     return entries_by_guest_id
+
+
+async def load_guests_and_events(
+    db_session: AsyncSession, partner_id: UUID, guest_ids: list[UUID]
+) -> tuple[dict[UUID, Guest], list[StatusEvent]]:
+    parameters = {"partner_id": partner_id, "guest_ids": guest_ids}
+    rows = (await db_session.execute(GUESTS_AND_EVENTS_QUERY, parameters)).all()
+    guests_by_id = {guest.id: guest for guest, _ in rows}
+    return guests_by_id, [event for _, event in rows if event is not None]
 
 
 async def load_closed_by_names(db_session: AsyncSession, tours: Iterable[Tour]) -> dict[UUID, str]:
@@ -81,11 +90,7 @@ async def lock_and_load_batch(
     processed_actions = await db_session.scalars(
         PROCESSED_ACTIONS_QUERY, {"actor_id": session.user_id, "client_event_ids": client_event_ids}
     )
-    guests = await db_session.scalars(
-        GUESTS_QUERY, {"partner_id": partner_id, "guest_ids": guest_ids}
-    )
-    guests_by_id = {guest.id: guest for guest in guests}
-    events = await load_events(db_session, list(guests_by_id))
+    guests_by_id, events = await load_guests_and_events(db_session, partner_id, guest_ids)
     late_changes = await load_late_changes(db_session, tours_by_id.values())
     return SyncBatch(
         session=session,

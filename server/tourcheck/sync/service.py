@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
-from tourcheck.database import flush_or_raise
+from tourcheck.database import flush_or_raise, insert_rows
 from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.late_changes.service import update_late_change_count
 from tourcheck.realtime.publisher import publish_tour_change
@@ -20,6 +20,8 @@ from tourcheck.tour_devices.service import record_status_sender
 
 # Omitted from a stored action, so that no erasure has to search processed_actions.
 PERSONAL_ACTION_FIELDS = {"payload": {"qr_token", "reject_reason", "lat", "lng"}}
+# An unknown tour has no row to lock, so concurrent replays can both store its rejection.
+PROCESSED_ACTION_INSERT = insert(ProcessedAction).on_conflict_do_nothing()
 
 
 def remove_repeated_actions(actions: list[SyncAction]) -> list[SyncAction]:
@@ -84,10 +86,7 @@ async def store_results(
                 "closed_by_name": result.closed_by_name,
             }
         )
-    # An unknown tour has no row to lock, so concurrent replays can both store its rejection.
-    # render_nulls keeps rows with different null columns in one statement.
-    statement = insert(ProcessedAction).on_conflict_do_nothing()
-    await db_session.execute(statement.execution_options(render_nulls=True), rows)
+    await insert_rows(db_session, PROCESSED_ACTION_INSERT, rows)
 
 
 async def apply_sync_batch(

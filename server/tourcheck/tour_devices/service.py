@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import Device, StaffSession
 from tourcheck.clock import get_current_time
+from tourcheck.database import insert_rows
 from tourcheck.staff.models import StaffUser
 from tourcheck.tour_devices import schemas
 from tourcheck.tour_devices.models import TourDevice
@@ -49,8 +50,7 @@ async def record_status_sender(
     rows = [
         {**build_primary_key(session, tour_id), "has_changed_status": True} for tour_id in tour_ids
     ]
-    if rows:
-        await db_session.execute(STATUS_CHANGE_UPSERT, rows)
+    await insert_rows(db_session, STATUS_CHANGE_UPSERT, rows)
 
 
 async def list_other_devices(

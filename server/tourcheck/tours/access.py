@@ -7,15 +7,25 @@ serializes sync, close, and the capacity and delete checks.
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.tours.models import Tour, TourStatus
 
 
-def build_partner_tour_filter(partner_id: UUID) -> ColumnElement[bool]:
+def build_partner_tour_filter(partner_id: UUID | BindParameter[UUID]) -> ColumnElement[bool]:
     return and_(Tour.partner_id == partner_id, Tour.deleted_at.is_(None))
+
+
+# Locks in id order, so that two transactions with overlapping tours cannot deadlock.
+LOCK_TOURS_QUERY = (
+    select(Tour)
+    .where(build_partner_tour_filter(bindparam("partner_id")))
+    .where(Tour.id.in_(bindparam("tour_ids")))
+    .order_by(Tour.id)
+    .with_for_update(key_share=True)
+)
 
 
 async def find_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> Tour | None:
@@ -34,12 +44,8 @@ async def get_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) ->
 async def lock_tours(
     db_session: AsyncSession, partner_id: UUID, tour_ids: Collection[UUID]
 ) -> dict[UUID, Tour]:
-    """Lock in id order, so that two transactions with overlapping tours cannot deadlock."""
     tours = await db_session.scalars(
-        select(Tour)
-        .where(build_partner_tour_filter(partner_id), Tour.id.in_(tour_ids))
-        .order_by(Tour.id)
-        .with_for_update(key_share=True)
+        LOCK_TOURS_QUERY, {"partner_id": partner_id, "tour_ids": list(tour_ids)}
     )
     return {tour.id: tour for tour in tours}
 
