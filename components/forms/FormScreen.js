@@ -61,7 +61,8 @@ export function FormScreen({
   const scrollViewRef = useRef(null);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scrollViewRef.current.scrollToEnd() }), []);
   useErrorCause(form, 'network_unavailable', !useIsOnline());
-  const isSaveOutdated = form.saveStatus === 'outdated' && form.hasUnsavedChanges && !form.submitError;
+  const isSaveOutdated =
+    form.saveStatus === 'outdated' && form.hasUnsavedChanges && !form.isSubmitting && !form.submitError;
   useAnnouncement(isSaveOutdated ? OUTDATED_SAVE_MESSAGE : null);
 
   return (

@@ -33,7 +33,8 @@ export function createEditorCommands({
       },
       // Not refreshTour, which would take not_found for a deletion and never cache this id.
       async findSavedResult() {
-        const delta = await api.tours.getTourDelta(id);
+        const delta = await api.tours.getTourDelta(id).catch(ignoreErrorCode('not_found'));
+        if (!delta) return null;
         await tourStore.storeDelta(delta);
         return addDepartureTime(delta.tour);
       },

@@ -11,11 +11,14 @@ function ignoreLookupFailure(error) {
 /**
  * Resolves to the result of `sendRequest()`. After a lost response or a server failure, `findSavedResult()`
  * reads the server's state, and resolves to that result if the write is there, otherwise to a falsy value.
+ * It rejects when it cannot determine either.
  */
 export async function sendWrite({ sendRequest, findSavedResult }) {
-  async function confirmSave() {
-    const result = await findSavedResult().catch(ignoreLookupFailure);
-    return result ? { result } : null;
+  function confirmSave() {
+    return findSavedResult().then(
+      (result) => (result ? { result } : { isMissing: true }),
+      ignoreLookupFailure,
+    );
   }
 
   try {
@@ -23,7 +26,7 @@ export async function sendWrite({ sendRequest, findSavedResult }) {
   } catch (error) {
     if (!isSaveUnconfirmed(error)) throw error;
     const save = await awaitWithTimeout(confirmSave(), FOLLOW_UP_TIMEOUT_MS).catch(ignoreLookupFailure);
-    if (!save) throw new UnconfirmedSaveError(error.code, error, confirmSave);
+    if (!save?.result) throw new UnconfirmedSaveError(error.code, error, confirmSave);
     return save.result;
   }
 }

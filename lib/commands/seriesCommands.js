@@ -1,4 +1,4 @@
-import { AppError } from '../domain/errors';
+import { AppError, ignoreErrorCode } from '../domain/errors';
 import { isSameValue } from '../domain/formValues';
 import { listSeriesDates } from '../domain/series';
 import { awaitWithTimeout, FOLLOW_UP_TIMEOUT_MS } from '../domain/timeouts';
@@ -48,7 +48,12 @@ export function createSeriesCommands({
       return isSameValue(storedDates, dates) ? { ...series, ...repeatValues } : series;
     }
 
-    return sendWrite({ sendRequest, findSavedResult: () => api.tours.getTourDelta(id).then(sendRequest) });
+    async function findSavedResult() {
+      const delta = await api.tours.getTourDelta(id).catch(ignoreErrorCode('not_found'));
+      return delta && sendRequest();
+    }
+
+    return sendWrite({ sendRequest, findSavedResult });
   }
 
   function refreshCachedDates(seriesId) {
@@ -71,7 +76,13 @@ export function createSeriesCommands({
       sendRequest: () => requestSeriesDeletion(tour),
       async findSavedResult() {
         await refreshTour(tour.id);
-        return !tourStore.getRecord(tour.id) && requestSeriesDeletion(tour);
+        const record = tourStore.getRecord(tour.id);
+        if (!record) return requestSeriesDeletion(tour);
+        if (record.guests.length === 0 && record.tour.status === 'open') return null;
+        throw new AppError(
+          'save_unconfirmed',
+          `tour_id=${tour.id} is kept, so it does not show the deletion`,
+        );
       },
     });
   }

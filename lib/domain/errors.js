@@ -10,7 +10,10 @@ export class AppError extends Error {
   }
 }
 
-/** A write with an unknown outcome. `confirmSave()` resolves to `{ result }` once it finds the write. */
+/**
+ * A write with an unknown outcome. `confirmSave()` resolves to `{ result }` when the server has the write,
+ * to `{ isMissing: true }` when it does not, and to null when the lookup fails.
+ */
 export class UnconfirmedSaveError extends AppError {
   constructor(code, cause, confirmSave) {
     super(code, cause.message, { endpoint: cause.endpoint, cause });

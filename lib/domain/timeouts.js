@@ -1,6 +1,8 @@
 import { AppError } from './errors';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+/** The server ends a request after this long (`server/tourcheck/api/deadline.py`). */
+export const SERVER_DEADLINE_MS = 9000;
 /** The wait for the read that explains a refusal or confirms a save. */
 export const FOLLOW_UP_TIMEOUT_MS = 3000;
 /** The wait for all requests of one user command. It exceeds the sum of the other two. */

@@ -49,6 +49,7 @@ const ERROR_TEXT_BY_CODE = {
   record_corrupt: 'Some saved data was damaged and will be downloaded again. Your unsent changes are safe.',
   restore_failed: 'Your session couldn’t be opened. Sign in again, and any unsent check-ins will sync.',
   request_timed_out: 'The server is taking too long to answer. Check your signal, then try again.',
+  save_missing: 'This hasn’t been saved. Try again.',
   save_unconfirmed: 'Couldn’t confirm that this was saved. Check your signal. It’s safe to try again.',
   share_failed: 'This phone couldn’t share the file. Check that it has free space, then try again.',
   storage_read_failed: 'This phone’s storage couldn’t be read. Nothing was deleted. Restart the app.',

@@ -31,12 +31,13 @@ export function useCreateForm({
     return createRow(newIdentity, values);
   }
 
-  async function saveRow(values, { earlierValues, choice }) {
+  async function saveRow(values, { earlierValues, reportEarlierSave, choice }) {
     if (choice === 'alternative') return createAnotherRow(values);
 
     const row = await createRow(identity, values);
     const edits = selectUnsavedEdits(getStoredValues(row), values, earlierValues);
     if (!edits) return row;
+    reportEarlierSave();
     const confirmation = choice === 'confirm' ? null : describeConflict?.(row, values);
     return confirmation ? { confirmation } : updateRow(row, edits, { values, createAnotherRow });
   }

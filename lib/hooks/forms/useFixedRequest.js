@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { isSaveUnconfirmed } from '../../domain/errors';
 import { useCommand } from '../ui/useCommand';
 
 /**
@@ -10,7 +9,7 @@ import { useCommand } from '../ui/useCommand';
  */
 export function useFixedRequest(sendRequest, onSuccess) {
   const [save, setSave] = useState(null);
-  const { runCommand, isRunning, error, clearError } = useCommand(sendRequest, {
+  const { runCommand, isRunning, mayBeSaved, error, clearError } = useCommand(sendRequest, {
     onSuccess: (result) => setSave({ result }),
   });
 
@@ -20,15 +19,14 @@ export function useFixedRequest(sendRequest, onSuccess) {
     if (save) handleSuccess(save.result);
   }, [save, handleSuccess]);
 
-  const isUnconfirmed = isSaveUnconfirmed(error);
-  const unsavedStatus = isUnconfirmed ? 'unconfirmed' : 'unsaved';
+  const unsavedStatus = mayBeSaved ? 'unconfirmed' : 'unsaved';
   return {
     submitRequest: runCommand,
     submitError: error,
     clearSubmitError: () => clearError(error?.code),
     isSubmitting: isRunning && !save,
-    isLocked: isRunning || isUnconfirmed || Boolean(save),
+    isLocked: isRunning || mayBeSaved || Boolean(save),
     saveStatus: save ? 'saved' : unsavedStatus,
-    hasUnsavedChanges: isUnconfirmed,
+    hasUnsavedChanges: mayBeSaved,
   };
 }

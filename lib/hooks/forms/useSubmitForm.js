@@ -16,9 +16,11 @@ import { useSubmitError } from './useSubmitError';
  * @param {object} [options.recordValues] Replaces `defaultValues` in an editor. Untouched fields follow it.
  * @param {object} [options.fieldAliases] The form's field name, by API field name, where they differ.
  * @param {boolean} [options.isReadOnly] Locks the fields, which keep their input.
- * @param {Function} options.onSubmit Takes the parsed values and `{ changedValues, earlierValues, choice }`.
- *   `earlierValues` lists the values of each unconfirmed save. It may resolve to `{ confirmation }`, the texts
- *   of a dialog, and is then called again with the `choice` 'confirm' or 'alternative'.
+ * @param {Function} options.onSubmit Takes the parsed values and
+ *   `{ changedValues, earlierValues, reportEarlierSave, choice }`. `earlierValues` lists the values of each
+ *   unconfirmed save, and `reportEarlierSave()` records that one of them is stored. It may resolve to
+ *   `{ confirmation }`, the texts of a dialog, and is then called again with the `choice` 'confirm' or
+ *   'alternative'.
  * @param {Function} [options.isResultCurrent] Whether a result that is found later holds the given values.
  * @param {Function} [options.onSuccess] Takes the result of `onSubmit`, and may leave the screen.
  */
@@ -53,14 +55,15 @@ export function useSubmitForm({
     const changedValues = selectChanges(values);
     latestAttemptRef.current = { values, changedValues };
     setConfirmation(null);
-    return onSubmit(values, { changedValues, earlierValues, choice });
+    const reportEarlierSave = () => setSave({ status: 'outdated' });
+    return onSubmit(values, { changedValues, earlierValues, reportEarlierSave, choice });
   }
 
   function isScreenSaved(result) {
     const { success, output: values } = v.safeParse(schema, fieldValues);
     return (
       success &&
-      hasValues(latestAttemptRef.current.values, selectChanges(values)) &&
+      hasValues(earlierValues.at(-1), selectChanges(values)) &&
       isResultCurrent(result, values, earlierValues)
     );
   }
@@ -72,9 +75,7 @@ export function useSubmitForm({
   }
 
   function handleError(error) {
-    if (!isSaveUnconfirmed(error)) return;
-    setUnconfirmedAttempts([...unconfirmedAttempts, latestAttemptRef.current]);
-    setSave({ status: 'unconfirmed' });
+    if (isSaveUnconfirmed(error)) setUnconfirmedAttempts([...unconfirmedAttempts, latestAttemptRef.current]);
   }
 
   const command = useCommand(saveValues, { onSuccess: handleResult, onError: handleError });
@@ -103,8 +104,7 @@ export function useSubmitForm({
     isReadOnly,
     isLocked: command.isRunning || isReadOnly,
     /** 'unsaved', 'unconfirmed', 'saved', or 'outdated' when the save lacks later edits. */
-    saveStatus: save.status,
-    hasUnsavedChanges:
-      save.status === 'unconfirmed' || (save.status !== 'saved' && fieldNames.some(isEdited)),
+    saveStatus: command.mayBeSaved ? 'unconfirmed' : save.status,
+    hasUnsavedChanges: command.mayBeSaved || (save.status !== 'saved' && fieldNames.some(isEdited)),
   };
 }

@@ -1,0 +1,136 @@
+// What a form says once the outcome of its unconfirmed save is known.
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { advanceTime } from '../../support/deviceEvents';
+import { createFakeServer } from '../../support/fakeServer';
+import { submitWithLostResponse, UNCONFIRMED_TEXT, waitForSaveLookup } from '../../support/lostResponse';
+import { renderApp } from '../../support/renderApp';
+import { fillField, pressButton, pressRadio } from '../../support/userActions';
+
+const MISSING_TEXT = 'This hasn’t been saved. Try again.';
+const SERVER_DEADLINE_MS = 9000;
+
+let server, tour, guest;
+
+beforeEach(() => {
+  server = createFakeServer();
+  tour = server.addTour({ capacity: 50, series_id: randomUUID() });
+  guest = server.addGuest(tour);
+});
+
+function openScreen(initialUrl) {
+  return renderApp(server, { user: server.supervisor, initialUrl });
+}
+
+describe('New tour, whose request was lost', () => {
+  beforeEach(async () => {
+    await openScreen('/tours/new');
+    await fillField('Tour name', 'Belém Walk');
+    await fillField('Departure time', '11:00');
+    await fillField('Capacity', '12');
+    server.dropRequests('POST /tours', { times: 1 });
+    await pressButton('Save tour');
+  });
+
+  it('stays unconfirmed while the server may still commit', async () => {
+    await waitForSaveLookup();
+
+    expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('stays unconfirmed while the server is unreachable', async () => {
+    server.setReachable(false);
+
+    await advanceTime(SERVER_DEADLINE_MS);
+
+    expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+  });
+
+  it('says that it is not saved after the server’s deadline', async () => {
+    await advanceTime(SERVER_DEADLINE_MS);
+
+    expect(screen.getByText(MISSING_TEXT)).toBeOnTheScreen();
+  });
+
+  it('offers to discard the input after the server’s deadline', async () => {
+    await advanceTime(SERVER_DEADLINE_MS);
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('offers to discard the input after a refused retry', async () => {
+    server.refuseRequests('POST /tours', 'nonexistent_time', { field: 'departure_time' });
+    await pressButton('Save tour');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+it('still finds an edit that arrives after the server’s deadline', async () => {
+  await openScreen(`/tours/${tour.id}/edit`);
+  await fillField('Capacity', '10');
+  server.dropRequests('PATCH /tours/{tour_id}');
+  await pressButton('Save tour');
+  await advanceTime(SERVER_DEADLINE_MS);
+  server.sendRequestAs(server.supervisor, 'PATCH', `/tours/${tour.id}`, { capacity: 10 });
+
+  await waitForSaveLookup();
+
+  expect(await screen.findByText('Tour saved')).toBeOnTheScreen();
+});
+
+it('reports the earlier save of an edit whose retry is refused', async () => {
+  await openScreen(`/tours/${tour.id}/edit`);
+  await fillField('Capacity', '10');
+  await submitWithLostResponse(server, 'PATCH /tours/{tour_id}', () => pressButton('Save tour'));
+  server.refuseRequests('PATCH /tours/{tour_id}', 'capacity_exceeded', { field: 'capacity' });
+  await fillField('Capacity', '5');
+  await pressButton('Save tour');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your latest edits?')).toBeOnTheScreen();
+});
+
+it('reports the earlier save of a new guest that a retry has found', async () => {
+  await openScreen(`/tours/${tour.id}/guests/new`);
+  await fillField('Full name', 'Omar Haddad');
+  await submitWithLostResponse(server, 'POST /guests', () => pressButton('Save and show QR code'));
+  await fillField('Full name', 'Mei Chen');
+  await pressButton('Save and show QR code');
+  await pressButton('Keep editing');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your latest edits?')).toBeOnTheScreen();
+});
+
+it('unlocks the choice of a move that is not saved', async () => {
+  server.addTour({ name: 'Belém Walk' });
+  await openScreen(`/tours/${tour.id}/guests/${guest.id}/move`);
+  await pressRadio(/Belém Walk/);
+  server.dropRequests('POST /guests/{guest_id}/move');
+  await pressButton('Move and show new pass');
+
+  await advanceTime(SERVER_DEADLINE_MS);
+
+  expect(screen.getByRole('radio', { name: /Belém Walk/ })).toBeEnabled();
+});
+
+it('leaves a series deletion unconfirmed when its first tour has a booking', async () => {
+  await openScreen(`/tours/${tour.id}/edit`);
+  await pressButton(/^Delete tour/);
+  await pressButton('This and later ones…');
+  server.dropRequests('DELETE /tours/{tour_id}/series');
+  await pressButton('Delete tours');
+
+  await advanceTime(SERVER_DEADLINE_MS);
+
+  expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
+});
