@@ -16,7 +16,9 @@ function formatDeleteConfirmation(bookingCount) {
 }
 
 /** For a tour of a series, it also offers the later tours, which have a confirmation of their own. */
-export function DeleteTourDialog({ tour, bookingCount, onClose }) {
+export function DeleteTourDialog({ tourView, onClose }) {
+  const { tour } = tourView;
+  const bookingCount = tourView.guests.length;
   const { tours, series } = useSession();
   const { today } = useClock();
   const [includesLaterTours, setIncludesLaterTours] = useState(false);
@@ -48,7 +50,7 @@ export function DeleteTourDialog({ tour, bookingCount, onClose }) {
       message={formatDeleteConfirmation(bookingCount)}
       confirmLabel={tour.series_id ? 'Delete only this tour' : 'Delete tour'}
       isDestructive
-      onConfirm={() => tours.deleteTour(tour.id)}
+      onConfirm={() => tours.deleteTour(tourView)}
       onSuccess={() => reportDeletion('Tour deleted')}
       onClose={onClose}
     >

@@ -13,7 +13,7 @@ function describeDeleteRestriction({ tour, totals }) {
 }
 
 export function DeleteTourRow({ tourView }) {
-  const { tour, guests } = tourView;
+  const { guests } = tourView;
   const [isConfirming, setIsConfirming] = useState(false);
   const deleteRestriction = describeDeleteRestriction(tourView);
   const deleteEffect =
@@ -30,9 +30,7 @@ export function DeleteTourRow({ tourView }) {
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      {isConfirming && (
-        <DeleteTourDialog tour={tour} bookingCount={guests.length} onClose={() => setIsConfirming(false)} />
-      )}
+      {isConfirming && <DeleteTourDialog tourView={tourView} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

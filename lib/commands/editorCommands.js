@@ -1,4 +1,4 @@
-import { ignoreErrorCode } from '../domain/errors';
+import { AppError, ignoreErrorCode } from '../domain/errors';
 import { hasValues } from '../domain/formValues';
 import { applyPendingActions } from '../domain/pendingActions';
 import { awaitWithTimeout, REQUEST_TIMEOUT_MS } from '../domain/timeouts';
@@ -52,7 +52,15 @@ export function createEditorCommands({
     });
   }
 
-  function deleteTour(tourId) {
+  /** Deleting erases the bookings, so it stops at one that is missing from `confirmedView`. */
+  async function deleteTour(confirmedView) {
+    const tourId = confirmedView.tour.id;
+    const confirmedIds = new Set(confirmedView.guests.map(({ id }) => id));
+    await awaitWithTimeout(refreshTour(tourId), REQUEST_TIMEOUT_MS);
+    if (tourStore.getRecord(tourId)?.guests.some(({ id }) => !confirmedIds.has(id))) {
+      throw new AppError('bookings_added', `tour_id=${tourId} has unconfirmed guests`);
+    }
+
     return sendWrite({
       async sendRequest() {
         await api.tours.deleteTour(tourId).catch(ignoreNotFound);

@@ -62,7 +62,7 @@ describe('when no delta follows the response', () => {
 describe.each([
   ['POST /tours', (tours) => tours.createTour({ id: NEW_TOUR_ID }, TOUR_VALUES)],
   ['PATCH /tours/{tour_id}', (tours) => tours.updateTour(guest.tour_id, { departure_time: '11:30' })],
-  ['DELETE /tours/{tour_id}', (tours) => tours.deleteTour(guest.tour_id)],
+  ['DELETE /tours/{tour_id}', (tours) => tours.deleteTour(device.getTourView(guest.tour_id))],
   ['POST /guests', (tours) => tours.createGuest(newGuest, GUEST_VALUES)],
   ['PATCH /guests/{guest_id}', (tours) => tours.updateGuest(device.getGuest(guest), { booking_ref: null })],
   ['DELETE /guests/{guest_id}', (tours) => tours.deleteGuest(guest)],
@@ -111,7 +111,7 @@ it('has the current seat count when a refusal is reported', async () => {
 it('keeps a tour whose deletion is refused', async () => {
   server.refuseRequests('DELETE /tours/{tour_id}', 'tour_has_checked_in_guests');
 
-  const deletion = device.session.tours.deleteTour(guest.tour_id);
+  const deletion = device.session.tours.deleteTour(device.getTourView(guest.tour_id));
 
   await expect(deletion).rejects.toMatchObject({ code: 'tour_has_checked_in_guests' });
   expect(device.getTourView(guest.tour_id).guests).toHaveLength(3);

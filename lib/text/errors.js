@@ -33,6 +33,7 @@ const ERROR_TEXT_BY_CODE = {
 
   // Device codes
   actions_pending: 'Your latest changes haven’t synced yet. Try again in a moment.',
+  bookings_added: 'Not deleted yet: this tour has new bookings. Check, then confirm again.',
   close_summary_changed: 'The guest list has changed. Check it again, then confirm.',
   guest_ambiguous: 'Several guests match. Tap the one that this note is about.',
   guest_unmatched: 'No guest matches. Correct the name, or clear it for a note about the whole tour.',

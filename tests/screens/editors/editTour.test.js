@@ -129,6 +129,27 @@ describe('deleting', () => {
     ).toBeDisabled();
   });
 
+  describe('with a booking that has not reached this phone', () => {
+    beforeEach(async () => {
+      await openTourEditor();
+      server.dropSocketMessages();
+      server.addGuest(tour);
+      await deleteTour();
+    });
+
+    it('keeps the tour and counts that booking', () => {
+      expect(screen.getByText(/^Not deleted yet/)).toBeOnTheScreen();
+      expect(screen.getByText(/^The tour and its 2 bookings are removed/)).toBeOnTheScreen();
+      expect(server.database.tours).toHaveLength(1);
+    });
+
+    it('deletes after a second confirmation', async () => {
+      await pressDialogButton('Delete Alfama Food Walk?', 'Delete tour');
+
+      expect(server.database.tours).toEqual([]);
+    });
+  });
+
   it('shows the refusal when a check-in has not reached this phone', async () => {
     await openTourEditor();
     server.refuseRequests('DELETE /tours/{tour_id}', 'tour_has_checked_in_guests');
