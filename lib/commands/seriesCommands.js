@@ -40,6 +40,8 @@ export function createSeriesCommands({
       const [firstTour] = storedTours;
       if (!firstTour) throw new AppError('id_conflict', `every tour of series_id=${id} is deleted`);
       lastEndDate = end_date;
+      const { tourListsByDate } = tourStore.getState();
+      tourStore.setSummaries(storedTours.filter((tour) => tourListsByDate.has(tour.tour_date)));
       syncAll();
 
       const storedDates = storedTours.map((tour) => tour.tour_date);
