@@ -5,6 +5,8 @@ import { createIdleTimeoutRequester } from './idleTimeout';
 import { REQUEST_TIMEOUT_MS } from '../domain/timeouts';
 
 const SESSION_END_CODES = ['session_expired', 'account_disabled'];
+// A reverse proxy answers with these while the server is down or restarting.
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** A captive portal or a proxy answers with its own page, under any status code. */
 function isApiResponse({ status, data }) {
@@ -15,6 +17,7 @@ function isApiResponse({ status, data }) {
 
 /** A request for a file gets its errors as JSON. */
 function decodeFileResponse(buffer, _headers, status) {
+  if (GATEWAY_STATUSES.includes(status)) return null;
   return status < 300 ? new Uint8Array(buffer) : JSON.parse(new TextDecoder().decode(buffer));
 }
 
@@ -61,6 +64,13 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     const response = await requestWithIdleTimeout(config).catch((cause) => {
       throw createNetworkError(`failed: ${cause.message}`, cause);
     });
+
+    if (GATEWAY_STATUSES.includes(response.status)) {
+      response.data = {
+        code: 'service_unavailable',
+        message: `${endpoint} returned status ${response.status}`,
+      };
+    }
 
     const isSuccess = response.status < 300;
     if (!isApiResponse(response) || (isSuccess && !isExpectedBody(response.data))) {

@@ -58,6 +58,13 @@ it.each([
   expect(onReachabilityChange).toHaveBeenCalledWith(reachability);
 });
 
+it.each([502, 503, 504])('reports a proxy’s page with status %i as a server failure', async (status) => {
+  server.interceptRequests('*', { status, data: '<html>Bad Gateway</html>' });
+
+  await expect(api.tours.listTours(TODAY)).rejects.toMatchObject({ code: 'service_unavailable' });
+  expect(onReachabilityChange).toHaveBeenCalledWith({ isOnline: false, isServerFailing: true });
+});
+
 it('does not end the session for the 401 page of a captive portal', async () => {
   server.interceptRequests('*', { status: 401, data: '<html>Sign in to Wi-Fi</html>' });
 
