@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { countFreeSeats } from '../../lib/domain/totals';
 import { showToast } from '../../lib/feedback/toasts';
 import { useServices } from '../../lib/hooks/session/useServices';
+import { useOutage } from '../../lib/hooks/session/useSyncStatus';
 import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { logError } from '../../lib/logging/logger';
 import { joinDetails } from '../../lib/text/details';
+import { describeOutage } from '../../lib/text/outages';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import { SPACING } from '../../lib/theme';
 import { replaceWithTour } from '../navigation';
@@ -16,6 +18,7 @@ import { ButtonRow } from '../ui/ButtonRow';
 import { RowGroup } from '../ui/Card';
 import { Footer } from '../ui/Footer';
 import { IconButton } from '../ui/IconButton';
+import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { ScreenBody } from '../ui/ScreenBody';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -47,6 +50,7 @@ function PassStepper({ guestIds, guestIndex, disabled, onSelect, children }) {
 function GuestPass({ guest, tourView, batchIds, isNewGuest, onSelectGuest }) {
   const { tour, totals } = tourView;
   const { shareImage } = useServices().adapters;
+  const outage = useOutage();
   // Stacked buttons would cover part of the QR code.
   const shareLabel = useIsNarrowScreen() ? 'Share' : 'Share image';
   const ticketRef = useRef(null);
@@ -82,6 +86,9 @@ function GuestPass({ guest, tourView, batchIds, isNewGuest, onSelectGuest }) {
         isModal
       />
       <ScreenBody contentStyle={styles.body}>
+        {outage && (
+          <Notice tone="warning" icon="cloud-offline" message={describeOutage(outage).passWarning} />
+        )}
         <RowGroup>
           <PassTicket ref={ticketRef} guest={guest} tour={tour} />
         </RowGroup>

@@ -47,7 +47,11 @@ export function createTourStore(storage) {
 
   async function loadTourCache(today, retainedTourIds) {
     const oldestDate = shiftDate(today, -RETENTION_DAY_COUNT);
-    store.setState(await cacheStorage.readTourCache({ oldestDate, retainedTourIds }));
+    const cache = await cacheStorage.readTourCache({ oldestDate, retainedTourIds });
+    // lastSyncedAt is stored only with the tour lists, so a record can be newer.
+    const refreshTimes = [...cache.recordsByTourId.values()].map((record) => record.refreshedAt);
+    const lastSyncedAt = [cache.lastSyncedAt, ...refreshTimes].filter(Boolean).sort().at(-1) ?? null;
+    store.setState({ ...cache, lastSyncedAt });
   }
 
   function getRecord(tourId) {

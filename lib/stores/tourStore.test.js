@@ -41,6 +41,14 @@ it('replaces the tour dates only inside the given range', async () => {
   expect(tourStore.getState().tourDates).toEqual(new Set(['2027-01-05', '2027-01-15']));
 });
 
+it('restores the time of the latest delta as lastSyncedAt', async () => {
+  await tourStore.storeDelta(delta);
+
+  const restoredStore = await loadStore();
+
+  expect(restoredStore.getState().lastSyncedAt).toBe(tourStore.getRecord(tour.id).refreshedAt);
+});
+
 it('writes nothing after it has closed', async () => {
   await tourStore.closeStore();
 

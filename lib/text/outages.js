@@ -3,6 +3,7 @@ const TEXTS_BY_OUTAGE = {
     label: 'Offline',
     cause: 'You’re offline',
     closeWarning: 'You’re offline, so this list may be out of date. Closing needs a signal.',
+    passWarning: 'You’re offline, so this pass may be out of date.',
     staffWarning: 'Changes to staff need a connection.',
     signOutTitle: 'Sign out while offline?',
     signOutWarning: 'Signing in again needs a signal. Without one, nobody can check guests in on this phone.',
@@ -11,6 +12,7 @@ const TEXTS_BY_OUTAGE = {
     label: 'Server error',
     cause: 'The server is having trouble',
     closeWarning: 'The server is having trouble, so this list may be out of date.',
+    passWarning: 'The server is having trouble, so this pass may be out of date.',
     staffWarning: 'This list may be out of date.',
     signOutTitle: 'Sign out during a server error?',
     signOutWarning:

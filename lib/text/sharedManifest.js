@@ -39,7 +39,7 @@ function formatNoteSection(notes, timeFormat) {
 
 /** The manifest as plain text, for the share sheet: the figures at close, then guests by current status. */
 export function formatManifestText(tourView, timeFormat) {
-  const { tour, manifest, notes, lateChanges } = tourView;
+  const { tour, manifest, notes, lateChanges, refreshedAt } = tourView;
   const { totals } = manifest;
   // A time on the tour's date needs no date, whenever the text is read.
   const clock = { ...timeFormat, today: tour.tour_date };
@@ -50,6 +50,8 @@ export function formatManifestText(tourView, timeFormat) {
       `Manifest: ${tour.name}`,
       `Departure: ${formatFullTimestamp(tour.departure_at, timeFormat)} (${formatTimeZone(timeFormat.timeZone)})`,
       `Closed: ${formatFullTimestamp(manifest.closed_at, timeFormat)} by ${manifest.closed_by_name}`,
+      // The reader cannot see that the sender's cache may lack later overrides or a reopening.
+      `As of: ${formatFullTimestamp(refreshedAt, timeFormat)}`,
       `Checked in at close: ${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)}`,
       `Bookings at close: ${formatStatusCounts(totals)}`,
       ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),

@@ -7,6 +7,7 @@ const TOUR_VIEW = {
   guests: [{ id: 'guest-2', booking_ref: 'BK-2', version: 4 }],
   notes: [],
   lateChanges: [],
+  refreshedAt: '2027-01-08T11:05:00Z',
   manifest: {
     version: 10,
     closed_at: '2027-01-08T09:32:00Z',
@@ -24,6 +25,7 @@ it('lists the snapshot by status, with times in the partner’s zone', () => {
     'Manifest: Sintra Palaces',
     'Departure: Fri, 8 Jan 2027 · 10:30 (Madrid time)',
     'Closed: Fri, 8 Jan 2027 · 10:32 by Marta Reis',
+    'As of: Fri, 8 Jan 2027 · 12:05',
     'Checked in at close: 1 of 5 people',
     'Bookings at close: 1 checked-in, 1 no-show, 0 rejected',
     '',

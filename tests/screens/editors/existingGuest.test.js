@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { setAirplaneMode } from '../../support/deviceEvents';
 import { spyOnErrorLog } from '../../support/errorLog';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
@@ -124,6 +125,14 @@ describe('pass', () => {
 
     const [, shareOptions] = adapters.shareImage.mock.lastCall;
     expect(shareOptions).toEqual({ fileName: 'pass-K7M4QX.png', title: 'Guest pass' });
+  });
+
+  it('warns while offline that it may be out of date', async () => {
+    await openGuestPass();
+
+    await setAirplaneMode(server, true);
+
+    expect(await screen.findByText('You’re offline, so this pass may be out of date.')).toBeOnTheScreen();
   });
 
   it('reports a failure to share', async () => {

@@ -87,6 +87,7 @@ it('shares the manifest as plain text', async () => {
   expect(adapters.shareText).toHaveBeenCalledWith(`Manifest: Sintra Palaces
 Departure: Fri, 8 Jan 2027 · 09:30 (Lisbon time)
 Closed: Fri, 8 Jan 2027 · 08:14 by Tiago Melo
+As of: Fri, 8 Jan 2027 · 08:14
 Checked in at close: 4 of 6 people
 Bookings at close: 1 checked-in, 1 no-show, 0 rejected
 With overrides: 6 people
