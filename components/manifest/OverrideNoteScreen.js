@@ -2,8 +2,8 @@ import { MAX_NOTE_LENGTH } from '../../lib/domain/formSchemas/manifestForms';
 import { showToast } from '../../lib/feedback/toasts';
 import { useNoteForm } from '../../lib/hooks/forms/useNoteForm';
 import { useClock } from '../../lib/hooks/session/useClock';
+import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { formatTourWithDeparture } from '../../lib/text/dates';
-import { joinDetails } from '../../lib/text/details';
 import { STATUS_CHOICE_ORDER, STATUS_TEXT } from '../../lib/text/statuses';
 import { ChoiceField } from '../forms/ChoiceField';
 import { FormScreen } from '../forms/FormScreen';
@@ -13,6 +13,8 @@ import { TourLoader } from '../tourParts/TourLoader';
 import { Notice } from '../ui/Notice';
 import { NoteGuestField } from './NoteGuestField';
 import { OpenTourMessage } from './OpenTourMessage';
+
+const REOPENED_TITLE = 'This tour has been reopened';
 
 /** `selectedStatus` stays listed when a delta makes it the current one, as it does after a lost response. */
 function listStatusOptions(currentStatus, selectedStatus) {
@@ -31,6 +33,18 @@ function handleNoteSaved() {
   showToast({ message: 'Override note added' });
 }
 
+function ReopenedNotice() {
+  useAnnouncement(REOPENED_TITLE);
+  return (
+    <Notice
+      tone="warning"
+      icon="lock-open-outline"
+      title={REOPENED_TITLE}
+      message="Change statuses on the guest list, or add this note after the next close."
+    />
+  );
+}
+
 function NoteForm({ tourView, guestId }) {
   const { tour } = tourView;
   const clock = useClock();
@@ -44,8 +58,9 @@ function NoteForm({ tourView, guestId }) {
     <FormScreen
       form={form}
       title="Override note"
-      subtitle={joinDetails(tour.status === 'open' && 'Reopened', formatTourWithDeparture(tour, clock))}
+      subtitle={formatTourWithDeparture(tour, clock)}
       submitLabel="Add note"
+      readOnlyNotice={<ReopenedNotice />}
     >
       <NoteGuestField form={form} search={search} selectedGuest={selectedGuest} onSelect={selectGuest} />
       {selectedGuest && (
@@ -58,13 +73,15 @@ function NoteForm({ tourView, guestId }) {
         />
       )}
       <TextField form={form} name="text" label="What happened?" counterLimit={MAX_NOTE_LENGTH} multiline />
-      <Notice message="Notes can’t be edited or removed. The closed manifest keeps its totals." />
+      {!form.isReadOnly && (
+        <Notice message="Notes can’t be edited or removed. The closed manifest keeps its totals." />
+      )}
     </FormScreen>
   );
 }
 
 export function OverrideNoteScreen({ tourId, guestId }) {
-  // A reopened tour keeps its manifest, so the form and its text stay, and the server's refusal explains.
+  // A reopened tour keeps its manifest, so the form and its text stay.
   function renderNoteForm(tourView) {
     if (!tourView.manifest) return <OpenTourMessage title="Override note" tour={tourView.tour} />;
     return <NoteForm tourView={tourView} guestId={guestId} />;

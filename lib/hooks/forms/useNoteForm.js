@@ -49,6 +49,7 @@ export function useNoteForm({ tourView, guestId, onSuccess }) {
   const { form } = useCreateForm({
     schema: NOTE_FORM_SCHEMA,
     defaultValues: { guest_id: findGuest(guestId)?.id ?? null, guest_search: '', new_status: null, text: '' },
+    isReadOnly: tourView.tour.status === 'open',
     createRow: createNote,
     // A stored note is immutable.
     updateRow: (savedNote) => savedNote,
@@ -58,7 +59,7 @@ export function useNoteForm({ tourView, guestId, onSuccess }) {
   });
   const { guest_id, guest_search, new_status } = form.fieldValues;
   const selectedGuest = findGuest(guest_id);
-  useErrorCause(form, 'tour_not_closed', tourView.tour.status === 'open');
+  useErrorCause(form, 'tour_not_closed', form.isReadOnly);
   useErrorCause(form, 'status_unchanged', selectedGuest?.status === new_status);
 
   function selectGuest(id, searchText = '') {

@@ -63,10 +63,18 @@ it('keeps the text when the server is unreachable', async () => {
   expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Coach left 10 minutes late.');
 });
 
-it('explains the refusal when the tour has been reopened', async () => {
-  server.refuseRequests(NOTES_ROUTE, 'tour_not_closed');
+it('locks the form and keeps its text when the tour is reopened', async () => {
+  await fillField('What happened?', 'Coach left late.');
+
   reopenTour();
-  await screen.findByText('Reopened · Today 09:30 · Sintra Palaces');
+
+  await screen.findByText('This tour has been reopened');
+  expect(screen.getByRole('button', { name: 'Add note' })).toBeDisabled();
+  expect(screen.getByLabelText('What happened?')).toHaveDisplayValue('Coach left late.');
+});
+
+it('explains the refusal when a reopening has not reached this phone', async () => {
+  server.refuseRequests(NOTES_ROUTE, 'tour_not_closed');
 
   await submitNote();
 
