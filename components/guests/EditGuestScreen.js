@@ -1,3 +1,4 @@
+import { formatNumber } from '../../lib/domain/digits';
 import { createGuestFormSchema } from '../../lib/domain/formSchemas/guestForms';
 import { showToast } from '../../lib/feedback/toasts';
 import { useRegionCode } from '../../lib/hooks/forms/useRegionCode';
@@ -17,7 +18,7 @@ function handleGuestSaved() {
 function describeResizeConfirmation(guest, partySize, headCount) {
   return {
     title: `Count ${formatPeople(headCount.to)} as aboard?`,
-    message: `${guest.full_name} is already checked in, so a party of ${partySize} changes the head count from ${headCount.from} to ${headCount.to}.`,
+    message: `${guest.full_name} is already checked in, so a party of ${partySize} changes the head count from ${formatNumber(headCount.from)} to ${formatNumber(headCount.to)}.`,
     confirmLabel: 'Change head count',
   };
 }

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { countFreeSeats } from '../../lib/domain/totals';
 import { showToast } from '../../lib/feedback/toasts';
 import { useServices } from '../../lib/hooks/session/useServices';
@@ -81,7 +82,9 @@ function GuestPass({ guest, tourView, batchIds, isNewGuest, onSelectGuest }) {
   return (
     <Screen>
       <ScreenHeader
-        title={isBatch ? `Pass ${guestIndex + 1} of ${guestIds.length}` : 'Guest pass'}
+        title={
+          isBatch ? `Pass ${formatNumber(guestIndex + 1)} of ${formatNumber(guestIds.length)}` : 'Guest pass'
+        }
         subtitle={joinDetails(guest.full_name, STATUS_TEXT[guest.status].label)}
         isModal
       />

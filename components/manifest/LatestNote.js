@@ -1,3 +1,4 @@
+import { formatNumber } from '../../lib/domain/digits';
 import { sortNotesNewestFirst } from '../../lib/domain/overrides';
 import { openTour } from '../navigation';
 import { RowGroup } from '../ui/Card';
@@ -16,7 +17,11 @@ export function LatestNote({ tourId, notes }) {
       <RowGroup>
         <NoteRow note={sortNotesNewestFirst(notes)[0]} />
         {hasEarlierNotes && (
-          <Row title={`See all ${notes.length} notes`} hasChevron onPress={() => openTour(tourId, 'notes')} />
+          <Row
+            title={`See all ${formatNumber(notes.length)} notes`}
+            hasChevron
+            onPress={() => openTour(tourId, 'notes')}
+          />
         )}
       </RowGroup>
     </>

@@ -1,4 +1,5 @@
 import { listExactMatches } from '../../lib/domain/daySearch';
+import { formatNumber } from '../../lib/domain/digits';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useDayGuests } from '../../lib/hooks/tours/useDayGuests';
 import { formatTime, formatDeparture } from '../../lib/text/dates';
@@ -39,7 +40,7 @@ function OtherTourMatches({ matches, date, query }) {
       </RowGroup>
       {matches.length > MAX_ROW_COUNT && (
         <Button
-          label={`Show all ${matches.length} matches`}
+          label={`Show all ${formatNumber(matches.length)} matches`}
           variant="outlined"
           isSmall
           onPress={() => openDaySearch(date, query.text)}

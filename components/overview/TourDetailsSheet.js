@@ -1,3 +1,4 @@
+import { formatNumber } from '../../lib/domain/digits';
 import { countFreeSeats } from '../../lib/domain/totals';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
@@ -45,7 +46,7 @@ export function TourDetailsSheet({ tour, totals, onClose }) {
         <Row
           leading={<IconTile icon="people-outline" tone="neutral" />}
           title={formatSeatsLeft(countFreeSeats(tour, totals))}
-          subtitle={`${formatPeople(totals.pax_expected)} booked, capacity ${tour.capacity}`}
+          subtitle={`${formatPeople(totals.pax_expected)} booked, capacity ${formatNumber(tour.capacity)}`}
         />
       </RowGroup>
       <SpreadsheetMenu spreadsheets={[describeTourSpreadsheet(tour, timeFormat.timeZone)]} onShared={onClose}>

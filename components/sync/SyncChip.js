@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { useIsSyncDelayed, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { joinDetails } from '../../lib/text/details';
@@ -16,7 +17,7 @@ export function SyncChip() {
   // The whole label would wrap the list's title beside the chip.
   const isAbbreviated = useIsNarrowScreen() && outage === 'server' && isSyncDelayed;
   const outageLabel = outage && describeOutage(outage).label;
-  const label = joinDetails(outageLabel, isSyncDelayed && `${pendingActionCount} to sync`);
+  const label = joinDetails(outageLabel, isSyncDelayed && `${formatNumber(pendingActionCount)} to sync`);
   if (!label) return null;
 
   return (

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { useAlertDisplay } from '../../lib/hooks/session/useAlertDisplay';
 import { useAlerts } from '../../lib/hooks/session/useAlerts';
 import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
@@ -34,7 +35,7 @@ function AlertSection({ alerts }) {
       ))}
       {hiddenCount > 0 && (
         <Button
-          label={`Show more (${hiddenCount} left)`}
+          label={`Show more (${formatNumber(hiddenCount)} left)`}
           variant="outlined"
           onPress={() => setVisibleCount(visibleCount + ALERT_PAGE_SIZE)}
         />

@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from './digits';
+import { convertToAsciiDigits, formatNumber } from './digits';
 
 it.each([
   ['Arabic', '٠١٢٣٤٥٦٧٨٩'],
@@ -14,4 +14,12 @@ it.each([
 
 it('keeps every other character', () => {
   expect(convertToAsciiDigits('BK-42 محمد Ⅳ')).toBe('BK-42 محمد Ⅳ');
+});
+
+it.each([
+  [999, '999'],
+  [1089, '1,089'],
+  [1234567, '1,234,567'],
+])('formats %i as %s', (integer, expectedText) => {
+  expect(formatNumber(integer)).toBe(expectedText);
 });

@@ -1,4 +1,5 @@
 import { getCurrentStatus, isWarningAlert } from '../domain/alerts';
+import { formatNumber } from '../domain/digits';
 import { formatCount, formatPeople } from './counts';
 import { formatTime, formatTourWithDeparture } from './dates';
 import { joinDetails } from './details';
@@ -107,5 +108,5 @@ export function listAlertGuestNames(alerts) {
   const names = [...new Set(alerts.map((alert) => alert.guest_name))];
   const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
   const remainingCount = names.length - MAX_LISTED_NAME_COUNT;
-  return remainingCount > 0 ? `${listedNames} and ${remainingCount} more` : listedNames;
+  return remainingCount > 0 ? `${listedNames} and ${formatNumber(remainingCount)} more` : listedNames;
 }

@@ -1,7 +1,8 @@
+import { formatNumber } from '../domain/digits';
 import { calculateProgressPercent } from '../domain/totals';
 
 export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 export function formatPeople(count) {
@@ -9,7 +10,7 @@ export function formatPeople(count) {
 }
 
 export function formatCheckedInPeople({ pax_checked_in, pax_expected }) {
-  return `${pax_checked_in} of ${formatPeople(pax_expected)}`;
+  return `${formatNumber(pax_checked_in)} of ${formatPeople(pax_expected)}`;
 }
 
 export function formatProgress(totals) {

@@ -3,6 +3,7 @@ import { describeCapacityMinimum, formatCapacityError, formatProgress, formatSea
 it.each([
   [4, 6, '4 of 6 people · 66%'],
   [1, 1, '1 of 1 person · 100%'],
+  [1089, 2178, '1,089 of 2,178 people · 50%'],
   [0, 0, '0 of 0 people · 0%'],
 ])('formats the progress of %i of %i people', (pax_checked_in, pax_expected, expectedText) => {
   expect(formatProgress({ pax_checked_in, pax_expected })).toBe(expectedText);

@@ -1,3 +1,4 @@
+import { formatNumber } from '../domain/digits';
 import { GUEST_STATUSES } from '../domain/transitions';
 import { formatCount } from './counts';
 import { joinDetails } from './details';
@@ -15,7 +16,8 @@ export function formatMatchCount(matchCount) {
 
 export function describeGuestList({ criteria, visibleGuests }) {
   const rowCount = visibleGuests.length;
-  if (criteria.statuses.length > 0) return `${formatStatusList(criteria.statuses)} · ${rowCount} shown`;
+  if (criteria.statuses.length > 0)
+    return `${formatStatusList(criteria.statuses)} · ${formatNumber(rowCount)} shown`;
 
   const bookings = formatCount(rowCount, 'booking');
   return joinDetails(

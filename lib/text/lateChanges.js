@@ -1,3 +1,4 @@
+import { formatNumber } from '../domain/digits';
 import { formatCount } from './counts';
 import { formatTimestamp, formatTimestampPhrase } from './dates';
 import { joinDetails } from './details';
@@ -52,9 +53,9 @@ export function describeResolution({ resolution, requestedCount, recordedCount }
   if (resolution === 'discard') {
     return recordedCount === 0
       ? `${formatCount(requestedCount, 'change')} discarded`
-      : `${recordedCount} of ${requestedCount} had already been recorded on another phone.`;
+      : `${formatNumber(recordedCount)} of ${formatNumber(requestedCount)} had already been recorded on another phone.`;
   }
   return recordedCount === requestedCount
     ? `${formatCount(recordedCount, 'override')} recorded`
-    : `${recordedCount} of ${requestedCount} recorded. The rest had just been discarded or changed on another phone.`;
+    : `${formatNumber(recordedCount)} of ${formatNumber(requestedCount)} recorded. The rest had just been discarded or changed on another phone.`;
 }

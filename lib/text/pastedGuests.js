@@ -1,3 +1,4 @@
+import { formatNumber } from '../domain/digits';
 import { MAX_PARTY_SIZE } from '../domain/formSchemas/guestForms';
 import { listFilledCells } from '../domain/pastedGuests/rows';
 import { formatCount, formatPeople, formatSeatsLeft } from './counts';
@@ -90,7 +91,7 @@ export function formatReadyTitle(peopleCount, freeSeatCount) {
   const remainingCount = freeSeatCount - peopleCount;
   const seatsText =
     remainingCount < 0
-      ? `${-remainingCount} too many`
+      ? `${formatNumber(-remainingCount)} too many`
       : `${formatSeatsLeft(remainingCount).toLowerCase()} after`;
   return `Ready · ${formatPeople(peopleCount)}, ${seatsText}`;
 }

@@ -1,7 +1,7 @@
 import { listManifestGuests } from '../domain/manifestGuests';
 import { calculateOverriddenHeadCount, sortNotesNewestFirst } from '../domain/overrides';
 import { GUEST_STATUSES } from '../domain/transitions';
-import { formatCount, formatPeople } from './counts';
+import { formatCheckedInPeople, formatCount, formatPeople } from './counts';
 import { formatFullTimestamp, formatTimeZone } from './dates';
 import { joinDetails } from './details';
 import { describeLateChangeWithActor, formatLateChangeCount } from './lateChanges';
@@ -52,7 +52,7 @@ export function formatManifestText(tourView, timeFormat) {
       `Closed: ${formatFullTimestamp(manifest.closed_at, timeFormat)} by ${manifest.closed_by_name}`,
       // The reader cannot see that the sender's cache may lack later overrides or a reopening.
       `As of: ${formatFullTimestamp(refreshedAt, timeFormat)}`,
-      `Checked in at close: ${totals.pax_checked_in} of ${formatPeople(totals.pax_expected)}`,
+      `Checked in at close: ${formatCheckedInPeople(totals)}`,
       `Bookings at close: ${formatStatusCounts(totals)}`,
       ...(overriddenHeadCount !== null ? [`With overrides: ${formatPeople(overriddenHeadCount)}`] : []),
       ...(lateChanges.length > 0 ? [`Not recorded yet: ${formatLateChangeCount(lateChanges)}`] : []),

@@ -77,6 +77,6 @@ it('shows the cached guests immediately when the server is slow', async () => {
 
   await restartApp(`/tours/${tour.id}`);
 
-  expect(screen.getByText('All 1000 bookings')).toBeOnTheScreen();
+  expect(screen.getByText('All 1,000 bookings')).toBeOnTheScreen();
   expect(screen.getByText('Guest 000')).toBeOnTheScreen();
 });

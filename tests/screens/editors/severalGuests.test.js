@@ -126,5 +126,5 @@ it('adds nobody above the capacity', async () => {
 it('refuses more than 1,000 bookings', async () => {
   await previewList('Mei Chen\n'.repeat(1001));
 
-  expect(await screen.findByText(/^This list has 1001 bookings, so nobody was added/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This list has 1,001 bookings, so nobody was added/)).toBeOnTheScreen();
 });
