@@ -23,6 +23,7 @@ from tourcheck.conflicts.router import router as conflicts_router
 from tourcheck.database import (
     MAX_CONCURRENT_PARTNER_REQUESTS,
     MAX_CONCURRENT_TOUR_BATCHES,
+    MAX_CONCURRENT_TOUR_DELTAS,
     open_database,
 )
 from tourcheck.deltas.pusher import run_pusher
@@ -74,7 +75,8 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
                 settings=settings,
                 db_session_factory=db_session_factory,
                 partner_semaphores=KeyedSemaphores(MAX_CONCURRENT_PARTNER_REQUESTS),
-                tour_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_BATCHES),
+                batch_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_BATCHES),
+                delta_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_DELTAS),
                 send_invitation=send_invitation,
                 hub=hub,
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),

@@ -24,7 +24,8 @@ class ProcessResources:
     settings: ApiSettings
     db_session_factory: DbSessionFactory
     partner_semaphores: KeyedSemaphores
-    tour_semaphores: KeyedSemaphores
+    batch_semaphores: KeyedSemaphores
+    delta_semaphores: KeyedSemaphores
     send_invitation: InvitationSender
     hub: Hub
     hashing_semaphore: asyncio.Semaphore

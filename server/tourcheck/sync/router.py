@@ -15,7 +15,7 @@ router = APIRouter(tags=["sync"], responses=declare_errors(401, 403))
 async def limit_tour_batches(resources: Resources, body: SyncRequest) -> AsyncIterator[SyncRequest]:
     """Queue batches for the same tours, so that a locked tour does not delay the other tours."""
     tour_ids = frozenset(action.payload.tour_id for action in body.actions)
-    async with resources.tour_semaphores.get_semaphore(tour_ids):
+    async with resources.batch_semaphores.get_semaphore(tour_ids):
         yield body
 
 
