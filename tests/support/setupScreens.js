@@ -4,6 +4,7 @@ import { NOW } from './builders';
 import { resetAppState } from './mocks/appState';
 import { cameraPermission } from './mocks/expoCamera';
 import { setCalendarSettings } from './mocks/expoLocalization';
+import { setWindowDimensions } from './windowDimensions';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   ...require('@gorhom/bottom-sheet/mock'),
@@ -26,4 +27,6 @@ beforeEach(() => {
   cameraPermission.reset();
   resetAppState();
   setCalendarSettings();
+  // The preset's window has a fontScale of 2.
+  setWindowDimensions();
 });

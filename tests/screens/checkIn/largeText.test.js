@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { arrangeOpenTour, renderTourOverview } from '../../support/checkInScenario';
+import { setWindowDimensions } from '../../support/windowDimensions';
 
 it.each([
   [390, 1, 0],
@@ -10,7 +10,7 @@ it.each([
   [320, 2, '40%'],
 ])('at width %d and fontScale %d, a counter has the flexBasis %j', async (width, fontScale, flexBasis) => {
   const { server, tour } = arrangeOpenTour();
-  Dimensions.set({ window: { width, height: 640, scale: 2, fontScale } });
+  setWindowDimensions({ width, fontScale });
 
   await renderTourOverview(server, tour);
 

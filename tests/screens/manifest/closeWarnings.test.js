@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { createFakeServer } from '../../support/fakeServer';
 import { arrangePartlyCheckedInTour } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { pressButton } from '../../support/userActions';
+import { setWindowDimensions } from '../../support/windowDimensions';
 
 const DEVICES_ROUTE = 'GET /tours/{tour_id}/devices';
 
@@ -51,17 +51,13 @@ it('says that a tour of a later date is not today’s', async () => {
 });
 
 describe('two warnings on a short screen', () => {
-  const regularWindow = Dimensions.get('window');
-
   beforeEach(async () => {
-    Dimensions.set({ window: { ...regularWindow, height: 640 } });
+    setWindowDimensions({ height: 640 });
     const server = createFakeServer();
     const tour = server.addTour({ tour_date: '2027-01-10' });
     server.stubResponse(DEVICES_ROUTE, () => [buildSilentDevice('Tiago Melo')]);
     await renderApp(server, { initialUrl: `/tours/${tour.id}/close` });
   });
-
-  afterAll(() => Dimensions.set({ window: regularWindow }));
 
   it('collapse into one notice', async () => {
     expect(await screen.findByText('1 more warning')).toBeOnTheScreen();
