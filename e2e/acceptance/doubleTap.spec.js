@@ -93,6 +93,17 @@ test('a double tap on the search field does not press what the collapse puts in 
   await expect(page).toHaveURL(`/tours/${tour.id}`);
 });
 
+test('a double tap on a switch toggles it once', async () => {
+  await page.goto('/settings');
+  const soundSwitch = page.getByRole('switch', { name: 'Scan sounds' });
+  const { x, y, width, height } = await soundSwitch.locator('input').boundingBox();
+  const point = [x + width / 2, y + height / 2];
+
+  await tapPoints(page, [point, point]);
+
+  await expect(soundSwitch).not.toBeChecked();
+});
+
 test('fast taps on adjacent rows check each guest in', async () => {
   const points = [
     await getTapPoint(getButton(page, 'Check in Guest 04')),
