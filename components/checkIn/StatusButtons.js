@@ -6,6 +6,7 @@ import { STATUS_CHOICE_ORDER, STATUS_TEXT, TRANSITION_HINTS } from '../../lib/te
 import { SPACING, STATUS_APPEARANCE, TONES } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { UndoButton } from './UndoButton';
 
 const CLOSED_HINT = 'The manifest is closed. Statuses change only by override note.';
 
@@ -18,16 +19,22 @@ function getCurrentStatusProps(status) {
   return { icon, appearance: { ...TONES[tone], border: TONES[tone].color }, accessibilityHint };
 }
 
-/** The four status buttons in fixed positions, under the line that explains the disabled ones. */
-export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
+/**
+ * The four status buttons in fixed positions, under the line that explains the disabled ones.
+ * With `onUndo`, that line starts with Undo.
+ */
+export function StatusButtons({ guest, isTourOpen = true, onRequestStatus, onUndo }) {
   const isNarrowScreen = useIsNarrowScreen();
   const hint = isTourOpen ? TRANSITION_HINTS[guest.status] : CLOSED_HINT;
 
   return (
     <View style={styles.container}>
-      <Text variant={hint ? 'caption' : 'overline'} color="textMuted" isScaleCapped>
-        {hint ?? 'Set status to'}
-      </Text>
+      <View style={styles.hintLine}>
+        {onUndo && <UndoButton guest={guest} onUndo={onUndo} />}
+        <Text variant={hint ? 'caption' : 'overline'} color="textMuted" isScaleCapped style={styles.hint}>
+          {hint ?? 'Set status to'}
+        </Text>
+      </View>
       <View style={styles.grid}>
         {STATUS_CHOICE_ORDER.map((status) => (
           <Button
@@ -49,6 +56,8 @@ export function StatusButtons({ guest, isTourOpen = true, onRequestStatus }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
+  hintLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  hint: { flex: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: SPACING.xxs },
 });

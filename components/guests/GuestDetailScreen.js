@@ -42,15 +42,16 @@ function GuestDetail({ guest, tourView }) {
         <RemarkNotice guest={guest} />
         <BookingCard guest={guest} />
         <SectionTitle>Status history and notes</SectionTitle>
-        <GuestTimeline
-          guest={guest}
-          tourView={tourView}
-          onUndo={canUndo ? () => statusFlow.undoChange(recentChange) : null}
-        />
+        <GuestTimeline guest={guest} tourView={tourView} />
       </ScreenBody>
       <Footer>
         {hasStatusButtons && (
-          <StatusButtons guest={guest} isTourOpen={isTourOpen} onRequestStatus={statusFlow.requestStatus} />
+          <StatusButtons
+            guest={guest}
+            isTourOpen={isTourOpen}
+            onRequestStatus={statusFlow.requestStatus}
+            onUndo={canUndo ? () => statusFlow.undoChange(recentChange) : null}
+          />
         )}
         {!isTourOpen && <AddNoteButton tourId={tour.id} guestId={guest.id} />}
       </Footer>

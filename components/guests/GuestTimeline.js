@@ -3,7 +3,6 @@ import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useIsSyncDelayed } from '../../lib/hooks/session/useSyncStatus';
 import { describeEventDetails, STATUS_TEXT } from '../../lib/text/statuses';
 import { STATUS_APPEARANCE } from '../../lib/theme';
-import { UndoButton } from '../checkIn/UndoButton';
 import { CardSegment } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { TimelineEntry } from './TimelineEntry';
@@ -13,11 +12,11 @@ function StatusTile({ status }) {
   return <IconTile icon={icon} tone={tone} />;
 }
 
-function EventEntry({ event, note, undoButton }) {
+function EventEntry({ event, note }) {
   const isSyncDelayed = useIsSyncDelayed();
   return (
     <TimelineEntry
-      marker={undoButton || <StatusTile status={event.to_status} />}
+      marker={<StatusTile status={event.to_status} />}
       title={STATUS_TEXT[event.to_status].historyTitle}
       // The reject reason of an override is the start of its note.
       details={describeEventDetails(
@@ -42,20 +41,15 @@ function NoteEntry({ note }) {
   );
 }
 
-/** Status changes and override notes, newest first, then the booking. With `onUndo`, the newest has Undo. */
-export function GuestTimeline({ guest, tourView, onUndo }) {
+/** Status changes and override notes, newest first, then the booking. */
+export function GuestTimeline({ guest, tourView }) {
   const { user } = useAccount();
   const entries = buildGuestTimeline(tourView, guest.id, user.display_name);
-  const undoButton = onUndo && <UndoButton guest={guest} onUndo={onUndo} />;
 
   return (
     <CardSegment isFirst isLast>
-      {entries.map(({ id, event, note }, index) =>
-        event ? (
-          <EventEntry key={id} event={event} note={note} undoButton={index === 0 && undoButton} />
-        ) : (
-          <NoteEntry key={id} note={note} />
-        ),
+      {entries.map(({ id, event, note }) =>
+        event ? <EventEntry key={id} event={event} note={note} /> : <NoteEntry key={id} note={note} />,
       )}
       <TimelineEntry
         marker={<StatusTile status="booked" />}

@@ -70,7 +70,7 @@ it('keeps the remark before the sync state in the changed row', async () => {
   expect(screen.getByText('1 person · Wheelchair · Waiting to sync')).toBeOnTheScreen();
 });
 
-it('is offered in the timeline of Guest detail', async () => {
+it('is offered on Guest detail', async () => {
   await renderGuestDetail(server, jose);
   await pressButton('No-show');
 
