@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { useIsResultCompact } from '../../lib/hooks/checkIn/useIsResultCompact';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatScanAnnouncement } from '../../lib/text/scanResults';
 import { MOTION_DURATION_MS, RADIUS, SCAN_APPEARANCE, SPACING, useColors } from '../../lib/theme';
@@ -17,6 +18,8 @@ const ENTERING_ANIMATION = FadeIn.duration(MOTION_DURATION_MS);
 export function ScanBanner({ result }) {
   const colors = useColors();
   const isNarrow = useIsNarrowScreen();
+  const isCompact = useIsResultCompact(result);
+  const titleVariant = isNarrow ? 'smallHeading' : 'heading';
   const { severity, title, guestName, detail, remark, guest } = result;
   const { color, background, icon } = SCAN_APPEARANCE[severity];
 
@@ -36,22 +39,22 @@ export function ScanBanner({ result }) {
         <View style={styles.content}>
           <Icon name={icon} size={isNarrow ? 30 : 42} color={color} />
           <View style={styles.texts}>
-            <Text variant={isNarrow ? 'smallHeading' : 'heading'} color={color} isScaleCapped>
+            <Text variant={isCompact ? 'action' : titleVariant} color={color} isScaleCapped>
               {title}
             </Text>
             {guestName && (
-              <Text variant="rowTitle" color={color} isScaleCapped>
+              <Text variant={isCompact ? 'label' : 'rowTitle'} color={color} isScaleCapped>
                 {guestName}
               </Text>
             )}
             {detail && (
-              <Text color={color} numberOfLines={4}>
+              <Text variant={isCompact ? 'caption' : 'body'} color={color} isScaleCapped>
                 {detail}
               </Text>
             )}
           </View>
         </View>
-        {remark && <ScanRemark remark={remark} />}
+        {remark && <ScanRemark remark={remark} isCompact={isCompact} />}
       </Animated.View>
     </Touchable>
   );

@@ -5,12 +5,12 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 /** The scanned booking's remark, in full. It has its own background, so it is readable on every banner. */
-export function ScanRemark({ remark }) {
+export function ScanRemark({ remark, isCompact }) {
   const styles = useStyles();
   return (
     <View style={styles.remark}>
-      <Icon name="chatbox-ellipses" color="booked" />
-      <Text variant="action" color="booked" isScaleCapped style={styles.text}>
+      {!isCompact && <Icon name="chatbox-ellipses" color="booked" />}
+      <Text variant={isCompact ? 'label' : 'action'} color="booked" isScaleCapped style={styles.text}>
         {remark}
       </Text>
     </View>

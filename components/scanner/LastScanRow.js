@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsResultCompact } from '../../lib/hooks/checkIn/useIsResultCompact';
 import { formatScanAnnouncement } from '../../lib/text/scanResults';
 import { createStylesHook, RADIUS, SCAN_APPEARANCE, SIZE, SPACING } from '../../lib/theme';
 import { ScanRemark } from '../checkIn/ScanRemark';
@@ -11,6 +12,7 @@ import { Touchable } from '../ui/Touchable';
 /** The last result after its banner has gone. It opens the guest, when the code named one. */
 export function LastScanRow({ result }) {
   const styles = useStyles();
+  const isCompact = useIsResultCompact(result);
   const { severity, title, guestName, detail, remark, guest } = result;
   const { icon, rowIconColor } = SCAN_APPEARANCE[severity];
 
@@ -19,7 +21,7 @@ export function LastScanRow({ result }) {
       aria-label={`Last scan: ${formatScanAnnouncement(result)}`}
       disabled={!guest}
       onPress={() => openGuest(guest)}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compactRow]}
     >
       <View style={styles.content}>
         <Icon name={icon} size={24} color={rowIconColor} />
@@ -40,7 +42,7 @@ export function LastScanRow({ result }) {
         </View>
         {guest && <Icon name="chevron-forward" color="onHeroMuted" />}
       </View>
-      {remark && <ScanRemark remark={remark} />}
+      {remark && <ScanRemark remark={remark} isCompact={isCompact} />}
     </Touchable>
   );
 }
@@ -55,6 +57,7 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.cameraControl,
   },
+  compactRow: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm },
   content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   texts: { flex: 1 },
 }));

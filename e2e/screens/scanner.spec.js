@@ -76,6 +76,20 @@ test('scanner banners with 80-character names', async ({ partner, openApp }) => 
   });
 });
 
+test('last scan with an 80-character name', async ({ partner, openApp }) => {
+  const { api } = partner.supervisor;
+  const tour = await api.createTour();
+  const guest = await api.createGuest(tour, { full_name: LONG_GUEST_NAME, remark: LONG_REMARK });
+  await api.changeGuestStatus(guest, 'checked_in');
+  const page = await openApp({ user: partner.guide });
+  await openScanner(page, tour);
+
+  await scanPass(page, guest);
+
+  await expect(page.getByRole('button', { name: /^Last scan/ })).toBeVisible();
+  await captureScreen(page, 'scanner-last-long-names');
+});
+
 test('scanner between scans', async ({ partner, openApp }) => {
   const { tour, guestsByName } = await createSampleTour(partner);
   const page = await openApp({ user: partner.guide });
