@@ -2,21 +2,28 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { ScaleCapContext } from '../../lib/hooks/ui/useIsScaleCapped';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, SPACING } from '../../lib/theme';
 
-/** The bar at the bottom of a screen that holds its main button. */
-export function Footer({ children }) {
+/**
+ * The bar at the bottom of a screen that holds its main button. `topInset` is empty space above its content.
+ * A toast stands above the bar, raised by `toastOffset`.
+ */
+export function Footer({ topInset = 0, toastOffset = 0, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = useContentInset();
-  const handleLayout = useToastAnchor();
+  const handleLayout = useToastAnchor(toastOffset);
   return (
     <View
       onLayout={handleLayout}
-      style={[styles.footer, { paddingHorizontal, paddingBottom: Math.max(bottom, SPACING.md) }]}
+      style={[
+        styles.footer,
+        { paddingHorizontal, paddingTop: SPACING.md + topInset, paddingBottom: Math.max(bottom, SPACING.md) },
+      ]}
     >
-      {children}
+      <ScaleCapContext value>{children}</ScaleCapContext>
     </View>
   );
 }
@@ -24,7 +31,6 @@ export function Footer({ children }) {
 const useStyles = createStylesHook((colors) => ({
   footer: {
     gap: SPACING.sm,
-    paddingTop: SPACING.md,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -1,15 +1,28 @@
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
+import { useToastHeight } from '../../lib/hooks/ui/useToastHeight';
 import { SPACING } from '../../lib/theme';
 import { Footer } from './Footer';
 
-/** A footer that stays above the keyboard, which then covers its safe-area padding. */
+/**
+ * A form's footer. It stays above the keyboard, which then covers its safe-area padding, and it grows to hold
+ * a toast, which would otherwise cover a field.
+ */
 export function KeyboardFooter({ onLayout, children }) {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
+  const toastHeight = useToastHeight();
+  const coveredPadding = Math.max(bottom - SPACING.md, 0);
+  const keyboardOffset = Math.max(keyboardHeight - coveredPadding, 0);
+  const topInset = toastHeight > 0 ? toastHeight + SPACING.md : 0;
+
   return (
-    <KeyboardStickyView offset={{ opened: Math.max(bottom - SPACING.md, 0) }} onLayout={onLayout}>
-      <Footer>{children}</Footer>
+    <KeyboardStickyView offset={{ opened: coveredPadding }} onLayout={onLayout}>
+      <Footer topInset={topInset} toastOffset={keyboardOffset - topInset - SPACING.md}>
+        {children}
+      </Footer>
     </KeyboardStickyView>
   );
 }

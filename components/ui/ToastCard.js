@@ -1,6 +1,8 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { setToastHeight } from '../../lib/hooks/ui/useToastHeight';
 import { createStylesHook, FONTS, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,29 +12,35 @@ export function ToastCard({ subject, message, action, isError, onHide }) {
   const styles = useStyles();
   const marginHorizontal = useContentInset();
 
+  useEffect(() => () => setToastHeight(0), []);
+
   function handleActionPress() {
     onHide();
     action.onPress();
   }
 
   return (
-    <View role="status" style={[styles.card, { marginHorizontal }]}>
+    <View
+      role="status"
+      onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
+      style={[styles.card, { marginHorizontal }]}
+    >
       <View style={styles.content}>
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} size={22} color="background" />
         <View style={styles.texts}>
           {subject && (
-            <Text variant="action" color="background" numberOfLines={1}>
+            <Text variant="action" color="background" numberOfLines={1} isScaleCapped>
               {subject}
             </Text>
           )}
-          <Text variant="action" color="background" style={styles.message}>
+          <Text variant="action" color="background" isScaleCapped style={styles.message}>
             {message}
           </Text>
         </View>
       </View>
       {action && (
         <Touchable onPress={handleActionPress} style={styles.action}>
-          <Text variant="action" color="background" style={styles.actionLabel}>
+          <Text variant="action" color="background" isScaleCapped style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { create as createStoreHook } from 'zustand';
 
 const useAnchorStore = createStoreHook(() => ({ anchors: [] }));
@@ -9,18 +9,18 @@ const useAnchorStore = createStoreHook(() => ({ anchors: [] }));
  * Toasts stay above that view, plus `margin`, while its screen is in front.
  */
 export function useToastAnchor(margin = 0) {
+  const isFocused = useIsFocused();
   const [height, setHeight] = useState(0);
 
-  useFocusEffect(
-    useCallback(() => {
-      const anchor = { height };
-      useAnchorStore.setState(({ anchors }) => ({ anchors: [...anchors, anchor] }));
-      return () =>
-        useAnchorStore.setState(({ anchors }) => ({ anchors: anchors.filter((other) => other !== anchor) }));
-    }, [height]),
-  );
+  useEffect(() => {
+    if (!isFocused || height === 0) return undefined;
+    const anchor = { height: height + margin };
+    useAnchorStore.setState(({ anchors }) => ({ anchors: [...anchors, anchor] }));
+    return () =>
+      useAnchorStore.setState(({ anchors }) => ({ anchors: anchors.filter((other) => other !== anchor) }));
+  }, [isFocused, height, margin]);
 
-  return (event) => setHeight(event.nativeEvent.layout.height + margin);
+  return (event) => setHeight(event.nativeEvent.layout.height);
 }
 
 /** The height of the tallest anchor, or 0 when the screen has none. */

@@ -1,0 +1,48 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Footer } from '../../../components/ui/Footer';
+import { ToastHost } from '../../../components/ui/ToastHost';
+import { hideToast, showToast } from '../../../lib/feedback/toasts';
+import { createFakeServer } from '../../support/fakeServer';
+import { renderApp } from '../../support/renderApp';
+
+function getRootView(Component) {
+  return screen.UNSAFE_getByType(Component).findByType(View).children[0];
+}
+
+function emitLayout(element, height) {
+  fireEvent(element, 'layout', { nativeEvent: { layout: { height } } });
+}
+
+async function renderFormWithToast({ keyboardHeight }) {
+  const keyboardState = { isVisible: keyboardHeight > 0, height: keyboardHeight };
+  useKeyboardState.mockImplementation((selectValue) => selectValue(keyboardState));
+  await renderApp(createFakeServer(), { initialUrl: '/account/password' });
+  await screen.findByRole('button', { name: 'Save password' });
+  act(() => showToast({ message: 'Passkey added' }));
+  emitLayout(screen.getByText('Passkey added'), 56);
+}
+
+it('extends a form’s footer by the toast and its margin', async () => {
+  await renderFormWithToast({ keyboardHeight: 0 });
+
+  expect(getRootView(Footer)).toHaveStyle({ paddingTop: 80 });
+});
+
+it('restores the footer when the toast is hidden', async () => {
+  await renderFormWithToast({ keyboardHeight: 0 });
+
+  act(hideToast);
+
+  expect(getRootView(Footer)).toHaveStyle({ paddingTop: 12 });
+});
+
+it('keeps the toast above a submit button that the keyboard has raised', async () => {
+  await renderFormWithToast({ keyboardHeight: 300 });
+
+  emitLayout(getRootView(Footer), 148);
+
+  expect(getRootView(ToastHost)).toHaveStyle({ bottom: 368 });
+});
