@@ -39,7 +39,9 @@ export function AuthScreen({ title, subtitle, children }) {
           <Text role="heading" variant="title" color="onHero" isScaleCapped>
             {title}
           </Text>
-          <Text color="onHeroMuted">{subtitle}</Text>
+          <Text color="onHeroMuted" isScaleCapped>
+            {subtitle}
+          </Text>
         </HeroGradient>
         <View style={[styles.card, { paddingHorizontal, paddingBottom: insets.bottom + SPACING.xl }]}>
           {children}

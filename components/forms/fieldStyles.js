@@ -36,6 +36,7 @@ export const useFieldStyles = createStylesHook((colors) => ({
     paddingRight: SPACING.md,
     color: colors.text,
   },
+  value: { flexShrink: 1 },
   multilineInput: { minHeight: 104, paddingVertical: SPACING.md, verticalAlign: 'top' },
   accessory: {
     width: SIZE.touchTarget,

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useClock } from '../../lib/hooks/session/useClock';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { formatTourWithDeparture } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
 import { StatusChip } from '../guestParts/StatusChip';
@@ -10,12 +11,13 @@ import { ScreenHeader } from '../ui/ScreenHeader';
 import { Text } from '../ui/Text';
 import { GuestActions } from './GuestActions';
 
-// A longer name uses the smaller heading, so that it shows in full and leaves room for the content.
+// A longer name uses a smaller heading, so that it shows in full and leaves room for the content.
 const MAX_TITLE_NAME_LENGTH = 32;
 
 export function GuestHeader({ guest, tour }) {
   const { isSupervisor } = useAccount();
   const clock = useClock();
+  const longNameVariant = useIsShortScreen() ? 'smallHeading' : 'heading';
 
   return (
     <ScreenHeader
@@ -25,7 +27,7 @@ export function GuestHeader({ guest, tour }) {
       <View>
         <Text
           role="heading"
-          variant={guest.full_name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+          variant={guest.full_name.length > MAX_TITLE_NAME_LENGTH ? longNameVariant : 'title'}
           color="onHero"
           isScaleCapped
         >

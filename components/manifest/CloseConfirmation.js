@@ -5,7 +5,8 @@ import { useCloseForm } from '../../lib/hooks/forms/useCloseForm';
 import { useOutage } from '../../lib/hooks/session/useSyncStatus';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
-import { describeGuestChanges, describeNewGuests } from '../../lib/text/manifest';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
+import { describeGuestChanges, describeNewGuests, formatNewGuestCount } from '../../lib/text/manifest';
 import { describeOutage } from '../../lib/text/outages';
 import { TextField } from '../forms/TextField';
 import { goBack } from '../navigation';
@@ -18,6 +19,14 @@ import { Notice } from '../ui/Notice';
 function ChangeNotice({ title, message }) {
   useAnnouncement(message);
   return <Notice tone="warning" title={title} message={message} />;
+}
+
+/** On a short screen it has one line, so that the new guest's row stays visible above it. */
+function NewGuestNotice({ newGuests }) {
+  const description = describeNewGuests(newGuests);
+  const message = useIsShortScreen() ? formatNewGuestCount(newGuests) : description;
+  useAnnouncement(description);
+  return <Notice tone="warning" message={message} />;
 }
 
 /** Renders only the most important message, so that an outage is stated once and the list stays visible. */
@@ -40,7 +49,7 @@ function CloseMessage({ error, guestChanges, newGuests }) {
       <Notice tone="warning" icon="cloud-offline-outline" message={describeOutage(outage).closeWarning} />
     );
   }
-  return newGuests.length > 0 && <ChangeNotice message={describeNewGuests(newGuests)} />;
+  return newGuests.length > 0 && <NewGuestNotice newGuests={newGuests} />;
 }
 
 /** The typed confirmation and the buttons of Close manifest. `guestChanges` are those since the last press. */

@@ -19,7 +19,6 @@ import { StatusCounters } from '../tourParts/StatusCounters';
 import { TourLoader } from '../tourParts/TourLoader';
 import { Card } from '../ui/Card';
 import { CardList } from '../ui/CardList';
-import { Chip } from '../ui/Chip';
 import { KeyboardFooter } from '../ui/KeyboardFooter';
 import { Screen } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';
@@ -28,6 +27,27 @@ import { CloseConfirmation } from './CloseConfirmation';
 import { CloseWarnings } from './CloseWarnings';
 import { NoShowSummary } from './NoShowSummary';
 
+/** A new guest has a tint and a word, because a chip would narrow the name and make the row taller. */
+function BookedGuestRow({ guest, isNew }) {
+  const newGuestSummary = (
+    <>
+      <Text variant="label" color="booked">
+        New
+      </Text>
+      {` · ${guest.booking_ref}`}
+    </>
+  );
+  return (
+    <GuestRow
+      guest={guest}
+      {...(isNew && { tone: 'info', summary: newGuestSummary })}
+      subtitleLineCount={2}
+      control={guest.phone && <ContactButton guest={guest} method="call" />}
+      accessible
+    />
+  );
+}
+
 function CloseTotals({ totals, isCompact }) {
   const suffix = useIsNarrowScreen() ? '' : ' checked in';
 
@@ -35,7 +55,7 @@ function CloseTotals({ totals, isCompact }) {
     return (
       <View>
         <HeadCountLine totals={totals} suffix={suffix} />
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" isScaleCapped>
           {formatStatusCounts(totals)}
         </Text>
       </View>
@@ -59,14 +79,7 @@ function CloseManifest({ tourView }) {
   const [isSubmitting, setIsSubmitting] = useState(false);
 
   function renderBookedGuest(guest) {
-    return (
-      <GuestRow
-        guest={guest}
-        trailing={newGuests.includes(guest) && <Chip label="New" tone="info" />}
-        control={guest.phone && <ContactButton guest={guest} method="call" />}
-        accessible
-      />
-    );
+    return <BookedGuestRow guest={guest} isNew={newGuests.includes(guest)} />;
   }
 
   const header = (

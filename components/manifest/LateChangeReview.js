@@ -109,5 +109,5 @@ export function LateChangeReview({ tourView, recordCommand, onDiscard, onDiscard
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  counts: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

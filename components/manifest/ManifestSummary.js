@@ -18,7 +18,7 @@ export function ManifestSummary({ manifest, overriddenHeadCount }) {
     <Card>
       <View style={styles.closedBy}>
         <Icon name="lock-closed" size={15} color="textMuted" />
-        <Text variant="caption" color="textMuted" style={styles.closedByText}>
+        <Text variant="caption" color="textMuted" isScaleCapped style={styles.closedByText}>
           {describeClose(manifest, clock)}
         </Text>
       </View>
@@ -36,5 +36,5 @@ export function ManifestSummary({ manifest, overriddenHeadCount }) {
 const styles = StyleSheet.create({
   closedBy: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   closedByText: { flex: 1 },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACING.sm },
+  counts: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'space-between', gap: SPACING.sm },
 });

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
   statusChange: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,7 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+
 import { useAccount } from '../../lib/hooks/session/useAccount';
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { joinDetails } from '../../lib/text/details';
 import { describeAccountState } from '../../lib/text/staff';
+import { SPACING } from '../../lib/theme';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { Avatar } from './Avatar';
@@ -9,7 +13,9 @@ import { Avatar } from './Avatar';
 export function StaffRow({ staffUser, onPress }) {
   const { user, timeZone } = useAccount();
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const accountState = describeAccountState(staffUser, timeZone);
+  const stateChip = accountState && <Chip label={accountState.label} tone={accountState.tone} />;
 
   return (
     <Row
@@ -17,9 +23,12 @@ export function StaffRow({ staffUser, onPress }) {
       title={staffUser.display_name}
       titleLineCount={0}
       subtitle={accountState?.detail ?? joinDetails(staffUser.username, staffUser.id === user.id && 'You')}
-      trailing={accountState && <Chip label={accountState.label} tone={accountState.tone} />}
+      footnote={isLargeText && stateChip && <View style={styles.chipLine}>{stateChip}</View>}
+      trailing={!isLargeText && stateChip}
       hasChevron={Boolean(onPress)}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({ chipLine: { flexDirection: 'row', marginTop: SPACING.xs } });

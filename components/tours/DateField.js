@@ -35,7 +35,7 @@ export function DateField({ form, name, label, dependentName, disabledText, ...f
         style={[styles.box, isDisabled && styles.lockedBox]}
       >
         <Icon name="calendar-outline" color="textMuted" />
-        <Text variant="input" color={disabledText ? 'textMuted' : 'text'} isScaleCapped>
+        <Text variant="input" color={disabledText ? 'textMuted' : 'text'} style={styles.value}>
           {dateText}
         </Text>
       </Touchable>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useTourTotals } from '../../lib/hooks/tours/useTourView';
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCountdown, formatTime } from '../../lib/text/dates';
 import { describePeopleTotals } from '../../lib/text/tourList';
@@ -20,6 +21,7 @@ export function NextTourCard({ tour, onLayout }) {
   const styles = useStyles();
   const clock = useClock();
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const totals = useTourTotals(tour);
 
   return (
@@ -27,7 +29,7 @@ export function NextTourCard({ tour, onLayout }) {
       <View style={styles.line}>
         <View style={styles.departure}>
           <Text variant="heading">{formatTime(tour.departure_at, clock)}</Text>
-          <Text variant="label" color="primary">
+          <Text variant="label" color="primary" isScaleCapped>
             {formatCountdown(tour.departure_at, clock.nowMs)}
           </Text>
         </View>
@@ -39,7 +41,7 @@ export function NextTourCard({ tour, onLayout }) {
           {tour.meeting_point && <TourDetailLine icon="location-outline" text={tour.meeting_point} />}
           <TourDetailLine icon="people-outline" text={describePeopleTotals(totals)} />
         </View>
-        <ProgressRing percent={calculateProgressPercent(totals)} />
+        {!isLargeText && <ProgressRing percent={calculateProgressPercent(totals)} />}
       </View>
       <StatusCounters totals={totals} hasTitle={false} />
       <LateChangeLine tour={tour} />

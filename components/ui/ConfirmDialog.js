@@ -6,8 +6,10 @@ import { Dialog, Portal } from 'react-native-paper';
 import { guardPress } from '../../lib/feedback/doubleTap';
 import { useCommand } from '../../lib/hooks/ui/useCommand';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
+import { ScaleCapContext } from '../../lib/hooks/ui/useIsScaleCapped';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
-import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
+import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
 import { Text } from './Text';
@@ -29,7 +31,8 @@ export function ConfirmDialog({
   children,
 }) {
   const styles = useStyles();
-  const marginHorizontal = useContentInset(SPACING.xl);
+  const marginHorizontal = useContentInset(SPACING.xl, SIZE.maxMessageWidth);
+  const titleVariant = useIsLargeText() ? 'smallHeading' : 'heading';
   const navigation = useNavigation();
   const { runCommand, isRunning, error } = useCommand(() => onConfirm(), {
     onSuccess(result) {
@@ -52,13 +55,23 @@ export function ConfirmDialog({
         onDismiss={guardPress(onClose)}
         style={[styles.dialog, { marginHorizontal }]}
       >
-        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Text role="heading" aria-level={2} variant="heading">
-            {title}
-          </Text>
-          <Text color="textMuted">{message}</Text>
-          <ErrorNotice error={error} />
+        <View role="alertdialog" aria-label={title} style={styles.content}>
+          {/* Only the texts scroll, so that every choice stays visible. */}
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            contentContainerStyle={styles.texts}
+          >
+            <Text role="heading" aria-level={2} variant={titleVariant}>
+              {title}
+            </Text>
+            <Text color="textMuted">{message}</Text>
+          </ScrollView>
           <View style={styles.buttons}>
+            <ScaleCapContext value>
+              <ErrorNotice error={error} />
+            </ScaleCapContext>
             {onConfirm && (
               <Button
                 label={confirmLabel}
@@ -70,7 +83,7 @@ export function ConfirmDialog({
             {children}
             <Button label={cancelLabel} variant="outlined" disabled={isRunning} onPress={onClose} />
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -78,6 +91,7 @@ export function ConfirmDialog({
 
 const useStyles = createStylesHook((colors) => ({
   dialog: { flexShrink: 1, borderRadius: RADIUS.sheet, borderWidth: 1, borderColor: colors.border },
-  content: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: 0 },
-  buttons: { gap: SPACING.sm, marginTop: SPACING.md },
+  content: { flexShrink: 1 },
+  texts: { gap: SPACING.sm, paddingHorizontal: SPACING.xl },
+  buttons: { gap: SPACING.sm, padding: SPACING.xl, paddingTop: SPACING.lgPlus },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
-import { createStylesHook, RADIUS, SPACING } from '../../lib/theme';
+import { createStylesHook, RADIUS, SIZE, SPACING } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -38,6 +38,9 @@ export function EmptyState({ icon, title, message, isInline = false, children })
 const useStyles = createStylesHook((colors) => ({
   content: {
     flexGrow: 1,
+    width: '100%',
+    maxWidth: SIZE.maxMessageWidth,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
+import { useIsScaleCapped } from '../../lib/hooks/ui/useIsScaleCapped';
 import { RADIUS, SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -7,33 +9,36 @@ import { Touchable } from './Touchable';
 
 /**
  * An inline message. `actions` are `{ label, onPress }`, with the main one last.
- * `inlineAction` is one beside the text.
+ * `inlineAction` is one beside the text, or under large text.
  */
 export function Notice({ tone = 'info', icon, title, message, detail, inlineAction, actions = [] }) {
   const backgroundStyles = useBackgroundStyles();
   const { color, background } = TONES[tone];
   const isAlert = tone === 'error' || tone === 'warning';
+  const isScaleCapped = useIsScaleCapped();
+  const isLargeText = useIsLargeText() && !isScaleCapped;
+  const bottomActions = inlineAction && isLargeText ? [...actions, inlineAction] : actions;
 
   return (
     <View role={isAlert ? 'alert' : undefined} style={[styles.notice, backgroundStyles[background]]}>
-      <View style={[styles.content, actions.length > 0 && styles.contentAboveActions]}>
+      <View style={[styles.content, bottomActions.length > 0 && styles.contentAboveActions]}>
         <Icon name={icon ?? (isAlert ? 'alert-circle' : 'information-circle')} size={22} color={color} />
         <View style={styles.texts}>
           {title && (
-            <Text variant="action" color={color}>
+            <Text variant="action" color={color} isScaleCapped={isScaleCapped}>
               {title}
             </Text>
           )}
-          <Text color={color} style={styles.message}>
+          <Text color={color} isScaleCapped={isScaleCapped} style={styles.message}>
             {message}
           </Text>
           {detail ? (
-            <Text variant="label" color={color} style={styles.detail}>
+            <Text variant="label" color={color} isScaleCapped={isScaleCapped} style={styles.detail}>
               {detail}
             </Text>
           ) : null}
         </View>
-        {inlineAction && (
+        {inlineAction && !isLargeText && (
           <Touchable onPress={() => inlineAction.onPress()} style={[styles.action, styles.inlineAction]}>
             <Text variant="action" color={color} isScaleCapped>
               {inlineAction.label}
@@ -42,12 +47,13 @@ export function Notice({ tone = 'info', icon, title, message, detail, inlineActi
         )}
       </View>
       <View style={styles.actions}>
-        {actions.map(({ label, onPress }, index) => (
-          <Touchable key={label} onPress={onPress} style={styles.action}>
+        {bottomActions.map(({ label, onPress }, index) => (
+          <Touchable key={label} onPress={() => onPress()} style={styles.action}>
             <Text
               variant="action"
               color={color}
-              style={index === actions.length - 1 && styles.mainActionLabel}
+              isScaleCapped={isScaleCapped}
+              style={index === bottomActions.length - 1 && styles.mainActionLabel}
             >
               {label}
             </Text>

@@ -1,11 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../lib/theme';
 import { Text } from './Text';
 
+// The width of a phone number at the default text size.
+const MIN_COLUMN_WIDTH = 120;
+
 export function LabeledValue({ label, value }) {
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis }]}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
@@ -16,7 +20,7 @@ export function LabeledValue({ label, value }) {
   );
 }
 
-/** A card's row of LabeledValue columns and icon buttons. */
+/** A card's row of LabeledValue columns and icon buttons. They stack when the text is large. */
 export function ValueRow({ children }) {
   return <View style={styles.row}>{children}</View>;
 }
@@ -24,9 +28,10 @@ export function ValueRow({ children }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.mdPlus,
     paddingVertical: SPACING.md,
   },
-  column: { flex: 1, paddingVertical: SPACING.xxs },
+  column: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xxs },
 });

@@ -103,6 +103,16 @@ test('own staff account, invitation form and unknown account', async ({ partner,
   await captureScreen(page, 'staff-invite');
 });
 
+test('staff list without guides', async ({ partner, openApp }) => {
+  const page = await openApp({ user: partner.supervisor });
+  const staffUsers = await partner.supervisor.api.listStaffUsers();
+  const supervisors = staffUsers.filter(({ role }) => role === 'supervisor');
+  await stubResponses(page, '/staff', supervisors);
+  await getTab(page, 'Staff').click();
+  await expect(page.getByText(/^Nobody yet/)).toBeVisible();
+  await captureScreen(page, 'staff-no-guides');
+});
+
 test('staff list: offline, loading and failed', async ({ partner, openApp }) => {
   const page = await openApp({ user: partner.supervisor });
   await getTab(page, 'Staff').click();

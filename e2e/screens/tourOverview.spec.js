@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { UNDO_TIMEOUT_MS } from '../../lib/domain/pendingActions';
 import { checkInGuest, getButton, getStatusChip, openTourOverview } from '../support/checkInActions';
+import { getTapPoint } from '../support/doubleTap';
 import { expect, test } from '../support/fixtures';
 import { createSampleTour } from '../support/sampleTours';
 import { captureScreen } from '../support/screenshots';
 import { getApiUrl } from '../support/server';
 import { disableTimers } from '../support/timers';
+
+const LONG_PRESS_DELAY_MS = 500;
 
 test.describe('partly checked-in tour', () => {
   let page;
@@ -42,6 +45,14 @@ test.describe('partly checked-in tour', () => {
     await getButton(page, '3 people. Options for Niamh Mulligan').click();
     await expect(getButton(page, 'Rejected')).toBeInViewport();
     await captureScreen(page, 'overview-status-sheet-booked');
+  });
+
+  test('pressed row', async () => {
+    await disableTimers(page, LONG_PRESS_DELAY_MS);
+    const [x, y] = await getTapPoint(page.getByText('Anna Müller'));
+    const cdpSession = await page.context().newCDPSession(page);
+    await cdpSession.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+    await captureScreen(page, 'overview-pressed-row');
   });
 
   test('search', async () => {

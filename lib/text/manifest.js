@@ -18,6 +18,10 @@ export function describeNewGuests(newGuests) {
   return `${subject} new on this list. Check it, then type CLOSE.`;
 }
 
+export function formatNewGuestCount(newGuests) {
+  return `${formatCount(newGuests.length, 'new booking')} on this list`;
+}
+
 function describeGuestChange({ kind, guest }) {
   const predicateByKind = {
     added: 'was added',

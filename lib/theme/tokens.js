@@ -22,6 +22,7 @@ export const SIZE = {
   row: 66,
   tabBar: 58,
   maxContentWidth: 600,
+  maxMessageWidth: 420,
 };
 
 /** Extends a control of a tile's size to a full touch target. */
@@ -56,5 +57,5 @@ export const TYPOGRAPHY = {
   },
 };
 
-/** Caps the system text size inside headers and fixed grids. Content text scales without a cap. */
+/** Caps the system text size in headers, footers, controls and fixed grids. Content text has no cap. */
 export const MAX_CHROME_FONT_SCALE = 1.3;

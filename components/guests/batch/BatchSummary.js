@@ -55,7 +55,7 @@ export function BatchSummary({ draft, lines, statusFilter, isLocked, onFilterCha
             title="Columns"
             subtitle={summarizeColumns(draft.columns, draft.roles)}
             trailing={
-              <Text variant="action" color={isLocked ? 'textMuted' : 'primary'}>
+              <Text variant="action" color={isLocked ? 'textMuted' : 'primary'} isScaleCapped>
                 Change
               </Text>
             }

@@ -3,6 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { SIZE, SPACING } from '../../theme';
 
 /** The space on each side of a screen's content: `minInset` on a phone, and what centers it on a tablet. */
-export function useContentInset(minInset = SPACING.lg) {
-  return Math.max((useWindowDimensions().width - SIZE.maxContentWidth) / 2, minInset);
+export function useContentInset(minInset = SPACING.lg, maxWidth = SIZE.maxContentWidth) {
+  return Math.max((useWindowDimensions().width - maxWidth) / 2, minInset);
 }

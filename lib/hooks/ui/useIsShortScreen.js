@@ -2,6 +2,8 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 700;
 
+/** True on a small phone, and on any phone whose text size leaves as little height. */
 export function useIsShortScreen() {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  return height / fontScale < MIN_REGULAR_HEIGHT;
 }
