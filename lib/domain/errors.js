@@ -26,6 +26,11 @@ export function isSaveUnconfirmed(error) {
   return ['save_unconfirmed', 'service_unavailable', 'internal_error'].includes(error?.code);
 }
 
+/** A password change also tries each unconfirmed new password, so this refusal shows that none was set. */
+export function isEarlierSaveDisproved(error) {
+  return error.code === 'wrong_password';
+}
+
 /** Rethrows programming errors, so that a handler for expected failures cannot hide them. */
 export function rethrowUnexpectedError(error) {
   if (!(error instanceof AppError)) throw error;

@@ -4,6 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import {
   AppError,
+  isEarlierSaveDisproved,
   isSaveUnconfirmed,
   rethrowUnexpectedError,
   UnconfirmedSaveError,
@@ -61,6 +62,7 @@ export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onErr
     rethrowUnexpectedError(commandError);
     setError(commandError);
     if (isSaveUnconfirmed(commandError)) setMayBeSaved(true);
+    if (isEarlierSaveDisproved(commandError)) clearUnconfirmedSave();
     onError?.(commandError);
   }
 

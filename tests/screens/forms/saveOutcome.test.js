@@ -134,3 +134,17 @@ it('leaves a series deletion unconfirmed when its first tour has a booking', asy
 
   expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
 });
+
+it('offers to discard a password change whose retry has the wrong password', async () => {
+  await openScreen('/account/password');
+  await fillField('Current password', 'a wrong password');
+  await fillField('New password', 'a new password');
+  server.dropRequests('POST /auth/password', { times: 1 });
+  server.refuseRequests('POST /auth/password', 'wrong_password', { field: 'current_password' });
+  await pressButton('Save password');
+  await pressButton('Save password');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
