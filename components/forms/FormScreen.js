@@ -22,8 +22,6 @@ const MAX_ERROR_HEIGHT = 3 * TYPOGRAPHY.caption.lineHeight;
 const OUTDATED_SAVE_MESSAGE = 'Your earlier save went through. Your latest edits aren’t saved yet.';
 
 function SubmitDialog({ form }) {
-  const { alternativeLabel, ...dialogTexts } = form.confirmation;
-
   // Returns no promise, because the form shows the progress and the outcome.
   function handleChoice(choice) {
     form.submitChoice(choice);
@@ -31,15 +29,12 @@ function SubmitDialog({ form }) {
 
   return (
     <ConfirmDialog
-      {...dialogTexts}
+      {...form.confirmation}
       cancelLabel="Keep editing"
       onConfirm={() => handleChoice('confirm')}
+      onAlternative={() => handleChoice('alternative')}
       onClose={form.cancelSubmit}
-    >
-      {alternativeLabel && (
-        <Button label={alternativeLabel} variant="tonal" onPress={() => handleChoice('alternative')} />
-      )}
-    </ConfirmDialog>
+    />
   );
 }
 

@@ -56,6 +56,8 @@ function CloseMessage({ error, guestChanges, newGuests }) {
 export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm, onSubmittingChange }) {
   const { form, isConfirmed } = useCloseForm(tourView, onConfirm);
   // The short label keeps both buttons on one line, which leaves that height to the list.
+  // Leaving does not cancel a close that the server may have applied.
+  const leaveLabel = form.saveStatus === 'unconfirmed' ? 'Back' : 'Cancel';
   const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
 
   useEffect(() => {
@@ -79,7 +81,7 @@ export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm
         onSubmitEditing={Keyboard.dismiss}
       />
       <ButtonRow
-        secondary={!form.isSubmitting && <Button label="Cancel" variant="outlined" onPress={goBack} />}
+        secondary={!form.isSubmitting && <Button label={leaveLabel} variant="outlined" onPress={goBack} />}
       >
         <Button
           label={tourView.totals.booked > 0 ? noShowLabel : 'Close manifest'}

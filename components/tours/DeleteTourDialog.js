@@ -7,12 +7,12 @@ import { formatCount } from '../../lib/text/counts';
 import { formatShortDate } from '../../lib/text/dates';
 import { describeSeriesDeletion } from '../../lib/text/series';
 import { returnToTourList } from '../navigation';
-import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 function formatDeleteConfirmation(bookingCount) {
   if (bookingCount === 0) return 'The tour is removed from every phone. This can’t be undone.';
-  return `The tour and its ${formatCount(bookingCount, 'booking')} are removed, and every QR pass for it stops working. This can’t be undone.`;
+  const bookings = bookingCount === 1 ? 'booking' : formatCount(bookingCount, 'booking');
+  return `The tour and its ${bookings} are removed, and every QR pass for it stops working. This can’t be undone.`;
 }
 
 /** For a tour of a series, it also offers the later tours, which have a confirmation of their own. */
@@ -49,14 +49,12 @@ export function DeleteTourDialog({ tourView, onClose }) {
       title={`Delete ${tour.name}?`}
       message={formatDeleteConfirmation(bookingCount)}
       confirmLabel={tour.series_id ? 'Delete only this tour' : 'Delete tour'}
+      alternativeLabel={tour.series_id && 'This and later ones…'}
       isDestructive
       onConfirm={() => tours.deleteTour(tourView)}
+      onAlternative={() => setIncludesLaterTours(true)}
       onSuccess={() => reportDeletion('Tour deleted')}
       onClose={onClose}
-    >
-      {tour.series_id && (
-        <Button label="This and later ones…" variant="tonal" onPress={() => setIncludesLaterTours(true)} />
-      )}
-    </ConfirmDialog>
+    />
   );
 }

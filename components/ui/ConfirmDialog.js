@@ -17,24 +17,25 @@ import { Text } from './Text';
 /**
  * Open while it is mounted. Once `onConfirm` succeeds, or is found to have succeeded after a lost response, it
  * calls `onClose` and `onSuccess(result)`. It shows the error of a failure. Without `onConfirm`, it only explains.
- * `children` are further buttons.
+ * `alternativeLabel` adds a second choice, which calls `onAlternative`.
  */
 export function ConfirmDialog({
   title,
   message,
   confirmLabel,
+  alternativeLabel,
   cancelLabel = 'Cancel',
   isDestructive = false,
   onConfirm,
+  onAlternative,
   onSuccess,
   onClose,
-  children,
 }) {
   const styles = useStyles();
   const marginHorizontal = useContentInset(SPACING.xl, SIZE.maxMessageWidth);
   const titleVariant = useIsLargeText() ? 'smallHeading' : 'heading';
   const navigation = useNavigation();
-  const { runCommand, isRunning, error } = useCommand(() => onConfirm(), {
+  const { runCommand, isRunning, mayBeSaved, error } = useCommand(() => onConfirm(), {
     onSuccess(result) {
       onClose();
       // A delta can remove the dialog before the response arrives, and the user can then leave the screen.
@@ -80,8 +81,15 @@ export function ConfirmDialog({
                 onPress={runCommand}
               />
             )}
-            {children}
-            <Button label={cancelLabel} variant="outlined" disabled={isRunning} onPress={onClose} />
+            {alternativeLabel && (
+              <Button label={alternativeLabel} variant="tonal" disabled={isRunning} onPress={onAlternative} />
+            )}
+            <Button
+              label={mayBeSaved ? 'Leave anyway' : cancelLabel}
+              variant="outlined"
+              disabled={isRunning}
+              onPress={onClose}
+            />
           </View>
         </View>
       </Dialog>

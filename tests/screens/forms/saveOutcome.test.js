@@ -1,4 +1,4 @@
-// What a form says once the outcome of its unconfirmed save is known.
+// What a form says before and after the outcome of its unconfirmed save is known.
 import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
@@ -6,6 +6,7 @@ import { screen } from '@testing-library/react-native';
 import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { submitWithLostResponse, UNCONFIRMED_TEXT, waitForSaveLookup } from '../../support/lostResponse';
+import { submitCloseForm } from '../../support/manifestScenario';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressRadio } from '../../support/userActions';
 
@@ -147,4 +148,37 @@ it('offers to discard a password change whose retry has the wrong password', asy
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('does not offer to cancel a close that may be applied', async () => {
+  await openScreen(`/tours/${tour.id}/close`);
+
+  await submitWithLostResponse(server, 'POST /tours/{tour_id}/close', submitCloseForm);
+
+  expect(screen.getByRole('button', { name: 'Back' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+});
+
+describe('the dialog of a tour’s deletion', () => {
+  const pressDelete = () => pressButton('Delete only this tour');
+
+  beforeEach(async () => {
+    await openScreen(`/tours/${tour.id}/edit`);
+    await pressButton(/^Delete tour/);
+  });
+
+  it('disables its alternative while the request is in flight', async () => {
+    server.delayResponses('*', 5000);
+
+    await pressDelete();
+
+    expect(screen.getByRole('button', { name: 'This and later ones…' })).toBeDisabled();
+  });
+
+  it('does not offer to cancel a deletion that may be applied', async () => {
+    await submitWithLostResponse(server, 'DELETE /tours/{tour_id}', pressDelete);
+
+    expect(screen.getByRole('button', { name: 'Leave anyway' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).not.toBeOnTheScreen();
+  });
 });
