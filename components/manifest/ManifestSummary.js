@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { formatPeople } from '../../lib/text/counts';
 import { describeClose } from '../../lib/text/manifest';
@@ -25,7 +26,12 @@ export function ManifestSummary({ manifest, overriddenHeadCount }) {
       <View style={styles.counts}>
         <LabeledCount label="Checked in at close" value={formatPeople(manifest.totals.pax_checked_in)} />
         {overriddenHeadCount !== null && (
-          <LabeledCount label="With overrides" value={overriddenHeadCount} color="checkedIn" align="right" />
+          <LabeledCount
+            label="With overrides"
+            value={formatNumber(overriddenHeadCount)}
+            color="checkedIn"
+            align="right"
+          />
         )}
       </View>
       <StatusCounters totals={manifest.totals} />

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { GUEST_STATUSES } from '../../lib/domain/transitions';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
 import { useTourTotals } from '../../lib/hooks/tours/useTourView';
@@ -43,7 +44,7 @@ function StatusCounts({ totals, isNarrow }) {
             color={totals[status] > 0 ? TONES[STATUS_APPEARANCE[status].tone].color : 'textMuted'}
             style={countStyle}
           >
-            {totals[status]}
+            {formatNumber(totals[status])}
           </Text>
           {` ${STATUS_TEXT[status].label.toLowerCase()}`}
         </Text>

@@ -1,3 +1,4 @@
+import { formatNumber } from '../domain/digits';
 import { formatCount } from './counts';
 import { formatDate, formatTimestampPhrase } from './dates';
 import { STATUS_TEXT } from './statuses';
@@ -9,12 +10,14 @@ export function describeClose(manifest, clock) {
 }
 
 export function formatStatusCounts(totals) {
-  return `${totals.checked_in} checked-in, ${totals.no_show} no-show, ${totals.rejected} rejected`;
+  return `${formatNumber(totals.checked_in)} checked-in, ${formatNumber(totals.no_show)} no-show, ${formatNumber(totals.rejected)} rejected`;
 }
 
 export function describeNewGuests(newGuests) {
   const subject =
-    newGuests.length === 1 ? `${newGuests[0].full_name} is` : `${newGuests.length} bookings are`;
+    newGuests.length === 1
+      ? `${newGuests[0].full_name} is`
+      : `${formatNumber(newGuests.length)} bookings are`;
   return `${subject} new on this list. Check it, then type CLOSE.`;
 }
 
