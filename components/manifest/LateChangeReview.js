@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { calculateHeadCountChange, listLateChangesWithGuests } from '../../lib/domain/lateChanges';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { describeLateChange, describeLateChangeWithActor } from '../../lib/text/lateChanges';
@@ -19,11 +20,11 @@ function HeadCountPreview({ headCount, selectedChanges }) {
   return (
     <Card>
       <View style={styles.counts}>
-        <LabeledCount label="Head count now" value={headCount} />
+        <LabeledCount label="Head count now" value={formatNumber(headCount)} />
         <Icon name="arrow-forward" size={22} color="textMuted" />
         <LabeledCount
           label="After recording"
-          value={headCount + addedCount - removedCount}
+          value={formatNumber(headCount + addedCount - removedCount)}
           color={addedCount > removedCount ? 'checkedIn' : 'text'}
           align="right"
         />
@@ -67,6 +68,12 @@ export function LateChangeReview({ tourView, recordCommand, onDiscard, onDiscard
     setDeselectedIds((ids) => (ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]));
   }
 
+  /** The user deselected the remaining changes to keep them, so they are the ones to record. */
+  function handleDiscarded(summary) {
+    setDeselectedIds([]);
+    onDiscarded(summary);
+  }
+
   function renderRow(lateChange) {
     return (
       <LateChangeRow
@@ -102,7 +109,7 @@ export function LateChangeReview({ tourView, recordCommand, onDiscard, onDiscard
         selectedChanges={selectedChanges}
         recordCommand={recordCommand}
         onDiscard={onDiscard}
-        onDiscarded={onDiscarded}
+        onDiscarded={handleDiscarded}
       />
     </>
   );

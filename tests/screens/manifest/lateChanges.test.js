@@ -91,6 +91,16 @@ describe('the review', () => {
     });
   });
 
+  it('selects the remaining late changes after a discard', async () => {
+    addLateNoShow();
+    await userEvent.press(await screen.findByRole('checkbox', { name: /Chloé Dubois/ }));
+    await pressButton('Discard');
+
+    await pressButton('Discard change');
+
+    expect(await screen.findByRole('checkbox', { name: /Chloé Dubois/ })).toBeChecked();
+  });
+
   it('does not discard a late change that arrives behind the dialog', async () => {
     await pressButton('Discard');
     addLateNoShow();
