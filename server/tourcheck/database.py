@@ -1,18 +1,15 @@
-from collections.abc import AsyncIterator, Mapping, Sequence
+"""Connections to PostgreSQL: their parameters, the pool and its shares."""
+
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import datetime
-from enum import StrEnum
 
 import psycopg
-from sqlalchemy import URL, DateTime, Enum, Insert, MetaData, Text, event, make_url
+from sqlalchemy import URL, event, make_url
 from sqlalchemy.engine.interfaces import DBAPIConnection
-from sqlalchemy.exc import IntegrityError, InterfaceError, OperationalError
+from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, registry
 from sqlalchemy.pool import ConnectionPoolEntry
-
-from tourcheck.errors import DomainError
 
 POOL_SIZE = 10
 # Shares of the pool. A request that waits for a lock holds its connection meanwhile.
@@ -48,25 +45,6 @@ POSTGRES_SETTINGS = {
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
 
 DbSessionFactory = async_sessionmaker[AsyncSession]
-
-
-class Base(DeclarativeBase):
-    registry = registry(
-        metadata=MetaData(
-            naming_convention={
-                "pk": "pk_%(table_name)s",
-                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
-                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
-                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
-                "ck": "ck_%(table_name)s_%(constraint_name)s",
-            }
-        ),
-        type_annotation_map={
-            str: Text,
-            datetime: DateTime(timezone=True),
-            StrEnum: Enum(StrEnum, values_callable=lambda members: list(map(str, members))),
-        },
-    )
 
 
 def build_sqlalchemy_url(database_url: str) -> URL:
@@ -115,26 +93,3 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
     ):
         yield db_session
         await db_session.commit()
-
-
-async def insert_rows(
-    db_session: AsyncSession, statement: Insert, rows: Sequence[Mapping[str, object]]
-) -> None:
-    """Execute on the session's connection, without a flush or the ORM's slower bulk INSERT."""
-    if rows:
-        connection = await db_session.connection()
-        await connection.execute(statement, rows)
-
-
-async def flush_or_raise(
-    db_session: AsyncSession, errors_by_constraint: Mapping[str, DomainError]
-) -> None:
-    """Flush, and raise the domain error given for a violated unique constraint."""
-    try:
-        await db_session.flush()
-    except IntegrityError as error:
-        if isinstance(error.orig, psycopg.errors.UniqueViolation):
-            constraint_name = error.orig.diag.constraint_name
-            if constraint_name and constraint_name in errors_by_constraint:
-                raise errors_by_constraint[constraint_name] from error
-        raise

@@ -11,6 +11,6 @@ import tourcheck.staff.models
 import tourcheck.sync.models
 import tourcheck.tour_devices.models
 import tourcheck.tours.models  # noqa: F401
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 
 metadata = Base.metadata

@@ -17,9 +17,9 @@ logger = logging.getLogger(__name__)
 MAX_USERNAME_LENGTH = 40
 
 
-def find_free_username(base_username: str, taken_usernames: set[str]) -> str:
+def find_unused_username(base_username: str, used_usernames: set[str]) -> str:
     username, number = base_username, 1
-    while username in taken_usernames:
+    while username in used_usernames:
         number += 1
         suffix = f"-{number}"
         username = base_username[: MAX_USERNAME_LENGTH - len(suffix)] + suffix
@@ -43,11 +43,11 @@ def upgrade() -> None:
         normalized_username = normalize_username(user.username)
         if normalized_username == user.username:
             continue
-        taken_usernames = usernames_by_partner[user.partner_code]
+        used_usernames = usernames_by_partner[user.partner_code]
         # U+2800 becomes a space, which a username cannot have.
         base_username = normalized_username.replace(" ", "") or "user"
-        username = find_free_username(base_username, taken_usernames)
-        taken_usernames.add(username)
+        username = find_unused_username(base_username, used_usernames)
+        used_usernames.add(username)
         connection.execute(
             sa.text("UPDATE staff_users SET username = :username WHERE id = :id"),
             {"username": username, "id": user.id},

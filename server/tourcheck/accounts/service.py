@@ -7,7 +7,6 @@ from sqlalchemy.orm import joinedload
 from tourcheck.accounts.schemas import StaffCreate, StaffProfile, StaffUpdate, UserProvision
 from tourcheck.auth.sessions import end_all_sessions
 from tourcheck.auth.throttle import SecretKind, build_account_lookup, clear_failures
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.hashing import hash_secret
 from tourcheck.invitations.service import (
@@ -21,6 +20,7 @@ from tourcheck.invitations.service import (
 from tourcheck.partners.models import Partner
 from tourcheck.partners.service import get_partner_by_code, lock_partner
 from tourcheck.realtime.publisher import publish_session_change, publish_user_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.staff.models import StaffRole, StaffUser
 
 

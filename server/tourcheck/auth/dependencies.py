@@ -14,10 +14,10 @@ from tourcheck.staff.models import StaffRole, StaffUser
 Bearer = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
-async def admit_request(
+async def authenticate_and_limit_request(
     db_session: DbSession, resources: Resources, bearer: Bearer
 ) -> AsyncIterator[StaffSession]:
-    """Authenticate the request, and queue it while its partner's share of the pool is in use."""
+    """A request that exceeds its partner's share of the pool is queued."""
     if bearer is None:
         raise DomainError(ErrorCode.SESSION_EXPIRED, "Authorization header has no Bearer token")
     jwt_secret = resources.settings.jwt_secret
@@ -32,7 +32,7 @@ async def admit_request(
         yield session
 
 
-CurrentSession = Annotated[StaffSession, Depends(admit_request, scope="function")]
+CurrentSession = Annotated[StaffSession, Depends(authenticate_and_limit_request, scope="function")]
 
 
 async def get_current_user(session: CurrentSession) -> StaffUser:

@@ -33,7 +33,7 @@ EVENTS_ADAPTER = TypeAdapter(list[guest_schemas.StatusEvent])
 SinceVersions = Mapping[Tour, int]
 
 
-def build_changed_filter(
+def build_changed_rows_filter(
     model: type[Guest | StatusEvent | Manifest | OverrideNote], since_versions: SinceVersions
 ) -> ColumnElement[bool]:
     return or_(
@@ -62,10 +62,10 @@ async def add_guests_and_events(
 ) -> None:
     # Events are read before guests, so that no event is newer than its guest's row.
     events_by_tour = await load_rows_by_tour(
-        db_session, EVENTS_QUERY.where(build_changed_filter(StatusEvent, since_versions))
+        db_session, EVENTS_QUERY.where(build_changed_rows_filter(StatusEvent, since_versions))
     )
     guests_by_tour = await load_rows_by_tour(
-        db_session, GUESTS_QUERY.where(build_changed_filter(Guest, since_versions))
+        db_session, GUESTS_QUERY.where(build_changed_rows_filter(Guest, since_versions))
     )
     for tour_id, guests in guests_by_tour.items():
         deleted_ids = {guest["id"] for guest in guests if guest["deleted_at"] is not None}
@@ -83,11 +83,11 @@ async def add_manifests_and_notes(
     db_session: AsyncSession, deltas: dict[UUID, TourDelta], since_versions: SinceVersions
 ) -> None:
     manifests = await db_session.scalars(
-        select(Manifest).where(build_changed_filter(Manifest, since_versions))
+        select(Manifest).where(build_changed_rows_filter(Manifest, since_versions))
     )
     notes = await db_session.scalars(
         select(OverrideNote)
-        .where(build_changed_filter(OverrideNote, since_versions))
+        .where(build_changed_rows_filter(OverrideNote, since_versions))
         .order_by(OverrideNote.version)
     )
     for manifest in manifests:

@@ -7,12 +7,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.guests.models import Guest, GuestStatus
 from tourcheck.guests.schemas import GuestBatchCreate, NewGuest
 from tourcheck.guests.service import derive_booking_ref
 from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.tours.access import lock_tour, require_open_tour
 from tourcheck.tours.models import Tour
 

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.staff.models import StaffUser
 from tourcheck.tours.models import Tour
 

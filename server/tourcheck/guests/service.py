@@ -7,13 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
 from tourcheck.codes import derive_code
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.guests.deletion import delete_and_erase_guests
 from tourcheck.guests.models import Guest, GuestStatus, StatusEvent
 from tourcheck.guests.schemas import GuestCreate, GuestUpdate
 from tourcheck.guests.totals import require_capacity
 from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.tours.access import build_partner_tour_filter, lock_tour, require_open_tour
 from tourcheck.tours.models import Tour
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.staff.models import StaffUser
 
 

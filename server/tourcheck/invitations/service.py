@@ -8,12 +8,12 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError
 from tourcheck.hashing import hash_with_shared_salt
 from tourcheck.invitations import schemas
 from tourcheck.invitations.models import DeliveryStatus, Invitation
 from tourcheck.realtime.publisher import publish_user_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.staff.models import StaffUser
 
 logger = logging.getLogger(__name__)

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
 from tourcheck.conflicts.service import notify_overwritten_actor
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, IdConflictError, NotFoundError
 from tourcheck.fields import Position
 from tourcheck.guests.history import find_unseen_entry
@@ -19,6 +18,7 @@ from tourcheck.late_changes.service import delete_guest_late_changes
 from tourcheck.manifests.models import Manifest, OverrideNote
 from tourcheck.manifests.schemas import OverrideNoteCreate
 from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.tours.access import build_partner_tour_filter, lock_tour, require_closed_tour
 from tourcheck.tours.models import Tour
 

@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import CheckConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tourcheck.base_model import Base
 from tourcheck.clock import get_current_time
-from tourcheck.database import Base
 
 
 class Partner(Base):

@@ -3,10 +3,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.partners.models import Partner
 from tourcheck.partners.schemas import PartnerCreate
+from tourcheck.row_writes import flush_or_raise
 
 
 async def create_partner(db_session: AsyncSession, request: PartnerCreate) -> Partner:

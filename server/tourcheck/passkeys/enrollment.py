@@ -15,10 +15,10 @@ from webauthn.helpers.structs import (
 from tourcheck.auth.models import Passkey, StaffSession
 from tourcheck.auth.sessions import lock_session
 from tourcheck.config import ApiSettings
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.passkeys import ceremony
 from tourcheck.passkeys.schemas import PasskeyChallenge, PasskeyCreate
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.staff.models import StaffUser
 
 # WebAuthn's limit, which py_webauthn does not enforce.

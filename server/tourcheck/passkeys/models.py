@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.staff.models import StaffUser
 
 

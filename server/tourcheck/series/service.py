@@ -6,12 +6,12 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
-from tourcheck.database import flush_or_raise
 from tourcheck.errors import DomainError, ErrorCode, NotFoundError
 from tourcheck.guests.totals import calculate_totals_by_tour
 from tourcheck.partners.models import Partner
 from tourcheck.partners.service import lock_partner
 from tourcheck.realtime.publisher import publish_schedule_change
+from tourcheck.row_writes import flush_or_raise
 from tourcheck.schedule.departure import calculate_departure_at
 from tourcheck.series.schemas import SeriesCreate, SeriesDeletion
 from tourcheck.tours.access import build_partner_tour_filter

@@ -6,8 +6,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tourcheck.base_model import Base
 from tourcheck.clock import get_current_time
-from tourcheck.database import Base
 from tourcheck.partners.models import Partner
 
 

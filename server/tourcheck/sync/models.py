@@ -7,7 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, String
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.guests.models import StatusEvent
 from tourcheck.staff.models import StaffUser
 

@@ -7,16 +7,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
-from tourcheck.database import flush_or_raise, insert_rows
 from tourcheck.errors import DomainError, ErrorCode
 from tourcheck.late_changes.service import update_late_change_count
 from tourcheck.realtime.publisher import publish_tour_change
+from tourcheck.row_writes import flush_or_raise, insert_rows
 from tourcheck.sync.batch import SyncBatch, lock_and_load_batch
 from tourcheck.sync.models import ProcessedAction
 from tourcheck.sync.rules import ActionSequence, Decision, decide_sequence
 from tourcheck.sync.schemas import SyncAction, SyncRequest, SyncResponse
 from tourcheck.sync.writes import execute_decision
-from tourcheck.tour_devices.service import record_status_sender
+from tourcheck.tour_devices.service import record_action_sender
 
 # Omitted from a stored action, so that no erasure has to search processed_actions.
 PERSONAL_ACTION_FIELDS = {"payload": {"qr_token", "reject_reason", "lat", "lng"}}
@@ -110,7 +110,7 @@ async def apply_sync_batch(
             publish_tour_change(db_session, tour)
     if new_actions:
         await store_results(db_session, batch, new_actions)
-        await record_status_sender(db_session, session, batch.tours_by_id.keys())
+        await record_action_sender(db_session, session, batch.tours_by_id.keys())
     guests = batch.guests_by_id.values()
     return SyncResponse(
         results=[results[action.client_event_id] for action in request.actions],

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, ForeignKeyConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tourcheck.auth.models import Device
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.tours.models import Tour
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import Device, StaffSession
 from tourcheck.clock import get_current_time
-from tourcheck.database import insert_rows
+from tourcheck.row_writes import insert_rows
 from tourcheck.staff.models import StaffUser
 from tourcheck.tour_devices import schemas
 from tourcheck.tour_devices.models import TourDevice
@@ -43,7 +43,7 @@ async def record_tour_opening(db_session: AsyncSession, session: StaffSession, t
         )
 
 
-async def record_status_sender(
+async def record_action_sender(
     db_session: AsyncSession, session: StaffSession, tour_ids: Collection[UUID]
 ) -> None:
     """Record that the session's device has sent actions for tour_ids, whatever their results."""

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tourcheck.database import Base
+from tourcheck.base_model import Base
 from tourcheck.partners.models import Partner
 from tourcheck.staff.models import StaffUser
 
