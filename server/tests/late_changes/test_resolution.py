@@ -99,6 +99,14 @@ def test_recording_does_not_change_snapshot(guide, tour, manifest, late_change):
     assert guide.get_delta(tour)["manifest"] == manifest
 
 
+def test_recorded_check_in_keeps_its_time(guide, database, tour, guest, late_change):
+    set_change_times(database, tour, "2030-07-15T07:44:00Z")
+
+    guide.record_all_late_changes(tour)
+
+    assert guide.get_guest(guest)["checked_in_at"] == "2030-07-15T07:44:00Z"
+
+
 def test_recorded_rejection_keeps_reason(guide, tour, guest, manifest):
     guide.sync_action(build_action(guest, "rejected"))
 

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.auth.models import StaffSession
 from tourcheck.fields import Position
+from tourcheck.guests.models import GuestStatus
 from tourcheck.guests.status import change_guest_status
 from tourcheck.late_changes.models import LateChange
 from tourcheck.late_changes.note_texts import format_discard_note, format_record_note
@@ -37,6 +38,9 @@ def record_late_changes(
         new_status = get_offered_status(change.to_status)
         override = build_override(context, new_status, change.reject_reason, Position())
         event = change_guest_status(db_session, context.tour, change.guest, override)
+        if new_status is GuestStatus.CHECKED_IN:
+            # event.at is the time of the recording, which can be days after the check-in.
+            change.guest.checked_in_at = change.at
         text = format_record_note(change, context.tour.tour_date, time_zone)
         add_note(db_session, context, uuid4(), text, change.guest, event)
 
