@@ -67,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
   // The button makes this label's line taller than that of other fields.
   picker: { marginTop: -SPACING.md },
   labelLine: { flexDirection: 'row', alignItems: 'center' },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: SPACING.md },
   everyDayButton: { paddingHorizontal: SPACING.xs },
   weekdays: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.xs },
   weekday: {

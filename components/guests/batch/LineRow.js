@@ -3,7 +3,6 @@ import { joinDetails } from '../../../lib/text/details';
 import { describeLineProblem, formatLineCells, formatLineNumber } from '../../../lib/text/pastedGuests';
 import { TONES } from '../../../lib/theme';
 import { GuestRow } from '../../guestParts/GuestRow';
-import { PartySizeTile } from '../../guestParts/PartySizeTile';
 import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -26,8 +25,7 @@ export function LineRow({ line, disabled, onPress }) {
           values.booking_ref ?? 'New reference',
           values.phone && formatPhone(values.phone),
         )}
-        leading={<PartySizeTile partySize={values.party_size} />}
-        subtitleLineCount={2}
+        subtitleLineCount={0}
         {...rowProps}
       />
     );
