@@ -4,8 +4,8 @@ textarea:focus {
   outline: none;
 }
 
-/* On a phone, a covered screen keeps its layout. Under `display: none`, its list would measure 0 and lose its rows. */
+/* On a phone, a covered screen keeps its layout and is not drawn. Under `display: none`, its list would measure 0 and lose its rows. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
