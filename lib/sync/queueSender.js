@@ -118,7 +118,8 @@ export function createQueueSender({ api, queueStore, tourStore, sender, reloadRe
     return function releaseAction() {
       deferralByActionId.delete(clientEventId);
       resolveDeferral();
-      flushQueue();
+      // In a later task, so that the changed row's frame does not wait for the request's setup.
+      setTimeout(flushQueue);
     };
   }
 

@@ -107,6 +107,7 @@ describe('with an open socket', () => {
     await Promise.all(
       addedGuests.slice(5).map((addedGuest) => device.changeStatus(addedGuest, 'checked_in')),
     );
+    await device.session.sync.flushAllActions();
 
     offlineDevice.session.sync.resumeSync();
     await jest.advanceTimersByTimeAsync(1000);

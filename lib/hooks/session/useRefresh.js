@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 
 import { rethrowUnexpectedError } from '../../domain/errors';
@@ -12,6 +13,8 @@ import { useSession } from './useSession';
  */
 export function useRefresh(refreshResource, key) {
   const syncRevision = useStore(useSession().stores.syncStatusStore, (status) => status.syncRevision);
+  // null in the first render, so that the cached data's first frame does not wait for the request's setup.
+  const deferredRevision = useDeferredValue(syncRevision, null);
   const latestKeyRef = useRef(key);
   const [failure, setFailure] = useState(null);
 
@@ -29,9 +32,11 @@ export function useRefresh(refreshResource, key) {
   }, [refreshResource, key]);
 
   useEffect(() => {
-    runRefresh();
-  }, [runRefresh, syncRevision]);
+    if (deferredRevision !== null) runRefresh();
+  }, [runRefresh, deferredRevision]);
 
-  const { runCommand: retryRefresh, isRunning: isRetrying } = useCommand(runRefresh);
-  return { error: failure && failure.key === key ? failure.error : null, retryRefresh, isRetrying };
+  const { runCommand, isRunning: isRetrying } = useCommand(runRefresh);
+  const retryRefresh = useLatestCallback(runCommand);
+  const error = failure && failure.key === key ? failure.error : null;
+  return useMemo(() => ({ error, retryRefresh, isRetrying }), [error, retryRefresh, isRetrying]);
 }

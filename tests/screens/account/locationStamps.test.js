@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServer } from '../../support/fakeServer';
 import { submitCloseForm } from '../../support/manifestScenario';
@@ -61,7 +61,7 @@ it.each([
 ])('sends the position with a %s check-in', async (method, checkInGuest) => {
   await checkInGuest();
 
-  expect(server.database.events).toMatchObject([{ method, ...POSITION }]);
+  await waitFor(() => expect(server.database.events).toMatchObject([{ method, ...POSITION }]));
 });
 
 it('shows a check-in before its position arrives', async () => {
