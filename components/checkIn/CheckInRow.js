@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
 import { describeStatusChange } from '../../lib/text/statuses';
@@ -43,9 +44,10 @@ const OpenTourRow = memo(function OpenTourRow({
   onUndo,
 }) {
   const isNarrowScreen = useIsNarrowScreen();
-  // Beside a detail or a remark there is room only for the party size, whose tile Undo replaces.
+  const isLargeText = useIsLargeText();
+  // In large text or beside a detail or a remark, there is room only for the party size, whose tile Undo replaces.
   const changeSummary =
-    detail || guest.remark
+    detail || guest.remark || isLargeText
       ? formatPeople(guest.party_size)
       : describeStatusChange(guest.status, guest.party_size);
   const leadingControl = recentChange?.canUndo ? (

@@ -44,7 +44,6 @@ export function GuestRow({ guest, summary, detail, leadingControl, ...rowProps }
       leading={!isNarrowScreen && !leadingControl && <PartySizeTile partySize={guest.party_size} />}
       leadingControl={leadingControl}
       title={<HighlightedText text={guest.full_name} />}
-      titleLineCount={0}
       subtitle={
         <>
           {summary ?? <HighlightedText text={guest.booking_ref} />}

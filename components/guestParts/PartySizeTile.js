@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
-import { guardPress } from '../../lib/feedback/doubleTap';
 import { formatPeople } from '../../lib/text/counts';
 import { createStylesHook, RADIUS, SIZE, SPACING, TILE_HIT_SLOP } from '../../lib/theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-function PartySize({ partySize }) {
+const PartySize = memo(function PartySize({ partySize }) {
   return (
     <>
       <Icon name="person" size={12} color="textMuted" />
@@ -16,7 +16,7 @@ function PartySize({ partySize }) {
       </Text>
     </>
   );
-}
+});
 
 export function PartySizeTile({ partySize }) {
   const styles = useStyles();
@@ -27,19 +27,18 @@ export function PartySizeTile({ partySize }) {
   );
 }
 
-/** The tile as the button that opens the guest's status sheet. It omits Touchable's ripple, to mount faster. */
+/** The tile as the button that opens the guest's status sheet. */
 export const PartySizeButton = memo(function PartySizeButton({ guest, onOpenStatusSheet }) {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={`${formatPeople(guest.party_size)}. Options for ${guest.full_name}`}
       hitSlop={TILE_HIT_SLOP}
-      onPress={guardPress(() => onOpenStatusSheet(guest))}
-      style={({ pressed }) => [styles.tile, pressed && styles.pressedTile]}
+      onPress={() => onOpenStatusSheet(guest)}
+      style={styles.tile}
     >
       <PartySize partySize={guest.party_size} />
-    </Pressable>
+    </Touchable>
   );
 });
 
@@ -54,5 +53,4 @@ const useStyles = createStylesHook((colors) => ({
     borderRadius: RADIUS.tile,
     backgroundColor: colors.surfaceVariant,
   },
-  pressedTile: { backgroundColor: colors.pressed },
 }));

@@ -1,3 +1,4 @@
+import { useSimilarGuests } from '../../lib/hooks/checkIn/useSimilarGuests';
 import { describeHiddenMatches } from '../../lib/text/guestList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -6,7 +7,9 @@ import { SimilarGuests } from './SimilarGuests';
 
 /** Follows the rows with the other results of a search, or says why the list is empty. */
 export function CheckInListFooter({ tourView, guestList, renderRow, canAddGuest }) {
-  const { query, visibleGuests, hiddenMatches, similarGuests, updateCriteria } = guestList;
+  const { query, visibleGuests, hiddenMatches, updateCriteria } = guestList;
+  const exactMatches = [...visibleGuests, ...hiddenMatches];
+  const similarGuests = useSimilarGuests(tourView.guests, query, exactMatches);
   const clearFilter = () => updateCriteria({ statuses: [] });
 
   if (tourView.guests.length === 0) {
@@ -25,7 +28,7 @@ export function CheckInListFooter({ tourView, guestList, renderRow, canAddGuest 
         {hiddenMatches.length > 0 && (
           <Button label={describeHiddenMatches(guestList)} variant="outlined" isSmall onPress={clearFilter} />
         )}
-        {visibleGuests.length + hiddenMatches.length === 0 && (
+        {exactMatches.length === 0 && (
           <NoExactMatch tour={tourView.tour} query={query} hasSimilarGuests={similarGuests.length > 0} />
         )}
         <SimilarGuests guests={similarGuests} renderRow={renderRow} />

@@ -10,7 +10,7 @@ export function SimilarGuests({ guests, renderRow }) {
       <SectionTitle>Similar names on this tour</SectionTitle>
       <RowGroup>
         {guests.map((guest) => (
-          <Fragment key={guest.id}>{renderRow(guest)}</Fragment>
+          <Fragment key={guest.id}>{renderRow(guest.id)}</Fragment>
         ))}
       </RowGroup>
     </>

@@ -25,7 +25,6 @@ export function AccountScreen() {
           <Row
             leading={<Avatar displayName={user.display_name} />}
             title={user.display_name}
-            titleLineCount={0}
             subtitle={`Partner code: ${partner.code}\nUsername: ${user.username}`}
           />
           <Row

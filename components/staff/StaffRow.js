@@ -21,7 +21,6 @@ export function StaffRow({ staffUser, onPress }) {
     <Row
       leading={!isNarrowScreen && <Avatar displayName={staffUser.display_name} />}
       title={staffUser.display_name}
-      titleLineCount={0}
       subtitle={accountState?.detail ?? joinDetails(staffUser.username, staffUser.id === user.id && 'You')}
       footnote={isLargeText && stateChip && <View style={styles.chipLine}>{stateChip}</View>}
       trailing={!isLargeText && stateChip}

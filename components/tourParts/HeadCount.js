@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { calculateProgressPercent } from '../../lib/domain/totals';
 import { formatPeople } from '../../lib/text/counts';
 import { SPACING } from '../../lib/theme';
@@ -13,7 +14,7 @@ export function HeadCountLine({ totals, suffix = '', trailing, isOnHero = false 
   return (
     <View style={styles.line}>
       <Text variant="title" color={color} isScaleCapped style={styles.text}>
-        {`${totals.pax_checked_in} `}
+        {`${formatNumber(totals.pax_checked_in)} `}
         <Text color={isOnHero ? 'onHeroMuted' : 'textMuted'} style={styles.detail}>
           {`of ${formatPeople(totals.pax_expected)}${suffix} · `}
           <Text variant="rowTitle" color={color}>{`${calculateProgressPercent(totals)}%`}</Text>

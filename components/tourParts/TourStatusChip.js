@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import { Chip } from '../ui/Chip';
 
 const CHIP_BY_STATUS = {
@@ -5,7 +7,7 @@ const CHIP_BY_STATUS = {
   closed: { label: 'Closed', icon: 'lock-closed', tone: 'neutral' },
 };
 
-export function TourStatusChip({ status, isOnHero = false }) {
+export const TourStatusChip = memo(function TourStatusChip({ status, isOnHero = false }) {
   const { label, icon, tone } = CHIP_BY_STATUS[status];
   return <Chip label={label} icon={icon} tone={isOnHero ? 'hero' : tone} />;
-}
+});

@@ -23,7 +23,6 @@ function TourMatchRow({ tour }) {
     <Row
       leading={<IconTile icon="bus-outline" />}
       title={<HighlightedText text={tour.name} />}
-      titleLineCount={0}
       subtitle={
         <>
           {joinDetails(formatDeparture(tour, clock), tour.status === 'closed' && 'Closed')}

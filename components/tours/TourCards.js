@@ -9,8 +9,9 @@ import { Text } from '../ui/Text';
 import { NextTourCard } from './NextTourCard';
 import { TourRow } from './TourRow';
 
-// A lower bound of a TourRow's height with its gap.
-const MIN_ROW_HEIGHT = 80;
+// Lower bounds of a TourRow's height with its gap, and of the header, summary and tab bar together.
+const MIN_ROW_HEIGHT = 90;
+const MIN_BARS_HEIGHT = 260;
 
 /** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
 export function TourCards({ date, tourList, onNextTourLayout }) {
@@ -22,9 +23,10 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   const scrollTargetId = hasPreviousDayOpenTours ? null : nextTour?.id;
   const [initialTargetId] = useState(scrollTargetId);
 
-  // The tours more than one window height below the scroll target render after the first frame.
-  const windowRowCount = Math.ceil(useWindowDimensions().height / MIN_ROW_HEIGHT);
-  const renderedTourCount = useDeferredValue(Infinity, tours.indexOf(nextTour) + windowRowCount);
+  // The list opens at its top or centered on `nextTour`. The tours below that view render after the first frame.
+  const visibleRowCount = (useWindowDimensions().height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT;
+  const initialTourCount = Math.max(visibleRowCount, tours.indexOf(nextTour) + visibleRowCount / 2);
+  const renderedTourCount = useDeferredValue(Infinity, Math.ceil(initialTourCount));
 
   function renderTour(tour) {
     if (tour === nextTour) {

@@ -31,13 +31,17 @@ export function CardSegment({ isFirst, isLast, children }) {
 
 const useStyles = createStylesHook((colors) => ({
   segment: {
-    overflow: 'hidden',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  bottom: { borderBottomWidth: 1, borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  top: { overflow: 'hidden', borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  bottom: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
   padded: { gap: SPACING.md, padding: SPACING.lg },
 }));

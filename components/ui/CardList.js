@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { createContext, useCallback, useContext, useEffect, useRef } from 'react';
+import { createContext, memo, useCallback, useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,12 +43,8 @@ function getDefaultSectionKey() {
   return null;
 }
 
-/**
- * A virtualized list drawn as cards. Consecutive items with the same `getSectionKey(item)` form one card,
- * under `renderSectionHeader(firstItem)`. A change of `scrollResetKey` scrolls to the top.
- * `topInset` is the height of a view that overlaps the top, and `onScroll` is a Reanimated scroll handler.
- */
-export function CardList({
+const VirtualizedCards = memo(function VirtualizedCards({
+  listRef,
   items,
   getItemKey = getItemId,
   getSectionKey = getDefaultSectionKey,
@@ -57,11 +53,9 @@ export function CardList({
   header,
   footer,
   refresh,
-  scrollResetKey,
   topInset = 0,
   onScroll,
 }) {
-  const listRef = useRef(null);
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
   const paddingHorizontal = useContentInset();
   const refreshControl = useRefreshControl(refresh, topInset);
@@ -82,10 +76,6 @@ export function CardList({
     },
     [items, getSectionKey, renderRow, renderSectionHeader],
   );
-
-  useEffect(() => {
-    listRef.current.scrollToTop();
-  }, [scrollResetKey]);
 
   return (
     <HasIndexContext value={hasIndex}>
@@ -115,6 +105,21 @@ export function CardList({
       />
     </HasIndexContext>
   );
+});
+
+/**
+ * A virtualized list drawn as cards. Consecutive items with the same `getSectionKey(item)` form one card,
+ * under `renderSectionHeader(firstItem)`. A change of `scrollResetKey` scrolls to the top.
+ * `topInset` is the height of a view that overlaps the top, and `onScroll` is a Reanimated scroll handler.
+ */
+export function CardList({ scrollResetKey, ...listProps }) {
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [scrollResetKey]);
+
+  return <VirtualizedCards listRef={listRef} {...listProps} />;
 }
 
 const styles = StyleSheet.create({

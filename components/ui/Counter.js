@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { formatNumber } from '../../lib/domain/digits';
 import { formatCount } from '../../lib/text/counts';
 import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TONES, useColors } from '../../lib/theme';
 import { Text } from './Text';
@@ -48,7 +49,7 @@ export const Counter = memo(function Counter({
       {...roleProps}
     >
       <Text variant="counter" color={color} isScaleCapped>
-        {count}
+        {formatNumber(count)}
       </Text>
       <Text
         variant="smallLabel"

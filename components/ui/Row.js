@@ -5,6 +5,7 @@ import { guardPress } from '../../lib/feedback/doubleTap';
 import { SIZE, SPACING, TONES, useBackgroundStyles } from '../../lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { PressHighlight } from './Touchable';
 
 const ROW_PADDING = SPACING.mdPlus;
 const COMPACT_ROW_PADDING = SPACING.sm;
@@ -18,7 +19,6 @@ export function Row({
   leading,
   leadingControl,
   title,
-  titleLineCount = 2,
   subtitle,
   subtitleLineCount,
   footnote,
@@ -42,19 +42,20 @@ export function Row({
   };
 
   return (
-    <View style={[styles.row, tone && backgroundStyles[TONES[tone].background]]}>
-      {onPress && isPressed && (
-        <View testID="row-highlight" style={[styles.highlight, backgroundStyles.pressed]} />
-      )}
-      {leadingControl && (
-        <View style={[styles.leadingControl, isCompact && styles.compactLeadingControl]}>
-          {leadingControl}
-        </View>
-      )}
+    <View
+      style={[
+        styles.row,
+        tone && backgroundStyles[TONES[tone].background],
+        leadingControl && (isCompact ? styles.compactLeadingInset : styles.leadingInset),
+        control && (isCompact ? styles.compactTrailingInset : styles.trailingInset),
+      ]}
+    >
+      {onPress && isPressed && <PressHighlight />}
+      {leadingControl}
       <Target
         style={[
           styles.target,
-          leadingControl && styles.targetAfterControl,
+          leadingControl && (isCompact ? styles.compactLeadingInset : styles.targetAfterControl),
           control && styles.targetBeforeControl,
         ]}
         {...pressProps}
@@ -62,9 +63,7 @@ export function Row({
       >
         {leading}
         <View style={styles.texts}>
-          <Text variant="rowTitle" numberOfLines={titleLineCount}>
-            {title}
-          </Text>
+          <Text variant="rowTitle">{title}</Text>
           {subtitle ? (
             <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
               {subtitle}
@@ -75,16 +74,20 @@ export function Row({
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Target>
-      {control && <View style={[styles.control, isCompact && styles.compactControl]}>{control}</View>}
+      {control}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  highlight: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  leadingInset: { paddingLeft: ROW_PADDING },
+  trailingInset: { paddingRight: ROW_PADDING },
+  compactLeadingInset: { paddingLeft: COMPACT_ROW_PADDING },
+  compactTrailingInset: { paddingRight: COMPACT_ROW_PADDING },
   target: {
     flex: 1,
+    alignSelf: 'stretch',
     minHeight: SIZE.row,
     flexDirection: 'row',
     alignItems: 'center',
@@ -92,11 +95,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_PADDING,
     paddingVertical: (SIZE.row - SIZE.tile) / 2,
   },
-  targetAfterControl: { paddingLeft: SPACING.sm },
+  targetAfterControl: { paddingLeft: SPACING.md },
   targetBeforeControl: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
-  leadingControl: { justifyContent: 'center', paddingLeft: ROW_PADDING, paddingRight: SPACING.xs },
-  control: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingRight: ROW_PADDING },
-  compactLeadingControl: { paddingLeft: COMPACT_ROW_PADDING, paddingRight: 0 },
-  compactControl: { paddingRight: COMPACT_ROW_PADDING },
 });

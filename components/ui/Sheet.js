@@ -143,7 +143,11 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
               >
                 {title}
               </Text>
-              {subtitle && <Text color="textMuted">{subtitle}</Text>}
+              {subtitle && (
+                <Text color="textMuted" isScaleCapped>
+                  {subtitle}
+                </Text>
+              )}
             </View>
           )}
           {children}

@@ -78,7 +78,7 @@ test('the pressed state covers the row and its controls', async () => {
   await getRow('Guest 01').hover();
   await page.mouse.down();
 
-  expect(await page.getByTestId('row-highlight').boundingBox()).toEqual(rowBox);
+  expect(await page.getByTestId('press-highlight').boundingBox()).toEqual(rowBox);
 });
 
 test('the longest reference does not hide a matched phone number', async () => {

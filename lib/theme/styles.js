@@ -7,12 +7,13 @@ export function useColors() {
   return useTheme().colors;
 }
 
-/** Builds a style sheet for each theme once, and returns the hook that selects the current one. */
+/** Returns the hook that selects the current theme's style sheet, which is built at its first use. */
 export function createStylesHook(buildStyles) {
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
-  const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
+  const stylesByColors = new Map();
   return function useStyles() {
-    return useTheme().dark ? darkStyles : lightStyles;
+    const colors = useTheme().dark ? DARK_COLORS : LIGHT_COLORS;
+    if (!stylesByColors.has(colors)) stylesByColors.set(colors, StyleSheet.create(buildStyles(colors)));
+    return stylesByColors.get(colors);
   };
 }
 

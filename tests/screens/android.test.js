@@ -9,6 +9,13 @@ import { renderApp } from '../support/renderApp';
 import { listProtectedPaths, PUBLIC_PATHS } from '../support/routePaths';
 import { pressButton } from '../support/userActions';
 
+// The preset's mock lacks the commands that start a ripple.
+jest.mock('react-native/Libraries/Components/View/ViewNativeComponent', () => ({
+  __esModule: true,
+  ...jest.requireActual('@react-native/jest-preset/jest/mocks/ViewNativeComponent'),
+  Commands: { hotspotUpdate: jest.fn(), setPressed: jest.fn() },
+}));
+
 let server, tour, ana;
 
 beforeEach(() => {

@@ -3,7 +3,6 @@ import useLatestCallback from 'use-latest-callback';
 
 import { selectGuestRows } from '../../domain/guestList';
 import { parseSearchQuery } from '../../domain/search';
-import { findSimilarGuests } from '../../domain/similarNames';
 
 const INITIAL_CRITERIA = { searchText: '', statuses: [], order: 'name', baselineGuests: [] };
 
@@ -12,14 +11,10 @@ export function useGuestList(guests) {
   const [criteria, setCriteria] = useState(INITIAL_CRITERIA);
   const query = useMemo(() => parseSearchQuery(criteria.searchText), [criteria.searchText]);
   const rows = useMemo(() => selectGuestRows(guests, { ...criteria, query }), [guests, criteria, query]);
-  const similarGuests = useMemo(
-    () => findSimilarGuests(guests, query, [...rows.visibleGuests, ...rows.hiddenMatches]),
-    [guests, query, rows],
-  );
 
   const updateCriteria = useLatestCallback((changes) => {
     setCriteria((previousCriteria) => ({ ...previousCriteria, ...changes, baselineGuests: guests }));
   });
 
-  return { ...rows, similarGuests, criteria, query, updateCriteria };
+  return { ...rows, criteria, query, updateCriteria };
 }

@@ -25,6 +25,8 @@ beforeEach(async () => {
     server.addGuest(tour, { full_name: `Guest ${String(index).padStart(3, '0')}` }),
   );
   ({ restartApp } = await renderTourOverview(server, tour));
+  // FlashList mounts the rows beyond the viewport after its first frame.
+  await advanceTime(100);
 });
 
 function listRenderedGuestNames() {
