@@ -6,11 +6,8 @@ import { ScaleCapContext } from '../../lib/hooks/ui/useIsScaleCapped';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
 import { createStylesHook, SPACING } from '../../lib/theme';
 
-/**
- * The bar at the bottom of a screen that holds its main button. `topInset` is empty space above its content.
- * A toast stands above the bar, raised by `toastOffset`.
- */
-export function Footer({ topInset = 0, toastOffset = 0, children }) {
+/** The bar at the bottom of a screen that holds its main button. `toastOffset` raises the toast above it. */
+export function Footer({ toastOffset = 0, children }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const paddingHorizontal = useContentInset();
@@ -18,10 +15,7 @@ export function Footer({ topInset = 0, toastOffset = 0, children }) {
   return (
     <View
       onLayout={handleLayout}
-      style={[
-        styles.footer,
-        { paddingHorizontal, paddingTop: SPACING.md + topInset, paddingBottom: Math.max(bottom, SPACING.md) },
-      ]}
+      style={[styles.footer, { paddingHorizontal, paddingBottom: Math.max(bottom, SPACING.md) }]}
     >
       <ScaleCapContext value>{children}</ScaleCapContext>
     </View>
@@ -31,6 +25,7 @@ export function Footer({ topInset = 0, toastOffset = 0, children }) {
 const useStyles = createStylesHook((colors) => ({
   footer: {
     gap: SPACING.sm,
+    paddingTop: SPACING.md,
     backgroundColor: colors.surface,
     borderTopWidth: 1,
     borderColor: colors.border,

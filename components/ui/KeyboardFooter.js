@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,11 +17,13 @@ export function KeyboardFooter({ onLayout, children }) {
   const toastHeight = useToastHeight();
   const coveredPadding = Math.max(bottom - SPACING.md, 0);
   const keyboardOffset = Math.max(keyboardHeight - coveredPadding, 0);
-  const topInset = toastHeight > 0 ? toastHeight + SPACING.md : 0;
+  // Lowers the toast onto its placeholder, past its own margin and the footer's padding.
+  const toastOffset = keyboardOffset - toastHeight - 2 * SPACING.md;
 
   return (
     <KeyboardStickyView offset={{ opened: coveredPadding }} onLayout={onLayout}>
-      <Footer topInset={topInset} toastOffset={keyboardOffset - topInset - SPACING.md}>
+      <Footer toastOffset={toastOffset}>
+        {toastHeight > 0 && <View testID="toast-placeholder" style={{ height: toastHeight }} />}
         {children}
       </Footer>
     </KeyboardStickyView>

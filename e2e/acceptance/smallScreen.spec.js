@@ -1,3 +1,4 @@
+import { confirmDialog, openStaffAccount } from '../support/accountActions';
 import { getButton } from '../support/checkInActions';
 import { expect, test } from '../support/fixtures';
 import { LONG_GUEST_NAME, LONG_REMARK } from '../support/longNames';
@@ -10,7 +11,7 @@ let api, tour, page;
 test.beforeEach(async ({ partner, openApp }) => {
   ({ api } = partner.supervisor);
   tour = await api.createTour();
-  page = await openApp({ user: partner.guide, viewport: SMALL_VIEWPORT });
+  page = await openApp({ user: partner.supervisor, viewport: SMALL_VIEWPORT });
 });
 
 test('Undo on Guest detail needs no scroll', async () => {
@@ -29,6 +30,18 @@ test('the scanner shows the longest remark in full under the longest name', asyn
   await scanPass(page, guest);
 
   await expect(page.getByText(LONG_REMARK).last()).toBeInViewport({ ratio: 1 });
+});
+
+test('a toast on Staff account stands in the footer, above Save changes', async ({ partner }) => {
+  await openStaffAccount(page, partner.guide);
+  await page.getByRole('button', { name: 'Cut off a lost phone' }).tap();
+
+  await confirmDialog(page, 'Sign them out');
+
+  const { y: placeholderY } = await page.getByTestId('toast-placeholder').boundingBox();
+  const getToastDistance = async () =>
+    Math.abs((await page.getByRole('status').boundingBox()).y - placeholderY);
+  await expect.poll(getToastDistance).toBeLessThan(2);
 });
 
 test('Close manifest shows the last line of a new guest’s row above its notice', async () => {

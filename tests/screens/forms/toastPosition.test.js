@@ -25,10 +25,10 @@ async function renderFormWithToast({ keyboardHeight }) {
   emitLayout(screen.getByText('Passkey added'), 56);
 }
 
-it('extends a form’s footer by the toast and its margin', async () => {
+it('reserves the toast’s height in a form’s footer', async () => {
   await renderFormWithToast({ keyboardHeight: 0 });
 
-  expect(getRootView(Footer)).toHaveStyle({ paddingTop: 80 });
+  expect(screen.getByTestId('toast-placeholder')).toHaveStyle({ height: 56 });
 });
 
 it('restores the footer when the toast is hidden', async () => {
@@ -36,7 +36,7 @@ it('restores the footer when the toast is hidden', async () => {
 
   act(hideToast);
 
-  expect(getRootView(Footer)).toHaveStyle({ paddingTop: 12 });
+  expect(screen.queryByTestId('toast-placeholder')).not.toBeOnTheScreen();
 });
 
 it('keeps the toast above a submit button that the keyboard has raised', async () => {
