@@ -14,9 +14,18 @@ import { StatusControl } from './StatusControl';
 import { UndoButton } from './UndoButton';
 
 function selectDetail({ guest, isWaitingToSync, hasNote }) {
-  if (isWaitingToSync) return 'Waiting to sync';
+  if (isWaitingToSync) return 'Not synced';
   if (hasNote) return 'Override note';
   return guest.reject_reason;
+}
+
+/** The subtitle has one line, so that a row keeps its height. After a change it has the party size that Undo hides. */
+function selectSubtitleProps({ guest, detail, recentChange, isLargeText }) {
+  // Large text leaves room for one item.
+  if (isLargeText) return { summary: recentChange ? formatPeople(guest.party_size) : detail };
+  if (!recentChange) return { detail };
+  if (detail || guest.remark) return { summary: formatPeople(guest.party_size), detail };
+  return { summary: describeStatusChange(guest.status, guest.party_size) };
 }
 
 // A guest with a pending action is a new object in every tour view, so guests are compared by value.
@@ -45,11 +54,6 @@ const OpenTourRow = memo(function OpenTourRow({
 }) {
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
-  // In large text or beside a detail or a remark, there is room only for the party size, whose tile Undo replaces.
-  const changeSummary =
-    detail || guest.remark || isLargeText
-      ? formatPeople(guest.party_size)
-      : describeStatusChange(guest.status, guest.party_size);
   const leadingControl = recentChange?.canUndo ? (
     <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />
   ) : (
@@ -59,8 +63,7 @@ const OpenTourRow = memo(function OpenTourRow({
   return (
     <GuestRow
       guest={guest}
-      summary={recentChange && changeSummary}
-      detail={detail}
+      {...selectSubtitleProps({ guest, detail, recentChange, isLargeText })}
       tone={recentChange && STATUS_APPEARANCE[guest.status].tone}
       isCompact={isNarrowScreen}
       leadingControl={leadingControl}

@@ -1,8 +1,11 @@
 import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isPhoneMatch } from '../../lib/domain/search';
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatPeople } from '../../lib/text/counts';
+import { SPACING } from '../../lib/theme';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { HighlightedText, SearchQueryContext } from './HighlightedText';
@@ -25,11 +28,13 @@ function MatchedPhone({ guest }) {
 
 /**
  * A guest's party size, name, booking reference, remark and `detail`, and the phone if a search matches it.
- * `summary` replaces the reference, and `leadingControl` replaces the party size.
+ * `summary` replaces the reference, and `leadingControl` replaces the party size. `footnote` replaces the lines
+ * of the phone and the remark. With large text, `trailing` stands under the texts.
  */
-export function GuestRow({ guest, summary, detail, leadingControl, ...rowProps }) {
+export function GuestRow({ guest, summary, detail, leadingControl, footnote, trailing, ...rowProps }) {
   // A narrow screen omits the tile to widen the name, and fits one detail.
   const isNarrowScreen = useIsNarrowScreen();
+  const isTrailingStacked = useIsLargeText() && Boolean(trailing);
   const details = detail || (isNarrowScreen && !leadingControl && formatPeople(guest.party_size));
   const isRemarkInline =
     !isNarrowScreen && `${guest.booking_ref}${guest.remark ?? ''}`.length <= MAX_SHARED_LINE_LENGTH;
@@ -54,11 +59,26 @@ export function GuestRow({ guest, summary, detail, leadingControl, ...rowProps }
       subtitleLineCount={1}
       footnote={
         <>
-          <MatchedPhone guest={guest} />
-          {!isRemarkInline && remark}
+          {footnote ?? (
+            <>
+              <MatchedPhone guest={guest} />
+              {!isRemarkInline && remark}
+            </>
+          )}
+          {isTrailingStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
         </>
       }
+      trailing={!isTrailingStacked && trailing}
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stackedTrailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: SPACING.xs,
+  },
+});

@@ -70,7 +70,7 @@ test.describe('partly checked-in tour', () => {
   test('slow sync and full storage', async ({ partner }) => {
     await page.route(`${getApiUrl(0)}/sync`, () => {});
     await checkInGuest(page, 'Amara Okafor');
-    await expect(page.getByText('Waiting to sync')).toBeVisible();
+    await expect(page.getByText('Not synced')).toBeVisible();
     await captureScreen(page, 'overview-saving');
 
     await page.evaluate(() => {

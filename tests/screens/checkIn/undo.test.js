@@ -67,7 +67,7 @@ it('keeps the remark before the sync state in the changed row', async () => {
 
   await checkInOffline(server, 'Rui Dias');
 
-  expect(screen.getByText('1 person · Wheelchair · Waiting to sync')).toBeOnTheScreen();
+  expect(screen.getByText('1 person · Wheelchair · Not synced')).toBeOnTheScreen();
 });
 
 it('is offered on Guest detail', async () => {

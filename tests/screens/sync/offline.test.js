@@ -40,8 +40,8 @@ describe('after a check-in in airplane mode', () => {
     await checkInOffline(server, 'José Díaz');
   });
 
-  it('marks the row as waiting to sync', () => {
-    expect(screen.getByText('1 person · Waiting to sync')).toBeOnTheScreen();
+  it('marks the row as not synced', () => {
+    expect(screen.getByText('1 person · Not synced')).toBeOnTheScreen();
   });
 
   it('shows the time of the last refresh', async () => {
@@ -111,7 +111,7 @@ describe('with a network connection', () => {
     await advanceTime(1500);
 
     expect(screen.getByText('1 to sync')).toBeOnTheScreen();
-    expect(screen.getByText('1 person · Waiting to sync')).toBeOnTheScreen();
+    expect(screen.getByText('1 person · Not synced')).toBeOnTheScreen();
   });
 
   it('keeps the cached list and says Offline when a read times out after 10 s', async () => {
