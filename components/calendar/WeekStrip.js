@@ -1,5 +1,5 @@
 import { useDeferredValue, useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,6 +8,7 @@ import { calculateWeekOffset, DAYS_PER_WEEK, listWeekDates, shiftDate } from '..
 import { useTourDates } from '../../lib/hooks/tours/useTourDates';
 import { useCalendarSettings } from '../../lib/hooks/ui/useCalendarSettings';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { MOTION_DURATION_MS } from '../../lib/theme';
 import { WeekRow } from './WeekRow';
 
@@ -19,7 +20,7 @@ const WEEK_STEPS = [-1, 0, 1];
 
 /** The week of `selectedDate`. A swipe selects the same weekday of the previous or next week. */
 export function WeekStrip({ selectedDate, today, isOnHero = true, disabled = false, onSelect }) {
-  const { width } = useWindowDimensions();
+  const { width } = useWindowSize();
   const contentInset = useContentInset();
   const { weekStartsOn } = useCalendarSettings();
   const tourDates = useTourDates(selectedDate);

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
@@ -28,11 +27,6 @@ function selectSubtitleProps({ guest, detail, recentChange, isLargeText }) {
   return { summary: describeStatusChange(guest.status, guest.party_size) };
 }
 
-// A guest with a pending action is a new object in every tour view, so guests are compared by value.
-function arePropsEqual({ guest: previousGuest, ...previousProps }, { guest, ...props }) {
-  return shallow(previousGuest, guest) && shallow(previousProps, props);
-}
-
 const ClosedTourRow = memo(function ClosedTourRow({ guest, detail }) {
   return (
     <GuestRow
@@ -42,7 +36,7 @@ const ClosedTourRow = memo(function ClosedTourRow({ guest, detail }) {
       onPress={() => openGuest(guest)}
     />
   );
-}, arePropsEqual);
+});
 
 const OpenTourRow = memo(function OpenTourRow({
   guest,
@@ -79,7 +73,7 @@ const OpenTourRow = memo(function OpenTourRow({
       onLongPress={() => onOpenStatusSheet(guest)}
     />
   );
-}, arePropsEqual);
+});
 
 /**
  * A guest's row, which opens Guest detail. On an open tour, it also checks in, undoes and opens the status

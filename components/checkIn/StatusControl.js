@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { useTimeFormat } from '../../lib/hooks/session/useClock';
+import { useCalendarSettings } from '../../lib/hooks/ui/useCalendarSettings';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { STATUS_TEXT } from '../../lib/text/statuses';
 import {
   BUTTON_APPEARANCE,
@@ -21,8 +22,8 @@ const CONTROL_WIDTHS_24_HOUR = { regular: 98, stacked: 64 };
 const CONTROL_WIDTHS_12_HOUR = { regular: 114, stacked: 72 };
 
 function useControlWidth(isStacked) {
-  const widths = useTimeFormat().uses12HourClock ? CONTROL_WIDTHS_12_HOUR : CONTROL_WIDTHS_24_HOUR;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const widths = useCalendarSettings().uses12HourClock ? CONTROL_WIDTHS_12_HOUR : CONTROL_WIDTHS_24_HOUR;
+  const fontScale = Math.min(useWindowSize().fontScale, MAX_CHROME_FONT_SCALE);
   return (isStacked ? widths.stacked : widths.regular) * fontScale;
 }
 

@@ -1,11 +1,12 @@
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { useIsOnline } from '../../lib/hooks/session/useSyncStatus';
 import { useAnnouncement } from '../../lib/hooks/ui/useAnnouncement';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { SPACING, TYPOGRAPHY } from '../../lib/theme';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -51,7 +52,7 @@ export function FormScreen({
   children,
 }) {
   const [footerHeight, setFooterHeight] = useState(0);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   const paddingHorizontal = useContentInset();
   const scrollViewRef = useRef(null);
   useImperativeHandle(ref, () => ({ scrollToEnd: () => scrollViewRef.current.scrollToEnd() }), []);

@@ -1,9 +1,10 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { formatQrPayload } from '../../lib/domain/qrPayload';
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { formatFullTimestamp } from '../../lib/text/dates';
 import { createStylesHook, SPACING, useColors } from '../../lib/theme';
 import { HeroGradient } from '../ui/HeaderSurface';
@@ -24,7 +25,7 @@ export function PassTicket({ ref, guest, tour }) {
   const colors = useColors();
   const { partner } = useAccount();
   const timeFormat = useTimeFormat();
-  const codeSize = Math.min(useWindowDimensions().width * CODE_WIDTH_RATIO, MAX_CODE_SIZE);
+  const codeSize = Math.min(useWindowSize().width * CODE_WIDTH_RATIO, MAX_CODE_SIZE);
 
   return (
     <View ref={ref} collapsable={false} accessibilityIgnoresInvertColors style={styles.ticket}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -21,6 +21,9 @@ import { OverviewHeader } from './OverviewHeader';
 import { OVERVIEW_SUMMARY_HEIGHT, OverviewSummary } from './OverviewSummary';
 import { SearchBar } from './SearchBar';
 
+// A lower bound of the header, search bar, list header and footer together, with the system's bars.
+const MIN_BARS_HEIGHT = 310;
+
 /** The scanner's Manual check-in returns here with the route parameter `focus=search`. */
 function useSearchFocusParam(focus, searchRef) {
   // useFocusEffect sets state after the mount, which would render the whole screen a second time.
@@ -34,7 +37,9 @@ function useSearchFocusParam(focus, searchRef) {
 }
 
 function TourOverview({ tourView, refresh, focus }) {
-  const { tour, totals, guests } = tourView;
+  const { tour, guests } = tourView;
+  // The counters render after the frame that shows the changed row.
+  const totals = useDeferredValue(tourView.totals);
   const { isSupervisor } = useAccount();
   const guestList = useGuestList(guests);
   const searchRef = useRef(null);
@@ -96,6 +101,7 @@ function TourOverview({ tourView, refresh, focus }) {
         canAddGuest={canAddGuest}
         isSearching={isSearching}
         topInset={collapsingHeader.collapsibleHeight}
+        reservedHeight={MIN_BARS_HEIGHT + collapsingHeader.collapsibleHeight}
         onScroll={collapsingHeader.handleScroll}
       />
       <OverviewFooter tourId={tour.id} isOpen={isOpen} needsFirstGuest={canAddGuest && guests.length === 0} />

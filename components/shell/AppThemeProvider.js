@@ -3,10 +3,11 @@ import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-rou
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
 import { usePreference } from '../../lib/hooks/session/usePreference';
+import { WindowSizeContext } from '../../lib/hooks/ui/useWindowSize';
 import { logError } from '../../lib/logging/logger';
 import { DARK_THEME, LIGHT_THEME } from '../../lib/theme';
 
@@ -21,8 +22,10 @@ function createNavigationTheme({ dark, colors }) {
   };
 }
 
+/** Provides what styles depend on: the theme and the window's size. */
 export function AppThemeProvider({ children }) {
   const [themeMode] = usePreference('themeMode');
+  const windowSize = useWindowDimensions();
   const systemColorScheme = useColorScheme();
   const colorScheme = themeMode === 'system' ? systemColorScheme : themeMode;
   const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
@@ -37,9 +40,11 @@ export function AppThemeProvider({ children }) {
   }, [theme]);
 
   return (
-    <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
-      <StatusBar style={theme.dark ? 'light' : 'dark'} />
-      <NavigationThemeProvider value={createNavigationTheme(theme)}>{children}</NavigationThemeProvider>
-    </PaperProvider>
+    <WindowSizeContext value={windowSize}>
+      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <NavigationThemeProvider value={createNavigationTheme(theme)}>{children}</NavigationThemeProvider>
+      </PaperProvider>
+    </WindowSizeContext>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACING } from '../../lib/theme';
@@ -6,7 +7,7 @@ import { CacheAge } from './CacheAge';
 import { SyncChip } from './SyncChip';
 
 /** The line above a list: its title, its age while offline, and the sync chip. */
-export function ListStatusBar({ title, refreshedAt }) {
+export const ListStatusBar = memo(function ListStatusBar({ title, refreshedAt }) {
   return (
     <View style={styles.bar}>
       <View style={styles.texts}>
@@ -18,7 +19,7 @@ export function ListStatusBar({ title, refreshedAt }) {
       <SyncChip />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The height holds both lines and the chip's hit area, so the list stays in position when the signal is lost.

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccount } from '../../lib/hooks/session/useAccount';
 import { useDayTotals } from '../../lib/hooks/tours/useDayTotals';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { formatCount } from '../../lib/text/counts';
 import { describePeopleTotals } from '../../lib/text/tourList';
 import { SIZE, SPACING, TONES } from '../../lib/theme';
@@ -17,7 +18,7 @@ import { SpreadsheetButton } from './SpreadsheetButton';
 const MIN_WIDTH_FOR_LABEL = 375;
 
 function NewTourButton({ date }) {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const buttonProps = { label: 'New tour', icon: 'add', onPress: () => openNewTour(date) };
   if (width / fontScale < MIN_WIDTH_FOR_LABEL) return <IconButton tone={TONES.primary} {...buttonProps} />;
   return <Button variant="tonal" isSmall {...buttonProps} />;

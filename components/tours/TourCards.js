@@ -1,8 +1,8 @@
 import { useDeferredValue, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { findNextDeparture, isOverdue } from '../../lib/domain/tourList';
 import { useClock } from '../../lib/hooks/session/useClock';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { formatOverdueTime } from '../../lib/text/dates';
 import { SectionTitle } from '../ui/SectionTitle';
 import { Text } from '../ui/Text';
@@ -24,7 +24,7 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   const [initialTargetId] = useState(scrollTargetId);
 
   // The list opens at its top or centered on `nextTour`. The tours below that view render after the first frame.
-  const visibleRowCount = (useWindowDimensions().height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT;
+  const visibleRowCount = (useWindowSize().height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT;
   const initialTourCount = Math.max(visibleRowCount, tours.indexOf(nextTour) + visibleRowCount / 2);
   const renderedTourCount = useDeferredValue(Infinity, Math.ceil(initialTourCount));
 

@@ -1,8 +1,9 @@
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { parseTimeInput } from '../../lib/domain/timeInput';
 import { useErrorCause } from '../../lib/hooks/forms/useErrorCause';
 import { useTimeFormat } from '../../lib/hooks/session/useClock';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { describeCapacityMinimum } from '../../lib/text/counts';
 import { formatTimeOfDay, formatTimeZone } from '../../lib/text/dates';
 import { SPACING } from '../../lib/theme';
@@ -33,7 +34,7 @@ export function TourForm({
   const timeFormat = useTimeFormat();
   const columnStyle = {
     flexGrow: 1,
-    flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
+    flexBasis: MIN_COLUMN_WIDTH * useWindowSize().fontScale,
     maxWidth: '100%',
   };
   const bookedPeopleCount = tourView?.totals.pax_expected ?? 0;

@@ -1,39 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
-import { createContext, memo, useCallback, useContext, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { SIZE, SPACING } from '../../lib/theme';
 import { CardSegment } from './Card';
 import { useRefreshControl } from './ScreenBody';
 
-const AnimatedFlashList = Animated.createAnimatedComponent(FlashList);
+// Reanimated's own Animated.FlatList makes every cell an animated view.
+const AnimatedFlatList = Animated.createAnimatedComponent(FlatList);
 
-// The default follows the first visible row, which would scroll the list when a search changes the rows.
-const SCROLL_ANCHORING = { disabled: true };
-
-// Each row drawn beyond the viewport is rendered again on every search keystroke.
-const DRAW_DISTANCE = 2 * SIZE.row;
-
-// FlashList fills its first frame in batches, with a layout after each. The default batch has two rows.
-const INITIAL_DRAW_OPTIONS = { initialDrawBatchSize: 12 };
-
-const HasIndexContext = createContext(null);
-
-/** A native layout event can arrive after the list has shrunk, and FlashList throws for its removed `index`. */
-function Cell({ index, onLayout, ...viewProps }) {
-  const hasIndex = useContext(HasIndexContext);
-
-  function handleLayout(event) {
-    if (hasIndex(index)) onLayout(event);
-  }
-
-  return <View {...viewProps} onLayout={handleLayout} />;
-}
+// Rows stay mounted for one viewport height above and below the viewport.
+const WINDOW_SIZE = 3;
+const MIN_INITIAL_ROW_COUNT = 5;
 
 function getItemId(item) {
   return item.id;
@@ -43,9 +25,18 @@ function getDefaultSectionKey() {
   return null;
 }
 
+const CardRow = memo(function CardRow({ item, isFirst, isLast, renderRow }) {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {renderRow(item)}
+    </CardSegment>
+  );
+});
+
 const VirtualizedCards = memo(function VirtualizedCards({
   listRef,
   items,
+  initialRowCount,
   getItemKey = getItemId,
   getSectionKey = getDefaultSectionKey,
   renderRow,
@@ -59,7 +50,6 @@ const VirtualizedCards = memo(function VirtualizedCards({
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
   const paddingHorizontal = useContentInset();
   const refreshControl = useRefreshControl(refresh, topInset);
-  const hasIndex = useLatestCallback((index) => index < items.length);
 
   const renderItem = useCallback(
     ({ item, index }) => {
@@ -68,9 +58,12 @@ const VirtualizedCards = memo(function VirtualizedCards({
       return (
         <>
           {isFirst && renderSectionHeader?.(item)}
-          <CardSegment isFirst={isFirst} isLast={!isInSection(items[index + 1])}>
-            {renderRow(item)}
-          </CardSegment>
+          <CardRow
+            item={item}
+            isFirst={isFirst}
+            isLast={!isInSection(items[index + 1])}
+            renderRow={renderRow}
+          />
         </>
       );
     },
@@ -78,32 +71,29 @@ const VirtualizedCards = memo(function VirtualizedCards({
   );
 
   return (
-    <HasIndexContext value={hasIndex}>
-      <AnimatedFlashList
-        ref={listRef}
-        data={items}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={INITIAL_DRAW_OPTIONS}
-        keyExtractor={getItemKey}
-        renderItem={renderItem}
-        CellRendererComponent={Cell}
-        ListHeaderComponent={
-          <View style={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}>
-            {header}
-          </View>
-        }
-        ListFooterComponent={<View style={[styles.section, { marginBottom: bottomInset }]}>{footer}</View>}
-        // The bottom padding lets the last row scroll above a toast.
-        contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        refreshControl={refreshControl}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-        onScroll={onScroll}
-        // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
-        onScrollBeginDrag={Keyboard.dismiss}
-      />
-    </HasIndexContext>
+    <AnimatedFlatList
+      ref={listRef}
+      data={items}
+      initialNumToRender={initialRowCount}
+      windowSize={WINDOW_SIZE}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      ListHeaderComponent={<>{header}</>}
+      ListHeaderComponentStyle={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}
+      ListFooterComponent={<>{footer}</>}
+      ListFooterComponentStyle={[styles.section, { marginBottom: bottomInset }]}
+      // The bottom padding lets the last row scroll above a toast.
+      contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
+      // Android's default detaches views outside the viewport, which React Native documents as unreliable.
+      removeClippedSubviews={false}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      scrollEventThrottle={16}
+      onScroll={onScroll}
+      // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
+      onScrollBeginDrag={Keyboard.dismiss}
+    />
   );
 });
 
@@ -111,15 +101,28 @@ const VirtualizedCards = memo(function VirtualizedCards({
  * A virtualized list drawn as cards. Consecutive items with the same `getSectionKey(item)` form one card,
  * under `renderSectionHeader(firstItem)`. A change of `scrollResetKey` scrolls to the top.
  * `topInset` is the height of a view that overlaps the top, and `onScroll` is a Reanimated scroll handler.
+ * `reservedHeight` is a lower bound of the window's height that shows no row while the list is at its top.
  */
-export function CardList({ scrollResetKey, ...listProps }) {
+export function CardList({ items, scrollResetKey, reservedHeight = 0, ...listProps }) {
   const listRef = useRef(null);
+  const visibleHeight = useWindowSize().height - useKeyboardHeight() - reservedHeight;
+  const initialRowCount = Math.max(Math.ceil(visibleHeight / SIZE.row), MIN_INITIAL_ROW_COUNT);
+  // As at the mount, the first frame after a reset has only the rows in view.
+  const isResetting = useDeferredValue(scrollResetKey) !== scrollResetKey;
+  const isTruncated = isResetting && items.length > initialRowCount;
 
-  useEffect(() => {
-    listRef.current.scrollToTop();
-  }, [scrollResetKey]);
+  useLayoutEffect(() => {
+    if (isResetting) listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [isResetting]);
 
-  return <VirtualizedCards listRef={listRef} {...listProps} />;
+  return (
+    <VirtualizedCards
+      listRef={listRef}
+      items={isTruncated ? items.slice(0, initialRowCount) : items}
+      initialRowCount={initialRowCount}
+      {...listProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

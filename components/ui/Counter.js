@@ -1,7 +1,8 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatNumber } from '../../lib/domain/digits';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { formatCount } from '../../lib/text/counts';
 import { MAX_CHROME_FONT_SCALE, RADIUS, SPACING, TONES, useColors } from '../../lib/theme';
 import { Text } from './Text';
@@ -13,7 +14,7 @@ const MIN_COMPACT_LAYOUT_WIDTH = 280;
 
 /** Returns 'equal' widths, 'compact' widths that follow the labels, or a 'grid' of two columns. */
 function useCounterLayout() {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowSize();
   const unscaledWidth = width / Math.min(fontScale, MAX_CHROME_FONT_SCALE);
   if (unscaledWidth >= MIN_EQUAL_LAYOUT_WIDTH) return 'equal';
   return unscaledWidth >= MIN_COMPACT_LAYOUT_WIDTH ? 'compact' : 'grid';

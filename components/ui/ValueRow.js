@@ -1,5 +1,6 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { SPACING } from '../../lib/theme';
 import { Text } from './Text';
 
@@ -7,7 +8,7 @@ import { Text } from './Text';
 const MIN_COLUMN_WIDTH = 120;
 
 export function LabeledValue({ label, value }) {
-  const flexBasis = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_COLUMN_WIDTH * useWindowSize().fontScale;
   return (
     <View style={[styles.column, { flexBasis }]}>
       <Text variant="caption" color="textMuted">

@@ -23,21 +23,33 @@ export function buildPendingAction({ clientEventId, createdAt, guest, change, pe
   };
 }
 
-/** Overlays each guest with its last pending action. Other guests keep their object identity. */
-export function applyPendingActions(guests, pendingActions) {
-  if (pendingActions.length === 0) return guests;
+const overlayByGuest = new WeakMap();
 
-  const lastActionByGuestId = new Map(pendingActions.map((action) => [action.payload.guest_id, action]));
-  return guests.map((guest) => {
-    const action = lastActionByGuestId.get(guest.id);
-    if (!action) return guest;
-    return {
+function applyAction(guest, action) {
+  if (overlayByGuest.get(guest)?.clientEventId !== action.client_event_id) {
+    const pendingGuest = {
       ...guest,
       status: action.payload.to_status,
       reject_reason: action.payload.reject_reason ?? null,
       checked_in_at: action.payload.to_status === 'checked_in' ? action.created_at : null,
       isPending: true,
     };
+    overlayByGuest.set(guest, { clientEventId: action.client_event_id, pendingGuest });
+  }
+  return overlayByGuest.get(guest).pendingGuest;
+}
+
+/**
+ * Overlays each guest with its last pending action. The same guest and action give the same object, so that an
+ * unchanged guest's row and search index are reused.
+ */
+export function applyPendingActions(guests, pendingActions) {
+  if (pendingActions.length === 0) return guests;
+
+  const lastActionByGuestId = new Map(pendingActions.map((action) => [action.payload.guest_id, action]));
+  return guests.map((guest) => {
+    const action = lastActionByGuestId.get(guest.id);
+    return action ? applyAction(guest, action) : guest;
   });
 }
 

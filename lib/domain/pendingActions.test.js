@@ -51,6 +51,15 @@ describe('applyPendingActions', () => {
   it('keeps the identity of a guest without pending actions', () => {
     expect(applyPendingActions([guest], [buildAction(buildGuest(), 'no_show')])[0]).toBe(guest);
   });
+
+  it('keeps the identity of a pending guest while its action is unchanged', () => {
+    const action = buildAction(guest, 'checked_in');
+    const [pendingGuest] = applyPendingActions([guest], [action]);
+
+    expect(applyPendingActions([guest], [action, buildAction(buildGuest(), 'no_show')])[0]).toBe(
+      pendingGuest,
+    );
+  });
 });
 
 describe('buildGuestHistory', () => {

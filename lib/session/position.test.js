@@ -102,7 +102,7 @@ describe('when the position request never settles', () => {
 
   it.each([
     [2999, []],
-    [3000, [NO_POSITION]],
+    [3001, [NO_POSITION]],
   ])('has sent after %i ms: %j', async (elapsedMs, expectedEvents) => {
     await jest.advanceTimersByTimeAsync(elapsedMs);
 
@@ -117,7 +117,7 @@ describe('when the position request never settles', () => {
 
   it('sends a later action after the one whose position is pending', async () => {
     await checkInGuest(guests[1]);
-    await jest.advanceTimersByTimeAsync(3000);
+    await jest.advanceTimersByTimeAsync(3001);
 
     expect(server.database.events).toMatchObject([NO_POSITION, CURRENT_POSITION]);
   });

@@ -25,13 +25,12 @@ export function renderGuestDetail(server, guest) {
   return renderApp(server, { initialUrl: `/tours/${guest.tour_id}/guests/${guest.id}` });
 }
 
-/** Returns the guest names of an open tour's rows. They are sorted, because FlashList recycles rows out of order. */
+/** Returns the guest names of an open tour's rows. */
 export function listRowNames() {
   const controlLabelPrefix = /^(Check in|.+ Change status of) /;
   return screen
     .queryAllByLabelText(controlLabelPrefix)
-    .map((control) => control.props.accessibilityLabel.replace(controlLabelPrefix, ''))
-    .sort();
+    .map((control) => control.props.accessibilityLabel.replace(controlLabelPrefix, ''));
 }
 
 export async function checkInOffline(server, guestName) {

@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-
 import { GUEST_LIST_FORM_SCHEMA } from '../../../lib/domain/formSchemas/guestListForm';
 import { selectLines } from '../../../lib/domain/pastedGuests/preview';
 import { useSubmitForm } from '../../../lib/hooks/forms/useSubmitForm';
+import { useWindowSize } from '../../../lib/hooks/ui/useWindowSize';
 import { formatCount } from '../../../lib/text/counts';
 import { useFieldStyles } from '../../forms/fieldStyles';
 import { FormScreen } from '../../forms/FormScreen';
@@ -16,7 +15,7 @@ const FIELD_HEIGHT_RATIO = 0.3;
 /** After a batch, `outcome` has its `addedCount`, and the `skippedLines` that `text` still holds. */
 export function GuestListForm({ text, subtitle, outcome, onSubmit }) {
   const fieldStyles = useFieldStyles();
-  const height = useWindowDimensions().height * FIELD_HEIGHT_RATIO;
+  const height = useWindowSize().height * FIELD_HEIGHT_RATIO;
   const hasUnsavedBookings = !outcome || selectLines(outcome.skippedLines, 'invalid').length > 0;
   const form = useSubmitForm({
     schema: GUEST_LIST_FORM_SCHEMA,

@@ -28,7 +28,7 @@ export function useStatusFlow({ onStatusChanged } = {}) {
   async function storeChange(guest, storeAction) {
     try {
       const action = await storeAction();
-      setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
+      if (prompt) setPrompt((openPrompt) => (openPrompt?.guestId === guest.id ? null : openPrompt));
       if (action) confirmChange(guest, action.payload.to_status);
       return action;
     } catch (error) {
