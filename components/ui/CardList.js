@@ -1,8 +1,18 @@
-import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createListLayout } from '../../lib/domain/listLayout';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
@@ -16,6 +26,20 @@ const AnimatedFlatList = Animated.createAnimatedComponent(FlatList);
 // Rows stay mounted for one viewport height above and below the viewport.
 const WINDOW_SIZE = 3;
 const MIN_INITIAL_ROW_COUNT = 5;
+
+const ListLayoutContext = createContext(null);
+
+function MeasuredCell({ cellKey, onFocusCapture, children }) {
+  const { setItemHeight } = useContext(ListLayoutContext);
+  return (
+    <View
+      onFocusCapture={onFocusCapture}
+      onLayout={(event) => setItemHeight(cellKey, event.nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
+}
 
 function getItemId(item) {
   return item.id;
@@ -50,6 +74,13 @@ const VirtualizedCards = memo(function VirtualizedCards({
   const bottomInset = Math.max(useKeyboardHeight(), useSafeAreaInsets().bottom);
   const paddingHorizontal = useContentInset();
   const refreshControl = useRefreshControl(refresh, topInset);
+  // FlatList's own measurements are offsets. Those of unmounted rows become stale when a row or the header
+  // changes above the viewport, and the visible rows then jump at every scroll.
+  const [listLayout] = useState(() => createListLayout({ getItemKey, defaultItemHeight: SIZE.row }));
+
+  function handleHeaderLayout(event) {
+    listLayout.setHeaderHeight(topInset + event.nativeEvent.layout.height);
+  }
 
   const renderItem = useCallback(
     ({ item, index }) => {
@@ -71,29 +102,40 @@ const VirtualizedCards = memo(function VirtualizedCards({
   );
 
   return (
-    <AnimatedFlatList
-      ref={listRef}
-      data={items}
-      initialNumToRender={initialRowCount}
-      windowSize={WINDOW_SIZE}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      ListHeaderComponent={<>{header}</>}
-      ListHeaderComponentStyle={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}
-      ListFooterComponent={<>{footer}</>}
-      ListFooterComponentStyle={[styles.section, { marginBottom: bottomInset }]}
-      // The bottom padding lets the last row scroll above a toast.
-      contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
-      // Android's default detaches views outside the viewport, which React Native documents as unreliable.
-      removeClippedSubviews={false}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      scrollEventThrottle={16}
-      onScroll={onScroll}
-      // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
+    <ListLayoutContext value={listLayout}>
+      <AnimatedFlatList
+        ref={listRef}
+        style={styles.list}
+        data={items}
+        initialNumToRender={initialRowCount}
+        windowSize={WINDOW_SIZE}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        getItemLayout={listLayout.getItemLayout}
+        CellRendererComponent={MeasuredCell}
+        ListHeaderComponent={
+          <View
+            onLayout={handleHeaderLayout}
+            style={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}
+          >
+            {header}
+          </View>
+        }
+        ListFooterComponent={<>{footer}</>}
+        ListFooterComponentStyle={[styles.section, { marginBottom: bottomInset }]}
+        // The bottom padding lets the last row scroll above a toast.
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
+        // Android's default detaches views outside the viewport, which React Native documents as unreliable.
+        removeClippedSubviews={false}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </ListLayoutContext>
   );
 });
 
@@ -126,6 +168,8 @@ export function CardList({ items, scrollResetKey, reservedHeight = 0, ...listPro
 }
 
 const styles = StyleSheet.create({
+  // With the default flexBasis, the content's height would shrink the list's siblings.
+  list: { flex: 1 },
   section: { gap: SPACING.md, paddingVertical: SPACING.md },
   emptyHeader: { height: SPACING.md },
 });

@@ -139,3 +139,28 @@ test('the list keeps its scroll position behind Guest detail', async () => {
 
   await expect.poll(() => getRow('Guest 15').boundingBox()).toEqual(initialBox);
 });
+
+test.describe('a list that is scrolled past unmounted rows', () => {
+  test.beforeEach(async () => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await getRow('Guest 01').hover();
+    await page.mouse.wheel(0, 10_000);
+  });
+
+  async function measureRowDistance(upperName, lowerName) {
+    return (await getRow(lowerName).boundingBox()).y - (await getRow(upperName).boundingBox()).y;
+  }
+
+  test('reaches its last row in one scroll', async () => {
+    await expect(getRow('Guest 30')).toBeInViewport();
+  });
+
+  test('moves by one row for a guest who is added among them', async () => {
+    const rowHeight = await measureRowDistance('Guest 29', 'Guest 30');
+
+    await api.createGuest({ id: guests[0].tour_id }, { full_name: 'Guest 10b' });
+
+    await page.getByText('All 31 bookings').waitFor();
+    expect(await measureRowDistance('Guest 01', 'Guest 30')).toBe(30 * rowHeight);
+  });
+});
