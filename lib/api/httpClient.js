@@ -83,7 +83,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
 
     const { code, message, field } = response.data;
     if (SESSION_END_CODES.includes(code)) onSessionEnd?.(code);
-    throw new AppError(code, message, { field, endpoint, retryAtMs: calculateRetryAtMs(response) });
+    throw new AppError(code, message, { field, endpoint, isSave, retryAtMs: calculateRetryAtMs(response) });
   }
 
   return { sendRequest, abortRequests };

@@ -1,11 +1,17 @@
-/** An expected failure. `code` is a server error code or a device one, and selects the text for the user. */
+const SERVER_FAILURE_CODES = ['service_unavailable', 'internal_error'];
+
+/**
+ * An expected failure. `code` is a server error code or a device one, and selects the text for the user.
+ * `isSave` is true for the error response to a write.
+ */
 export class AppError extends Error {
-  constructor(code, message, { field = null, endpoint, retryAtMs = null, cause } = {}) {
+  constructor(code, message, { field = null, endpoint, isSave = false, retryAtMs = null, cause } = {}) {
     super(message, { cause });
     this.name = 'AppError';
     this.code = code;
     this.field = field;
     this.endpoint = endpoint;
+    this.isSave = isSave;
     this.retryAtMs = retryAtMs;
   }
 }
@@ -16,14 +22,14 @@ export class AppError extends Error {
  */
 export class UnconfirmedSaveError extends AppError {
   constructor(code, cause, confirmSave) {
-    super(code, cause.message, { endpoint: cause.endpoint, cause });
+    super(code, cause.message, { endpoint: cause.endpoint, isSave: true, cause });
     this.confirmSave = confirmSave;
   }
 }
 
-/** The server can also fail, or reach its deadline, during or after the commit. */
+/** The server can also fail, or reach its deadline, during or after the commit of a write. */
 export function isSaveUnconfirmed(error) {
-  return ['save_unconfirmed', 'service_unavailable', 'internal_error'].includes(error?.code);
+  return error.code === 'save_unconfirmed' || (error.isSave && SERVER_FAILURE_CODES.includes(error.code));
 }
 
 /** A password change also tries each unconfirmed new password, so this refusal shows that none was set. */

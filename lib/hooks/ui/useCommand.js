@@ -1,4 +1,3 @@
-import { useNavigation } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
@@ -9,10 +8,9 @@ import {
   rethrowUnexpectedError,
   UnconfirmedSaveError,
 } from '../../domain/errors';
-import { awaitWithTimeout, COMMAND_TIMEOUT_MS, SERVER_DEADLINE_MS } from '../../domain/timeouts';
+import { awaitWithTimeout, COMMAND_TIMEOUT_MS } from '../../domain/timeouts';
 import { logError } from '../../logging/logger';
-
-const CONFIRMATION_INTERVAL_MS = 3000;
+import { useSaveLookup } from './useSaveLookup';
 
 /** A command that times out may have a write in flight, so its own `{ result }` or `{ error }` is polled. */
 function applyCommandTimeout(execution) {
@@ -40,20 +38,18 @@ function convertToMissingSave(error) {
  * `hasTimeout` is false for a command that waits for a system prompt.
  */
 export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onError } = {}) {
-  const navigation = useNavigation();
   const isRunningRef = useRef(false);
-  const runCountRef = useRef(0);
-  const confirmSaveRef = useRef(null);
   const [mayBeSaved, setMayBeSaved] = useState(false);
   const [isRunning, setIsRunning] = useState(false);
   const [error, setError] = useState(null);
+  const saveLookup = useSaveLookup({ onOutcome: handleLateOutcome, onMissing: handleMissingSave });
   const handleSuccess = useLatestCallback((result, isLate) => {
     clearUnconfirmedSave();
     onSuccess?.(result, { isLate });
   });
 
   function clearUnconfirmedSave() {
-    confirmSaveRef.current = null;
+    saveLookup.stopLookup();
     setMayBeSaved(false);
   }
 
@@ -73,37 +69,15 @@ export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onErr
     else handleSuccess(outcome.result, true);
   }
 
-  /**
-   * The server may still commit the write until `deadlineMs`, so only a later lookup shows that it is missing.
-   * Not an effect: the delta that confirms a deletion unmounts the component that requested it.
-   */
-  function scheduleLookup({ delayMs, deadlineMs }) {
-    const runCount = runCountRef.current;
-    const isAwaited = () => runCount === runCountRef.current && navigation.isFocused();
-
-    async function lookUpSave() {
-      if (!isAwaited()) return;
-      const isPastDeadline = Date.now() >= deadlineMs;
-      const outcome = await confirmSaveRef.current();
-      if (!isAwaited()) return;
-      if (outcome && !outcome.isMissing) {
-        handleLateOutcome(outcome);
-        return;
-      }
-      if (outcome && isPastDeadline) {
-        setMayBeSaved(false);
-        setError(convertToMissingSave);
-      }
-      scheduleLookup({ delayMs: CONFIRMATION_INTERVAL_MS, deadlineMs });
-    }
-
-    setTimeout(lookUpSave, delayMs);
+  function handleMissingSave() {
+    setMayBeSaved(false);
+    setError(convertToMissingSave);
   }
 
   async function runCommand(...parameters) {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
-    runCountRef.current += 1;
+    saveLookup.pauseLookup();
     setIsRunning(true);
     setError(null);
     try {
@@ -111,13 +85,9 @@ export function useCommand(executeCommand, { hasTimeout = true, onSuccess, onErr
       handleSuccess(await (hasTimeout ? applyCommandTimeout(execution) : execution), false);
     } catch (commandError) {
       handleError(commandError);
-      if (commandError instanceof UnconfirmedSaveError) {
-        confirmSaveRef.current = commandError.confirmSave;
-        scheduleLookup({ delayMs: CONFIRMATION_INTERVAL_MS, deadlineMs: Date.now() + SERVER_DEADLINE_MS });
-      } else if (confirmSaveRef.current) {
-        // The refusal of a retry does not show whether the earlier request was applied.
-        scheduleLookup({ delayMs: 0, deadlineMs: Date.now() });
-      }
+      if (commandError instanceof UnconfirmedSaveError) saveLookup.startLookup(commandError.confirmSave);
+      // The refusal of a retry does not show whether the earlier request was applied.
+      else saveLookup.resumeLookup();
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

@@ -136,6 +136,33 @@ it('leaves a series deletion unconfirmed when its first tour has a booking', asy
   expect(screen.getByText(UNCONFIRMED_TEXT)).toBeOnTheScreen();
 });
 
+it('does not delete a series after Cancel, when a colleague deletes its first tour', async () => {
+  const emptyTour = server.addTour({ series_id: randomUUID() });
+  await openScreen(`/tours/${emptyTour.id}/edit`);
+  await pressButton(/^Delete tour/);
+  await pressButton('This and later ones…');
+  server.dropRequests('DELETE /tours/{tour_id}/series', { times: 1 });
+  await pressButton('Delete tours');
+  await advanceTime(SERVER_DEADLINE_MS);
+  await pressButton('Cancel');
+
+  server.sendRequestAs(server.supervisor, 'DELETE', `/tours/${emptyTour.id}`);
+  await waitForSaveLookup();
+
+  expect(server.listRequests('DELETE /tours/{tour_id}/series')).toHaveLength(0);
+});
+
+it('offers to discard an edit whose preceding read gets a server error', async () => {
+  await openScreen(`/tours/${tour.id}/guests/${guest.id}/edit`);
+  await fillField('Party size', '5');
+  server.refuseRequests('GET /tours/{tour_id}/guests', 'service_unavailable');
+  await pressButton('Save guest');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 it('offers to discard a password change whose retry has the wrong password', async () => {
   await openScreen('/account/password');
   await fillField('Current password', 'a wrong password');
@@ -173,6 +200,14 @@ describe('the dialog of a tour’s deletion', () => {
     await pressDelete();
 
     expect(screen.getByRole('button', { name: 'This and later ones…' })).toBeDisabled();
+  });
+
+  it('offers to cancel when the preceding read gets a server error', async () => {
+    server.refuseRequests('GET /tours/{tour_id}/guests', 'service_unavailable');
+
+    await pressDelete();
+
+    expect(screen.getByRole('button', { name: 'Cancel' })).toBeEnabled();
   });
 
   it('does not offer to cancel a deletion that may be applied', async () => {
