@@ -55,9 +55,9 @@ function CloseMessage({ error, guestChanges, newGuests }) {
 /** The typed confirmation and the buttons of Close manifest. `guestChanges` are those since the last press. */
 export function CloseConfirmation({ tourView, newGuests, guestChanges, onConfirm, onSubmittingChange }) {
   const { form, isConfirmed } = useCloseForm(tourView, onConfirm);
-  // The short label keeps both buttons on one line, which leaves that height to the list.
   // Leaving does not cancel a close that the server may have applied.
   const leaveLabel = form.saveStatus === 'unconfirmed' ? 'Back' : 'Cancel';
+  // The short label keeps both buttons on one line, which leaves that height to the list.
   const noShowLabel = useIsNarrowScreen() ? 'No-show & close' : 'Mark no-show & close';
 
   useEffect(() => {
