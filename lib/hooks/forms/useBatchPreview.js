@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { classifyLines, selectLines } from '../../domain/pastedGuests/preview';
 import { countFreeSeats } from '../../domain/totals';
@@ -6,16 +6,13 @@ import { useSession } from '../session/useSession';
 import { createGuestIdentity } from './guestIdentity';
 import { useFixedRequest } from './useFixedRequest';
 
-function buildRows(lines) {
-  return selectLines(lines, 'ready').map(({ values }) => ({ ...createGuestIdentity(), ...values }));
-}
-
 /** Compares the lines of `draft` with the tour, and adds the ready ones. `onSuccess` takes the guests and lines. */
 export function useBatchPreview(draft, tourView, onSuccess) {
   const { createGuests } = useSession().bookings;
   const { parsedLines, corrections } = draft;
   const [sentBatch, setSentBatch] = useState(null);
 
+  const identitiesRef = useRef(new Map());
   const currentLines = useMemo(
     () => classifyLines(parsedLines, corrections, tourView.guests),
     [parsedLines, corrections, tourView.guests],
@@ -32,8 +29,19 @@ export function useBatchPreview(draft, tourView, onSuccess) {
     ? sentBatch
     : { lines: currentLines, freeSeatCount: countFreeSeats(tourView.tour, tourView.totals) };
 
+  /** A row keeps its identity for every retry, because a request that is reported missing may still arrive. */
+  function buildRow({ row, values }) {
+    const identitiesByKey = identitiesRef.current;
+    if (!identitiesByKey.has(row.key)) identitiesByKey.set(row.key, createGuestIdentity());
+    return { ...identitiesByKey.get(row.key), ...values };
+  }
+
   function addReadyLines() {
-    request.submitRequest(request.isLocked ? sentBatch : { lines, freeSeatCount, rows: buildRows(lines) });
+    request.submitRequest(
+      request.isLocked
+        ? sentBatch
+        : { lines, freeSeatCount, rows: selectLines(lines, 'ready').map(buildRow) },
+    );
   }
 
   return { lines, freeSeatCount, request, addReadyLines };

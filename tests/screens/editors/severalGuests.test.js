@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { SERVER_DEADLINE_MS } from '../../../lib/domain/timeouts';
+import { advanceTime } from '../../support/deviceEvents';
 import { createFakeServer } from '../../support/fakeServer';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton, pressRadio } from '../../support/userActions';
@@ -114,6 +116,18 @@ it('skips a booking that a colleague has just added', async () => {
   expect(await screen.findByText(/^Nobody was added/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Already booked: 1 line')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Add 1 guest' })).toBeEnabled();
+});
+
+it('repeats the ids of a list that is not saved, because its request may still arrive', async () => {
+  await previewList('Mei Chen\nAna Silva');
+  server.refuseRequests('POST /guests/batch', 'service_unavailable', { times: 1 });
+  await pressButton('Add 2 guests');
+  await advanceTime(SERVER_DEADLINE_MS);
+
+  await pressButton('Add 2 guests');
+
+  const [request, retry] = server.listRequests('POST /guests/batch');
+  expect(retry.body).toEqual(request.body);
 });
 
 it('adds nobody above the capacity', async () => {
