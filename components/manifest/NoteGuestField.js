@@ -41,6 +41,7 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
             guest={selectedGuest}
             trailing={trailing}
             aria-label={`${selectedGuest.full_name}, ${STATUS_TEXT[selectedGuest.status].label}. Remove from this note`}
+            disabled={form.isLocked}
             onPress={() => onSelect(null)}
           />
         </RowGroup>
@@ -53,7 +54,7 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
         label={LABEL}
         value={search.text}
         isOutlined
-        readOnly={form.isSubmitting}
+        readOnly={form.isLocked}
         onChangeText={search.setText}
       />
       {suggestions.length > 0 && (
@@ -64,6 +65,7 @@ export function NoteGuestField({ form, search, selectedGuest, onSelect }) {
                 key={guest.id}
                 guest={guest}
                 trailing={<StatusChip status={guest.status} />}
+                disabled={form.isLocked}
                 onPress={() => onSelect(guest.id)}
               />
             ))}

@@ -96,6 +96,13 @@ describe('with a guest and a new status', () => {
     await pressRadio('Checked-in');
   });
 
+  it('locks the guest when the tour is reopened', async () => {
+    reopenTour();
+
+    await screen.findByText('This tour has been reopened');
+    expect(screen.getByRole('button', { name: /Remove from this note/ })).toBeDisabled();
+  });
+
   it('offers every status but the current one', () => {
     const labels = screen.getAllByRole('radio').map((radio) => radio.props.accessibilityLabel);
 
