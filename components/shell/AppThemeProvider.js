@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -10,8 +9,6 @@ import { usePreference } from '../../lib/hooks/session/usePreference';
 import { WindowSizeContext } from '../../lib/hooks/ui/useWindowSize';
 import { logError } from '../../lib/logging/logger';
 import { DARK_THEME, LIGHT_THEME } from '../../lib/theme';
-
-const PAPER_SETTINGS = { icon: (iconProps) => <Ionicons {...iconProps} /> };
 
 function createNavigationTheme({ dark, colors }) {
   const { primary, background, surface, text, border } = colors;
@@ -41,7 +38,7 @@ export function AppThemeProvider({ children }) {
 
   return (
     <WindowSizeContext value={windowSize}>
-      <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+      <PaperProvider theme={theme}>
         <StatusBar style={theme.dark ? 'light' : 'dark'} />
         <NavigationThemeProvider value={createNavigationTheme(theme)}>{children}</NavigationThemeProvider>
       </PaperProvider>

@@ -23,8 +23,7 @@ const FIXED_COLORS = {
   passBorder: '#EAE2DA',
   pressed: '#96867B3D',
   transparent: 'transparent',
-  // Color roles of React Native Paper.
-  scrim: '#000000',
+  // Read by React Native Paper's Dialog.
   backdrop: '#00000099',
 };
 
