@@ -12,6 +12,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { guardPress } from '../../lib/feedback/doubleTap';
 import { useContentInset } from '../../lib/hooks/ui/useContentInset';
+import { useIsMountedRef } from '../../lib/hooks/ui/useIsMountedRef';
 import { useKeyboardHeight } from '../../lib/hooks/ui/useKeyboardHeight';
 import { useModalOverlay } from '../../lib/hooks/ui/useModalOverlay';
 import { useToastAnchor } from '../../lib/hooks/ui/useToastAnchor';
@@ -79,7 +80,7 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
   const handleLayout = useToastAnchor(HANDLE_AREA_HEIGHT);
   const isScreenFocused = useIsFocused();
   const modalRef = useRef(null);
-  const isMountedRef = useRef(false);
+  const isMountedRef = useIsMountedRef();
   useModalOverlay();
 
   // The library also reports a dismissal after the unmount, when another sheet may already be open.
@@ -88,17 +89,13 @@ export function Sheet({ title, subtitle, label = title, onClose, children }) {
   });
 
   useEffect(() => {
-    isMountedRef.current = true;
     Keyboard.dismiss();
     modalRef.current.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       handleClose();
       return true;
     });
-    return () => {
-      isMountedRef.current = false;
-      subscription.remove();
-    };
+    return () => subscription.remove();
   }, [handleClose]);
 
   // A sheet is drawn above every screen, so it would cover one that a toast or a deep link opens.

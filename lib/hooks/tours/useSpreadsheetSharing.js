@@ -1,23 +1,17 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { AppError } from '../../domain/errors';
 import { useServices } from '../session/useServices';
 import { useSession } from '../session/useSession';
 import { useCommand } from '../ui/useCommand';
+import { useIsMountedRef } from '../ui/useIsMountedRef';
 
 /** Downloads a spreadsheet and opens the system's share sheet, unless the component has unmounted by then. */
 export function useSpreadsheetSharing(onShared) {
   const { downloadWorkbook } = useSession().exports;
   const { shareWorkbook } = useServices().adapters;
   const [download, setDownload] = useState(null);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   async function downloadAndShare({ query, fileName }) {
     setDownload({ fileName });

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router/react-navigation';
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 
 import { SERVER_DEADLINE_MS } from '../../domain/timeouts';
+import { useIsMountedRef } from './useIsMountedRef';
 
 const LOOKUP_INTERVAL_MS = 3000;
 
@@ -13,14 +14,7 @@ export function useSaveLookup({ onOutcome, onMissing }) {
   const navigation = useNavigation();
   const confirmSaveRef = useRef(null);
   const pauseCountRef = useRef(0);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   /**
    * The server may still commit the write until `deadlineMs`, so only a later lookup shows that it is missing.
