@@ -1,10 +1,14 @@
 import { isPrefetchedTour } from '../domain/prefetch';
 import { listCachedTours } from '../domain/tourList';
 
-// Without these limits, every device would download every check-in of its partner, and all at the same moment
-// when a busy tour is edited.
+// Without this limit, every device would download every check-in of its partner.
 const MAX_STATUS_REFRESH_TOUR_COUNT = 2;
-const MAX_IMMEDIATE_BACKLOG_VERSION_COUNT = 100;
+// Every device receives a summary at the same moment, so a larger delta waits for the device's own timer.
+const MAX_IMMEDIATE_ROW_COUNT = 50;
+
+function countBookings({ booked, checked_in, no_show, rejected }) {
+  return booked + checked_in + no_show + rejected;
+}
 
 function sortByTimeToDeparture(tours, nowMs) {
   const getDistanceMs = (tour) => Math.abs(Date.parse(tour.departure_at) - nowMs);
@@ -34,16 +38,16 @@ export function createTourPushHandler({ tourStore, refreshTour, getToday }) {
     return tour.bookings_version > getCursor(tour.id);
   }
 
-  /** Whether earlier summaries have already announced many versions that are not fetched. */
-  function hasLargeBacklog({ id }) {
-    const announcedVersion = tourStore.getState().summariesByTourId.get(id)?.version ?? 0;
-    return announcedVersion - getCursor(id) > MAX_IMMEDIATE_BACKLOG_VERSION_COUNT;
+  /** Counts one row per unfetched version, and one per booking for the snapshot of an unfetched close. */
+  function estimateRowCount(tour) {
+    const hasNewSnapshot = tour.status === 'closed' && tourStore.getRecord(tour.id)?.tour.status !== 'closed';
+    return tour.version - getCursor(tour.id) + (hasNewSnapshot ? countBookings(tour.totals) : 0);
   }
 
   /** A change that this does not fetch waits for refreshStaleTours. */
   async function handleSummaryPush({ tours, deleted_tour_ids }) {
     const editedTours = tours.filter(
-      (tour) => isEdited(tour) && isPrefetched(tour) && !hasLargeBacklog(tour),
+      (tour) => isEdited(tour) && isPrefetched(tour) && estimateRowCount(tour) <= MAX_IMMEDIATE_ROW_COUNT,
     );
     tourStore.setSummaries(tours);
     await Promise.all([

@@ -127,13 +127,30 @@ describe('a prefetched tour that is not on screen', () => {
   );
 
   it.each([
+    [49, 0, 4],
+    [50, 0, 3],
+    [50, 60_000, 4],
+  ])(
+    'after %i unfetched events, a new booking and %i ms, has %i guests',
+    async (eventCount, elapsedMs, expectedCount) => {
+      Array.from({ length: eventCount }, () => server.changeGuestStatus(guest, 'checked_in'));
+      await settleTasks();
+
+      server.addGuest(tour);
+      await jest.advanceTimersByTimeAsync(elapsedMs);
+
+      expect(device.getTourView(tour.id).guests).toHaveLength(expectedCount);
+    },
+  );
+
+  it.each([
     [0, 'open'],
     [60_000, 'closed'],
   ])(
-    'defers a close that follows 101 unfetched events, and stores after %i ms: %s',
+    'defers a close with a snapshot of 53 bookings, and stores after %i ms: %s',
     async (elapsedMs, expectedStatus) => {
-      Array.from({ length: 101 }, () => server.changeGuestStatus(guest, 'checked_in'));
-      await settleTasks();
+      Array.from({ length: 50 }, () => server.changeGuestStatus(server.addGuest(tour), 'checked_in'));
+      await device.session.sync.refreshDate(TODAY);
 
       server.closeTour(tour);
       await jest.advanceTimersByTimeAsync(elapsedMs);

@@ -42,7 +42,7 @@ class Tour(Base):
     late_change_count: Mapped[int] = mapped_column(default=0, server_default="0")
     version: Mapped[int] = mapped_column(default=1)
     # The version of the last change other than a status event. Every device that has prefetched
-    # the tour fetches such a change at once.
+    # the tour fetches such a change within a minute.
     bookings_version: Mapped[int] = mapped_column(default=1, server_default="1")
 
     def increment_version(self, *, is_status_event: bool = False) -> int:
