@@ -23,11 +23,11 @@ from tourcheck.conflicts.router import router as conflicts_router
 from tourcheck.database import (
     MAX_CONCURRENT_PARTNER_REQUESTS,
     MAX_CONCURRENT_TOUR_BATCHES,
-    MAX_CONCURRENT_TOUR_DELTAS,
     open_database,
 )
 from tourcheck.deltas.pusher import run_pusher
 from tourcheck.deltas.router import router as deltas_router
+from tourcheck.deltas.row_cache import RowCache
 from tourcheck.exports.router import router as exports_router
 from tourcheck.exports.service import MAX_CONCURRENT_EXPORTS
 from tourcheck.exports.workbook import XLSX_MEDIA_TYPE
@@ -65,7 +65,7 @@ ROUTERS = [
 
 def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> FastAPI:
     @asynccontextmanager
-    async def open_resources(_: FastAPI) -> AsyncIterator[dict[str, ProcessResources]]:
+    async def open_resources(_: FastAPI) -> AsyncIterator[dict[str, object]]:
         async with (
             open_database(settings.database_url) as db_session_factory,
             open_hub(settings.database_url) as hub,
@@ -76,7 +76,6 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
                 db_session_factory=db_session_factory,
                 partner_semaphores=KeyedSemaphores(MAX_CONCURRENT_PARTNER_REQUESTS),
                 batch_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_BATCHES),
-                delta_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_DELTAS),
                 send_invitation=send_invitation,
                 hub=hub,
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),
@@ -84,7 +83,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
             )
             # A full collection would otherwise scan every imported module, and block all requests.
             gc.freeze()
-            yield {"resources": resources}
+            yield {"resources": resources, "row_cache": RowCache()}
 
     app = FastAPI(
         title="Tour Check Scanner API",

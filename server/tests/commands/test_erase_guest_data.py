@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.builders import build_scan
 from tests.support.client import pick_fields
+from tourcheck.deltas.row_cache import MIN_ROW_COUNT
 
 TOUR_DATE = "2020-03-31"
 
@@ -49,6 +50,17 @@ def test_next_delta_carries_erased_guests(run_cli, command, supervisor, tour):
     run_cli(f"{command} --yes")
 
     assert len(supervisor.get_delta(tour, since_version=cursor)["guests"]) == 2
+
+
+def test_erased_position_is_not_served_from_row_cache(run_cli, command, supervisor, database):
+    tour = supervisor.create_tour(tour_date=TOUR_DATE)
+    guests = database.insert_guests(tour, MIN_ROW_COUNT)
+    supervisor.sync_action(build_scan(guests[0], lat=38.7, lng=-9.1))
+    supervisor.get_delta(tour)
+
+    run_cli(f"{command} --yes")
+
+    assert pick_fields(supervisor.get_delta(tour)["events"][0], "lat", "lng") == (None, None)
 
 
 def test_repeat_changes_nothing(run_cli, command, supervisor, tour):

@@ -1,11 +1,14 @@
 import json
 
 import pytest
+from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
 
+from dev.server_process import wait_until
 from tests.support.builders import build_guest, build_scan
 from tests.support.client import list_values, pick_fields, receive_close_code, receive_message
 from tourcheck.deltas import pusher
+from tourcheck.deltas.rows import load_changed_rows
 
 
 @pytest.fixture
@@ -36,7 +39,7 @@ def fail_next_read(monkeypatch, error):
         monkeypatch.undo()
         raise error
 
-    monkeypatch.setattr(pusher, "load_tour_deltas", raise_once)
+    monkeypatch.setattr(pusher, "load_changed_rows", raise_once)
 
 
 def test_subscription_pushes_current_version_without_rows(socket, tour, guest):
@@ -56,6 +59,21 @@ def test_check_in_pushes_delta_to_subscriber(subscribed_socket, supervisor, tour
         "to_version": 3,
         "delta": supervisor.get_delta(tour, since_version=2),
     }
+
+
+def test_push_commits_its_read(monkeypatch, socket, tour):
+    """A rollback would make psycopg discard the connection's prepared statements."""
+    committed_sessions = []
+
+    async def load_and_record_commit(db_session, since_versions):
+        event.listen(db_session.sync_session, "after_commit", committed_sessions.append)
+        return await load_changed_rows(db_session, since_versions)
+
+    monkeypatch.setattr(pusher, "load_changed_rows", load_and_record_commit)
+
+    subscribe_to_tours(socket, tour)
+
+    wait_until(lambda: committed_sessions)
 
 
 def test_close_pushes_manifest(subscribed_socket, supervisor, tour):

@@ -25,7 +25,6 @@ class ProcessResources:
     db_session_factory: DbSessionFactory
     partner_semaphores: KeyedSemaphores
     batch_semaphores: KeyedSemaphores
-    delta_semaphores: KeyedSemaphores
     send_invitation: InvitationSender
     hub: Hub
     hashing_semaphore: asyncio.Semaphore

@@ -8,12 +8,13 @@ from contextlib import asynccontextmanager
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.database import DATABASE_UNAVAILABLE_ERRORS, DbSessionFactory
+from tourcheck.deltas.rows import load_changed_rows
 from tourcheck.deltas.schemas import TourDelta
-from tourcheck.deltas.service import load_tour_deltas
+from tourcheck.deltas.service import build_tour_deltas
 from tourcheck.realtime.hub import Hub, TourBacklog, TourKey
 from tourcheck.realtime.messages import Message, ToursChanged
 from tourcheck.schedule.queries import build_tour_responses
@@ -28,6 +29,7 @@ READ_TIMEOUT_SECONDS = 10
 RETRY_DELAY_SECONDS = 1
 # A larger change is left to the HTTP route, which compresses it.
 MAX_PUSHED_VERSION_COUNT = 100
+TOURS_QUERY = select(Tour).where(tuple_(Tour.partner_id, Tour.id).in_(bindparam("keys")))
 
 
 class DeltaPush(Message):
@@ -60,7 +62,8 @@ class Pusher:
         from_versions = {
             tour: self._select_from_version(tour) for tour in tours if tour.deleted_at is None
         }
-        deltas = await load_tour_deltas(db_session, from_versions)
+        rows_by_tour = await load_changed_rows(db_session, from_versions)
+        deltas = await build_tour_deltas(db_session, list(from_versions), rows_by_tour)
         for tour, version in from_versions.items():
             push = DeltaPush(from_version=version, to_version=tour.version, delta=deltas[tour.id])
             self._hub.send_to_tour_subscribers(TourKey(tour.partner_id, tour.id), push)
@@ -86,13 +89,14 @@ class Pusher:
         """Push a first change at once, and those of the next interval_seconds together."""
         while True:
             keys = await backlog.take_keys()
-            query = select(Tour).where(tuple_(Tour.partner_id, Tour.id).in_(keys))
             try:
                 async with (
                     asyncio.timeout(READ_TIMEOUT_SECONDS),
-                    self._db_session_factory() as db_session,
+                    # Commits, because a rollback makes psycopg discard its prepared statements.
+                    self._db_session_factory.begin() as db_session,
                 ):
-                    await push_tours(db_session, list(await db_session.scalars(query)))
+                    tours = await db_session.scalars(TOURS_QUERY, {"keys": list(keys)})
+                    await push_tours(db_session, list(tours))
             except (TimeoutError, *DATABASE_UNAVAILABLE_ERRORS) as error:
                 logger.warning("reading %d changed tours failed: %r", len(keys), type(error))
                 backlog.add_keys(keys)

@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, func, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.clock import get_current_time
@@ -16,6 +16,7 @@ from tourcheck.realtime.publisher import publish_schedule_change
 from tourcheck.tours.models import Tour
 
 HAS_ERASABLE_DETAILS = Guest.phone.is_not(None) | Guest.remark.is_not(None)
+HAS_POSITION = StatusEvent.lat.is_not(None)
 
 
 class ErasureCounts(NamedTuple):
@@ -56,8 +57,11 @@ async def erase_past_guest_data(db_session: AsyncSession, request: ErasureReques
         select(Tour.id).where(tour_filter).order_by(Tour.id).with_for_update(key_share=True)
     )
 
-    # The new versions make phones replace their cached guests.
-    changed_tour_ids = select(Guest.tour_id).where(HAS_ERASABLE_DETAILS)
+    # The new versions make phones replace their cached guests, and invalidate the RowCache.
+    changed_tour_ids = union(
+        select(Guest.tour_id).where(HAS_ERASABLE_DETAILS),
+        select(StatusEvent.tour_id).where(HAS_POSITION),
+    )
     tours = await db_session.scalars(select(Tour).where(tour_filter, Tour.id.in_(changed_tour_ids)))
     for tour in tours:
         tour.increment_version()
@@ -69,7 +73,7 @@ async def erase_past_guest_data(db_session: AsyncSession, request: ErasureReques
     )
     await db_session.execute(
         update(StatusEvent)
-        .where(StatusEvent.tour_id == Tour.id, tour_filter, StatusEvent.lat.is_not(None))
+        .where(StatusEvent.tour_id == Tour.id, tour_filter, HAS_POSITION)
         .values(lat=None, lng=None),
         execution_options={"synchronize_session": False},
     )

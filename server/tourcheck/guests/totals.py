@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from tourcheck.errors import DomainError, ErrorCode
@@ -27,12 +27,13 @@ TOTALS_QUERY = (
     .where(Guest.deleted_at.is_(None))
     .group_by(Guest.tour_id)
 )
+TOTALS_BY_TOUR_IDS_QUERY = TOTALS_QUERY.where(Guest.tour_id.in_(bindparam("tour_ids")))
 
 
 async def calculate_totals_by_tour(
     db_session: AsyncSession, tour_ids: Collection[UUID]
 ) -> dict[UUID, Totals]:
-    rows = await db_session.execute(TOTALS_QUERY.where(Guest.tour_id.in_(tour_ids)))
+    rows = await db_session.execute(TOTALS_BY_TOUR_IDS_QUERY, {"tour_ids": list(tour_ids)})
     totals_by_tour = {row.tour_id: Totals.model_validate(row) for row in rows}
     return {tour_id: totals_by_tour.get(tour_id, EMPTY_TOTALS) for tour_id in tour_ids}
 

@@ -30,7 +30,7 @@ async def verify_token(resources: ProcessResources, token: str) -> StaffSession:
     """Uses a db_session of its own, so that an open socket holds no database connection."""
     async with (
         asyncio.timeout(DATABASE_TIMEOUT_SECONDS),
-        resources.db_session_factory() as db_session,
+        resources.db_session_factory.begin() as db_session,
     ):
         return await authenticate_token(db_session, resources.settings.jwt_secret, token)
 

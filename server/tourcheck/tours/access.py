@@ -18,6 +18,9 @@ def build_partner_tour_filter(partner_id: UUID | BindParameter[UUID]) -> ColumnE
     return and_(Tour.partner_id == partner_id, Tour.deleted_at.is_(None))
 
 
+TOUR_QUERY = select(Tour).where(
+    build_partner_tour_filter(bindparam("partner_id")), Tour.id == bindparam("tour_id")
+)
 # Locks in id order, so that two transactions with overlapping tours cannot deadlock.
 LOCK_TOURS_QUERY = (
     select(Tour)
@@ -29,9 +32,7 @@ LOCK_TOURS_QUERY = (
 
 
 async def find_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> Tour | None:
-    return await db_session.scalar(
-        select(Tour).where(build_partner_tour_filter(partner_id), Tour.id == tour_id)
-    )
+    return await db_session.scalar(TOUR_QUERY, {"partner_id": partner_id, "tour_id": tour_id})
 
 
 async def get_tour(db_session: AsyncSession, partner_id: UUID, tour_id: UUID) -> Tour:
