@@ -23,6 +23,7 @@ from tourcheck.conflicts.router import router as conflicts_router
 from tourcheck.database import (
     MAX_CONCURRENT_PARTNER_REQUESTS,
     MAX_CONCURRENT_TOUR_BATCHES,
+    MAX_CONCURRENT_TOUR_DELTAS,
     open_database,
 )
 from tourcheck.deltas.pusher import run_pusher
@@ -76,6 +77,7 @@ def create_app(settings: ApiSettings, send_invitation: InvitationSender) -> Fast
                 db_session_factory=db_session_factory,
                 partner_semaphores=KeyedSemaphores(MAX_CONCURRENT_PARTNER_REQUESTS),
                 batch_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_BATCHES),
+                delta_semaphores=KeyedSemaphores(MAX_CONCURRENT_TOUR_DELTAS),
                 send_invitation=send_invitation,
                 hub=hub,
                 hashing_semaphore=asyncio.Semaphore(MAX_CONCURRENT_HASHES),

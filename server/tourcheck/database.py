@@ -15,6 +15,7 @@ POOL_SIZE = 10
 # Shares of the pool. A request that waits for a lock holds its connection meanwhile.
 MAX_CONCURRENT_PARTNER_REQUESTS = 6
 MAX_CONCURRENT_TOUR_BATCHES = 2
+MAX_CONCURRENT_TOUR_DELTAS = 1
 POOL_TIMEOUT_SECONDS = 8
 # libpq parameters. They detect a silently dropped connection after 5 s, which leaves a request
 # time to reconnect before its deadline.

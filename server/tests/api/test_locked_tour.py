@@ -12,6 +12,7 @@ from tourcheck.api.keyed_semaphores import KeyedSemaphores
 from tourcheck.database import (
     MAX_CONCURRENT_PARTNER_REQUESTS,
     MAX_CONCURRENT_TOUR_BATCHES,
+    MAX_CONCURRENT_TOUR_DELTAS,
     POOL_SIZE,
 )
 
@@ -65,6 +66,20 @@ def test_other_tour_is_served_before_waiting_batches_time_out(
         return guide.post("/sync", json=build_batch(build_scan(guest)))
 
     with queue_requests(request_sync, MAX_CONCURRENT_TOUR_BATCHES) as futures:
+        supervisor.sync_action(build_scan(other_guest))
+
+    assert {future.result().status_code for future in futures} == {200}
+
+
+def test_check_in_is_served_before_waiting_delta_requests_time_out(
+    queue_requests, database, supervisor, guide, tour
+):
+    [other_guest] = database.insert_guests(supervisor.create_tour(), 1)
+
+    def request_delta():
+        return guide.get(f"/tours/{tour['id']}/guests", params={"is_opened": True})
+
+    with queue_requests(request_delta, MAX_CONCURRENT_TOUR_DELTAS) as futures:
         supervisor.sync_action(build_scan(other_guest))
 
     assert {future.result().status_code for future in futures} == {200}

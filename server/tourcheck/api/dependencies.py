@@ -25,6 +25,7 @@ class ProcessResources:
     db_session_factory: DbSessionFactory
     partner_semaphores: KeyedSemaphores
     batch_semaphores: KeyedSemaphores
+    delta_semaphores: KeyedSemaphores
     send_invitation: InvitationSender
     hub: Hub
     hashing_semaphore: asyncio.Semaphore
