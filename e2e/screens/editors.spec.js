@@ -102,6 +102,10 @@ test('pass of an added guest', async ({ partner, openApp }) => {
   await getButton(page, 'Save and show QR code').click();
   await expect(getButton(page, 'Add another')).toBeVisible();
   await captureScreen(page, 'guest-pass-added');
+
+  await page.setAirplaneMode(true);
+  await expect(page.getByText('this pass may be out of date')).toBeVisible();
+  await captureScreen(page, 'guest-pass-offline');
 });
 
 test('guest pass and deletion', async ({ partner, openApp }) => {

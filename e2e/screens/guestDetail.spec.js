@@ -58,7 +58,7 @@ test('80-character names', async ({ partner, openApp }) => {
   });
   const page = await openApp({ user: partner.supervisor });
   await expect(page.getByRole('button', { name: '48 people booked' })).toBeVisible();
-  await captureScreen(page, 'tour-list-long-names');
+  await captureScreen(page, 'next-tour-long-names');
 
   await openTourOverview(page, tour);
   await disableTimers(page, UNDO_TIMEOUT_MS);
