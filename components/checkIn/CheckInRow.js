@@ -1,16 +1,19 @@
 import { memo } from 'react';
 
-import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
+import { useWindowSize } from '../../lib/hooks/ui/useWindowSize';
 import { formatPeople } from '../../lib/text/counts';
 import { describeStatusChange } from '../../lib/text/statuses';
-import { STATUS_APPEARANCE } from '../../lib/theme';
+import { MAX_CHROME_FONT_SCALE, STATUS_APPEARANCE } from '../../lib/theme';
 import { GuestRow } from '../guestParts/GuestRow';
 import { PartySizeButton } from '../guestParts/PartySizeTile';
 import { StatusChip } from '../guestParts/StatusChip';
 import { openGuest } from '../navigation';
 import { StatusControl } from './StatusControl';
 import { UndoButton } from './UndoButton';
+
+// Below this `width / fontScale`, a word of 11 letters does not fit between the two controls.
+const MIN_INLINE_CONTROL_WIDTH = 250;
 
 function selectDetail({ guest, isWaitingToSync, hasNote }) {
   if (isWaitingToSync) return 'Not synced';
@@ -47,7 +50,9 @@ const OpenTourRow = memo(function OpenTourRow({
   onUndo,
 }) {
   const isNarrowScreen = useIsNarrowScreen();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowSize();
+  const isLargeText = fontScale > MAX_CHROME_FONT_SCALE;
+  const isControlWrapped = isLargeText && width / fontScale < MIN_INLINE_CONTROL_WIDTH;
   const leadingControl = recentChange?.canUndo ? (
     <UndoButton guest={guest} onUndo={() => onUndo(recentChange)} />
   ) : (
@@ -60,11 +65,12 @@ const OpenTourRow = memo(function OpenTourRow({
       {...selectSubtitleProps({ guest, detail, recentChange, isLargeText })}
       tone={recentChange && STATUS_APPEARANCE[guest.status].tone}
       isCompact={isNarrowScreen}
+      isControlWrapped={isControlWrapped}
       leadingControl={leadingControl}
       control={
         <StatusControl
           guest={guest}
-          isStacked={isNarrowScreen}
+          isStacked={isNarrowScreen && !isControlWrapped}
           onRequestStatus={onRequestStatus}
           onOpenStatusSheet={onOpenStatusSheet}
         />

@@ -2,6 +2,7 @@ import { useClock } from '../../lib/hooks/session/useClock';
 import { useInactiveQueues } from '../../lib/hooks/session/useInactiveQueues';
 import { useSyncNow } from '../../lib/hooks/session/useSyncNow';
 import { useLastSyncedAt, useSyncStatus } from '../../lib/hooks/session/useSyncStatus';
+import { useIsLargeText } from '../../lib/hooks/ui/useIsLargeText';
 import { useIsNarrowScreen } from '../../lib/hooks/ui/useIsNarrowScreen';
 import { formatCount } from '../../lib/text/counts';
 import { formatTimestampPhrase } from '../../lib/text/dates';
@@ -27,6 +28,7 @@ export function SyncStatusRow({ onPress }) {
   const lastSyncedAt = useLastSyncedAt();
   const hasInactiveQueue = useInactiveQueues().length > 0;
   const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const { syncNow, isSyncing } = useSyncNow();
   const { outage, pendingActionCount } = syncStatus;
   const subtitleLines = [
@@ -40,6 +42,7 @@ export function SyncStatusRow({ onPress }) {
       title={formatTitle(pendingActionCount, hasInactiveQueue)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
       control={<Button label="Sync now" variant="tonal" isSmall isLoading={isSyncing} onPress={syncNow} />}
+      isControlWrapped={isLargeText}
       onPress={onPress}
     />
   );

@@ -12,8 +12,8 @@ const COMPACT_ROW_PADDING = SPACING.sm;
 
 /**
  * A list row. `leading` and `trailing` are inside the row's touch target; `leadingControl` and `control` are
- * touch targets of their own, which `isCompact` moves closer to the edges. `tone` tints the row. Other props go
- * to its touch target.
+ * touch targets of their own, which `isCompact` moves closer to the edges. `isControlWrapped` puts `control` on
+ * a line under the texts. `tone` tints the row. Other props go to its touch target.
  */
 export function Row({
   leading,
@@ -27,6 +27,7 @@ export function Row({
   tone,
   hasChevron = false,
   isCompact = false,
+  isControlWrapped = false,
   onPress,
   ...targetProps
 }) {
@@ -48,6 +49,7 @@ export function Row({
         tone && backgroundStyles[TONES[tone].background],
         leadingControl && (isCompact ? styles.compactLeadingInset : styles.leadingInset),
         control && (isCompact ? styles.compactTrailingInset : styles.trailingInset),
+        isControlWrapped && styles.wrappingRow,
       ]}
     >
       {onPress && isPressed && <PressHighlight />}
@@ -74,13 +76,15 @@ export function Row({
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Target>
-      {control}
+      {isControlWrapped ? <View style={styles.controlLine}>{control}</View> : control}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrappingRow: { flexWrap: 'wrap' },
+  controlLine: { width: '100%', alignItems: 'flex-end', paddingBottom: COMPACT_ROW_PADDING },
   leadingInset: { paddingLeft: ROW_PADDING },
   trailingInset: { paddingRight: ROW_PADDING },
   compactLeadingInset: { paddingLeft: COMPACT_ROW_PADDING },
