@@ -4,7 +4,6 @@ import { useClock } from '../../lib/hooks/session/useClock';
 import { listPeriodSpreadsheets } from '../../lib/text/spreadsheets';
 import { TONES } from '../../lib/theme';
 import { SpreadsheetMenu } from '../tourParts/SpreadsheetMenu';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 
@@ -20,17 +19,17 @@ function PeriodSheet({ date, onClose }) {
 }
 
 /** Offers a supervisor the spreadsheet of `date`, this month or last month. */
-export function SpreadsheetButton({ date, hasLabel = false }) {
+export function SpreadsheetButton({ date }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const buttonProps = { icon: 'share-outline', label: LABEL, onPress: () => setIsSheetOpen(true) };
 
   return (
     <>
-      {hasLabel ? (
-        <Button variant="text" {...buttonProps} />
-      ) : (
-        <IconButton tone={TONES.primary} {...buttonProps} />
-      )}
+      <IconButton
+        icon="share-outline"
+        label={LABEL}
+        tone={TONES.primary}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <PeriodSheet date={date} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -7,7 +7,6 @@ import { useTourList } from '../../lib/hooks/tours/useTourList';
 import { useInitialScroll } from '../../lib/hooks/ui/useInitialScroll';
 import { SPACING } from '../../lib/theme';
 import { CacheAge } from '../sync/CacheAge';
-import { ListStatusBar } from '../sync/ListStatusBar';
 import { StorageErrorNotice } from '../sync/StorageErrorNotice';
 import { ScreenBody } from '../ui/ScreenBody';
 import { DaySummary } from './DaySummary';
@@ -28,22 +27,22 @@ export function TourListBody({ date, onSelectDate }) {
   const { tours, previousDayOpenTours, refreshedAt } = tourList;
   const hasTours = tours.length + previousDayOpenTours.length > 0;
   const isEmptyDate = !hasTours && refreshedAt !== null;
+  const hasSummary = hasTours || isEmptyDate;
 
   return (
     <>
-      {hasTours && <DaySummary date={date} tours={tours} />}
+      {hasSummary && <DaySummary date={date} tours={tours} />}
       <ScreenBody
         ref={scrollViewRef}
         refresh={refresh}
-        contentStyle={hasTours && styles.content}
+        contentStyle={hasSummary && styles.content}
         onLayout={handleViewportLayout}
       >
-        {isEmptyDate && <ListStatusBar refreshedAt={refreshedAt} />}
         <StorageErrorNotice />
         {hasTours && <TourCards date={date} tourList={tourList} onNextTourLayout={handleTargetLayout} />}
         {isEmptyDate && <EmptyDate date={date} onSelectDate={onSelectDate} />}
         {!refreshedAt && <TourListFallback refresh={refresh} onSelectDate={onSelectDate} />}
-        {hasTours && refreshedAt && <CacheAge refreshedAt={refreshedAt} align="center" />}
+        {refreshedAt && <CacheAge refreshedAt={refreshedAt} align="center" />}
       </ScreenBody>
     </>
   );

@@ -16,12 +16,14 @@ export function EmptyState({ icon, title, message, isInline = false, children })
 
   return (
     <View style={[styles.content, isInline && styles.inlineContent, isShortScreen && styles.shortContent]}>
-      <View style={[styles.iconContainer, isIconSmall && styles.smallIconContainer]}>
-        <View style={styles.outerCircle} />
-        <View style={styles.innerCircle}>
-          <Icon name={icon} size={isIconSmall ? 28 : 48} color="primary" />
+      {icon && (
+        <View style={[styles.iconContainer, isIconSmall && styles.smallIconContainer]}>
+          <View style={styles.outerCircle} />
+          <View style={styles.innerCircle}>
+            <Icon name={icon} size={isIconSmall ? 28 : 48} color="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" aria-level={2} variant="heading" align="center">
         {title}
       </Text>
