@@ -34,7 +34,7 @@ function EmptyResults({ daySearch, searchText }) {
   return (
     <>
       <NoMatches searchText={searchText} />
-      <ListStatusBar />
+      {daySearch.isComplete && <ListStatusBar />}
     </>
   );
 }

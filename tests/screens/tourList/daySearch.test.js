@@ -119,3 +119,14 @@ it('shows the offline status when nothing matches', async () => {
 
   expect(screen.getByRole('button', { name: /^Offline/ })).toBeOnTheScreen();
 });
+
+it('omits the offline status when nothing matches an incomplete search', async () => {
+  server.dropRequests('GET /tours/{tour_id}/guests');
+  await renderApp(server);
+  await setAirplaneMode(server, true);
+
+  await searchDay('Kowalski');
+
+  expect(screen.getByText('No match for “Kowalski”')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Offline/ })).not.toBeOnTheScreen();
+});
