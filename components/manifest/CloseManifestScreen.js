@@ -52,11 +52,13 @@ function CloseTotals({ totals, isCompact }) {
   const suffix = useIsNarrowScreen() ? '' : ' checked in';
 
   if (isCompact) {
+    // A no-break space keeps each count on the line of its status.
+    const statusCounts = formatStatusCounts(totals).replace(/(\d) /g, '$1\u00a0');
     return (
       <View>
         <HeadCountLine totals={totals} suffix={suffix} />
         <Text variant="caption" color="textMuted" isScaleCapped>
-          {formatStatusCounts(totals)}
+          {`Bookings: ${statusCounts}`}
         </Text>
       </View>
     );

@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 it('replaces the counters with one line', () => {
-  expect(screen.getByText('1 checked-in, 0 no-show, 0 rejected')).toBeOnTheScreen();
+  expect(screen.getByText('Bookings: 1 checked-in, 0 no-show, 0 rejected')).toBeOnTheScreen();
 });
 
 it('caps the text size of the footer’s notice', () => {
