@@ -25,14 +25,15 @@ export function DateField({ form, name, label, dependentName, disabledText, ...f
   });
   const dateText = disabledText ?? formatShortDate(field.value, today);
   const isDisabled = form.isLocked || Boolean(disabledText);
+  const { errorMessage = fieldState.error?.message } = fieldProps;
 
   return (
-    <Field label={label} errorMessage={fieldState.error?.message} {...fieldProps}>
+    <Field label={label} {...fieldProps} errorMessage={errorMessage}>
       <Touchable
         aria-label={`${label}: ${dateText}`}
         disabled={isDisabled}
         onPress={() => setIsMonthOpen(true)}
-        style={[styles.box, isDisabled && styles.lockedBox]}
+        style={[styles.box, errorMessage && styles.invalidBox, isDisabled && styles.lockedBox]}
       >
         <Icon name="calendar-outline" color="textMuted" />
         <Text variant="input" color={disabledText ? 'textMuted' : 'text'} style={styles.value}>

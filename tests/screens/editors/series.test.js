@@ -79,6 +79,14 @@ it('sends nothing while the tour would run only once', async () => {
   expect(server.database.tours).toEqual([]);
 });
 
+it('outlines Until while it has an error', async () => {
+  await renderFilledForm(['Sunday']);
+
+  await chooseEndDate(/16 January/, -1);
+
+  expect(screen.getByLabelText(/^Until:/)).toHaveStyle({ borderColor: '#B3163C' });
+});
+
 it('names the date on which the clocks skip the time', async () => {
   const message = 'departure_time=15:00 does not exist on 2027-01-17 in Europe/Lisbon';
   const data = { code: 'nonexistent_time', field: 'departure_time', message };
