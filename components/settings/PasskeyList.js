@@ -3,10 +3,12 @@ import { useState } from 'react';
 import { showToast } from '../../lib/feedback/toasts';
 import { useClock } from '../../lib/hooks/session/useClock';
 import { useSession } from '../../lib/hooks/session/useSession';
+import { useIsShortScreen } from '../../lib/hooks/ui/useIsShortScreen';
 import { formatTimestampPhrase } from '../../lib/text/dates';
 import { joinDetails } from '../../lib/text/details';
 import { RowGroup } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { LoadFailure } from '../ui/LoadFailure';
@@ -48,6 +50,8 @@ function PasskeyRow({ passkey }) {
 }
 
 export function PasskeyList({ passkeys, refresh }) {
+  const isShortScreen = useIsShortScreen();
+
   if (!passkeys && !refresh.error) return <RowsSkeleton rowCount={1} />;
   if (!passkeys)
     return (
@@ -58,15 +62,17 @@ export function PasskeyList({ passkeys, refresh }) {
         isInline
       />
     );
+  if (passkeys.length === 0)
+    return (
+      <EmptyState
+        icon={isShortScreen ? null : 'finger-print'}
+        title="No passkeys yet"
+        message="Sign in with your face, fingerprint or screen lock, with nothing to type."
+        isInline
+      />
+    );
   return (
     <RowGroup>
-      {passkeys.length === 0 && (
-        <Row
-          leading={<IconTile icon="finger-print" tone="neutral" />}
-          title="No passkeys yet"
-          subtitle="Sign in with your face, fingerprint or screen lock, with nothing to type."
-        />
-      )}
       {passkeys.map((passkey) => (
         <PasskeyRow key={passkey.id} passkey={passkey} />
       ))}

@@ -15,7 +15,10 @@ export function StaffRow({ staffUser, onPress }) {
   const isNarrowScreen = useIsNarrowScreen();
   const isLargeText = useIsLargeText();
   const accountState = describeAccountState(staffUser, timeZone);
-  const stateChip = accountState && <Chip label={accountState.label} tone={accountState.tone} />;
+  const stateChip = accountState && (
+    <Chip label={accountState.label} icon={accountState.icon} tone={accountState.tone} />
+  );
+  const trailingChip = !isLargeText && stateChip;
 
   return (
     <Row
@@ -23,8 +26,8 @@ export function StaffRow({ staffUser, onPress }) {
       title={staffUser.display_name}
       subtitle={accountState?.detail ?? joinDetails(staffUser.username, staffUser.id === user.id && 'You')}
       footnote={isLargeText && stateChip && <View style={styles.chipLine}>{stateChip}</View>}
-      trailing={!isLargeText && stateChip}
-      hasChevron={Boolean(onPress)}
+      trailing={trailingChip}
+      hasChevron={Boolean(onPress) && !trailingChip}
       onPress={onPress}
     />
   );

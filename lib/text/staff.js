@@ -11,25 +11,26 @@ export function formatInitials(displayName) {
 
 /** Returns the chip and detail line of a staff account, or null for an account in normal use. */
 export function describeAccountState({ active, is_activated, invitation }, timeZone) {
-  if (!active) return { label: 'Disabled', tone: 'neutral', detail: null };
+  if (!active) return { label: 'Disabled', icon: 'ban', tone: 'neutral', detail: null };
   if (is_activated && !invitation) return null;
 
   const pendingLabel = is_activated ? 'New code' : 'Invited';
   switch (invitation?.status) {
     case 'sending':
-      return { label: pendingLabel, tone: 'info', detail: 'Sending the email…' };
+      return { label: pendingLabel, icon: 'mail', tone: 'info', detail: 'Sending the email…' };
     case 'sent': {
       const expiryDate = convertToTimeZone(invitation.expires_at, timeZone).date;
       return {
         label: pendingLabel,
+        icon: 'mail',
         tone: 'info',
         detail: `Code valid until ${formatDate(expiryDate, 'd\u00a0MMM')}`,
       };
     }
     case 'not_sent':
-      return { label: 'Not sent', tone: 'error', detail: 'Email could not be sent' };
+      return { label: 'Not sent', icon: 'alert-circle', tone: 'error', detail: 'Email could not be sent' };
     default:
-      return { label: 'Expired', tone: 'warning', detail: 'Code has expired' };
+      return { label: 'Expired', icon: 'time', tone: 'warning', detail: 'Code has expired' };
   }
 }
 
