@@ -81,7 +81,9 @@ it('sums a cached tour with its pending check-in and an uncached tour', () => {
 
   const totals = calculateDayTotals([cachedTour, uncachedTour], {
     recordsByTourId: new Map([[cachedTour.id, { guests: [guest] }]]),
-    pendingActions: [{ payload: { guest_id: guest.id, to_status: 'checked_in' } }],
+    pendingActions: [
+      { client_event_id: 'action-1', payload: { guest_id: guest.id, to_status: 'checked_in' } },
+    ],
   });
 
   expect(totals).toEqual({ pax_checked_in: 5, pax_expected: 14 });
