@@ -59,6 +59,18 @@ module.exports = {
   plugins: [
     // Without the scene life cycle, an app built with the iOS 27 SDK crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // Embedded fonts are ready at the first frame.
+    [
+      'expo-font',
+      {
+        fonts: [
+          '@expo-google-fonts/manrope/500Medium/Manrope_500Medium.ttf',
+          '@expo-google-fonts/manrope/700Bold/Manrope_700Bold.ttf',
+          '@expo-google-fonts/manrope/800ExtraBold/Manrope_800ExtraBold.ttf',
+        ],
+      },
+    ],
+    '@react-native-vector-icons/ionicons',
     // The sitemap route would list every screen without a sign-in.
     ['expo-router', { sitemap: false }],
     [

@@ -79,7 +79,6 @@ const SPACING_LITERAL_SELECTOR =
 // Metro does not tree-shake, so importing one of these indexes would bundle the whole package.
 const PACKAGE_INDEXES = [
   { name: 'date-fns', message: 'Import one function, such as date-fns/addDays.' },
-  { name: '@expo/vector-icons', message: 'Import @expo/vector-icons/Ionicons.' },
   {
     name: '@expo-google-fonts/manrope',
     message: 'Import one weight, such as @expo-google-fonts/manrope/700Bold.',

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import './polyfills/appearance';
 import './polyfills/barcodeDetector';
+import './polyfills/fonts';
 import './polyfills/fontScale';
 import './polyfills/textInputState';
 import './preview.css';

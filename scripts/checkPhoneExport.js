@@ -3,8 +3,7 @@ const assert = require('node:assert/strict');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const APP_FONT_NAMES = ['Ionicons', 'Manrope_500Medium', 'Manrope_700Bold', 'Manrope_800ExtraBold'];
-// On Android, expo-router imports this font unconditionally.
+// The app's own fonts are embedded in the native projects. On Android, expo-router imports this font unconditionally.
 const LIBRARY_FONT_NAMES = ['MaterialSymbols_400Regular'];
 const FONT_EXTENSIONS = ['ttf', 'otf'];
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e)\//;
@@ -36,7 +35,7 @@ function checkFonts() {
     .map((asset) => asset.name)
     .sort();
 
-  assert.deepEqual(fontNames, [...APP_FONT_NAMES, ...LIBRARY_FONT_NAMES].sort());
+  assert.deepEqual(fontNames, LIBRARY_FONT_NAMES);
   console.log(`fonts: ${fontNames.join(', ')}`);
 }
 

@@ -13,6 +13,7 @@ const SOURCE_DIRECTORY = path.dirname(__dirname);
 // Prebuild edits package.json, so the project's own files are copied.
 const COPIED_PATHS = ['app.config.js', 'package.json', 'assets', 'plugins'];
 const BUILD_SETTINGS = { BUILD_NUMBER: '42', PASSKEY_DOMAIN: 'tours.example.com' };
+const MANROPE_FILE_NAMES = ['Manrope_500Medium.ttf', 'Manrope_700Bold.ttf', 'Manrope_800ExtraBold.ttf'];
 
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'tour-check-prebuild-'));
 
@@ -69,6 +70,10 @@ describe('the iOS project', () => {
     ]);
   });
 
+  it('registers the fonts', () => {
+    assert.deepEqual(readInfoPlist().UIAppFonts.sort(), ['Ionicons.ttf', ...MANROPE_FILE_NAMES]);
+  });
+
   it('is associated with PASSKEY_DOMAIN', () => {
     const entitlements = plist.parse(readProjectFile('ios/TourCheck/TourCheck.entitlements'));
 
@@ -101,6 +106,13 @@ describe('the Android project', () => {
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.VIBRATE',
     ]);
+  });
+
+  // Gradle adds Ionicons from its package.
+  it('embeds Manrope', () => {
+    const fileNames = fs.readdirSync(path.join(projectDirectory, 'android/app/src/main/assets/fonts'));
+
+    assert.deepEqual(fileNames.sort(), MANROPE_FILE_NAMES);
   });
 
   it('disables backups', async () => {

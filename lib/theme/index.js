@@ -2,3 +2,4 @@ export * from './paperThemes';
 export * from './styles';
 export * from './tokens';
 export * from './tones';
+export * from './typography';
