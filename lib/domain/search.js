@@ -89,12 +89,16 @@ export function searchTours(tours, query) {
   });
 }
 
-/** Not part of the search index, because the app sorts every cached tour when it starts. */
+/** Not part of the search index, because opening a tour sorts its guests without searching them. */
 function getSortKey(guest) {
   if (!sortKeyByGuest.has(guest)) {
     sortKeyByGuest.set(guest, `${normalizeWords(guest.full_name).join(' ')}\t${guest.booking_ref}`);
   }
   return sortKeyByGuest.get(guest);
+}
+
+export function compareGuestsByName(left, right) {
+  return getSortKey(left) < getSortKey(right) ? -1 : 1;
 }
 
 /** Compares normalized names, because Intl.Collator makes a native call per comparison on Hermes. */

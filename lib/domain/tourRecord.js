@@ -37,7 +37,7 @@ function mergeGuests(record, incomingGuests, incomingDeletedIds) {
   // A deletion is permanent. Its id is kept, so that a late response cannot restore the guest.
   const deletedIds = new Set([...record.deletedGuestIds, ...incomingDeletedIds]);
   const guests = mergeRowsById(record.guests, newerGuests).filter((guest) => !deletedIds.has(guest.id));
-  return { ...record, guests: sortGuestsByName(guests), deletedGuestIds: [...deletedIds] };
+  return { ...record, guests, deletedGuestIds: [...deletedIds] };
 }
 
 /** Omits the events of deleted guests, as the server's delta does. They can hold a reason or a position. */
@@ -82,9 +82,17 @@ export function hasDivergedFrom(record, events) {
     .some((event) => !record.events.some(({ id }) => id === event.id));
 }
 
-/** A tour view is what screens show: the tour record with that tour's pending actions applied. */
+// Only a tour that is shown is sorted, and not again at each pending action.
+const sortedGuestsByGuests = new WeakMap();
+
+function getSortedGuests({ guests }) {
+  if (!sortedGuestsByGuests.has(guests)) sortedGuestsByGuests.set(guests, sortGuestsByName(guests));
+  return sortedGuestsByGuests.get(guests);
+}
+
+/** A tour view is what screens show: the tour record with its guests by name and its pending actions applied. */
 export function buildTourView(record, pendingActions) {
-  const guests = applyPendingActions(record.guests, pendingActions);
+  const guests = applyPendingActions(getSortedGuests(record), pendingActions);
   // A reopen has recorded every late change, and its response precedes the delta that removes them.
   const lateChanges = record.tour.status === 'closed' ? record.lateChanges : [];
   return { ...record, guests, lateChanges, totals: calculateTotals(guests), pendingActions };

@@ -2,6 +2,7 @@ import storedRecords from '../../tests/fixtures/storage-format-1.json';
 import { buildGuest, buildStatusEvent, buildTour, NOW, TODAY } from '../../tests/support/builders';
 import { createMemoryStorage } from '../../tests/support/memoryStorage';
 import { buildDelta } from '../../tests/support/syncBuilders';
+import { sortGuestsByName } from '../domain/search';
 import { createTourRecord, mergeDelta } from '../domain/tourRecord';
 import { getTourKey, getTourPageKey } from './recordKeys';
 import { createRecordStorage } from './recordStorage';
@@ -35,8 +36,10 @@ function reopenCache() {
   return cacheStorage.readTourCache(READ_OPTIONS);
 }
 
+/** Sorts the guests, whose order in a record is unspecified. */
 async function readRecord() {
-  return (await reopenCache()).recordsByTourId.get(tour.id);
+  const storedRecord = (await reopenCache()).recordsByTourId.get(tour.id);
+  return storedRecord && { ...storedRecord, guests: sortGuestsByName(storedRecord.guests) };
 }
 
 /** Runs `write` with storage that fails after `callCount` writes and removals. */

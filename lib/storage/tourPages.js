@@ -1,6 +1,5 @@
 // A tour record is stored as a head and pages. A page holds the rows of one range of versions. A changed row
 // takes the tour's next version, so a change touches only the last page, the row's previous page and the head.
-import { sortGuestsByName } from '../domain/search';
 import { mergeRowsById } from '../domain/tourRecord';
 
 // A page of check-ins is about 21 KB.
@@ -36,7 +35,7 @@ export function joinTourRecord({ pageIndexes, inlinePage, ...headFields }, store
   const deletedIds = new Set(headFields.deletedGuestIds);
   return {
     ...headFields,
-    guests: sortGuestsByName(listRows('guests').filter((guest) => !deletedIds.has(guest.id))),
+    guests: listRows('guests').filter((guest) => !deletedIds.has(guest.id)),
     events: listRows('events'),
     manifest: listRows('manifests')[0] ?? null,
     notes: listRows('notes'),

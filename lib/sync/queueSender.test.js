@@ -151,6 +151,6 @@ it('stores the tour cache before it removes the action', async () => {
   await device.session.sync.flushAllActions();
   await device.restartApp();
 
-  expect(device.session.stores.tourStore.getRecord(tour.id).guests[0].status).toBe('checked_in');
+  expect(device.session.stores.tourStore.findGuest(tour.id, guest.id).status).toBe('checked_in');
   expect(device.queue.actions).toHaveLength(1);
 });
