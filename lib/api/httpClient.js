@@ -30,12 +30,15 @@ function calculateRetryAtMs({ headers }) {
 
 /** Every request resolves to the response body or rejects with an AppError. */
 export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityChange }) {
-  const axiosInstance = createAxiosInstance({
+  const defaultConfig = {
     baseURL: apiUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
-  });
-  const { requestWithIdleTimeout, abortRequests } = createIdleTimeoutRequester(axiosInstance);
+  };
+  // axios is initialized by the first request, which follows the app's first frame.
+  const { requestWithIdleTimeout, abortRequests } = createIdleTimeoutRequester((config) =>
+    createAxiosInstance(defaultConfig).request(config),
+  );
 
   /**
    * `isExpectedBody` distinguishes the API's success response from foreign JSON. A request that `isSave` may

@@ -1,5 +1,5 @@
-/** Returns the function that sends the requests of `axiosInstance`, and the one that aborts all of them. */
-export function createIdleTimeoutRequester(axiosInstance) {
+/** Returns the function that sends requests through `sendAxiosRequest`, and the one that aborts all of them. */
+export function createIdleTimeoutRequester(sendAxiosRequest) {
   const abortControllers = new Set();
   let isAborted = false;
 
@@ -21,7 +21,7 @@ export function createIdleTimeoutRequester(axiosInstance) {
     abortControllers.add(abortController);
     restartTimer();
     try {
-      return await axiosInstance.request({
+      return await sendAxiosRequest({
         ...config,
         signal: abortController.signal,
         onUploadProgress: restartTimer,

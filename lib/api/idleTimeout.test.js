@@ -5,7 +5,7 @@ let requester;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  requester = createIdleTimeoutRequester({ request });
+  requester = createIdleTimeoutRequester(request);
 });
 
 /** Returns the axios config of a request that never settles. */
