@@ -13,8 +13,8 @@ import {
   useBackgroundStyles,
 } from '../../lib/theme';
 import { StatusChip } from '../guestParts/StatusChip';
-import { Button } from '../ui/Button';
 import { StackedLabel } from '../ui/StackedLabel';
+import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 // The widths of the statuses "In 08:44" and "In 10:44 AM".
@@ -27,16 +27,13 @@ function useControlWidth(isStacked) {
   return (isStacked ? widths.stacked : widths.regular) * fontScale;
 }
 
-function CheckInButton({ isStacked, minWidth, ...touchableProps }) {
-  const backgroundStyles = useBackgroundStyles();
-  if (!isStacked)
-    return <Button label="Check in" variant="tonal" isSmall style={{ minWidth }} {...touchableProps} />;
-
-  const { color, background } = BUTTON_APPEARANCE.tonal;
+function CheckInLabel({ isStacked }) {
+  const { color } = BUTTON_APPEARANCE.tonal;
+  if (isStacked) return <StackedLabel icon="enter-outline" label="Check in" color={color} />;
   return (
-    <Touchable style={[styles.control, backgroundStyles[background], { minWidth }]} {...touchableProps}>
-      <StackedLabel icon="enter-outline" label="Check in" color={color} />
-    </Touchable>
+    <Text variant="action" color={color} align="center" isScaleCapped>
+      Check in
+    </Text>
   );
 }
 
@@ -50,16 +47,24 @@ export const StatusControl = memo(function StatusControl({
   onRequestStatus,
   onOpenStatusSheet,
 }) {
+  const backgroundStyles = useBackgroundStyles();
   const minWidth = useControlWidth(isStacked);
 
+  // Both branches return a Touchable, so that a status change keeps the screen reader's focus on it.
   if (guest.status === 'booked') {
     return (
-      <CheckInButton
+      <Touchable
         aria-label={`Check in ${guest.full_name}`}
-        isStacked={isStacked}
-        minWidth={minWidth}
         onPress={() => onRequestStatus(guest, 'checked_in')}
-      />
+        style={[
+          styles.control,
+          !isStacked && styles.button,
+          backgroundStyles[BUTTON_APPEARANCE.tonal.background],
+          { minWidth },
+        ]}
+      >
+        <CheckInLabel isStacked={isStacked} />
+      </Touchable>
     );
   }
   return (
@@ -76,5 +81,6 @@ export const StatusControl = memo(function StatusControl({
 
 const styles = StyleSheet.create({
   control: { minHeight: SIZE.touchTarget, justifyContent: 'center', borderRadius: RADIUS.tile },
+  button: { paddingHorizontal: SPACING.mdPlus, borderRadius: RADIUS.round },
   chipControl: { alignItems: 'flex-end' },
 });

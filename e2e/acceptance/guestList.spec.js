@@ -85,6 +85,12 @@ test('the pressed state covers the row and its controls', async () => {
   expect(await page.getByTestId('press-highlight').boundingBox()).toEqual(rowBox);
 });
 
+test('the focus stays on the control of a guest who is checked in', async () => {
+  await getButton(page, 'Check in Guest 01').press('Enter');
+
+  await expect(getButton(page, 'Checked-in. Change status of Guest 01')).toBeFocused();
+});
+
 test('the longest reference does not hide a matched phone number', async () => {
   await api.updateGuest(guests[0].id, { booking_ref: 'W'.repeat(32), phone: '+351912345678' });
 
