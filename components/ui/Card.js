@@ -24,9 +24,13 @@ export function RowGroup({ children }) {
 }
 
 /** One row's part of a card, for virtualized lists, whose rows have no common parent to style. */
-export function CardSegment({ isFirst, isLast, children }) {
+export function CardSegment({ isFirst, isLast, onLayout, children }) {
   const styles = useStyles();
-  return <View style={[styles.segment, isFirst && styles.top, isLast && styles.bottom]}>{children}</View>;
+  return (
+    <View onLayout={onLayout} style={[styles.segment, isFirst && styles.top, isLast && styles.bottom]}>
+      {children}
+    </View>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({

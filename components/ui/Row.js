@@ -41,6 +41,18 @@ export function Row({
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
   };
+  const hasSideContent = Boolean(leading || trailing || hasChevron);
+  const texts = (
+    <>
+      <Text variant="rowTitle">{title}</Text>
+      {subtitle ? (
+        <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
+          {subtitle}
+        </Text>
+      ) : null}
+      {footnote}
+    </>
+  );
 
   return (
     <View
@@ -57,6 +69,7 @@ export function Row({
       <Target
         style={[
           styles.target,
+          hasSideContent && styles.targetWithSideContent,
           leadingControl && (isCompact ? styles.compactLeadingInset : styles.targetAfterControl),
           control && styles.targetBeforeControl,
         ]}
@@ -64,15 +77,7 @@ export function Row({
         {...targetProps}
       >
         {leading}
-        <View style={styles.texts}>
-          <Text variant="rowTitle">{title}</Text>
-          {subtitle ? (
-            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
-              {subtitle}
-            </Text>
-          ) : null}
-          {footnote}
-        </View>
+        {hasSideContent ? <View style={styles.texts}>{texts}</View> : texts}
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Target>
@@ -93,12 +98,11 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     minHeight: SIZE.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
+    justifyContent: 'center',
     paddingHorizontal: ROW_PADDING,
     paddingVertical: (SIZE.row - SIZE.tile) / 2,
   },
+  targetWithSideContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   targetAfterControl: { paddingLeft: SPACING.md },
   targetBeforeControl: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
