@@ -45,16 +45,17 @@ from tourcheck.sockets.router import router as sockets_router
 from tourcheck.sync.router import router as sync_router
 from tourcheck.tour_devices.router import router as tour_devices_router
 
+# Routes are matched in this order, so the most frequent ones come first.
 ROUTERS = [
+    sync_router,
+    deltas_router,
     auth_router,
     passkeys_router,
     association_router,
     schedule_router,
     series_router,
-    deltas_router,
     tour_devices_router,
     guests_router,
-    sync_router,
     conflicts_router,
     manifests_router,
     exports_router,

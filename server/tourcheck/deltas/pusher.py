@@ -87,8 +87,10 @@ class Pusher:
         interval_seconds: float,
     ) -> None:
         """Push a first change at once, and those of the next interval_seconds together."""
+        loop = asyncio.get_running_loop()
         while True:
             keys = await backlog.take_keys()
+            next_read_time = loop.time() + interval_seconds
             try:
                 async with (
                     asyncio.timeout(READ_TIMEOUT_SECONDS),
@@ -105,7 +107,7 @@ class Pusher:
                 # A retry would fail again, and the devices would never fetch the change.
                 logger.error("pushing %d tours failed:\n%s", len(keys), format_traceback(error))
                 self._hub.drop_subscribers()
-            await asyncio.sleep(interval_seconds)
+            await asyncio.sleep(next_read_time - loop.time())
 
 
 @asynccontextmanager
