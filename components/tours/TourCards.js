@@ -12,8 +12,6 @@ import { TourRow } from './TourRow';
 // Lower bounds of a TourRow's height with its gap, and of the header, summary and tab bar together.
 const MIN_ROW_HEIGHT = 90;
 const MIN_BARS_HEIGHT = 260;
-// A lower bound of the height by which a NextTourCard exceeds a TourRow.
-const MIN_NEXT_TOUR_EXTRA_HEIGHT = 110;
 
 /** The cards of a result of useTourList. `onNextTourLayout` is for the tour that is next at the first render. */
 export function TourCards({ date, tourList, onNextTourLayout }) {
@@ -26,8 +24,7 @@ export function TourCards({ date, tourList, onNextTourLayout }) {
   const [initialTargetId] = useState(scrollTargetId);
 
   // The list opens at its top or centered on `nextTour`. The tours below that view render after the first frame.
-  const reservedHeight = MIN_BARS_HEIGHT + (nextTour ? MIN_NEXT_TOUR_EXTRA_HEIGHT : 0);
-  const visibleRowCount = (useWindowSize().height - reservedHeight) / MIN_ROW_HEIGHT;
+  const visibleRowCount = (useWindowSize().height - MIN_BARS_HEIGHT) / MIN_ROW_HEIGHT;
   const initialTourCount = Math.max(visibleRowCount, tours.indexOf(nextTour) + visibleRowCount / 2);
   const renderedTourCount = useDeferredValue(Infinity, Math.ceil(initialTourCount));
 

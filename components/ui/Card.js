@@ -24,13 +24,9 @@ export function RowGroup({ children }) {
 }
 
 /** One row's part of a card, for virtualized lists, whose rows have no common parent to style. */
-export function CardSegment({ isFirst, isLast, onLayout, children }) {
+export function CardSegment({ isFirst, isLast, children }) {
   const styles = useStyles();
-  return (
-    <View onLayout={onLayout} style={[styles.segment, isFirst && styles.top, isLast && styles.bottom]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.segment, isFirst && styles.top, isLast && styles.bottom]}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({

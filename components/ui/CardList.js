@@ -1,4 +1,13 @@
-import { memo, useCallback, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  memo,
+  useCallback,
+  useContext,
+  useDeferredValue,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,9 +27,18 @@ const AnimatedFlatList = Animated.createAnimatedComponent(FlatList);
 const WINDOW_SIZE = 3;
 const MIN_INITIAL_ROW_COUNT = 5;
 
-/** FlatList's default cell adds a view around each row, and renders it whenever the items change. */
-function Cell({ children }) {
-  return children;
+const ListLayoutContext = createContext(null);
+
+function MeasuredCell({ cellKey, onFocusCapture, children }) {
+  const { setItemHeight } = useContext(ListLayoutContext);
+  return (
+    <View
+      onFocusCapture={onFocusCapture}
+      onLayout={(event) => setItemHeight(cellKey, event.nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
 }
 
 function getItemId(item) {
@@ -31,28 +49,11 @@ function getDefaultSectionKey() {
   return null;
 }
 
-const CardRow = memo(function CardRow({
-  item,
-  rowKey,
-  isFirst,
-  isLast,
-  sectionHeader,
-  renderRow,
-  onMeasure,
-}) {
-  const handleLayout = (event) => onMeasure(rowKey, event.nativeEvent.layout.height);
-  const segment = (
-    <CardSegment isFirst={isFirst} isLast={isLast} onLayout={sectionHeader ? undefined : handleLayout}>
+const CardRow = memo(function CardRow({ item, isFirst, isLast, renderRow }) {
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       {renderRow(item)}
     </CardSegment>
-  );
-
-  if (!sectionHeader) return segment;
-  return (
-    <View onLayout={handleLayout}>
-      {sectionHeader}
-      {segment}
-    </View>
   );
 });
 
@@ -86,53 +87,55 @@ const VirtualizedCards = memo(function VirtualizedCards({
       const isInSection = (other) => other !== undefined && getSectionKey(other) === getSectionKey(item);
       const isFirst = !isInSection(items[index - 1]);
       return (
-        <CardRow
-          item={item}
-          rowKey={getItemKey(item)}
-          isFirst={isFirst}
-          isLast={!isInSection(items[index + 1])}
-          sectionHeader={isFirst && renderSectionHeader?.(item)}
-          renderRow={renderRow}
-          onMeasure={listLayout.setItemHeight}
-        />
+        <>
+          {isFirst && renderSectionHeader?.(item)}
+          <CardRow
+            item={item}
+            isFirst={isFirst}
+            isLast={!isInSection(items[index + 1])}
+            renderRow={renderRow}
+          />
+        </>
       );
     },
-    [items, listLayout, getItemKey, getSectionKey, renderRow, renderSectionHeader],
+    [items, getSectionKey, renderRow, renderSectionHeader],
   );
 
   return (
-    <AnimatedFlatList
-      ref={listRef}
-      style={styles.list}
-      data={items}
-      initialNumToRender={initialRowCount}
-      windowSize={WINDOW_SIZE}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      getItemLayout={listLayout.getItemLayout}
-      CellRendererComponent={Cell}
-      ListHeaderComponent={
-        <View
-          onLayout={handleHeaderLayout}
-          style={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}
-        >
-          {header}
-        </View>
-      }
-      ListFooterComponent={<>{footer}</>}
-      ListFooterComponentStyle={[styles.section, { marginBottom: bottomInset }]}
-      // The bottom padding lets the last row scroll above a toast.
-      contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
-      // Android's default detaches views outside the viewport, which React Native documents as unreliable.
-      removeClippedSubviews={false}
-      refreshControl={refreshControl}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      scrollEventThrottle={16}
-      onScroll={onScroll}
-      // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
+    <ListLayoutContext value={listLayout}>
+      <AnimatedFlatList
+        ref={listRef}
+        style={styles.list}
+        data={items}
+        initialNumToRender={initialRowCount}
+        windowSize={WINDOW_SIZE}
+        keyExtractor={getItemKey}
+        renderItem={renderItem}
+        getItemLayout={listLayout.getItemLayout}
+        CellRendererComponent={MeasuredCell}
+        ListHeaderComponent={
+          <View
+            onLayout={handleHeaderLayout}
+            style={[header ? styles.section : styles.emptyHeader, { marginTop: topInset }]}
+          >
+            {header}
+          </View>
+        }
+        ListFooterComponent={<>{footer}</>}
+        ListFooterComponentStyle={[styles.section, { marginBottom: bottomInset }]}
+        // The bottom padding lets the last row scroll above a toast.
+        contentContainerStyle={{ paddingHorizontal, paddingBottom: SIZE.button }}
+        // Android's default detaches views outside the viewport, which React Native documents as unreliable.
+        removeClippedSubviews={false}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        // Only a drag closes the keyboard. The scroll to the top after a keystroke must not.
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </ListLayoutContext>
   );
 });
 

@@ -41,18 +41,6 @@ export function Row({
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
   };
-  const hasSideContent = Boolean(leading || trailing || hasChevron);
-  const texts = (
-    <>
-      <Text variant="rowTitle">{title}</Text>
-      {subtitle ? (
-        <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
-          {subtitle}
-        </Text>
-      ) : null}
-      {footnote}
-    </>
-  );
 
   return (
     <View
@@ -69,7 +57,6 @@ export function Row({
       <Target
         style={[
           styles.target,
-          hasSideContent && styles.targetWithSideContent,
           leadingControl && (isCompact ? styles.compactLeadingInset : styles.targetAfterControl),
           control && styles.targetBeforeControl,
         ]}
@@ -77,7 +64,15 @@ export function Row({
         {...targetProps}
       >
         {leading}
-        {hasSideContent ? <View style={styles.texts}>{texts}</View> : texts}
+        <View style={styles.texts}>
+          <Text variant="rowTitle">{title}</Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted" numberOfLines={subtitleLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {footnote}
+        </View>
         {trailing}
         {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
       </Target>
@@ -98,11 +93,12 @@ const styles = StyleSheet.create({
     flex: 1,
     alignSelf: 'stretch',
     minHeight: SIZE.row,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
     paddingHorizontal: ROW_PADDING,
     paddingVertical: (SIZE.row - SIZE.tile) / 2,
   },
-  targetWithSideContent: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   targetAfterControl: { paddingLeft: SPACING.md },
   targetBeforeControl: { paddingRight: SPACING.xs },
   texts: { flex: 1 },
