@@ -97,10 +97,6 @@ function getSortKey(guest) {
   return sortKeyByGuest.get(guest);
 }
 
-export function compareGuestsByName(left, right) {
-  return getSortKey(left) < getSortKey(right) ? -1 : 1;
-}
-
 /** Compares normalized names, because Intl.Collator makes a native call per comparison on Hermes. */
 export function sortGuestsByName(guests) {
   return guests

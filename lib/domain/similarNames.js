@@ -1,5 +1,4 @@
 import { listLatinWords } from './spellings';
-import { compareGuestsByName } from './search';
 import {
   buildComparableWord,
   calculateSimilarity,
@@ -65,7 +64,7 @@ export function findSimilarGuests(guests, query, exactMatches) {
   return guests
     .map((guest) => ({ guest, score: calculateNameScore(getNameWords(guest), criteria) }))
     .filter(({ guest, score }) => score > 0 && !exactMatches.includes(guest))
-    .sort((left, right) => right.score - left.score || compareGuestsByName(left.guest, right.guest))
+    .sort((left, right) => right.score - left.score)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ guest }) => guest);
 }

@@ -82,10 +82,10 @@ export function hasDivergedFrom(record, events) {
     .some((event) => !record.events.some(({ id }) => id === event.id));
 }
 
-// Only a tour that is shown is sorted, and not again at each pending action.
+// A record's guests have no order. They are sorted when the tour is shown, and not again at each pending action.
 const sortedGuestsByGuests = new WeakMap();
 
-function getSortedGuests({ guests }) {
+export function getSortedGuests({ guests }) {
   if (!sortedGuestsByGuests.has(guests)) sortedGuestsByGuests.set(guests, sortGuestsByName(guests));
   return sortedGuestsByGuests.get(guests);
 }

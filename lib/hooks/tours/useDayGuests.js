@@ -1,5 +1,6 @@
 import { listSearchedTours } from '../../domain/daySearch';
 import { applyPendingActions } from '../../domain/pendingActions';
+import { getSortedGuests } from '../../domain/tourRecord';
 import { useSession } from '../session/useSession';
 import { useStoreWhileFocused } from '../ui/useStoreWhileFocused';
 import { useTourList } from './useTourList';
@@ -14,10 +15,10 @@ export function useDayGuests(date) {
 
   const tours = listSearchedTours(tourList);
   useTourSubscription(tours.map((tour) => tour.id));
-  const cachedGuests = tours.flatMap((tour) => recordsByTourId.get(tour.id)?.guests ?? []);
+  const records = tours.flatMap((tour) => recordsByTourId.get(tour.id) ?? []);
   return {
     tours,
-    guests: applyPendingActions(cachedGuests, pendingActions),
-    isComplete: tourList.refreshedAt !== null && tours.every((tour) => recordsByTourId.has(tour.id)),
+    guests: applyPendingActions(records.flatMap(getSortedGuests), pendingActions),
+    isComplete: tourList.refreshedAt !== null && records.length === tours.length,
   };
 }

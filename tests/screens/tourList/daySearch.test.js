@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { arrangeOpenTour } from '../../support/checkInScenario';
+import { arrangeOpenTour, listRowNames } from '../../support/checkInScenario';
 import { setAirplaneMode } from '../../support/deviceEvents';
 import { renderApp } from '../../support/renderApp';
 import { fillField, pressButton } from '../../support/userActions';
@@ -55,6 +55,17 @@ it('checks in a guest with a similar name from the row', async () => {
 
   expect(screen.getByText('Similar names')).toBeOnTheScreen();
   expect(await screen.findByText('In 08:14')).toBeOnTheScreen();
+});
+
+it('orders equally similar names by tour, then by name', async () => {
+  server.addGuest(server.addTour({ departure_time: '14:15' }), { full_name: 'Ada Nielsen' });
+  server.addGuest(tour, { full_name: 'Zoe Nielsen' });
+  server.addGuest(tour, { full_name: 'Eva Nielsen' });
+  await renderApp(server);
+
+  await searchDay('nielson');
+
+  expect(listRowNames()).toEqual(['Eva Nielsen', 'Zoe Nielsen', 'Ada Nielsen']);
 });
 
 it('opens Guest detail from a matching guest', async () => {
