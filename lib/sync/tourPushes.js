@@ -1,18 +1,13 @@
 import { isPrefetchedTour } from '../domain/prefetch';
 import { listCachedTours } from '../domain/tourList';
 
-// Without this limit, every device would download every check-in of its partner.
-const MAX_STATUS_REFRESH_TOUR_COUNT = 2;
+// Without this limit, a device's requests would grow with the number of tours that are boarding.
+const MAX_STATUS_REFRESH_TOUR_COUNT = 1;
 // Every device receives a summary at the same moment, so a larger delta waits for the device's own timer.
 const MAX_IMMEDIATE_ROW_COUNT = 50;
 
 function countBookings({ booked, checked_in, no_show, rejected }) {
   return booked + checked_in + no_show + rejected;
-}
-
-function sortByTimeToDeparture(tours, nowMs) {
-  const getDistanceMs = (tour) => Math.abs(Date.parse(tour.departure_at) - nowMs);
-  return [...tours].sort((left, right) => getDistanceMs(left) - getDistanceMs(right));
 }
 
 /** Applies the socket's pushes to the tour cache, and fetches the rows that they leave out. */
@@ -56,16 +51,22 @@ export function createTourPushHandler({ tourStore, refreshTour, getToday }) {
     ]);
   }
 
-  /** Fetches every edited tour, and the status events of the nearest departures. No user waits for them. */
+  function compareByRefreshTime(left, right) {
+    const getRefreshedAt = (tour) => tourStore.getRecord(tour.id)?.refreshedAt ?? '';
+    return getRefreshedAt(left) < getRefreshedAt(right) ? -1 : 1;
+  }
+
+  /** Fetches every edited tour, and the status events of the least recently fetched one. No user waits for them. */
   async function refreshStaleTours() {
     const staleTours = listCachedTours(tourStore.getState()).filter(
       (tour) => tour.version > getCursor(tour.id) && isPrefetched(tour),
     );
-    const nearestTours = sortByTimeToDeparture(staleTours, Date.now()).slice(
-      0,
-      MAX_STATUS_REFRESH_TOUR_COUNT,
-    );
-    for (const tour of new Set([...staleTours.filter(isEdited), ...nearestTours])) await refreshTour(tour.id);
+    const boardingTours = staleTours.filter((tour) => !isEdited(tour)).sort(compareByRefreshTime);
+    const dueTours = [
+      ...staleTours.filter(isEdited),
+      ...boardingTours.slice(0, MAX_STATUS_REFRESH_TOUR_COUNT),
+    ];
+    for (const tour of dueTours) await refreshTour(tour.id);
   }
 
   return { handleDeltaPush, handleSummaryPush, refreshStaleTours };

@@ -108,23 +108,40 @@ describe('a prefetched tour that is not on screen', () => {
     expect([fetchCount, device.getGuest(guest).status]).toEqual([1, 'checked_in']);
   });
 
-  it.each([
-    [60_000, 'booked'],
-    [120_000, 'checked_in'],
-  ])(
-    'fetches check-ins after those of two nearer departures, and shows after %i ms: %s',
-    async (elapsedMs, expectedStatus) => {
-      const nearerGuests = ['08:30', '08:45'].map((departure_time) =>
+  describe('beside two other boarding tours', () => {
+    let otherGuests;
+
+    beforeEach(async () => {
+      otherGuests = ['08:30', '08:45'].map((departure_time) =>
         server.addGuest(server.addTour({ departure_time })),
       );
       await settleTasks();
+    });
 
-      [guest, ...nearerGuests].forEach((bookedGuest) => server.changeGuestStatus(bookedGuest, 'checked_in'));
-      await jest.advanceTimersByTimeAsync(elapsedMs);
+    function changeStatuses(changedGuests, status) {
+      changedGuests.forEach((changedGuest) => server.changeGuestStatus(changedGuest, status));
+    }
 
-      expect(device.getGuest(guest).status).toBe(expectedStatus);
-    },
-  );
+    it('shares one request a minute with them', async () => {
+      const fetchCount = await countFetches(
+        () => changeStatuses([guest, ...otherGuests], 'checked_in'),
+        60_000,
+      );
+
+      expect(fetchCount).toBe(1);
+    });
+
+    it('is fetched in turn with them while all keep changing', async () => {
+      const allGuests = [guest, ...otherGuests];
+
+      for (const status of ['no_show', 'checked_in', 'no_show']) {
+        changeStatuses(allGuests, status);
+        await jest.advanceTimersByTimeAsync(60_000);
+      }
+
+      expect(allGuests.map((changedGuest) => device.getGuest(changedGuest).status)).not.toContain('booked');
+    });
+  });
 
   it.each([
     [49, 0, 4],
