@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -25,7 +25,8 @@ export default function RootLayout() {
     restoreSession().then(() => setIsReady(true));
   }, [restoreSession]);
 
-  useEffect(() => {
+  // A passive effect would run after those of all children, and keep the splash over the first frame.
+  useLayoutEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 

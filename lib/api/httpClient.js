@@ -35,7 +35,7 @@ export function createHttpClient({ apiUrl, token, onSessionEnd, onReachabilityCh
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     validateStatus: null,
   };
-  // axios is initialized by the first request, which follows the app's first frame.
+  // With inline requires, creating the instance here would initialize axios before the app's first frame.
   const { requestWithIdleTimeout, abortRequests } = createIdleTimeoutRequester((config) =>
     createAxiosInstance(defaultConfig).request(config),
   );
