@@ -18,7 +18,8 @@ export { CrashScreen as ErrorBoundary } from '../components/shell/CrashScreen';
 export default function RootLayout() {
   const { sessionStore, restoreSession } = useServices().sessionManager;
   const sessionStatus = useStore(sessionStore, (state) => state.status);
-  // A store update would run every effect, such as the first sync, before the first frame. A state update does not.
+  // Not derived from sessionStatus: a store update renders synchronously, which would run every passive effect,
+  // such as the first sync, before the first frame.
   const [isReady, setIsReady] = useState(sessionStatus !== 'loading');
 
   useEffect(() => {

@@ -56,7 +56,7 @@ export function createTourPushHandler({ tourStore, refreshTour, getToday }) {
     return getRefreshedAt(left) < getRefreshedAt(right) ? -1 : 1;
   }
 
-  /** Fetches every edited tour, and the status events of the least recently fetched one. No user waits for them. */
+  /** Fetches every edited tour and, of the tours with only new status events, the least recently fetched one. */
   async function refreshStaleTours() {
     const staleTours = listCachedTours(tourStore.getState()).filter(
       (tour) => tour.version > getCursor(tour.id) && isPrefetched(tour),
